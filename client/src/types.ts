@@ -1,0 +1,63 @@
+import type { Endpoint, Result } from '@friends/core/api/endpoint';
+import type { PersonId } from '@friends/core/ids';
+import type { Refusal } from '@friends/core/refusal';
+import type { Address } from '@friends/core/signIn/endpoints';
+import type { Command } from '@friends/core/sync/command';
+import type { Thread } from '@friends/core/sync/row';
+import type { View } from '@friends/core/sync/source';
+import type { Envelope } from '@friends/core/sync/wire';
+import type { ReadonlySignal } from '@preact/signals-core';
+
+/** Never throws: no answer is the error `unavailable`. */
+export type Call = <Input, Given, Answer>(
+  endpoint: Endpoint<Input, Given, Answer>,
+  input: NoInfer<Given>,
+) => Promise<Result<Answer>>;
+
+export interface NotSent extends Envelope {
+  refusal: Refusal;
+}
+
+/** `opening`: its newest rows are still being read from the device. `failed`: older ones did not load. */
+export type History = 'opening' | 'hasOlder' | 'loading' | 'failed' | 'complete';
+
+/** One signed-in person's data on this device. */
+export interface Session {
+  readonly personId: PersonId;
+  /** Confirmed rows with pending commands on top. A `computed` or `effect` that reads it follows it. */
+  readonly view: View;
+  /** False until the first pull after signing in, when "no rows" does not yet mean "nothing there". */
+  readonly isLoaded: ReadonlySignal<boolean>;
+  readonly connection: ReadonlySignal<'connecting' | 'online' | 'offline'>;
+  /** Tools switched off for the whole server. */
+  readonly toolsOff: ReadonlySignal<readonly string[]>;
+  /** Commands that wait for the server, bookkeeping aside. */
+  readonly pendingCount: ReadonlySignal<number>;
+  /** Commands that the server refused, oldest first. They stay until retried or discarded. */
+  readonly notSent: ReadonlySignal<readonly NotSent[]>;
+  /** True while a pending command could not be written to the device, and would be lost on closing. */
+  readonly hasUnsaved: ReadonlySignal<boolean>;
+  /** Shows the result at once and queues the command. If it returns a refusal, nothing was queued. */
+  run<Input, Given>(command: Command<Input, Given>, input: NoInfer<Given>): Refusal | undefined;
+  /** Queues a refused command again. If it returns a refusal, the entry stays. */
+  retry(notSentId: string): Refusal | undefined;
+  discard(notSentId: string): void;
+  /** Followed like `view`. */
+  history(thread: Thread): History;
+  /** Adds a page of older rows to `view`, from the device or else the server. */
+  loadOlder(thread: Thread): Promise<void>;
+  /** Reconnects if need be and catches up now. Resolves when that has succeeded or failed. */
+  refresh(): Promise<void>;
+}
+
+export interface Client {
+  /** Null while signed out. Known from the device's own storage, without waiting for the network. */
+  readonly session: ReadonlySignal<Session | null>;
+  readonly call: Call;
+  newId(): string;
+  /** Ask for the code first, through `call(requestCodeEndpoint, …)`. */
+  signIn(attempt: Address & { code: string }): Promise<Result<null>>;
+  /** Needs the server. Wipes all of the person's data from the device, unsent commands too. */
+  signOut(): Promise<Result<null>>;
+  close(): Promise<void>;
+}

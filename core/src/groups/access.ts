@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { Uuid } from '../ids';
+import type { Refusal } from '../refusal';
+import type { Grant } from '../sync/model';
+import type { Reader } from '../sync/source';
+import { chatSpace, mainSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { activeMembers, groupOf, type InviteRow, memberOf } from './rows';
+
+/** The start of every group command's input. */
+export const InGroup = z.object({ groupId: Uuid });
+export type InGroup = z.infer<typeof InGroup>;
+
+export const groupHome = ({ groupId }: InGroup): string[] => [groupId];
+
+/** Members, even while the group is deleted. */
+export function membersOfAnyState({ groupId }: InGroup, tx: Transaction): Refusal | undefined {
+  const status = memberOf(tx, groupId, tx.actor)?.data.status;
+  if (status === 'active') return undefined;
+  return status === 'left' || status === 'removed' ? 'no_longer_member' : 'not_found';
+}
+
+export function members(input: InGroup, tx: Transaction): Refusal | undefined {
+  const isDeleted = groupOf(tx, input.groupId)?.data.deleted;
+  return membersOfAnyState(input, tx) ?? (isDeleted ? 'group_deleted' : undefined);
+}
+
+export function admins(input: InGroup, tx: Transaction): Refusal | undefined {
+  return members(input, tx) ?? (isAdmin(tx, input.groupId, tx.actor) ? undefined : 'not_allowed');
+}
+
+export function isAdmin(reader: Reader, groupId: string, personId: string): boolean {
+  const member = memberOf(reader, groupId, personId)?.data;
+  return member?.status === 'active' && member.role === 'admin';
+}
+
+export function mayInvite(reader: Reader, groupId: string, personId: string, withHistory = false): boolean {
+  const group = groupOf(reader, groupId)?.data;
+  const member = memberOf(reader, groupId, personId)?.data;
+  if (!group || group.deleted || member?.status !== 'active') return false;
+  return member.role === 'admin' || (group.membersCanInvite && !withHistory);
+}
+
+/** A link works only while its maker could still make it. */
+export function isInviteOpen(reader: Reader, groupId: string, { data }: InviteRow, now: number): boolean {
+  return now < data.expiresAt && mayInvite(reader, groupId, data.createdBy, data.withHistory);
+}
+
+export function groupGrants(reader: Reader, groupId: string): Grant[] {
+  return activeMembers(reader, groupId).flatMap(({ id: person, data }) => [
+    { space: mainSpace(groupId), person, floor: 0 },
+    { space: chatSpace(groupId), person, floor: data.withHistory ? 0 : data.chatFloor },
+  ]);
+}

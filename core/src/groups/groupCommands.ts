@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { announce } from '../chat/notices';
+import { PersonId } from '../ids';
+import { profileOf } from '../people/rows';
+import { anyone, defineCommand } from '../sync/command';
+import { defineJob } from '../sync/job';
+import { mainSpace } from '../sync/space';
+import { DAY } from '../time/durations';
+import { Chat } from '../chat/rows';
+import { admins, groupHome, InGroup, isAdmin, membersOfAnyState } from './access';
+import { Group, GroupName, groupOf, GroupSettings, Member } from './rows';
+import { Purpose, startingTools, Tool } from './tools';
+
+export const UNDO_DELETE_MS = 30 * DAY;
+
+export const purgeGroupJob = defineJob({ name: 'purgeGroup', payload: InGroup.extend({ actor: PersonId }) });
+
+export const createGroup = defineCommand({
+  name: 'createGroup',
+  input: InGroup.extend({ name: GroupName, purpose: Purpose }),
+  homes: ({ groupId }, actor) => [groupId, actor],
+  allow: anyone,
+  run({ groupId, name, purpose }, tx) {
+    const space = mainSpace(groupId);
+    const profile = profileOf(tx, tx.actor);
+    if (!profile) return 'name_needed';
+    // Any home in use counts: a group made under a person's id would open their private space.
+    if (tx.head(space) > 0) return 'already_exists';
+    tx.create(Group, space, {
+      id: groupId,
+      data: {
+        name,
+        purpose,
+        tools: startingTools(purpose),
+        needsApproval: false,
+        membersCanInvite: false,
+        createdBy: tx.actor,
+        createdAt: tx.at,
+        deleted: null,
+      },
+    });
+    tx.create(Member, space, {
+      id: tx.actor,
+      data: {
+        personId: tx.actor,
+        name: profile.data.name,
+        role: 'admin',
+        status: 'active',
+        joinedSeq: 0,
+        chatFloor: 0,
+        withHistory: true,
+      },
+    });
+    tx.create(Chat, space, { id: groupId, data: { name: null } });
+  },
+});
+
+export const editGroup = defineCommand({
+  name: 'editGroup',
+  input: InGroup.extend({ changes: GroupSettings.partial() }),
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, changes }, tx) {
+    const group = groupOf(tx, groupId);
+    if (!group) return 'not_found';
+    tx.update(Group, group, changes);
+  },
+});
+
+export const switchTool = defineCommand({
+  name: 'switchTool',
+  input: InGroup.extend({ tool: Tool, on: z.boolean() }),
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, tool, on }, tx) {
+    const group = groupOf(tx, groupId);
+    if (!group) return 'not_found';
+    const others = group.data.tools.filter((each) => each !== tool);
+    tx.update(Group, group, { tools: on ? [...others, tool] : others });
+  },
+});
+
+export const deleteGroup = defineCommand({
+  name: 'deleteGroup',
+  input: InGroup,
+  homes: groupHome,
+  allow: admins,
+  run({ groupId }, tx) {
+    const group = groupOf(tx, groupId);
+    if (!group) return 'not_found';
+    tx.update(Group, group, { deleted: { by: tx.actor, at: tx.now } });
+    announce(tx, groupId, 'groupDeleted', tx.actor);
+    tx.enqueue(purgeGroupJob, { groupId, actor: tx.actor }, tx.now + UNDO_DELETE_MS);
+  },
+});
+
+export const restoreGroup = defineCommand({
+  name: 'restoreGroup',
+  input: InGroup,
+  homes: groupHome,
+  allow: membersOfAnyState,
+  run({ groupId }, tx) {
+    if (!isAdmin(tx, groupId, tx.actor)) return 'not_allowed';
+    const group = groupOf(tx, groupId);
+    if (!group?.data.deleted) return;
+    if (tx.now >= group.data.deleted.at + UNDO_DELETE_MS) return 'group_deleted';
+    tx.update(Group, group, { deleted: null });
+    announce(tx, groupId, 'groupRestored', tx.actor);
+  },
+});
+
+/** Refused with `not_allowed` while the deletion can still be undone. */
+export const purgeGroup = defineCommand({
+  name: 'purgeGroup',
+  input: InGroup,
+  serverOnly: true,
+  homes: groupHome,
+  allow: anyone,
+  run({ groupId }, tx) {
+    const deleted = groupOf(tx, groupId)?.data.deleted;
+    if (!deleted) return 'not_found';
+    if (tx.now < deleted.at + UNDO_DELETE_MS) return 'not_allowed';
+    tx.eraseHome(groupId);
+  },
+});

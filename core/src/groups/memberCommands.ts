@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { PersonId } from '../ids';
+import { profileOf } from '../people/rows';
+import { defineCommand } from '../sync/command';
+import { admins, groupHome, InGroup, membersOfAnyState } from './access';
+import { admit, endMembership } from './membership';
+import { activeMembers, Member, memberOf, Role } from './rows';
+
+const OfMember = InGroup.extend({ personId: PersonId });
+
+export const setRole = defineCommand({
+  name: 'setRole',
+  input: OfMember.extend({ role: Role }),
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, personId, role }, tx) {
+    const member = memberOf(tx, groupId, personId);
+    if (member?.data.status !== 'active') return 'not_found';
+    tx.update(Member, member, { role });
+    if (!activeMembers(tx, groupId).some((each) => each.data.role === 'admin')) return 'last_admin';
+  },
+});
+
+export const removeMember = defineCommand({
+  name: 'removeMember',
+  input: OfMember,
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, personId }, tx) {
+    const member = memberOf(tx, groupId, personId);
+    if (member?.data.status !== 'active') return 'not_found';
+    if (personId === tx.actor) return 'not_allowed';
+    endMembership(tx, groupId, member, 'removed');
+  },
+});
+
+/** When the last member leaves, the group is erased at once: nobody is left who could undo it. */
+export const leaveGroup = defineCommand({
+  name: 'leaveGroup',
+  input: InGroup,
+  homes: groupHome,
+  allow: membersOfAnyState,
+  run({ groupId }, tx) {
+    const member = memberOf(tx, groupId, tx.actor);
+    if (!member) return 'not_found';
+    endMembership(tx, groupId, member, 'left');
+  },
+});
+
+export const answerJoinRequest = defineCommand({
+  name: 'answerJoinRequest',
+  input: OfMember.extend({ approve: z.boolean() }),
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, personId, approve }, tx) {
+    const applicant = memberOf(tx, groupId, personId);
+    if (applicant?.data.status !== 'requested') return 'not_found';
+    if (approve) return admit(tx, groupId, applicant.data);
+    tx.update(Member, applicant, { status: 'declined' });
+  },
+});
+
+export const refreshMembership = defineCommand({
+  name: 'refreshMembership',
+  input: InGroup,
+  serverOnly: true,
+  homes: ({ groupId }, actor) => [groupId, actor],
+  allow: membersOfAnyState,
+  run({ groupId }, tx) {
+    const member = memberOf(tx, groupId, tx.actor);
+    const name = profileOf(tx, tx.actor)?.data.name;
+    if (member && member.data.name !== name) tx.update(Member, member, { name });
+  },
+});

@@ -1,0 +1,45 @@
+import type { PersonId } from '../ids';
+import type { Person } from '../people/person';
+import type { Reader, View } from '../sync/source';
+import { mainSpace } from '../sync/space';
+import { isInviteOpen } from './access';
+import { UNDO_DELETE_MS } from './groupCommands';
+import { Group, type GroupRow, Invite, type InviteRow, Member, memberOf, type MemberRow } from './rows';
+import { Tool } from './tools';
+
+function joinedGroups(view: View, me: PersonId): GroupRow[] {
+  return view
+    .all(Group)
+    .filter((group) => memberOf(view, group.id, me)?.data.status === 'active')
+    .sort((a, b) => a.data.createdAt - b.data.createdAt || a.id.localeCompare(b.id));
+}
+
+/** Oldest first. */
+export function myGroups(view: View, me: PersonId): GroupRow[] {
+  return joinedGroups(view, me).filter((group) => !group.data.deleted);
+}
+
+/** Those that an admin can still restore. */
+export function myDeletedGroups(view: View, me: PersonId, now: number): GroupRow[] {
+  return joinedGroups(view, me).filter(({ data }) => data.deleted && now < data.deleted.at + UNDO_DELETE_MS);
+}
+
+/** On for the group, and not off for the server. */
+export function shownTools(group: GroupRow, toolsOff: readonly string[]): Tool[] {
+  return Tool.options.filter((tool) => group.data.tools.includes(tool) && !toolsOff.includes(tool));
+}
+
+/** The one way from an id in a group's rows to someone to show, former members included. */
+export function personIn(reader: Reader, groupId: string, personId: PersonId): Person {
+  return { id: personId, name: memberOf(reader, groupId, personId)?.data.name ?? 'Someone' };
+}
+
+export function joinRequests(reader: Reader, groupId: string): MemberRow[] {
+  return reader.list(Member, mainSpace(groupId)).filter((member) => member.data.status === 'requested');
+}
+
+export function openInvites(reader: Reader, groupId: string, now: number): InviteRow[] {
+  return reader
+    .list(Invite, mainSpace(groupId))
+    .filter((invite) => isInviteOpen(reader, groupId, invite, now));
+}

@@ -1,0 +1,11 @@
+import type { Feature } from '../sync/model';
+import { mainSpace } from '../sync/space';
+import { setName } from './commands';
+import { Profile, profileOf } from './rows';
+
+export const people: Feature = {
+  kinds: [Profile],
+  commands: [setName],
+  grants: (reader, home) =>
+    profileOf(reader, home) ? [{ space: mainSpace(home), person: home, floor: 0 }] : [],
+};

@@ -1,0 +1,7 @@
+import type { PersonId } from '../ids';
+
+/** Someone as a screen shows them. Nothing that names a person assumes that they have an account. */
+export interface Person {
+  id: PersonId;
+  name: string;
+}

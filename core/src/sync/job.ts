@@ -1,0 +1,18 @@
+import type { z } from 'zod';
+
+/** Work for the server after a commit. Payloads are stored in the clear, so they hold ids only. */
+export interface Job<Payload = unknown> {
+  name: string;
+  payload: z.ZodType<Payload>;
+}
+
+export interface QueuedJob {
+  name: string;
+  payload: unknown;
+  /** Null for at once. */
+  runAt: number | null;
+}
+
+export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
+  return job;
+}

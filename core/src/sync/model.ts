@@ -1,0 +1,39 @@
+import type { Command } from './command';
+import type { Kind } from './row';
+import type { Reader } from './source';
+import type { SpaceId } from './space';
+
+/** A person reads those rows of a space that were born above the floor. */
+export interface Grant {
+  space: SpaceId;
+  person: string;
+  floor: number;
+}
+
+export interface Feature {
+  kinds: readonly Kind[];
+  commands: readonly Command[];
+  /** Who reads what because of this home. Asked again whenever a `grantsAccess` row in it changes. */
+  grants?(reader: Reader, home: string): Grant[];
+}
+
+/** All that the engine knows of the features. */
+export interface Model {
+  kinds: ReadonlyMap<string, Kind>;
+  commands: ReadonlyMap<string, Command>;
+  grants(reader: Reader, home: string): Grant[];
+}
+
+export function defineModel(features: readonly Feature[]): Model {
+  return {
+    kinds: byName(features.flatMap((feature) => feature.kinds)),
+    commands: byName(features.flatMap((feature) => feature.commands)),
+    grants: (reader, home) => features.flatMap((feature) => feature.grants?.(reader, home) ?? []),
+  };
+}
+
+function byName<Item extends { name: string }>(items: Item[]): Map<string, Item> {
+  const named = new Map(items.map((item) => [item.name, item]));
+  if (named.size < items.length) throw new Error('Two kinds or two commands share a name');
+  return named;
+}

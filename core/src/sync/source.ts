@@ -1,0 +1,55 @@
+import { byPosition, type Kind, type Row, type RowRef, type StoredRow, type Thread } from './row';
+import type { SpaceId } from './space';
+
+/** All rows of a kind in a space, or only those under `parent`. */
+export interface ListRef {
+  space: SpaceId;
+  kind: string;
+  parent?: string;
+}
+
+/** Where rows come from: a device's replica, or what the server loaded for a batch. Includes tombstones. */
+export interface Source {
+  row(ref: RowRef): StoredRow | undefined;
+  rows(ref: ListRef): StoredRow[];
+  head(space: SpaceId): number;
+  lastSort(thread: Thread): number;
+}
+
+/** Typed reads of live rows. Rules take this, so that commands and screens can share them. */
+export class Reader {
+  constructor(protected readonly source: Source) {}
+
+  get<Data extends object>(kind: Kind<Data>, space: SpaceId, id: string): Row<Data> | undefined {
+    const row = this.source.row({ space, kind: kind.name, id });
+    return row && isLive(kind, row) ? row : undefined;
+  }
+
+  /** Oldest first. */
+  list<Data extends object>(kind: Kind<Data>, space: SpaceId, parent?: string): Row<Data>[] {
+    return this.source
+      .rows({ space, kind: kind.name, parent })
+      .filter((row) => isLive(kind, row))
+      .sort(byPosition);
+  }
+
+  head(space: SpaceId): number {
+    return this.source.head(space);
+  }
+
+  /** The number of a paged thread's newest row; 0 while it is empty. */
+  lastSort(kind: Kind, space: SpaceId, parent: string): number {
+    return this.source.lastSort({ space, kind: kind.name, parent });
+  }
+}
+
+/** What a device can read: everything its person may see, and of paged kinds the pages it has loaded. */
+export interface View extends Reader {
+  /** Across all spaces. */
+  all<Data extends object>(kind: Kind<Data>): Row<Data>[];
+}
+
+// Data met its kind's schema when it was written, so the kind's name is proof of its type.
+function isLive<Data extends object>(kind: Kind<Data>, row: StoredRow): row is Row<Data> {
+  return row.data !== null && row.kind === kind.name;
+}

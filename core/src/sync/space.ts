@@ -1,0 +1,10 @@
+/** One audience within a home (a group, a person or a friendship): `<home id>/<purpose>`. */
+export type SpaceId = `${string}/${string}`;
+
+/** A group's tools, or a person's private things. */
+export const mainSpace = (home: string): SpaceId => `${home}/main`;
+
+/** All of a home's messages. Apart from the rest, since a newcomer reads it only from joining on. */
+export const chatSpace = (home: string): SpaceId => `${home}/chat`;
+
+export const homeOf = (space: SpaceId): string => space.slice(0, space.indexOf('/'));

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { Uuid } from '../ids';
+import type { Refusal } from '../refusal';
+import { SECOND } from '../time/durations';
+import type { Position, StoredRow, Thread } from './row';
+import type { SpaceId } from './space';
+
+export const HEARTBEAT_MS = 25 * SECOND;
+export const PAGE_SIZE = 50;
+/** How many commands a device may have sent without an answer. */
+export const MAX_IN_FLIGHT = 100;
+/** The largest request or socket message that the server takes. */
+export const MAX_REQUEST_BYTES = 1024 * 1024;
+/** How many commands a pull may ask after, and how many cursors it may send. */
+export const MAX_PULL_ITEMS = 4000;
+
+const Name = z.string().regex(/^[\w:/.-]{0,200}$/);
+const Space = z.templateLiteral([Uuid, '/', Name]);
+const Count = z.int().nonnegative();
+
+export const Envelope = z.object({ id: Uuid, name: Name, input: z.unknown(), at: z.int() });
+export type Envelope = z.infer<typeof Envelope>;
+
+export interface Outcome {
+  id: string;
+  refusal: Refusal | null;
+}
+
+/** A point in a space's history. The commit id tells histories apart after a database restore. */
+const Version = z.object({ seq: Count, commit: Uuid.nullable() });
+export type Version = z.infer<typeof Version>;
+
+const Cursor = Version.extend({ space: Space, floor: Count });
+export type Cursor = z.infer<typeof Cursor>;
+
+/** The oldest row that a device holds of a thread that goes back further. */
+export type Edge = Thread & Position;
+
+export interface PulledSpace {
+  cursor: Cursor;
+  /** Drop all that is held of the space first. */
+  reset: boolean;
+  rows: StoredRow[];
+  edges: Edge[];
+}
+
+export interface Pulled {
+  /** Every space that the person may read. */
+  spaces: PulledSpace[];
+  outcomes: Outcome[];
+  toolsOff: string[];
+}
+
+export interface Page {
+  /** Newest first. */
+  rows: StoredRow[];
+  hasOlder: boolean;
+}
+
+export interface SpaceChange {
+  space: SpaceId;
+  from: Version;
+  to: Version;
+  rows: StoredRow[];
+}
+
+/** One commit's changes, with the outcomes of the reader's own commands. */
+export interface Frame {
+  type: 'frame';
+  changes: SpaceChange[];
+  outcomes: Outcome[];
+}
+
+export type ServerMessage =
+  | Frame
+  /** Where every readable space stands, so that a lost frame is noticed. */
+  | { type: 'heartbeat'; cursors: Cursor[]; toolsOff: string[] }
+  /** What the person may read has changed. */
+  | { type: 'pull' };
+
+/** The one message that a device sends on its socket, or posts when it has none. */
+export const Push = z.object({ commands: z.array(Envelope).min(1).max(MAX_IN_FLIGHT) });
+
+export const pushEndpoint = defineEndpoint('/api/sync/push', Push).answers<null>();
+
+export const PullRequest = z.object({
+  cursors: z.array(Cursor).max(MAX_PULL_ITEMS),
+  pending: z.array(Uuid).max(MAX_PULL_ITEMS),
+});
+export type PullRequest = z.infer<typeof PullRequest>;
+export const pullEndpoint = defineEndpoint('/api/sync/pull', PullRequest).answers<Pulled>();
+
+export const PageRequest = z.object({
+  thread: z.object({ space: Space, kind: Name, parent: Name }),
+  before: z.object({ sort: Count, id: Name }),
+});
+export type PageRequest = z.infer<typeof PageRequest>;
+export const pageEndpoint = defineEndpoint('/api/sync/page', PageRequest).answers<Page>();
+
+export const SOCKET_PATH = '/api/sync/socket';
