@@ -1,0 +1,25 @@
+import type { ClientPorts } from '@friends/client/ports';
+
+/** All that the app asks of the phone or browser. An optional service is absent where there is none. */
+export interface DeviceServices {
+  ports: ClientPorts;
+  /** The server's origin, such as `https://friends.example`. Invite links start with it. */
+  serverUrl: string;
+  /** What a link that opens the app starts with. */
+  linkPrefixes: string[];
+  locale: {
+    /** Such as `nl-NL`. */
+    languageTag: string;
+    /** Two letters, such as `NL`. */
+    region: string | undefined;
+    /** The IANA zone. It changes as people travel, so ask each time. */
+    zone(): string;
+  };
+  /** False if the device refused. */
+  copyText(text: string): Promise<boolean>;
+  /** Opens the share sheet. Also resolves when the person dismisses it. */
+  shareText?(text: string): Promise<void>;
+  tapFeedback?(): void;
+  /** Calls `listener` when the app comes to the front or the network comes back. Returns how to stop. */
+  onWake(listener: () => void): () => void;
+}
