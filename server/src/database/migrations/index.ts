@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import * as accounts from './001-accounts';
+import * as sync from './002-sync';
+
+/** Run in the order of their names. A released migration never changes: add another. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-sync': sync,
+};

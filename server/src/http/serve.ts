@@ -1,0 +1,17 @@
+import type { Endpoint } from '@friends/core/api/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiFailure } from './ApiFailure';
+
+/** Adds an endpoint's route. `handle` gets checked input, and refuses by throwing an `ApiFailure`. */
+export function serve<Input, Given, Answer>(
+  http: FastifyInstance,
+  endpoint: Endpoint<Input, Given, Answer>,
+  handle: (input: Input, request: FastifyRequest, reply: FastifyReply) => Promise<NoInfer<Answer>>,
+): void {
+  http.post(endpoint.path, async (request, reply) => {
+    const input = endpoint.input.safeParse(request.body);
+    if (!input.success) throw new ApiFailure('invalid');
+    const answer = await handle(input.data, request, reply);
+    return reply.type('application/json').send(JSON.stringify(answer));
+  });
+}

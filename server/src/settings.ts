@@ -1,0 +1,126 @@
+import ipaddr from 'ipaddr.js';
+import { isSupportedCountry } from 'libphonenumber-js/max';
+import { z } from 'zod';
+import { StartupProblem } from './StartupProblem';
+
+// Each message finishes the sentence "Set NAME to …". None quotes the value, which may be a secret.
+const wholeNumber = (min: number, max: number): z.ZodCoercedNumber =>
+  z.coerce.number(`a whole number from ${min} to ${max}`).int().min(min).max(max);
+
+const listOf = (isValid: (item: string) => boolean, wanted: string): z.ZodType<string[], string> =>
+  z
+    .string(wanted)
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .refine((items) => items.length > 0 && items.every(isValid), wanted);
+
+const Count = wholeNumber(1, 1_000_000_000);
+
+const Server = z
+  .object({
+    DATABASE_URL: z
+      .string('the address of a PostgreSQL database, such as postgres://localhost/friends')
+      .regex(/^postgres(ql)?:\/\//)
+      // An address with a user and no host, as for a Unix socket, is PostgreSQL's but not a URL.
+      .refine((url) => URL.canParse(url.replace('@/', '@localhost/'))),
+    SERVER_SECRET: z
+      .string('at least 32 random characters, such as the output of `openssl rand -hex 32`')
+      .min(32),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: wholeNumber(0, 65_535).default(3000),
+    LOG_LEVEL: z
+      .enum(
+        ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'],
+        'trace, debug, info, warn, error, fatal or silent',
+      )
+      .default('info'),
+    TRUSTED_PROXIES: listOf(
+      (item) => ipaddr.isValid(item) || ipaddr.isValidCIDR(item),
+      'a list of IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    ).default([]),
+    CODES_PER_CALLER_PER_HOUR: Count.default(30),
+    CODES_PER_ADDRESS_PER_HOUR: Count.default(5),
+  })
+  .transform((env) => ({
+    databaseUrl: env.DATABASE_URL,
+    secret: env.SERVER_SECRET,
+    host: env.HOST,
+    port: env.PORT,
+    logLevel: env.LOG_LEVEL,
+    trustedProxies: env.TRUSTED_PROXIES,
+    codesPerCallerPerHour: env.CODES_PER_CALLER_PER_HOUR,
+    codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,
+  }));
+
+const Mail = z
+  .object({
+    SMTP_HOST: z.string('the name of the mail server, such as smtp.example.org').regex(/^[\w.:-]+$/),
+    SMTP_PORT: wholeNumber(1, 65_535).default(587),
+    SMTP_TLS: z.enum(['implicit', 'starttls', 'none'], 'implicit, starttls or none').optional(),
+    SMTP_USER: z.string().optional(),
+    SMTP_PASSWORD: z.string().optional(),
+    SMTP_FROM: z.string('the address that codes come from, such as friends@example.org').includes('@'),
+  })
+  .refine((env) => !env.SMTP_USER || env.SMTP_PASSWORD, {
+    path: ['SMTP_PASSWORD'],
+    error: 'the password of SMTP_USER',
+  })
+  .refine((env) => !env.SMTP_PASSWORD || env.SMTP_USER, {
+    path: ['SMTP_USER'],
+    error: 'the user that SMTP_PASSWORD belongs to',
+  })
+  .transform((env) => ({
+    host: env.SMTP_HOST,
+    port: env.SMTP_PORT,
+    tls: env.SMTP_TLS ?? (env.SMTP_PORT === 465 ? 'implicit' : 'starttls'),
+    user: env.SMTP_USER,
+    password: env.SMTP_PASSWORD,
+    from: env.SMTP_FROM,
+  }));
+
+const Sms = z
+  .object({
+    TWILIO_ACCOUNT_SID: z.string('the id of the Twilio account, which starts with AC').regex(/^AC\w+$/),
+    TWILIO_AUTH_TOKEN: z.string('the auth token of the Twilio account'),
+    TWILIO_FROM: z.string('the number that codes come from, or the id of a messaging service'),
+    TWILIO_COUNTRIES: listOf(
+      (item) => isSupportedCountry(item.toUpperCase()),
+      'the countries that codes may be texted to, such as NL,GB',
+    ),
+    TWILIO_TEXTS_PER_DAY: Count.default(100),
+    TWILIO_URL: z
+      .url({ protocol: /^https?$/, error: 'an address such as https://api.twilio.com' })
+      .default('https://api.twilio.com'),
+  })
+  .transform((env) => ({
+    accountSid: env.TWILIO_ACCOUNT_SID,
+    authToken: env.TWILIO_AUTH_TOKEN,
+    from: env.TWILIO_FROM,
+    countries: env.TWILIO_COUNTRIES.map((country) => country.toUpperCase()),
+    textsPerDay: env.TWILIO_TEXTS_PER_DAY,
+    baseUrl: env.TWILIO_URL,
+  }));
+
+export type MailSettings = z.infer<typeof Mail>;
+export type SmsSettings = z.infer<typeof Sms>;
+export type Settings = z.infer<typeof Server> & { mail?: MailSettings; sms?: SmsSettings };
+
+/** An empty value counts as unset. Naming one setting of a service asks for all that it needs. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const given = Object.entries(env).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()] as const] : [],
+  );
+  const hasAny = (prefix: string): boolean => given.some(([name]) => name.startsWith(prefix));
+
+  function read<Value>(schema: z.ZodType<Value>): Value {
+    const result = schema.safeParse(Object.fromEntries(given));
+    if (result.success) return result.data;
+    const [issue] = result.error.issues;
+    throw new StartupProblem(`Set ${String(issue?.path[0])} to ${issue?.message}.`);
+  }
+
+  return {
+    ...read(Server),
+    mail: hasAny('SMTP_') ? read(Mail) : undefined,
+    sms: hasAny('TWILIO_') ? read(Sms) : undefined,
+  };
+}

@@ -1,0 +1,104 @@
+import { createSecretKey, randomUUID } from 'node:crypto';
+import { PERSON_PARAMETER } from '@friends/core/api/endpoint';
+import { PersonId, Uuid } from '@friends/core/ids';
+import type { Clock } from '@friends/core/time/clock';
+import type { FastifyRequest } from 'fastify';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Kysely } from 'kysely';
+import { z } from 'zod';
+import type { Tables } from '../database/tables';
+import { ApiFailure } from '../http/ApiFailure';
+import { deriveKey } from '../keys';
+import { readDeviceCookie } from './deviceCookie';
+
+export interface Caller {
+  personId: PersonId;
+  deviceId: string;
+}
+
+export interface Devices {
+  /** Adds a device and returns its token. The token has no expiry: it works until the device is revoked. */
+  register(personId: PersonId, name: string): Promise<string>;
+  /** Who is calling, if anyone. */
+  identify(request: FastifyRequest): Promise<Caller | undefined>;
+  /** Who is calling. Throws `signed_out` if nobody is. */
+  authenticate(request: FastifyRequest): Promise<Caller>;
+  markSeen(deviceId: string): Promise<void>;
+  revoke(deviceId: string): Promise<void>;
+  /** Hears of the devices that this process revokes. */
+  onRevoked(listener: (deviceId: string) => void): void;
+}
+
+const Claims = z.object({ sub: PersonId, jti: Uuid });
+const Query = z.object({ [PERSON_PARAMETER]: z.unknown().optional() });
+
+export function createDevices({
+  db,
+  secret,
+  clock,
+}: {
+  db: Kysely<Tables>;
+  secret: string;
+  clock: Clock;
+}): Devices {
+  const key = createSecretKey(deriveKey(secret, 'device tokens'));
+  const listeners: ((deviceId: string) => void)[] = [];
+
+  async function readClaims(request: FastifyRequest): Promise<z.infer<typeof Claims> | undefined> {
+    const token =
+      /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? readDeviceCookie(request);
+    if (!token) return undefined;
+    const verified = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => undefined);
+    return Claims.safeParse(verified?.payload).data;
+  }
+
+  async function identify(request: FastifyRequest): Promise<Caller | undefined> {
+    const claims = await readClaims(request);
+    if (!claims) return undefined;
+    const expectedPerson = Query.parse(request.query)[PERSON_PARAMETER] ?? claims.sub;
+    if (expectedPerson !== claims.sub) return undefined;
+    return db
+      .selectFrom('devices')
+      .select(['person as personId', 'id as deviceId'])
+      .where('id', '=', claims.jti)
+      .where('person', '=', claims.sub)
+      .executeTakeFirst();
+  }
+
+  return {
+    identify,
+
+    async authenticate(request) {
+      const caller = await identify(request);
+      if (!caller) throw new ApiFailure('signed_out');
+      return caller;
+    },
+
+    async register(person, name) {
+      const id = randomUUID();
+      const now = new Date(clock.now());
+      await db
+        .insertInto('devices')
+        .values({ id, person, name, created_at: now, last_seen_at: now })
+        .execute();
+      return new SignJWT({ sub: person, jti: id }).setProtectedHeader({ alg: 'HS256' }).sign(key);
+    },
+
+    async markSeen(deviceId) {
+      await db
+        .updateTable('devices')
+        .set({ last_seen_at: new Date(clock.now()) })
+        .where('id', '=', deviceId)
+        .execute();
+    },
+
+    async revoke(deviceId) {
+      await db.deleteFrom('devices').where('id', '=', deviceId).execute();
+      for (const listener of listeners) listener(deviceId);
+    },
+
+    onRevoked(listener) {
+      listeners.push(listener);
+    },
+  };
+}
