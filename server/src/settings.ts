@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import ipaddr from 'ipaddr.js';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
@@ -27,6 +28,7 @@ const Server = z
       .min(32),
     HOST: z.string().default('127.0.0.1'),
     PORT: wholeNumber(0, 65_535).default(3000),
+    WEB_ROOT: z.string().default(join(import.meta.dirname, '../../app/dist')),
     LOG_LEVEL: z
       .enum(
         ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'],
@@ -45,6 +47,7 @@ const Server = z
     secret: env.SERVER_SECRET,
     host: env.HOST,
     port: env.PORT,
+    webRoot: env.WEB_ROOT,
     logLevel: env.LOG_LEVEL,
     trustedProxies: env.TRUSTED_PROXIES,
     codesPerCallerPerHour: env.CODES_PER_CALLER_PER_HOUR,

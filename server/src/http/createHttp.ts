@@ -3,18 +3,18 @@ import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
 import { MAX_REQUEST_BYTES } from '@friends/core/sync/wire';
 import { MINUTE } from '@friends/core/time/durations';
-import fastify, { LogController, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 import { answerError } from './answerError';
 import { ApiFailure } from './ApiFailure';
-import { loggerOptions, type LogStream } from './logging';
+import { loggerOptions, QuietLogController, type LogStream } from './logging';
 
 export const isApiAddress = (url: string): boolean => /^\/api(\/|\?|$)/.test(url);
 
 export async function createHttp(settings: Settings, logStream?: LogStream): Promise<FastifyInstance> {
   const http = fastify({
     logger: loggerOptions(settings.logLevel, logStream),
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new QuietLogController(),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_REQUEST_BYTES,
     requestTimeout: 5 * MINUTE,

@@ -1,4 +1,4 @@
-import type { FastifyServerOptions } from 'fastify';
+import { LogController, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import { errorCode } from '../errorCode';
 
 export interface LogStream {
@@ -12,6 +12,8 @@ export function loggerOptions(level: string, stream?: LogStream): FastifyServerO
   return {
     level,
     stream,
+    // The WebSocket plugin logs a URL under this name.
+    redact: { paths: ['path'], remove: true },
     serializers: {
       err: describeError,
       req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
@@ -26,6 +28,17 @@ export function loggerOptions(level: string, stream?: LogStream): FastifyServerO
       },
     },
   };
+}
+
+/** Keeps fastify from logging each request, and from quoting a URL in a warning. */
+export class QuietLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true });
+  }
+
+  override headersAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ err: error, req: request }, 'A route answered twice');
+  }
 }
 
 function describeError(error: unknown, depth = 0): LoggedError {

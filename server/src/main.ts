@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { systemClock } from '@friends/core/time/clock';
+import { createServer } from './createServer';
+import { serveWebApp } from './http/webApp';
+import { readSettings } from './settings';
+import { createCodeSender } from './signIn/createCodeSender';
+import { startupAdvice } from './startupAdvice';
+import { StartupProblem } from './StartupProblem';
+
+async function run(): Promise<void> {
+  const settings = readSettings(process.env);
+  const codeSender = createCodeSender(settings);
+  if (!existsSync(join(settings.webRoot, 'index.html'))) {
+    throw new StartupProblem(`There is no web app in ${settings.webRoot}: run \`npm run build\` first.`);
+  }
+
+  const server = await createServer(settings, { clock: systemClock, codeSender });
+  await serveWebApp(server.http, settings.webRoot);
+  const address = await server.listen();
+
+  // A second signal is ignored: at Ctrl-C, both the terminal and npm send one.
+  const askedToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log(`Friend Group Social is running at ${address}`);
+  await askedToStop;
+  await server.close();
+}
+
+try {
+  await run();
+} catch (error) {
+  console.error(startupAdvice(error) ?? error);
+  process.exit(1);
+}
