@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.friendgroup.social';
 
+// Phones only: a browser talks to the server that gave it the page.
+const serverUrl = process.env.SERVER_URL ? new URL(process.env.SERVER_URL).origin : undefined;
+
 const config: ExpoConfig = {
   name: 'Friend Group Social',
   slug: 'friend-group-social',
@@ -9,12 +12,35 @@ const config: ExpoConfig = {
   scheme: 'friendgroup',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
+  android: {
+    package: APP_ID,
+    // A backup would copy the group's messages to Google.
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: '#C93C17',
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+    },
+  },
   web: { output: 'single' },
-  plugins: ['expo-font', 'expo-localization', 'expo-secure-store', 'expo-sqlite'],
-  // Phones only: a browser talks to the server that gave it the page.
-  extra: { serverUrl: process.env.SERVER_URL },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 96,
+        backgroundColor: '#F8F6F2',
+        dark: { backgroundColor: '#141311' },
+      },
+    ],
+  ],
+  extra: { serverUrl },
 };
 
 export default config;

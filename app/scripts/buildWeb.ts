@@ -1,0 +1,26 @@
+import { resolve } from 'node:path';
+import { generateSW } from 'workbox-build';
+import { APP_DIRECTORY, runExpo } from './expo';
+
+// Expo writes only inside the app's directory.
+const output = resolve(APP_DIRECTORY, process.argv[2] ?? 'dist');
+
+await runExpo(['export', '--platform', 'web', '--output-dir', output]);
+
+const { warnings } = await generateSW({
+  swDest: resolve(output, 'sw.js'),
+  globDirectory: output,
+  globPatterns: ['**/*'],
+  // Replaces the default, which would leave out the fonts under assets/…/node_modules.
+  globIgnores: ['metadata.json'],
+  dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
+  maximumFileSizeToCacheInBytes: 8_000_000,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|dev)([/?]|$)/],
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+});
+
+// A warning means that a file was left out, and the app would break offline.
+if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -1,0 +1,47 @@
+import { systemClock } from '@friends/core/time/clock';
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { selectionAsync } from 'expo-haptics';
+import { createURL } from 'expo-linking';
+import { Share } from 'react-native';
+import { readLocale } from './locale';
+import { createNetwork } from './network';
+import { secureVault } from './secureVault';
+import type { DeviceServices } from './services';
+import { createSqliteStore } from './sqliteStore';
+import { onWake } from './wake';
+
+// React Native's constructor takes headers, which the browser's types don't know.
+declare const WebSocket: new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => globalThis.WebSocket;
+
+export function createDevice(): DeviceServices {
+  const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
+  if (typeof serverUrl !== 'string')
+    throw new Error('Build the app with SERVER_URL set to the server’s address.');
+
+  return {
+    ports: {
+      store: createSqliteStore('friends.db'),
+      network: createNetwork(serverUrl, (url, headers) => new WebSocket(url, undefined, { headers })),
+      vault: secureVault,
+      clock: systemClock,
+      newId: randomUUID,
+      deviceName: modelName ?? 'Phone',
+    },
+    serverUrl,
+    linkPrefixes: [createURL(''), serverUrl],
+    locale: readLocale(),
+    copyText: (text) => setStringAsync(text),
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    tapFeedback: () => void selectionAsync(),
+    onWake,
+  };
+}

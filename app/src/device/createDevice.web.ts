@@ -1,0 +1,37 @@
+import { systemClock } from '@friends/core/time/clock';
+import { setStringAsync } from 'expo-clipboard';
+import { v4 as uuid } from 'uuid';
+import { createIndexedDbStore } from './indexedDbStore';
+import { readLocale } from './locale';
+import { createNetwork } from './network';
+import type { DeviceServices } from './services';
+import { onWake } from './wake';
+
+export function createDevice(): DeviceServices {
+  const serverUrl = location.origin;
+  return {
+    ports: {
+      store: createIndexedDbStore('friends'),
+      network: createNetwork(serverUrl, (url) => new WebSocket(url)),
+      clock: systemClock,
+      // Plain HTTP has no `crypto.randomUUID`.
+      newId: () => uuid(),
+      deviceName: 'Web browser',
+    },
+    serverUrl,
+    linkPrefixes: [serverUrl],
+    locale: readLocale(),
+    copyText: (text) => setStringAsync(text),
+    shareText: 'share' in navigator ? shareText : undefined,
+    onWake,
+  };
+}
+
+async function shareText(text: string): Promise<void> {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    const wasDismissed = error instanceof DOMException && error.name === 'AbortError';
+    if (!wasDismissed) throw error;
+  }
+}

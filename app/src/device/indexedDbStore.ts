@@ -1,0 +1,80 @@
+import type { DeviceStore, KeyRange, StoreTransaction } from '@friends/client/ports';
+import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import pLimit from 'p-limit';
+
+interface Schema extends DBSchema {
+  entries: { key: string; value: string };
+}
+
+export function createIndexedDbStore(name: string): DeviceStore {
+  // The browser orders transactions between tabs, but would let this tab start several at once.
+  const inTurn = pLimit(1);
+  let database: IDBPDatabase<Schema> | undefined;
+  let persistence: Promise<boolean> | undefined;
+
+  // The browser dropped the connection, or another tab needs it gone. The next transaction reopens it.
+  function release(): void {
+    database?.close();
+    database = undefined;
+  }
+
+  // Only once there is something to keep, since Firefox asks the person. Plain HTTP has no `storage`.
+  function askToPersist(): void {
+    if (isSecureContext) persistence ??= navigator.storage.persist();
+  }
+
+  return {
+    transact: (work) =>
+      inTurn(async () => {
+        database ??= await openDB<Schema>(name, 1, {
+          upgrade: (created) => void created.createObjectStore('entries'),
+          blocking: release,
+          terminated: release,
+        });
+        const transaction = database.transaction('entries', 'readwrite', { durability: 'strict' });
+        const [value] = await Promise.all([
+          (async () => {
+            try {
+              return await work(transactionOn(transaction.store, askToPersist));
+            } catch (error) {
+              // A failed request has aborted the transaction by itself.
+              if (!transaction.error) transaction.abort();
+              throw error;
+            }
+          })(),
+          transaction.done,
+        ]);
+        return value;
+      }),
+  };
+}
+
+function transactionOn(
+  entries: IDBPObjectStore<Schema, ['entries'], 'entries', 'readwrite'>,
+  onPut: () => void,
+): StoreTransaction {
+  return {
+    get: (key) => entries.get(key),
+    values: (range) => entries.getAll(keysIn(range)),
+    async lastValues(range, limit) {
+      const values: string[] = [];
+      let cursor = await entries.openCursor(keysIn(range), 'prev');
+      while (cursor && values.length < limit) {
+        values.push(cursor.value);
+        cursor = await cursor.continue();
+      }
+      return values;
+    },
+    async put(pairs) {
+      onPut();
+      await Promise.all(pairs.map(([key, value]) => entries.put(value, key)));
+    },
+    delete: (key) => entries.delete(key),
+    deleteRange: (range) => entries.delete(keysIn(range)),
+  };
+}
+
+function keysIn({ from, to }: KeyRange): IDBKeyRange {
+  // IndexedDB throws at an empty range. No key is a number.
+  return from < to ? IDBKeyRange.bound(from, to, false, true) : IDBKeyRange.only(0);
+}

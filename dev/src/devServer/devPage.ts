@@ -1,0 +1,66 @@
+import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
+import escape from 'escape-html';
+import type { FastifyInstance } from 'fastify';
+import type { CodeInbox, SentCode } from '../codeInbox';
+import { demoPeople } from '../demo/people';
+
+export function serveDevPage(http: FastifyInstance, inbox: CodeInbox): void {
+  http.get('/dev', (_request, reply) => reply.type('text/html; charset=utf-8').send(page(inbox.codes)));
+  http.get('/dev/codes', () => inbox.codes);
+}
+
+function page(codes: SentCode[]): string {
+  const buttons = demoPeople.map(
+    ({ name, email }) => `<button value="${escape(email)}">${escape(name)}</button>`,
+  );
+  const rows = codes.map(({ to, code }) => `<tr><td>${escape(to)}</td><td><b>${escape(code)}</b></td></tr>`);
+  return `<!doctype html>
+<html lang="en">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Development · Friend Group Social</title>
+<link rel="icon" href="/icons/192.png">
+<style>${STYLE}</style>
+<main>
+  <h1>Development</h1>
+  <p><a href="/">Open the app</a></p>
+  <h2>Sign in as a demo person</h2>
+  <p>A browser holds one person at a time. Use a private window for a second.</p>
+  <p>${buttons.join(' ')}</p>
+  <p role="alert"></p>
+  <h2>Codes sent</h2>
+  ${rows.length > 0 ? `<table>${rows.join('')}</table>` : '<p>None yet. Ask for one in the app, then reload this page.</p>'}
+</main>
+<script type="module">${SCRIPT}</script>`;
+}
+
+const STYLE = `
+  html { color-scheme: light dark; font: 16px/1.5 system-ui; background: light-dark(#f8f6f2, #141311) }
+  main { max-width: 36rem; margin: 2rem auto; padding: 0 1rem }
+  h2 { margin: 2rem 0 0; font-size: 1.1rem }
+  a { color: light-dark(#b23412, #ff9b7c) }
+  button { height: 48px; margin: 4px 4px 4px 0; padding: 0 24px; border: 0; border-radius: 24px; cursor: pointer;
+    font: 600 1rem system-ui; background: light-dark(#c93c17, #ff8660); color: light-dark(#fff, #25100a) }
+  td { padding: 6px 24px 6px 0; overflow-wrap: anywhere }
+`;
+
+const SCRIPT = `
+  async function post(path, body) {
+    const headers = { 'content-type': 'application/json' };
+    const response = await fetch(path, { method: 'POST', headers, body: JSON.stringify(body) });
+    if (!response.ok) throw new Error((await response.json()).error);
+  }
+
+  async function signIn(address) {
+    const who = { channel: 'email', address };
+    await post('${requestCodeEndpoint.path}', who);
+    const { code } = (await (await fetch('/dev/codes')).json()).find(({ to }) => to === address);
+    await post('${verifyCodeEndpoint.path}', { ...who, code, deviceName: 'Web browser', keepIn: 'cookie' });
+    location.assign('/');
+  }
+
+  for (const button of document.querySelectorAll('button')) {
+    button.onclick = () => signIn(button.value).catch((error) => {
+      document.querySelector('[role=alert]').textContent = 'Could not sign in: ' + error.message;
+    });
+  }
+`;

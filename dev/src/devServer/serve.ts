@@ -1,0 +1,44 @@
+import { systemClock } from '@friends/core/time/clock';
+import { createServer } from '@friends/server/createServer';
+import { readSettings } from '@friends/server/settings';
+import { startupAdvice } from '@friends/server/startupAdvice';
+import { createCodeInbox } from '../codeInbox';
+import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
+import { createDatabaseIfMissing, localDatabaseUrl } from '../harness/databases';
+import { serveDevPage } from './devPage';
+import { proxyToMetro } from './proxyToMetro';
+import type { Listening } from './superviseServer';
+
+const DEFAULTS = {
+  // The same in every clone, since the database outlives them. It guards nothing: /dev signs anyone in.
+  SERVER_SECRET: 'for development only, and known to everyone',
+  LOG_LEVEL: 'warn',
+  CODES_PER_CALLER_PER_HOUR: '10000',
+  CODES_PER_ADDRESS_PER_HOUR: '10000',
+};
+
+async function serve(metroHost: string): Promise<Listening> {
+  const settings = readSettings({ ...DEFAULTS, ...process.env, DATABASE_URL: localDatabaseUrl });
+  await createDatabaseIfMissing(settings.databaseUrl);
+
+  let isSeeding = true;
+  const inbox = createCodeInbox(({ to, code }) => {
+    if (!isSeeding) console.log(`Sign-in code for ${to}: ${code}`);
+  });
+  const server = await createServer(settings, { clock: systemClock, codeSender: inbox });
+  serveDevPage(server.http, inbox);
+  await proxyToMetro(server.http, metroHost);
+  const origin = await server.listen();
+
+  if (!(await isDemoSeeded(server.pool))) await seedDemo(origin, inbox);
+  inbox.codes.length = 0;
+  isSeeding = false;
+  return { port: Number(new URL(origin).port || 80) };
+}
+
+try {
+  process.send?.(await serve(String(process.argv[2])));
+} catch (error) {
+  console.error(startupAdvice(error) ?? error);
+  process.exit(1);
+}

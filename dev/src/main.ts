@@ -1,0 +1,30 @@
+import { APP_DIRECTORY } from '@friends/app/scripts/expo';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import getPort from 'get-port';
+import { renderUnicodeCompact } from 'uqr';
+import { reachableOrigin } from './devServer/addresses';
+import { startMetro } from './devServer/metro';
+import { superviseServer } from './devServer/superviseServer';
+
+const { phone } = parseArgs({ options: { phone: { type: 'boolean', default: false } } }).values;
+
+// Exiting runs the handlers that stop the server and Metro; dying of a signal would not.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+
+const host = process.env.HOST || (phone ? '0.0.0.0' : '127.0.0.1');
+const metroPort = await getPort({ host: '127.0.0.1' });
+const { port } = await superviseServer({ host, metroPort });
+const origin = reachableOrigin(host, port);
+
+console.log('Building the app. The first time takes a minute.');
+const phoneLink = await startMetro({
+  project: phone ? APP_DIRECTORY : join(import.meta.dirname, '../app'),
+  port: metroPort,
+  phoneServer: phone ? origin : undefined,
+});
+
+console.log(`\nFriend Group Social is ready at ${origin}`);
+console.log(`Demo people and sign-in codes:  ${origin}/dev\n`);
+if (phoneLink)
+  console.log(`Scan this to open a development build:\n${renderUnicodeCompact(phoneLink)}\n${phoneLink}\n`);

@@ -1,0 +1,15 @@
+import { readPhones } from './phone';
+import type { Reader } from './Reader';
+
+const readers: Reader[] = [readPhones];
+
+const [kind, ...args] = process.argv.slice(2);
+const reader = readers.find((known) => known.kind === kind);
+
+if (reader?.parameters.length === args.length) {
+  for await (const result of reader.read(args)) console.log(JSON.stringify(result));
+} else {
+  const usages = readers.map((known) => `  npm run -s read -- ${known.kind} ${known.parameters.join(' ')}`);
+  console.error(['Use one of:', ...usages].join('\n'));
+  process.exitCode = 2;
+}

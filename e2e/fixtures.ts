@@ -1,0 +1,54 @@
+import { startTestServer } from '@friends/dev/harness/testServer';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { webRoot } from './playwright.config';
+
+interface Fixtures {
+  /** The directory of the production build. */
+  webRoot: string;
+  /** The real server on a database of this test's own. `page.goto('/')` opens its app. */
+  server: Awaited<ReturnType<typeof startTestServer>>;
+  /** A blank page in a fresh browser with nothing stored, as on another person's device. */
+  newPage: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Waits for a code sent to this address that it has not given before. */
+  codeFor: (address: string) => Promise<string>;
+}
+
+export const test = base.extend<Fixtures>({
+  webRoot,
+
+  server: async ({ webRoot }, provide) => {
+    const server = await startTestServer({ webRoot });
+    await provide(server);
+    await server.dispose();
+  },
+
+  baseURL: ({ server }, provide) => provide(server.origin),
+
+  newPage: async ({ browser, baseURL }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ baseURL, ...options });
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  codeFor: async ({ server }, provide) => {
+    const given = new Set();
+    await provide(async (address) => {
+      const newest = () => server.inbox.codes.find(({ to }) => to === address);
+      await expect.poll(() => newest() && !given.has(newest()), `a code for ${address}`).toBe(true);
+      given.add(newest());
+      return newest()!.code;
+    });
+  },
+});
+
+export { expect };
