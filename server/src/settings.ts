@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import ipaddr from 'ipaddr.js';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { StartupProblem } from './StartupProblem';
@@ -14,6 +13,7 @@ const listOf = (isValid: (item: string) => boolean, wanted: string): z.ZodType<s
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
     .refine((items) => items.length > 0 && items.every(isValid), wanted);
 
+const Network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const Count = wholeNumber(1, 1_000_000_000);
 
 const Server = z
@@ -22,7 +22,10 @@ const Server = z
       .string('the address of a PostgreSQL database, such as postgres://localhost/friends')
       .regex(/^postgres(ql)?:\/\//)
       // An address with a user and no host, as for a Unix socket, is PostgreSQL's but not a URL.
-      .refine((url) => URL.canParse(url.replace('@/', '@localhost/'))),
+      .refine(
+        (url) => URL.canParse(url.replace('@/', '@localhost/')),
+        'a valid URL, with any / ? or # in its password percent-encoded',
+      ),
     SERVER_SECRET: z
       .string('at least 32 random characters, such as the output of `openssl rand -hex 32`')
       .min(32),
@@ -36,7 +39,7 @@ const Server = z
       )
       .default('info'),
     TRUSTED_PROXIES: listOf(
-      (item) => ipaddr.isValid(item) || ipaddr.isValidCIDR(item),
+      (item) => Network.safeParse(item).success && !item.endsWith('/0'),
       'a list of IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
     ).default([]),
     CODES_PER_CALLER_PER_HOUR: Count.default(30),

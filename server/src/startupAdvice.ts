@@ -13,7 +13,7 @@ export function startupAdvice(error: unknown): string | undefined {
 
 function listeningAdvice(error: Error): string | undefined {
   if ('hostname' in error && errorCode(error)) {
-    return `The host "${String(error.hostname)}" was not found: correct it in DATABASE_URL or HOST.`;
+    return 'A host name was not found: correct it in DATABASE_URL or HOST.';
   }
   if (!('syscall' in error) || error.syscall !== 'listen') return undefined;
   const port = 'port' in error ? `Port ${String(error.port)}` : 'The port';

@@ -23,7 +23,7 @@ export function readRecipient({ channel, address: typed, region }: Address): Rec
 }
 
 function readEmail(typed: string): string | undefined {
-  const text = plainCharacters(typed).toLowerCase();
+  const text = plainCharacters(typed).toLowerCase().replaceAll('’', "'");
   // Mail programs copy an address as "Ana <ana@example.org>" or "mailto:ana@example.org".
   const bare = /^[^<>]*<([^<>]*)>$/.exec(text)?.[1] ?? text.replace(/^mailto:/, '');
   const [, name, domain] = /^([^@]+)@([\p{L}\p{M}\p{N}.-]+)$/u.exec(bare) ?? [];
