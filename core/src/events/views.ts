@@ -5,7 +5,7 @@ import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { HOUR } from '../time/durations';
 import { type Occurrence, occurrencesOf } from './occurrences';
-import { type Answer, Event, type EventRow, Rsvp, rsvpId } from './rows';
+import { Answer, Event, type EventRow, Rsvp, rsvpId } from './rows';
 
 /** How long an event without an end counts as still going on. */
 const OPEN_ENDED_MS = 3 * HOUR;
@@ -47,4 +47,21 @@ export function guestsOf(reader: Reader, { group, event, occurrence }: Plan): Gu
       answer: reader.get(Rsvp, event.space, rsvpId(event.id, occurrence.key, personId))?.data.answer ?? null,
     }))
     .sort((a, b) => rank(a) - rank(b));
+}
+
+/** Not over and not cancelled, earliest first. */
+export function upcomingPlans(reader: Reader, groups: readonly GroupRow[], now: number): Plan[] {
+  return plansIn(reader, groups).filter(
+    (plan) => !plan.event.data.cancelled && !isOver(plan.occurrence, now),
+  );
+}
+
+export function eventOf(reader: Reader, groupId: string, eventId: string): EventRow | undefined {
+  return reader.get(Event, mainSpace(groupId), eventId);
+}
+
+export function planOf(reader: Reader, group: GroupRow, eventId: string, key: string): Plan | undefined {
+  const event = eventOf(reader, group.id, eventId);
+  const occurrence = event && occurrencesOf(event).find((each) => each.key === key);
+  return event && occurrence && { group, event, occurrence };
 }

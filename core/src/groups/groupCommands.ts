@@ -13,7 +13,10 @@ import { Purpose, startingTools, Tool } from './tools';
 
 export const UNDO_DELETE_MS = 30 * DAY;
 
-export const purgeGroupJob = defineJob({ name: 'purgeGroup', payload: InGroup.extend({ actor: PersonId }) });
+export const purgeGroupJob = defineJob({
+  name: 'purgeGroup',
+  payload: InGroup.extend({ actor: PersonId, deletedAt: z.int() }),
+});
 
 export const createGroup = defineCommand({
   name: 'createGroup',
@@ -90,7 +93,7 @@ export const deleteGroup = defineCommand({
     if (!group) return 'not_found';
     tx.update(Group, group, { deleted: { by: tx.actor, at: tx.now } });
     announce(tx, groupId, 'groupDeleted', tx.actor);
-    tx.enqueue(purgeGroupJob, { groupId, actor: tx.actor }, tx.now + UNDO_DELETE_MS);
+    tx.enqueue(purgeGroupJob, { groupId, actor: tx.actor, deletedAt: tx.now }, tx.now + UNDO_DELETE_MS);
   },
 });
 
@@ -109,17 +112,15 @@ export const restoreGroup = defineCommand({
   },
 });
 
-/** Refused with `not_allowed` while the deletion can still be undone. */
+/** Does nothing if that deletion was undone, even if the group has been deleted again since. */
 export const purgeGroup = defineCommand({
   name: 'purgeGroup',
-  input: InGroup,
+  input: InGroup.extend({ deletedAt: z.int() }),
   serverOnly: true,
   homes: groupHome,
   allow: anyone,
-  run({ groupId }, tx) {
-    const deleted = groupOf(tx, groupId)?.data.deleted;
-    if (!deleted) return 'not_found';
-    if (tx.now < deleted.at + UNDO_DELETE_MS) return 'not_allowed';
+  run({ groupId, deletedAt }, tx) {
+    if (groupOf(tx, groupId)?.data.deleted?.at !== deletedAt) return 'not_found';
     tx.eraseHome(groupId);
   },
 });

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { openInvite } from './inviteCommands';
+import type { Reader } from '../sync/source';
+import { mainSpace } from '../sync/space';
+import { isInviteOpen } from './access';
+import { type OfInvite, openInvite } from './inviteCommands';
+import { activeMembers, groupOf, Invite } from './rows';
 import type { Purpose } from './tools';
+import { personIn } from './views';
 
 const WithToken = z.object({ token: z.string().max(200) });
 
@@ -12,6 +17,25 @@ export interface InvitePreview {
   invitedBy: string;
   memberCount: number;
   needsApproval: boolean;
+}
+
+/** All that someone who holds the link learns before joining. */
+export function previewInvite(
+  reader: Reader,
+  { groupId, inviteId }: OfInvite,
+  now: number,
+): InvitePreview | undefined {
+  const group = groupOf(reader, groupId)?.data;
+  const invite = reader.get(Invite, mainSpace(groupId), inviteId);
+  if (!group || !invite || !isInviteOpen(reader, groupId, invite, now)) return undefined;
+  return {
+    groupId,
+    groupName: group.name,
+    purpose: group.purpose,
+    invitedBy: personIn(reader, groupId, invite.data.createdBy).name,
+    memberCount: activeMembers(reader, groupId).length,
+    needsApproval: group.needsApproval,
+  };
 }
 
 /** Pass a new id to make an invite, or the id of one's own open invite to get its link again. */

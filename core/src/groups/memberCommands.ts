@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
+import { spreadProfileJob } from '../people/commands';
 import { profileOf } from '../people/rows';
 import { defineCommand } from '../sync/command';
 import { admins, groupHome, InGroup, membersOfAnyState } from './access';
@@ -55,8 +56,10 @@ export const answerJoinRequest = defineCommand({
   run({ groupId, personId, approve }, tx) {
     const applicant = memberOf(tx, groupId, personId);
     if (applicant?.data.status !== 'requested') return 'not_found';
-    if (approve) return admit(tx, groupId, applicant.data);
-    tx.update(Member, applicant, { status: 'declined' });
+    if (!approve) return tx.update(Member, applicant, { status: 'declined' });
+    // They may have changed their name while waiting.
+    tx.enqueue(spreadProfileJob, { personId });
+    return admit(tx, groupId, applicant.data);
   },
 });
 

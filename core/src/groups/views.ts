@@ -2,6 +2,7 @@ import type { PersonId } from '../ids';
 import type { Person } from '../people/person';
 import type { Reader, View } from '../sync/source';
 import { mainSpace } from '../sync/space';
+import { DAY } from '../time/durations';
 import { isInviteOpen } from './access';
 import { UNDO_DELETE_MS } from './groupCommands';
 import { Group, type GroupRow, Invite, type InviteRow, Member, memberOf, type MemberRow } from './rows';
@@ -42,4 +43,27 @@ export function openInvites(reader: Reader, groupId: string, now: number): Invit
   return reader
     .list(Invite, mainSpace(groupId))
     .filter((invite) => isInviteOpen(reader, groupId, invite, now));
+}
+
+export function myGroupsWith(tool: Tool, view: View, me: PersonId, toolsOff: readonly string[]): GroupRow[] {
+  return myGroups(view, me).filter((group) => shownTools(group, toolsOff).includes(tool));
+}
+
+/** An invite to hand out again instead of making another. It leaves its receiver at least a day. */
+export function reusableInvite(
+  reader: Reader,
+  groupId: string,
+  like: Pick<InviteRow['data'], 'createdBy' | 'withHistory'>,
+  now: number,
+): InviteRow | undefined {
+  // A link from before someone was turned away would not let them back in.
+  const turnedAway = reader
+    .list(Member, mainSpace(groupId))
+    .filter(({ data }) => data.status === 'removed' || data.status === 'declined');
+  return openInvites(reader, groupId, now + DAY).find(
+    ({ data, born }) =>
+      data.createdBy === like.createdBy &&
+      data.withHistory === like.withHistory &&
+      turnedAway.every((member) => born > member.seq),
+  );
 }

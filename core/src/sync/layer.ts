@@ -22,6 +22,10 @@ export class Layer implements Source {
     kind.lastSorts.set(row.parent, Math.max(kind.lastSorts.get(row.parent) ?? 0, row.sort));
   }
 
+  clear(): void {
+    this.spaces.clear();
+  }
+
   /** The last version of each row written. */
   written(): StoredRow[] {
     const written: StoredRow[] = [];

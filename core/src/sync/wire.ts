@@ -60,6 +60,7 @@ export interface Page {
 
 export interface SpaceChange {
   space: SpaceId;
+  floor: number;
   from: Version;
   to: Version;
   rows: StoredRow[];
@@ -94,6 +95,8 @@ export const pullEndpoint = defineEndpoint('/api/sync/pull', PullRequest).answer
 export const PageRequest = z.object({
   thread: z.object({ space: Space, kind: Name, parent: Name }),
   before: z.object({ sort: Count, id: Name }),
+  /** As the device knows it. If it has changed, the page would not fit what the device holds. */
+  floor: Count,
 });
 export type PageRequest = z.infer<typeof PageRequest>;
 export const pageEndpoint = defineEndpoint('/api/sync/page', PageRequest).answers<Page>();

@@ -1,0 +1,50 @@
+import { getOrCreate } from '@friends/core/collections';
+import { byPosition, type Position, type RowRef, type StoredRow, threadKey } from '@friends/core/sync/row';
+import type { ListRef } from '@friends/core/sync/source';
+import type { Cursor } from '@friends/core/sync/wire';
+import type { History } from './types';
+
+/** How much of a paged thread is in memory: every row from `oldest` on. */
+export interface Window {
+  history: History;
+  oldest?: Position;
+}
+
+interface KindRows {
+  byId: Map<string, StoredRow>;
+  byParent: Map<string, Map<string, StoredRow>>;
+}
+
+/** One space's confirmed rows in memory. A reset replaces it, which is how late pages are told apart. */
+export class HeldSpace {
+  readonly windows = new Map<string, Window>();
+  private readonly kinds = new Map<string, KindRows>();
+
+  constructor(
+    public cursor: Cursor,
+    /** Whether threads without a window may have rows that are only on disk. */
+    readonly isFromDisk: boolean,
+  ) {}
+
+  /** Returns the newer of this row and the one held. */
+  keep(row: StoredRow): StoredRow {
+    const kind = getOrCreate(this.kinds, row.kind, () => ({ byId: new Map(), byParent: new Map() }));
+    const held = kind.byId.get(row.id);
+    if (held && held.seq >= row.seq) return held;
+    kind.byId.set(row.id, row);
+    getOrCreate(kind.byParent, row.parent, () => new Map()).set(row.id, row);
+    return row;
+  }
+
+  row({ kind, id }: RowRef): StoredRow | undefined {
+    return this.kinds.get(kind)?.byId.get(id);
+  }
+
+  rows({ space, kind, parent }: ListRef): StoredRow[] {
+    if (parent === undefined) return [...(this.kinds.get(kind)?.byId.values() ?? [])];
+    const rows = [...(this.kinds.get(kind)?.byParent.get(parent)?.values() ?? [])];
+    // An edit can bring a row from far before the window. It stays out of sight until its page loads.
+    const oldest = this.windows.get(threadKey({ space, kind, parent }))?.oldest;
+    return oldest ? rows.filter((row) => byPosition(row, oldest) >= 0) : rows;
+  }
+}

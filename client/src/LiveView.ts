@@ -1,0 +1,42 @@
+import type { Kind, Row } from '@friends/core/sync/row';
+import { Reader, type View } from '@friends/core/sync/source';
+import type { SpaceId } from '@friends/core/sync/space';
+import type { Changes } from './Changes';
+import type { Optimistic } from './Optimistic';
+import type { Pager } from './Pager';
+
+/** Reads that a `computed` or `effect` follows. */
+export class LiveView extends Reader implements View {
+  constructor(
+    private readonly optimistic: Optimistic,
+    private readonly changes: Changes,
+    private readonly pager: Pager,
+  ) {
+    super(optimistic.layer);
+  }
+
+  override get<Data extends object>(kind: Kind<Data>, space: SpaceId, id: string): Row<Data> | undefined {
+    this.follow(kind, space);
+    return super.get(kind, space, id);
+  }
+
+  override list<Data extends object>(kind: Kind<Data>, space: SpaceId, parent?: string): Row<Data>[] {
+    this.follow(kind, space, parent);
+    return super.list(kind, space, parent);
+  }
+
+  override lastSort(kind: Kind, space: SpaceId, parent: string): number {
+    this.follow(kind, space, parent);
+    return super.lastSort(kind, space, parent);
+  }
+
+  all<Data extends object>(kind: Kind<Data>): Row<Data>[] {
+    this.changes.follow(kind.name);
+    return this.optimistic.spaces().flatMap((space) => super.list(kind, space));
+  }
+
+  private follow(kind: Kind, space: SpaceId, parent?: string): void {
+    this.changes.follow(kind.name, space);
+    if (kind.paged && parent !== undefined) this.pager.open({ space, kind: kind.name, parent });
+  }
+}

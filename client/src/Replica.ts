@@ -1,0 +1,56 @@
+import { type RowRef, type StoredRow, type Thread, threadKey } from '@friends/core/sync/row';
+import type { ListRef, Source } from '@friends/core/sync/source';
+import type { SpaceId } from '@friends/core/sync/space';
+import type { Cursor, PulledSpace } from '@friends/core/sync/wire';
+import { Changes } from './Changes';
+import { HeldSpace } from './HeldSpace';
+import type { StoredState } from './StoredReplica';
+
+/** The confirmed rows in memory. */
+export class Replica implements Source {
+  readonly changes = new Changes();
+  readonly spaces = new Map<SpaceId, HeldSpace>();
+
+  constructor({ cursors, rows }: StoredState) {
+    for (const cursor of cursors) this.spaces.set(cursor.space, new HeldSpace(cursor, true));
+    for (const row of rows) this.spaces.get(row.space)?.keep(row);
+  }
+
+  cursor(space: SpaceId): Cursor | undefined {
+    return this.spaces.get(space)?.cursor;
+  }
+
+  cursors(): Cursor[] {
+    return [...this.spaces.values()].map((held) => held.cursor);
+  }
+
+  apply({ cursor, reset, rows, edges }: PulledSpace): void {
+    if (reset) this.drop(cursor.space);
+    const held = this.spaces.get(cursor.space) ?? new HeldSpace(cursor, false);
+    this.spaces.set(cursor.space, held);
+    held.cursor = cursor;
+    for (const edge of edges) held.windows.set(threadKey(edge), { history: 'hasOlder', oldest: edge });
+    for (const row of rows) held.keep(row);
+    for (const kind of new Set(rows.map((row) => row.kind))) this.changes.announce(kind, cursor.space);
+  }
+
+  drop(space: SpaceId): void {
+    if (this.spaces.delete(space)) this.changes.announceAll();
+  }
+
+  row(ref: RowRef): StoredRow | undefined {
+    return this.spaces.get(ref.space)?.row(ref);
+  }
+
+  rows(ref: ListRef): StoredRow[] {
+    return this.spaces.get(ref.space)?.rows(ref) ?? [];
+  }
+
+  head(space: SpaceId): number {
+    return this.cursor(space)?.seq ?? 0;
+  }
+
+  lastSort(thread: Thread): number {
+    return this.rows(thread).reduce((last, row) => Math.max(last, row.sort), 0);
+  }
+}

@@ -1,0 +1,133 @@
+import type { Model } from '@friends/core/sync/model';
+import { byPosition, type Position, type StoredRow, type Thread } from '@friends/core/sync/row';
+import type { SpaceId } from '@friends/core/sync/space';
+import { type Cursor, type Page, PAGE_SIZE, type PulledSpace } from '@friends/core/sync/wire';
+import type { StoreTransaction } from './ports';
+import { type StoreKeys, under } from './storeKeys';
+
+export interface SpaceUpdate extends PulledSpace {
+  /** Where this tab stood before it. */
+  previous: Cursor | undefined;
+}
+
+export interface StoredState {
+  cursors: Cursor[];
+  rows: StoredRow[];
+  toolsOff: string[] | undefined;
+}
+
+export const isSameCursor = (a: Cursor | undefined, b: Cursor | undefined): boolean =>
+  a?.seq === b?.seq && a?.commit === b?.commit && a?.floor === b?.floor;
+
+/** The replica on disk. Browser tabs share it, so every write first checks where it stands. */
+export class StoredReplica {
+  constructor(
+    private readonly keys: StoreKeys,
+    private readonly model: Model,
+  ) {}
+
+  /** All but the paged rows. */
+  async read(tx: StoreTransaction): Promise<StoredState> {
+    const toolsOff = await tx.get(this.keys.toolsOff);
+    const rows: StoredRow[] = (await tx.values(under(this.keys.rows))).map((text) => JSON.parse(text));
+    // An older app kept rows of a kind it did not know here, and this one knows that they are paged.
+    const misplaced = rows.filter((row) => this.isPaged(row));
+    await this.putRows(tx, misplaced);
+    for (const row of misplaced) await tx.delete(this.keys.row(row));
+    return { cursors: await this.cursors(tx), rows, toolsOff: toolsOff && JSON.parse(toolsOff) };
+  }
+
+  /** Returns false, and writes nothing, if the disk is behind this tab and so can't take the changes. */
+  async write(tx: StoreTransaction, updates: readonly SpaceUpdate[]): Promise<boolean> {
+    const needed: SpaceUpdate[] = [];
+    for (const update of updates) {
+      const stored = await this.cursor(tx, update.cursor.space);
+      if (update.reset || isSameCursor(stored, update.previous)) needed.push(update);
+      else if (!hasReached(stored, update.cursor)) return false;
+    }
+    for (const { cursor, reset, rows, edges } of needed) {
+      if (reset) await this.drop(tx, cursor.space);
+      await this.putRows(tx, rows);
+      await tx.put([
+        ...edges.map((edge) => [this.keys.edge(edge), JSON.stringify(edge)] as const),
+        [this.keys.cursor(cursor.space), JSON.stringify(cursor)],
+      ]);
+    }
+    return true;
+  }
+
+  /** What a pull says besides changes: no other space may be kept. */
+  async writeStanding(
+    tx: StoreTransaction,
+    readable: ReadonlySet<SpaceId>,
+    toolsOff: string[],
+  ): Promise<void> {
+    for (const { space } of await this.cursors(tx)) if (!readable.has(space)) await this.drop(tx, space);
+    await tx.put([[this.keys.toolsOff, JSON.stringify(toolsOff)]]);
+  }
+
+  /** Undefined if only the server has the page. */
+  async readPage(
+    tx: StoreTransaction,
+    thread: Thread,
+    before: Position,
+    held: Cursor,
+  ): Promise<Page | undefined> {
+    if (!hasReached(await this.cursor(tx, thread.space), held)) return undefined;
+    const edge = await this.edge(tx, thread);
+    if (edge && byPosition(edge, before) >= 0) return undefined;
+    const from = edge ? this.keys.pagedRow(thread, edge) : under(this.keys.thread(thread)).from;
+    const texts = await tx.lastValues({ from, to: this.keys.pagedRow(thread, before) }, PAGE_SIZE + 1);
+    const rows: StoredRow[] = texts.slice(0, PAGE_SIZE).map((text) => JSON.parse(text));
+    return { rows, hasOlder: texts.length > PAGE_SIZE || edge !== undefined };
+  }
+
+  /** Keeps a page from the server if it joins on to what is stored. */
+  async writePage(
+    tx: StoreTransaction,
+    thread: Thread,
+    before: Position,
+    held: Cursor,
+    page: Page,
+  ): Promise<void> {
+    if (!isSameCursor(await this.cursor(tx, thread.space), held)) return;
+    if ((await this.edge(tx, thread))?.id !== before.id) return;
+    await this.putRows(tx, page.rows);
+    const { sort, id } = page.rows.at(-1) ?? before;
+    if (page.hasOlder) await tx.put([[this.keys.edge(thread), JSON.stringify({ sort, id })]]);
+    else await tx.delete(this.keys.edge(thread));
+  }
+
+  private isPaged(row: StoredRow): boolean {
+    return this.model.kinds.get(row.kind)?.paged === true;
+  }
+
+  private async putRows(tx: StoreTransaction, rows: readonly StoredRow[]): Promise<void> {
+    const keyOf = (row: StoredRow): string =>
+      this.isPaged(row) ? this.keys.pagedRow(row, row) : this.keys.row(row);
+    if (rows.length > 0) await tx.put(rows.map((row) => [keyOf(row), JSON.stringify(row)]));
+  }
+
+  private async drop(tx: StoreTransaction, space: SpaceId): Promise<void> {
+    await tx.delete(this.keys.cursor(space));
+    for (const range of this.keys.contentsOf(space)) await tx.deleteRange(range);
+  }
+
+  private async cursors(tx: StoreTransaction): Promise<Cursor[]> {
+    return (await tx.values(under(this.keys.cursors))).map((text) => JSON.parse(text));
+  }
+
+  private async cursor(tx: StoreTransaction, space: SpaceId): Promise<Cursor | undefined> {
+    const text = await tx.get(this.keys.cursor(space));
+    return text && JSON.parse(text);
+  }
+
+  private async edge(tx: StoreTransaction, thread: Thread): Promise<Position | undefined> {
+    const text = await tx.get(this.keys.edge(thread));
+    return text && JSON.parse(text);
+  }
+}
+
+function hasReached(stored: Cursor | undefined, cursor: Cursor): boolean {
+  return isSameCursor(stored, cursor) || (stored?.floor === cursor.floor && stored.seq > cursor.seq);
+}

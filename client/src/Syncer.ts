@@ -1,0 +1,123 @@
+import { MAX_PULL_ITEMS, pullEndpoint, pushEndpoint, type ServerMessage } from '@friends/core/sync/wire';
+import type { Clock } from '@friends/core/time/clock';
+import { signal } from '@preact/signals-core';
+import { InFlight } from './InFlight';
+import type { Intake } from './Intake';
+import { Link } from './Link';
+import type { Outbox } from './Outbox';
+import type { Socket, SocketListener } from './ports';
+import type { Call } from './types';
+
+interface SyncerParts {
+  outbox: Outbox;
+  intake: Intake;
+  clock: Clock;
+  call: Call;
+  dial: (listener: SocketListener) => Socket;
+}
+
+/** Decides when to pull and when to send, over the socket or, without one, over HTTP. */
+export class Syncer {
+  readonly connection = signal<'connecting' | 'online' | 'offline'>('connecting');
+  private readonly link: Link;
+  private readonly inFlight: InFlight;
+  private pulling: Promise<void> | undefined;
+  private nextPull: Promise<void> | undefined;
+  /** What arrived during a pull: it may be newer than the pull's snapshot. */
+  private readonly heldBack: ServerMessage[] = [];
+  private isPosting = false;
+  private isClosed = false;
+
+  constructor(private readonly parts: SyncerParts) {
+    this.inFlight = new InFlight(parts.clock, () => this.send());
+    const startOver = (): void => {
+      this.inFlight.forget();
+      // A database may be restored between two sockets, so the old one's frames are not to be trusted.
+      this.heldBack.length = 0;
+      void this.pull();
+    };
+    this.link = new Link(parts.dial, parts.clock, {
+      onOpen: startOver,
+      onDown: startOver,
+      onMessage: (message) => this.hear(message),
+    });
+  }
+
+  refresh(): Promise<void> {
+    if (!this.isClosed) this.link.connect();
+    return this.pull();
+  }
+
+  send(): void {
+    // During a pull, a command could land in its snapshot without being asked after, and so show twice.
+    if (this.isClosed || this.pulling || this.connection.peek() !== 'online') return;
+    if (!this.link.isOpen) return void this.post();
+    const commands = this.inFlight.take(this.parts.outbox.waiting.peek());
+    if (commands.length > 0) this.link.send(JSON.stringify({ commands }));
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.link.close();
+    this.inFlight.close();
+  }
+
+  private hear(message: ServerMessage): void {
+    const { intake, outbox } = this.parts;
+    if (this.pulling) return void this.heldBack.push(message);
+    const isInStep =
+      message.type === 'frame'
+        ? intake.takeFrame(message)
+        : message.type === 'heartbeat'
+          ? !intake.isBehind(message.cursors, message.toolsOff) &&
+            !this.inFlight.hasOverdue(outbox.waiting.peek())
+          : message.type !== 'pull';
+    if (isInStep) this.send();
+    else void this.pull();
+  }
+
+  /** Resolves after a pull that started no earlier than this call. */
+  private pull(): Promise<void> {
+    if (this.pulling) {
+      return (this.nextPull ??= this.pulling.then(() => {
+        this.nextPull = undefined;
+        return this.pulling ?? this.pull();
+      }));
+    }
+    return (this.pulling = this.pullOnce().finally(() => {
+      this.pulling = undefined;
+      for (const message of this.heldBack.splice(0)) if (!this.isClosed) this.hear(message);
+      if (!this.nextPull) this.send();
+    }));
+  }
+
+  private async pullOnce(): Promise<void> {
+    const { outbox, intake, call } = this.parts;
+    if (this.isClosed) return;
+    const fromOtherTabs = await outbox.readOthers();
+    const pending = [...fromOtherTabs, ...outbox.waiting.peek()]
+      .sort((a, b) => a.order - b.order)
+      .slice(0, MAX_PULL_ITEMS)
+      .map(({ id }) => id);
+    const pulled = await call(pullEndpoint, { cursors: intake.cursorsToPullFrom(), pending });
+    if (this.isClosed) return;
+
+    if (pulled.ok) intake.takePull(pulled.value, fromOtherTabs);
+    else this.heldBack.length = 0;
+    this.connection.value = pulled.ok ? 'online' : 'offline';
+    // Reconnecting is what retries a pull.
+    if (!pulled.ok && this.link.isOpen && !this.nextPull) this.link.drop();
+  }
+
+  private async post(): Promise<void> {
+    const commands = this.isPosting ? [] : this.inFlight.take(this.parts.outbox.waiting.peek());
+    if (commands.length === 0) return;
+    this.isPosting = true;
+    const pushed = await this.parts.call(pushEndpoint, { commands });
+    this.isPosting = false;
+    if (pushed.ok) return this.pull();
+    if (this.link.isOpen) return;
+    this.inFlight.forget();
+    this.connection.value = 'offline';
+  }
+}

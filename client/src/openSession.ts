@@ -1,0 +1,86 @@
+import type { Refusal } from '@friends/core/refusal';
+import type { Model } from '@friends/core/sync/model';
+import { SOCKET_PATH } from '@friends/core/sync/wire';
+import { batch, computed, signal } from '@preact/signals-core';
+import { type Credentials, pathAs } from './call';
+import { Intake } from './Intake';
+import { LiveView } from './LiveView';
+import { Optimistic } from './Optimistic';
+import { Outbox, readOutbox } from './Outbox';
+import { Pager } from './Pager';
+import type { ClientPorts } from './ports';
+import { Replica } from './Replica';
+import { StoredReplica } from './StoredReplica';
+import { StoreKeys } from './storeKeys';
+import { Syncer } from './Syncer';
+import type { Call, Session } from './types';
+
+export interface OpenSession extends Session {
+  close(): void;
+}
+
+/** Opens from the disk alone; syncing starts in the background. */
+export async function openSession(
+  ports: ClientPorts,
+  model: Model,
+  credentials: Credentials,
+  call: Call,
+): Promise<OpenSession> {
+  const { store, clock, network } = ports;
+  const keys = new StoreKeys(credentials.personId);
+  const stored = new StoredReplica(keys, model);
+  const [state, entries] = await store.transact(
+    async (tx) => [await stored.read(tx), await readOutbox(tx, keys)] as const,
+  );
+
+  const replica = new Replica(state);
+  const outbox = new Outbox(store, keys, entries);
+  const optimistic = new Optimistic(replica, model, credentials.personId);
+  const toolsOff = signal<readonly string[] | undefined>(state.toolsOff);
+  const replay = (): void => optimistic.replay(outbox.waiting.peek());
+  const pager = new Pager({ replica, stored, store, call, onLoaded: replay });
+  const syncer = new Syncer({
+    outbox,
+    clock,
+    call,
+    intake: new Intake({ replica, stored, store, outbox, optimistic, toolsOff }),
+    dial: (listener) => network.connect(pathAs(SOCKET_PATH, credentials), credentials.token, listener),
+  });
+
+  function queue(name: string, given: unknown, replaces?: string): Refusal | undefined {
+    const command = model.commands.get(name);
+    const parsed = command?.input.safeParse(given);
+    if (!command || !parsed?.success) return command ? 'invalid' : 'unknown_command';
+    const envelope = { id: ports.newId(), name, input: parsed.data, at: clock.now() };
+    return batch(() => {
+      const refusal = optimistic.add(envelope);
+      if (refusal) return refusal;
+      outbox.add(envelope, command.mergeKey && `${name} ${command.mergeKey(parsed.data)}`, replaces);
+      syncer.send();
+      return undefined;
+    });
+  }
+
+  replay();
+  void syncer.refresh();
+  return {
+    personId: credentials.personId,
+    view: new LiveView(optimistic, replica.changes, pager),
+    isLoaded: computed(() => toolsOff.value !== undefined),
+    connection: syncer.connection,
+    toolsOff: computed(() => toolsOff.value ?? []),
+    pendingCount: computed(() => outbox.waiting.value.filter((entry) => !entry.mergeKey).length),
+    notSent: outbox.refused,
+    hasUnsaved: outbox.hasUnsaved,
+    run: (command, input) => queue(command.name, input),
+    retry(id) {
+      const entry = outbox.refused.peek().find((each) => each.id === id);
+      return entry ? queue(entry.name, entry.input, id) : 'not_found';
+    },
+    discard: (id) => outbox.discard(id),
+    history: (thread) => pager.history(thread),
+    loadOlder: (thread) => pager.loadOlder(thread),
+    refresh: () => syncer.refresh(),
+    close: () => syncer.close(),
+  };
+}

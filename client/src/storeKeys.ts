@@ -1,0 +1,56 @@
+import { type Position, rowKey, type RowRef, type Thread, threadKey } from '@friends/core/sync/row';
+import type { SpaceId } from '@friends/core/sync/space';
+import type { KeyRange } from './ports';
+
+/** Every key that starts with `prefix|`. */
+export const under = (prefix: string): KeyRange => ({ from: `${prefix}|`, to: `${prefix}}` });
+
+/** Holds the id of whoever is signed in. */
+export const SIGNED_IN_KEY = 'signedIn';
+
+/** Where one person's data lies in the device store. Changing the outbox's layout needs a migration. */
+export class StoreKeys {
+  readonly replica: string;
+  readonly outbox: string;
+  readonly cursors: string;
+  readonly rows: string;
+  /** Absent until the first pull. */
+  readonly toolsOff: string;
+
+  constructor(personId: string) {
+    this.replica = `replica|${personId}`;
+    this.outbox = `outbox|${personId}`;
+    this.cursors = `${this.replica}|cursor`;
+    this.rows = `${this.replica}|row`;
+    this.toolsOff = `${this.replica}|toolsOff`;
+  }
+
+  command(id: string): string {
+    return `${this.outbox}|${id}`;
+  }
+
+  cursor(space: SpaceId): string {
+    return `${this.cursors}|${space}`;
+  }
+
+  row(ref: RowRef): string {
+    return `${this.rows}|${rowKey(ref)}`;
+  }
+
+  /** Paged rows lie apart from the rest, so that start-up does not read them. */
+  thread(thread: Thread): string {
+    return `${this.replica}|paged|${threadKey(thread)}`;
+  }
+
+  pagedRow(thread: Thread, { sort, id }: Position): string {
+    return `${this.thread(thread)}|${String(sort).padStart(16, '0')}|${id}`;
+  }
+
+  edge(thread: Thread): string {
+    return `${this.replica}|edge|${threadKey(thread)}`;
+  }
+
+  contentsOf(space: SpaceId): KeyRange[] {
+    return ['row', 'paged', 'edge'].map((part) => under(`${this.replica}|${part}|${space}`));
+  }
+}

@@ -1,0 +1,26 @@
+import type { Pool } from 'pg';
+import type { CodeInbox } from '../codeInbox';
+import { Device } from '../harness/Device';
+import { seedChat } from './chat';
+import { seedEvents } from './events';
+import { seedGroups } from './groups';
+import { demoPeople } from './people';
+
+export async function isDemoSeeded(pool: Pool): Promise<boolean> {
+  const { rows } = await pool.query('select from accounts where email = $1', [demoPeople[0]?.email]);
+  return rows.length > 0;
+}
+
+/** Makes the demo circle as its people would: signed in, through the real client and commands. */
+export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> {
+  const devices = await Promise.all(
+    demoPeople.map(({ name, email }) => Device.signIn(origin, inbox, name, { email })),
+  );
+  const [ana, bo, cleo, dev, eli] = devices;
+  if (!ana || !bo || !cleo || !dev || !eli) throw new Error('The demo needs five people');
+
+  const circle = await seedGroups({ ana, bo, cleo, dev, eli });
+  await seedEvents(circle);
+  await seedChat(circle);
+  await Promise.all(devices.map((device) => device.client.signOut()));
+}

@@ -1,0 +1,61 @@
+import type { Network, Socket, SocketListener } from '@friends/client/ports';
+
+type Response = Awaited<ReturnType<Network['post']>>;
+
+/** A real network with faults that a test can switch on. */
+export class FaultyNetwork implements Network {
+  /** Everything that the server sent. */
+  readonly received: string[] = [];
+  readonly sent: string[] = [];
+  /** Stands between a request and its answer, to delay or lose either. */
+  aroundPost = (_path: string, post: () => Promise<Response>): Promise<Response> => post();
+  /** What the device gets in place of a socket message: nothing, it, or it twice. */
+  deliver = (text: string): string[] => [text];
+  private state: 'online' | 'offline' | 'httpOnly' | 'silent' = 'online';
+  private readonly sockets = new Set<Socket>();
+
+  constructor(private readonly real: Network) {}
+
+  /** `silent` neither answers nor fails. */
+  become(state: FaultyNetwork['state']): void {
+    this.state = state;
+    if (state !== 'online') this.cutSockets();
+  }
+
+  cutSockets(): void {
+    for (const socket of this.sockets) socket.close();
+    this.sockets.clear();
+  }
+
+  async post(path: string, body: unknown, token: string | null): Promise<Response> {
+    if (this.state === 'silent') return new Promise(() => {});
+    if (this.state === 'offline') throw new Error('Offline');
+    const response = await this.aroundPost(path, () => this.real.post(path, body, token));
+    this.received.push(JSON.stringify(response.body));
+    return response;
+  }
+
+  connect(path: string, token: string | null, listener: SocketListener): Socket {
+    if (this.state !== 'online') {
+      if (this.state !== 'silent') setImmediate(() => listener.onClose());
+      return { send: () => {}, close: () => {} };
+    }
+    const socket = this.real.connect(path, token, {
+      onOpen: () => listener.onOpen(),
+      onClose: () => listener.onClose(),
+      onMessage: (text) => {
+        this.received.push(text);
+        if (this.sockets.has(socket))
+          for (const delivered of this.deliver(text)) listener.onMessage(delivered);
+      },
+    });
+    this.sockets.add(socket);
+    return {
+      send: (text) => {
+        this.sent.push(text);
+        socket.send(text);
+      },
+      close: () => socket.close(),
+    };
+  }
+}

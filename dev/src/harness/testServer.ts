@@ -1,0 +1,100 @@
+import { Writable } from 'node:stream';
+import type { Model } from '@friends/core/sync/model';
+import { type Clock, systemClock } from '@friends/core/time/clock';
+import { createServer, type Server } from '@friends/server/createServer';
+import { serveWebApp } from '@friends/server/http/webApp';
+import { readSettings } from '@friends/server/settings';
+import type { CodeSender } from '@friends/server/signIn/CodeSender';
+import type { Pool } from 'pg';
+import { type CodeInbox, createCodeInbox } from '../codeInbox';
+import { createScratchDatabase, dropDatabase } from './databases';
+import { Device, type DeviceOptions } from './Device';
+
+export interface TestServerOptions {
+  /** Settings. With `DATABASE_URL`, it is a second process on that database. */
+  env?: Record<string, string | undefined>;
+  clock?: Clock;
+  codeSender?: CodeSender;
+  webRoot?: string;
+  model?: Model;
+}
+
+export interface TestServer {
+  readonly origin: string;
+  readonly inbox: CodeInbox;
+  readonly pool: Pool;
+  readonly databaseUrl: string;
+  /** One JSON line each. */
+  readonly logs: string[];
+  signIn(name: string, options?: DeviceOptions): Promise<Device>;
+  stop(): Promise<void>;
+  /** Again, on the same port and database. */
+  start(): Promise<void>;
+  /** Also closes its devices and drops its database. */
+  dispose(): Promise<void>;
+}
+
+/** The real server on a free loopback port and a database of its own. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { env, clock = systemClock, webRoot, model } = options;
+  const databaseUrl = env?.DATABASE_URL ?? (await createScratchDatabase());
+  const settings = readSettings({
+    DATABASE_URL: databaseUrl,
+    SERVER_SECRET: 'a secret that only test servers use',
+    PORT: '0',
+    CODES_PER_CALLER_PER_HOUR: '1000000',
+    CODES_PER_ADDRESS_PER_HOUR: '1000000',
+    ...env,
+  });
+  const inbox = createCodeInbox();
+  const devices: Device[] = [];
+  const logs: string[] = [];
+  const logStream = new Writable({
+    write(line: Buffer, _encoding, done) {
+      logs.push(line.toString());
+      done();
+    },
+  });
+  let server: Server | undefined;
+  let origin = '';
+
+  async function start(): Promise<void> {
+    server = await createServer(
+      settings,
+      { clock, codeSender: options.codeSender ?? inbox, logStream },
+      model,
+    );
+    if (webRoot) await serveWebApp(server.http, webRoot);
+    origin = await server.listen();
+    settings.port = Number(new URL(origin).port);
+  }
+
+  async function stop(): Promise<void> {
+    await server?.close();
+    server = undefined;
+  }
+
+  await start();
+  return {
+    origin,
+    inbox,
+    databaseUrl,
+    logs,
+    get pool() {
+      if (!server) throw new Error('The server is stopped');
+      return server.pool;
+    },
+    async signIn(name, deviceOptions) {
+      const device = await Device.signIn(origin, inbox, name, { model, ...deviceOptions });
+      devices.push(device);
+      return device;
+    },
+    start,
+    stop,
+    async dispose() {
+      await Promise.allSettled(devices.map((device) => device.client.close()));
+      await stop();
+      if (!env?.DATABASE_URL) await dropDatabase(databaseUrl);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { joinGroup, type OfInvite, openInvite } from '@friends/core/groups/inviteCommands';
+import {
+  inviteLinkEndpoint,
+  joinEndpoint,
+  previewInvite,
+  previewInviteEndpoint,
+} from '@friends/core/groups/inviteLinks';
+import { memberOf } from '@friends/core/groups/rows';
+import type { FastifyInstance } from 'fastify';
+import { ApiFailure } from '../http/ApiFailure';
+import { serve } from '../http/serve';
+import { deriveKey } from '../keys';
+import type { Services } from '../Services';
+import { readRows } from '../sync/readRows';
+import { inviteToken, readInviteToken } from './inviteTokens';
+
+export function serveInvites(
+  http: FastifyInstance,
+  { engine, committer, devices, settings }: Services,
+): void {
+  const key = deriveKey(settings.secret, 'invites');
+
+  function inviteOf(token: string): OfInvite {
+    const invite = readInviteToken(key, token);
+    if (!invite) throw new ApiFailure('invite_ended');
+    return invite;
+  }
+
+  serve(http, inviteLinkEndpoint, async (input, request) => {
+    const { personId } = await devices.authenticate(request);
+    const refusal = await committer.run(personId, openInvite, input);
+    if (refusal) throw new ApiFailure(refusal);
+    return { token: inviteToken(key, input) };
+  });
+
+  serve(http, previewInviteEndpoint, async ({ token }) => {
+    const invite = inviteOf(token);
+    const preview = await readRows(engine, (reader) => previewInvite(reader, invite, engine.clock.now()));
+    if (!preview) throw new ApiFailure('invite_ended');
+    return preview;
+  });
+
+  serve(http, joinEndpoint, async ({ token }, request) => {
+    const { personId } = await devices.authenticate(request);
+    const invite = inviteOf(token);
+    const refusal = await committer.run(personId, joinGroup, invite);
+    if (refusal) throw new ApiFailure(refusal === 'not_found' ? 'invite_ended' : refusal);
+    const member = await readRows(engine, (reader) => memberOf(reader, invite.groupId, personId));
+    return { groupId: invite.groupId, awaitsApproval: member?.data.status === 'requested' };
+  });
+}

@@ -1,0 +1,80 @@
+import type { ServerMessage } from '@friends/core/sync/wire';
+import type { WebSocket } from 'ws';
+import type { Commit } from './commitBatch';
+import type { Engine } from './Engine';
+import { framesOf } from './frames';
+import { readableSpaces } from './readers';
+import { prepared, TOOLS_OFF } from './sql';
+
+/** A device this far behind is cut off, and catches up with a pull. */
+const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
+
+interface DeviceSocket {
+  deviceId: string;
+  socket: WebSocket;
+}
+
+const selectStanding = prepared<{ devices: string[]; toolsOff: string[] }>(
+  'selectStanding',
+  `select to_json(array(select id from devices where person = any($1))) as devices, ${TOOLS_OFF} as "toolsOff"`,
+);
+
+/** This process's open sockets. They subscribe to nothing: each commit names its own readers. */
+export class Sockets {
+  private readonly byPerson = new Map<string, readonly DeviceSocket[]>();
+
+  constructor(private readonly engine: Engine) {}
+
+  people(): string[] {
+    return [...this.byPerson.keys()];
+  }
+
+  add(person: string, deviceId: string, socket: WebSocket): void {
+    this.byPerson.set(person, [...this.of(person), { deviceId, socket }]);
+    socket.on('close', () => {
+      const others = this.of(person).filter((each) => each.socket !== socket);
+      if (others.length > 0) this.byPerson.set(person, others);
+      else this.byPerson.delete(person);
+    });
+  }
+
+  publish(commit: Commit): void {
+    for (const [person, frame] of framesOf(commit, (each) => this.byPerson.has(each)))
+      for (const { socket } of this.of(person)) send(socket, frame);
+  }
+
+  cut(deviceIds: ReadonlySet<string>): void {
+    for (const sockets of this.byPerson.values())
+      for (const { deviceId, socket } of sockets) if (deviceIds.has(deviceId)) socket.terminate();
+  }
+
+  /** Tells these people where their spaces stand, and cuts devices that were revoked unnoticed. */
+  async heartbeat(people: string[]): Promise<void> {
+    if (people.length === 0) return;
+    // Taken first: a device that signs in during the queries would look revoked.
+    const open = people.map((person) => ({ person, sockets: this.of(person) }));
+    const [standing] = await selectStanding(this.engine.pool, people);
+    const cursorsOf = await readableSpaces(this.engine.pool, people);
+    const signedIn = new Set(standing?.devices);
+    for (const { person, sockets } of open) {
+      const beat: ServerMessage = {
+        type: 'heartbeat',
+        cursors: cursorsOf(person),
+        toolsOff: standing?.toolsOff ?? [],
+      };
+      for (const { deviceId, socket } of sockets) {
+        if (signedIn.has(deviceId)) send(socket, JSON.stringify(beat));
+        else socket.terminate();
+      }
+    }
+  }
+
+  private of(person: string): readonly DeviceSocket[] {
+    return this.byPerson.get(person) ?? [];
+  }
+}
+
+function send(socket: WebSocket, text: string): void {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(text);
+}

@@ -1,0 +1,92 @@
+import { homeOf, type SpaceId } from '@friends/core/sync/space';
+import type { Engine } from './Engine';
+import type { BatchResult } from './runBatch';
+import { sealRows } from './sealRows';
+import { type Connection, prepared } from './sql';
+
+/** The people who read a space from the same floor, and so get the same rows. */
+export interface Audience {
+  space: SpaceId;
+  floor: number;
+  people: string[];
+}
+
+const write = prepared<Audience>(
+  'write',
+  `with written as (
+     select * from json_to_recordset($3) as (
+       home uuid, sort bigint, seq bigint, born bigint, space text, kind text, id text, parent text,
+       data jsonb, sealed text)
+   ),
+   saved_rows as (
+     insert into rows (home, sort, seq, born, space, kind, id, parent, data, sealed)
+     select home, sort, seq, born, space, kind, id, parent, data, decode(sealed, 'base64') from written
+     on conflict (space, kind, id) do update set seq = excluded.seq, data = excluded.data, sealed = excluded.sealed
+   ),
+   moved as (
+     insert into spaces (id, home, head, commit)
+     select space, home, max(seq), $1 from written group by space, home
+     on conflict (id) do update set head = excluded.head, commit = excluded.commit
+     returning id
+   ),
+   saved_outcomes as (
+     insert into outcomes (person, command, refusal, at)
+     select *, $2 from json_to_recordset($4) as (person uuid, id uuid, refusal text)
+   ),
+   saved_commit as (insert into commits values ($1, $2))
+   select moved.id as space, audience.* from moved, lateral (
+     select floor, json_agg(person) as people
+     from (select person, min(floor) as floor from readers where space = moved.id group by person) lowest
+     group by floor
+   ) audience`,
+);
+
+const erase = prepared(
+  'erase',
+  `with gone as (delete from spaces where home = any($1) returning id),
+   gone_rows as (delete from rows where space in (select id from gone)),
+   gone_keys as (delete from thread_keys where space in (select id from gone))
+   update homes set erased = true where id = any($1)`,
+);
+
+const addJobs = prepared(
+  'addJobs',
+  `select graphile_worker.add_job(name, payload, run_at => to_timestamp("runAt" / 1000.0))
+   from json_to_recordset($1) as (name text, payload json, "runAt" bigint)`,
+);
+
+/** Writes a batch's rows, outcomes and jobs, and returns who reads the spaces that changed. */
+export async function flush(
+  engine: Engine,
+  connection: Connection,
+  commitId: string,
+  { rows, outcomes, jobs, erasedHomes }: BatchResult,
+): Promise<Audience[]> {
+  if (erasedHomes.length > 0) await erase(connection, erasedHomes);
+  if (jobs.length > 0) await addJobs(connection, JSON.stringify(jobs));
+
+  const ciphertexts = await sealRows(engine, connection, rows);
+  const records = rows.map((row) => {
+    const { sort, seq, born, space, kind, id, parent } = row;
+    const sealed = ciphertexts.get(row)?.toString('base64');
+    return {
+      home: homeOf(space),
+      sort,
+      seq,
+      born,
+      space,
+      kind,
+      id,
+      parent,
+      data: sealed ? null : row.data,
+      sealed,
+    };
+  });
+  return write(
+    connection,
+    commitId,
+    new Date(engine.clock.now()),
+    JSON.stringify(records),
+    JSON.stringify(outcomes),
+  );
+}

@@ -1,0 +1,118 @@
+import { groupBy } from '@friends/core/collections';
+import type { StoredRow } from '@friends/core/sync/row';
+import type { SpaceId } from '@friends/core/sync/space';
+import type { Cursor, Outcome, Pulled, PulledSpace, PullRequest } from '@friends/core/sync/wire';
+import type { Engine } from './Engine';
+import { readNewestPages } from './pages';
+import { readableSpaces } from './readers';
+import { ROW_COLUMNS, type TableRow } from './Sealer';
+import { type Connection, inTransaction, prepared, TOOLS_OFF } from './sql';
+
+/** A space with more changes than this is reset, which leaves old pages on the server. */
+const MAX_CHANGES = 1000;
+
+const selectKnown = prepared<{ commits: string[]; outcomes: Outcome[]; toolsOff: string[] }>(
+  'selectKnown',
+  `select
+     to_json(array(select id from commits where id = any($2))) as commits,
+     to_json(array(
+       select json_build_object('id', command, 'refusal', refusal) from outcomes where person = $1 and command = any($3)
+     )) as outcomes,
+     ${TOOLS_OFF} as "toolsOff"`,
+);
+
+const selectChanges = prepared<TableRow>(
+  'selectChanges',
+  `select ${ROW_COLUMNS} from json_to_recordset($1) as c (space text, seq bigint, floor bigint),
+   lateral (
+     select * from rows where space = c.space and seq > c.seq and born > c.floor order by seq limit ${MAX_CHANGES + 1}
+   ) r`,
+);
+
+const selectWhole = prepared<TableRow>(
+  'selectWhole',
+  `select ${ROW_COLUMNS} from json_to_recordset($1) as c (space text, floor bigint), unnest($2::text[]) as k (kind),
+   lateral (select * from rows where (space, kind) = (c.space, k.kind) offset 0) r
+   where r.born > c.floor and (r.data is not null or r.sealed is not null)`,
+);
+
+const bySpace = <Item extends { space: SpaceId }>(items: Item[]): Map<SpaceId, Item[]> =>
+  groupBy(items, (item) => item.space);
+
+/** From one snapshot: the person's spaces, what changed in them, and how their commands ended. */
+export function pull(engine: Engine, person: string, { cursors, pending }: PullRequest): Promise<Pulled> {
+  return inTransaction(engine.pool, 'repeatable read, read only', async (connection) => {
+    const heads = (await readableSpaces(connection, [person]))(person);
+    const [known] = await selectKnown(
+      connection,
+      person,
+      cursors.map(({ commit }) => commit),
+      pending,
+    );
+    const knownCommits = new Set(known?.commits);
+    const held = new Map(cursors.map((cursor) => [cursor.space, cursor]));
+
+    const usable = heads.flatMap((head) => {
+      const cursor = held.get(head.space);
+      return cursor && isInHistory(cursor, head, knownCommits) ? [cursor] : [];
+    });
+    const changes = await readChanges(engine, connection, usable);
+    const continued = heads.flatMap((cursor) => {
+      const rows = changes.get(cursor.space);
+      return rows ? [{ cursor, reset: false, rows, edges: [] }] : [];
+    });
+    const reset = await readAfresh(
+      engine,
+      connection,
+      heads.filter(({ space }) => !changes.has(space)),
+    );
+    return {
+      spaces: [...continued, ...reset],
+      outcomes: known?.outcomes ?? [],
+      toolsOff: known?.toolsOff ?? [],
+    };
+  });
+}
+
+function isInHistory(cursor: Cursor, head: Cursor, knownCommits: ReadonlySet<string>): boolean {
+  if (cursor.floor !== head.floor || cursor.seq > head.seq) return false;
+  return cursor.commit === null
+    ? cursor.seq === 0
+    : cursor.commit === head.commit || knownCommits.has(cursor.commit);
+}
+
+/** Leaves out a space that has changed too much. */
+async function readChanges(
+  { sealer }: Engine,
+  connection: Connection,
+  cursors: Cursor[],
+): Promise<Map<SpaceId, StoredRow[]>> {
+  const found = bySpace(await selectChanges(connection, JSON.stringify(cursors)));
+  const changes = new Map<SpaceId, StoredRow[]>();
+  for (const { space } of cursors) {
+    const rows = found.get(space) ?? [];
+    if (rows.length <= MAX_CHANGES)
+      changes.set(
+        space,
+        rows.map((row) => sealer.open(row)),
+      );
+  }
+  return changes;
+}
+
+async function readAfresh(engine: Engine, connection: Connection, heads: Cursor[]): Promise<PulledSpace[]> {
+  if (heads.length === 0) return [];
+  const kindNames = (paged: true | undefined): string[] =>
+    [...engine.model.kinds.values()].filter((kind) => kind.paged === paged).map((kind) => kind.name);
+
+  const whole = await selectWhole(connection, JSON.stringify(heads), kindNames(undefined));
+  const newest = await readNewestPages(engine, connection, heads, kindNames(true));
+  const rows = bySpace([...whole.map((row) => engine.sealer.open(row)), ...newest.rows]);
+  const edges = bySpace(newest.edges);
+  return heads.map((cursor) => ({
+    cursor,
+    reset: true,
+    rows: rows.get(cursor.space) ?? [],
+    edges: edges.get(cursor.space) ?? [],
+  }));
+}

@@ -1,0 +1,67 @@
+import { HEARTBEAT_MS, pageEndpoint, pullEndpoint, pushEndpoint, SOCKET_PATH } from '@friends/core/sync/wire';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { serve } from '../http/serve';
+import type { Caller, Devices } from '../signIn/devices';
+import { Committer } from './Committer';
+import type { Engine } from './Engine';
+import { readPage } from './pages';
+import { PeerListener, tellPeers } from './peers';
+import { pull } from './pull';
+import { Sockets } from './Sockets';
+import { takePushes } from './takePushes';
+
+/** Adds the sync routes and the socket. Returns the one way in which anything is written. */
+export function serveSync(http: FastifyInstance, engine: Engine, devices: Devices): Committer {
+  const sockets = new Sockets(engine);
+  const committer = new Committer(engine, (commit) => sockets.publish(commit));
+  const personOf = async (request: FastifyRequest): Promise<Caller['personId']> =>
+    (await devices.authenticate(request)).personId;
+
+  serve(http, pullEndpoint, async (input, request) => pull(engine, await personOf(request), input));
+  serve(http, pageEndpoint, async (input, request) => readPage(engine, await personOf(request), input));
+  serve(http, pushEndpoint, async ({ commands }, request) => {
+    await committer.push(await personOf(request), commands);
+    return null;
+  });
+
+  const callers = new WeakMap<FastifyRequest, Caller>();
+  const preValidation = async (request: FastifyRequest): Promise<void> => {
+    callers.set(request, await devices.authenticate(request));
+  };
+  http.get(SOCKET_PATH, { websocket: true, preValidation }, (socket, request) => {
+    const caller = callers.get(request);
+    if (!caller) return socket.terminate();
+    sockets.add(caller.personId, caller.deviceId, socket);
+    takePushes(socket, caller.personId, committer);
+  });
+
+  devices.onRevoked((deviceId) => {
+    sockets.cut(new Set([deviceId]));
+    tellPeers(engine, engine.pool, [deviceId]).catch((err: unknown) =>
+      engine.log.warn({ err }, 'Peers were not told'),
+    );
+  });
+  keepBeating(http, engine, sockets);
+  return committer;
+}
+
+function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets): void {
+  const peers = new PeerListener(engine, sockets);
+  let cancel: (() => void) | undefined;
+  let beating: Promise<void> | undefined;
+
+  function beat(): Promise<void> {
+    cancel = engine.clock.after(HEARTBEAT_MS, () => void beat());
+    return (beating = peers
+      .listen()
+      .then(() => sockets.heartbeat(sockets.people()))
+      .catch((err: unknown) => engine.log.warn({ err }, 'A heartbeat failed')));
+  }
+
+  http.addHook('onReady', beat);
+  http.addHook('onClose', async () => {
+    cancel?.();
+    await beating;
+    peers.close();
+  });
+}

@@ -1,0 +1,31 @@
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
+
+export type Connection = Pool | PoolClient;
+
+export type Statement<Result> = (connection: Connection, ...values: unknown[]) => Promise<Result[]>;
+
+/** Parsed once per connection. */
+export function prepared<Result extends QueryResultRow>(name: string, text: string): Statement<Result> {
+  return async (connection, ...values) => (await connection.query<Result>({ name, text, values })).rows;
+}
+
+export async function inTransaction<Value>(
+  pool: Pool,
+  mode: 'read committed' | 'repeatable read, read only',
+  work: (connection: PoolClient) => Promise<Value>,
+): Promise<Value> {
+  const connection = await pool.connect();
+  try {
+    await connection.query(`begin isolation level ${mode}`);
+    const value = await work(connection);
+    await connection.query('commit');
+    connection.release();
+    return value;
+  } catch (error) {
+    // Closing rolls back, and unlike ROLLBACK does not wait on a database that has stalled.
+    connection.release(true);
+    throw error;
+  }
+}
+
+export const TOOLS_OFF = `coalesce((select tools_off from config), '{}')`;

@@ -1,0 +1,33 @@
+import type { PersonId } from '@friends/core/ids';
+import { type Envelope, MAX_IN_FLIGHT, Push } from '@friends/core/sync/wire';
+import type { WebSocket } from 'ws';
+import type { Committer } from './Committer';
+
+const POLICY_VIOLATION = 1008;
+const TRY_AGAIN_LATER = 1013;
+// A pull can tell a device of an outcome just before it is counted here, so the limit leaves room.
+const MAX_WAITING = 2 * MAX_IN_FLIGHT;
+
+/** Commits what arrives on a socket. Any failure closes it, so that no later command overtakes. */
+export function takePushes(socket: WebSocket, actor: PersonId, committer: Committer): void {
+  let waiting = 0;
+  socket.on('message', (bytes: Buffer) => {
+    if (socket.readyState !== socket.OPEN) return;
+    const commands = readPush(bytes);
+    if (!commands) return socket.close(POLICY_VIOLATION, 'invalid');
+    if ((waiting += commands.length) > MAX_WAITING)
+      return socket.close(POLICY_VIOLATION, 'too_many_requests');
+    committer.push(actor, commands).then(
+      () => (waiting -= commands.length),
+      () => socket.close(TRY_AGAIN_LATER, 'unavailable'),
+    );
+  });
+}
+
+function readPush(bytes: Buffer): Envelope[] | undefined {
+  try {
+    return Push.parse(JSON.parse(bytes.toString())).commands;
+  } catch {
+    return undefined;
+  }
+}
