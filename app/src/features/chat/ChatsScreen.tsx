@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { TitleHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { TOOLS } from '../groups/emblems';
+import { ChatList } from './ChatList';
+import { useChats } from './useChats';
+
+export function ChatsScreen(): ReactNode {
+  const session = useSession();
+  const go = useGo();
+  const chats = useChats();
+  return (
+    <Screen header={<TitleHeader title="Chats" />} onRefresh={() => session.refresh()}>
+      {chats.length > 0 ? (
+        <ChatList chats={chats} />
+      ) : (
+        <EmptyState
+          emblems={[TOOLS.chat]}
+          title="No chats yet"
+          body="Every group comes with a chat, and they all gather here."
+        >
+          <Button label="Create a group" onPress={() => go.to('NewGroup')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+/** Beside the list in a wide window. Opening a chat unasked would mark it as read. */
+export function PickAChat(): ReactNode {
+  return <EmptyState emblems={[TOOLS.chat]} title="Pick a chat" body="It opens here, beside the list." />;
+}

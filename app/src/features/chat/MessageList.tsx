@@ -1,0 +1,100 @@
+import type { History } from '@friends/client/types';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
+import { Message } from '@friends/core/chat/rows';
+import type { Thread } from '@friends/core/sync/row';
+import { chatSpace } from '@friends/core/sync/space';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { type ReactNode, type RefObject, useState } from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { useSession } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { Chip } from '../../ui/Chip';
+import { Loading } from '../../ui/EmptyState';
+import { size, space } from '../../ui/theme';
+import { NoMessages } from './GroupChats';
+import { type Entry, timelineOf } from './timeline';
+import { TimelineEntry } from './TimelineEntry';
+import { useMarkRead } from './useMarkRead';
+
+const NEAR_END = 160;
+
+const threadOf = ({ groupId, chatId }: ChatRef): Thread => ({
+  space: chatSpace(groupId),
+  kind: Message.name,
+  parent: chatId,
+});
+
+const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean =>
+  contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
+
+interface MessageListProps {
+  chat: ChatRef;
+  listRef: RefObject<LegendListRef | null>;
+  onEdit: (entry: Entry) => void;
+}
+
+export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactNode {
+  const session = useSession();
+  const dates = useDates();
+  const entries = useLive((live) => timelineOf(live, chat, dates), [chat, dates]);
+  const history = useLive((live) => live.history(threadOf(chat)), [chat]);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  useMarkRead(chat, isAtEnd);
+  const loadOlder = (): void => void session.loadOlder(threadOf(chat));
+
+  if (history === 'opening') return <View style={styles.fill} />;
+  if (entries.length === 0) return <NoMessages />;
+  return (
+    <View role="log" aria-label="Messages" style={styles.fill}>
+      <LegendList
+        ref={listRef}
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TimelineEntry {...item} groupId={chat.groupId} onEdit={onEdit} />}
+        estimatedItemSize={56}
+        recycleItems={false}
+        alignItemsAtEnd
+        initialScrollAtEnd
+        maintainScrollAtEnd
+        maintainVisibleContentPosition
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        ListHeaderComponent={<Older history={history} load={loadOlder} />}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      />
+      {!isAtEnd && (
+        <View style={styles.jump}>
+          <Chip
+            label="Latest"
+            icon={ArrowDown}
+            onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Always the same height, so that the messages under it stay put. */
+function Older({ history, load }: { history: History; load: () => void }): ReactNode {
+  return (
+    <View style={styles.older}>
+      {history === 'loading' && <Loading />}
+      {history === 'hasOlder' && <Chip label="Show older messages" onPress={load} />}
+      {history === 'failed' && <Chip label="Older messages didn’t load · Retry" onPress={load} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: space.md },
+  older: { height: size.row, alignItems: 'center', justifyContent: 'center' },
+  jump: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,45 @@
+import { cancelEvent, deleteEvent, restoreEvent } from '@friends/core/events/commands';
+import type { Plan } from '@friends/core/events/views';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useGo } from '../../navigation/useGo';
+import { useRun } from '../../session/useRun';
+import { useDialog } from '../../ui/dialogs';
+import { showToast } from '../../ui/toast';
+
+/** Returns a function that shows what an organiser can do. */
+export function useEventMenu({ group, event }: Plan, onDeleted?: () => void): () => void {
+  const go = useGo();
+  const run = useRun();
+  const show = useDialog();
+  const ref = { groupId: group.id, eventId: event.id };
+  const restore = (): boolean => run(restoreEvent, ref);
+
+  function cancelWithUndo(): void {
+    if (run(cancelEvent, ref)) showToast('Event cancelled', restore);
+  }
+
+  function askToDelete(): void {
+    show({
+      type: 'confirm',
+      title: 'Delete this event?',
+      body: 'It disappears for everyone, along with their answers. This can’t be undone.',
+      action: { label: 'Delete', onPress: () => run(deleteEvent, ref) && onDeleted?.() },
+    });
+  }
+
+  return () =>
+    show({
+      type: 'menu',
+      title: event.data.title,
+      actions: [
+        { label: 'Edit event', icon: Pencil, onPress: () => go.to('EditEvent', ref) },
+        event.data.cancelled
+          ? { label: 'Restore event', icon: Undo2, onPress: restore }
+          : { label: 'Cancel event', icon: Ban, onPress: cancelWithUndo },
+        { label: 'Delete event', icon: Trash, isDestructive: true, onPress: askToDelete },
+      ],
+    });
+}

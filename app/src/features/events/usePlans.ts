@@ -1,0 +1,47 @@
+import { answerEvent } from '@friends/core/events/commands';
+import type { Answer } from '@friends/core/events/rows';
+import { type Guest, guestsOf, type Plan, upcomingPlans } from '@friends/core/events/views';
+import type { Routes } from '../../navigation/routes';
+import { useSession } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { useRun } from '../../session/useRun';
+import type { Option } from '../../ui/Choice';
+import { useGroupsWith } from '../groups/useGroups';
+
+export const ANSWERS: readonly Option<Answer>[] = [
+  { value: 'going', label: 'Going' },
+  { value: 'maybe', label: 'Maybe' },
+  { value: 'no', label: 'No' },
+];
+
+/** Names a plan, both in an address and in a command. */
+export const refOf = ({ group, event, occurrence }: Plan): Routes['Event'] => ({
+  groupId: group.id,
+  eventId: event.id,
+  occurrence: occurrence.key,
+});
+
+/** In one group, or in all of mine. */
+export function useUpcomingPlans(groupId?: string): Plan[] {
+  const { now } = useDates();
+  const groups = useGroupsWith('calendar', groupId);
+  return useLive(({ view }) => upcomingPlans(view, groups, now), [groups, now]);
+}
+
+interface Rsvp {
+  guests: Guest[];
+  myAnswer: Answer | null;
+  answer: (answer: Answer) => void;
+}
+
+export function useRsvp(plan: Plan): Rsvp {
+  const { personId } = useSession();
+  const run = useRun();
+  const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
+  return {
+    guests,
+    myAnswer: guests.find(({ person }) => person.id === personId)?.answer ?? null,
+    answer: (answer) => run(answerEvent, { ...refOf(plan), answer }),
+  };
+}

@@ -1,0 +1,84 @@
+import Settings from 'lucide-react-native/icons/settings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { Missing } from '../../navigation/Missing';
+import type { ScreenProps } from '../../navigation/routes';
+import { BottomBar } from '../../navigation/TabBar';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { HeroHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
+import { countedPeople } from '../../wording/counts';
+import { PURPOSES, TOOLS } from './emblems';
+import { GroupOverview } from './GroupOverview';
+import { TOOL_TABS } from './toolTabs';
+import { type OfGroup, useGroup, useMayInvite, useMembers, useTools } from './useGroups';
+
+const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview };
+
+export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
+  const go = useGo();
+  const group = useGroup(route.params.groupId);
+  if (!group) return <Missing what="group" />;
+  return (
+    <>
+      <GroupPage
+        group={group}
+        tab={route.params.tab}
+        onTab={(tab) => navigation.setParams({ tab })}
+        onBack={go.back}
+      />
+      <BottomBar />
+    </>
+  );
+}
+
+interface GroupPageProps extends OfGroup {
+  tab?: string;
+  onTab: (tab: string) => void;
+  onBack?: () => void;
+}
+
+export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactNode {
+  const session = useSession();
+  const go = useGo();
+  const groupId = group.id;
+  const members = useMembers(groupId);
+  const mayInvite = useMayInvite(groupId);
+  const tools = useTools(group);
+  const purpose = PURPOSES[group.data.purpose];
+  const toolTabs = TOOL_TABS.filter(({ tool }) => tools.includes(tool)).map(({ tool, path, Content }) => ({
+    value: path,
+    label: TOOLS[tool].label,
+    Content,
+  }));
+  const shown = toolTabs.find(({ value }) => value === tab) ?? OVERVIEW;
+
+  return (
+    <Screen
+      onRefresh={() => session.refresh()}
+      header={
+        <>
+          <HeroHeader
+            hue={purpose.hue}
+            title={group.data.name}
+            subtitle={`${purpose.label} · ${countedPeople(members.length)}`}
+            onBack={onBack}
+            actions={[
+              mayInvite && {
+                label: 'Invite people',
+                icon: UserPlus,
+                onPress: () => go.to('Invite', { groupId }),
+              },
+              { label: 'Group settings', icon: Settings, onPress: () => go.to('GroupSettings', { groupId }) },
+            ]}
+          />
+          <Tabs label="Group" options={[OVERVIEW, ...toolTabs]} value={shown.value} onChange={onTab} />
+        </>
+      }
+    >
+      <shown.Content group={group} />
+    </Screen>
+  );
+}

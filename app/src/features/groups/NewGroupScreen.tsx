@@ -1,0 +1,70 @@
+import { createGroup } from '@friends/core/groups/groupCommands';
+import { Purpose } from '@friends/core/groups/tools';
+import type { ReactNode } from 'react';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useGo } from '../../navigation/useGo';
+import { useClient } from '../../session/contexts';
+import { useSave } from '../../session/useRun';
+import { Button } from '../../ui/Button';
+import { ChoiceList } from '../../ui/Choice';
+import { ErrorText, Field } from '../../ui/Field';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { TextField } from '../../ui/TextField';
+import { Tile } from '../../ui/Tile';
+import { useForm } from '../../ui/useForm';
+import { PURPOSES } from './emblems';
+
+const NewGroup = createGroup.input.omit({ groupId: true });
+const BLANK: { name: string; purpose: Purpose } = { name: '', purpose: 'friends' };
+
+const PURPOSE_OPTIONS = Purpose.options.map((value) => ({
+  value,
+  label: PURPOSES[value].label,
+  detail: PURPOSES[value].detail,
+  leading: <Tile emblem={PURPOSES[value]} />,
+}));
+
+export function NewGroupScreen(): ReactNode {
+  const client = useClient();
+  const save = useSave();
+  const go = useGo();
+  const form = useForm({ schema: NewGroup, initial: BLANK, onSubmit: create });
+  const allowLeaving = useDiscardGuard(form.values.name !== '');
+
+  function create(values: typeof BLANK): string | void {
+    const groupId = client.newId();
+    const failure = save(createGroup, { groupId, ...values });
+    if (failure) return failure;
+    allowLeaving();
+    go.onTo('Group', { groupId });
+  }
+
+  return (
+    <Screen
+      header={<Header title="New group" onBack={go.back} />}
+      footer={
+        <>
+          <ErrorText error={form.failure} />
+          <Button label="Create group" onPress={form.submit} />
+        </>
+      }
+    >
+      <TextField
+        label="Group name"
+        {...form.field('name')}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+      <Field label="What is it for?">
+        <ChoiceList
+          label="What is it for?"
+          options={PURPOSE_OPTIONS}
+          value={form.values.purpose}
+          onChange={(purpose) => form.set('purpose', purpose)}
+        />
+      </Field>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Person } from '@friends/core/people/person';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../session/contexts';
+import { Avatar } from '../../ui/Avatar';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+
+export function PeopleGrid({ label, people }: { label: string; people: readonly Person[] }): ReactNode {
+  const { personId } = useSession();
+  return (
+    <View role="list" aria-label={label} style={styles.grid}>
+      {people.map((person) => {
+        const name = person.id === personId ? 'You' : person.name;
+        return (
+          <View key={person.id} accessible role="listitem" aria-label={name} style={styles.person}>
+            <Avatar person={person} size={52} />
+            <Text variant="detail" centered numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.md,
+    columnGap: 2,
+    marginHorizontal: -space.sm,
+  },
+  person: { width: 68, alignItems: 'center', gap: space.xs },
+  name: { alignSelf: 'stretch' },
+});

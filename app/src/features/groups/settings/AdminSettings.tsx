@@ -1,0 +1,109 @@
+import { editGroup, switchTool } from '@friends/core/groups/groupCommands';
+import { GroupName } from '@friends/core/groups/rows';
+import { Purpose } from '@friends/core/groups/tools';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useSession } from '../../../session/contexts';
+import { useSignal } from '../../../session/useLive';
+import { useRun, useSave } from '../../../session/useRun';
+import { Card } from '../../../ui/Card';
+import { useDialog } from '../../../ui/dialogs';
+import { Chevron, Row } from '../../../ui/Row';
+import { Section } from '../../../ui/Section';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { Tile } from '../../../ui/Tile';
+import { PURPOSES, TOOLS } from '../emblems';
+import { TOOL_TABS } from '../toolTabs';
+import type { OfGroup } from '../useGroups';
+
+export function About({ group: { id: groupId, data } }: OfGroup): ReactNode {
+  const run = useRun();
+  const save = useSave();
+  const show = useDialog();
+  const current = PURPOSES[data.purpose];
+
+  function rename(): void {
+    show({
+      type: 'prompt',
+      title: 'Rename the group',
+      label: 'Group name',
+      initial: data.name,
+      schema: GroupName,
+      submitLabel: 'Save',
+      onSubmit: (name) => save(editGroup, { groupId, changes: { name } }),
+    });
+  }
+
+  function choosePurpose(): void {
+    show({
+      type: 'menu',
+      title: 'What is it for?',
+      actions: Purpose.options.map((purpose) => ({
+        label: PURPOSES[purpose].label,
+        icon: PURPOSES[purpose].icon,
+        onPress: () => run(editGroup, { groupId, changes: { purpose } }),
+      })),
+    });
+  }
+
+  return (
+    <Card>
+      <Row
+        title="Name"
+        detail={data.name}
+        leading={<Tile emblem={{ icon: Pencil, hue: current.hue }} />}
+        trailing={<Chevron />}
+        onPress={rename}
+      />
+      <Row
+        title="Purpose"
+        detail={current.label}
+        leading={<Tile emblem={current} />}
+        trailing={<Chevron />}
+        onPress={choosePurpose}
+      />
+    </Card>
+  );
+}
+
+export function JoiningRules({ group: { id: groupId, data } }: OfGroup): ReactNode {
+  const run = useRun();
+  return (
+    <Section title="Joining">
+      <Card>
+        <SwitchRow
+          title="Approve new members"
+          detail="People with a link wait for an admin"
+          isOn={data.needsApproval}
+          onChange={(needsApproval) => run(editGroup, { groupId, changes: { needsApproval } })}
+        />
+        <SwitchRow
+          title="Members may invite"
+          detail="Otherwise only admins can"
+          isOn={data.membersCanInvite}
+          onChange={(membersCanInvite) => run(editGroup, { groupId, changes: { membersCanInvite } })}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function ToolSwitches({ group: { id: groupId, data } }: OfGroup): ReactNode {
+  const run = useRun();
+  const toolsOff = useSignal(useSession().toolsOff);
+  return (
+    <Section title="Tools" note="Hiding one deletes nothing">
+      <Card>
+        {TOOL_TABS.filter(({ tool }) => !toolsOff.includes(tool)).map(({ tool }) => (
+          <SwitchRow
+            key={tool}
+            title={TOOLS[tool].label}
+            leading={<Tile emblem={TOOLS[tool]} />}
+            isOn={data.tools.includes(tool)}
+            onChange={(on) => run(switchTool, { groupId, tool, on })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

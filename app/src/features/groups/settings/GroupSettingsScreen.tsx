@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Missing } from '../../../navigation/Missing';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useGo } from '../../../navigation/useGo';
+import { Header } from '../../../ui/Header';
+import { Screen } from '../../../ui/Screen';
+import { JoinRequests } from '../../invites/JoinRequests';
+import { OpenInvites } from '../../invites/OpenInvites';
+import { useGroup, useIsAdmin } from '../useGroups';
+import { About, JoiningRules, ToolSwitches } from './AdminSettings';
+import { LeaveOrDelete } from './LeaveOrDelete';
+import { Members } from './Members';
+
+export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactNode {
+  const go = useGo();
+  const group = useGroup(route.params.groupId);
+  const isAdmin = useIsAdmin(route.params.groupId);
+  if (!group) return <Missing what="group" />;
+  return (
+    <Screen header={<Header title="Group settings" subtitle={group.data.name} onBack={go.back} />}>
+      {isAdmin && <About group={group} />}
+      <JoinRequests group={group} />
+      <Members group={group} />
+      {isAdmin && <JoiningRules group={group} />}
+      <OpenInvites group={group} />
+      {isAdmin && <ToolSwitches group={group} />}
+      <LeaveOrDelete group={group} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ComponentType, ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { GroupChats } from '../chat/GroupChats';
+import { GroupCalendar } from '../events/GroupCalendar';
+import { TOOLS } from './emblems';
+import type { OfGroup } from './useGroups';
+
+interface ToolTab {
+  tool: keyof typeof TOOLS;
+  /** Its part of the address. */
+  path: string;
+  Content: ComponentType<OfGroup>;
+}
+
+/** The group page's tabs after Overview. Each has a switch in the group's settings. */
+export const TOOL_TABS: readonly ToolTab[] = [
+  { tool: 'chat', path: 'chats', Content: GroupChats },
+  { tool: 'calendar', path: 'calendar', Content: GroupCalendar },
+  { tool: 'tasks', path: 'tasks', Content: GroupTasks },
+  { tool: 'photos', path: 'photos', Content: GroupPhotos },
+];
+
+function GroupTasks(): ReactNode {
+  return (
+    <EmptyState
+      emblems={[TOOLS.tasks]}
+      title="No tasks yet"
+      body="This is where the group will share out what needs doing. Tasks aren’t available in this version."
+    />
+  );
+}
+
+function GroupPhotos(): ReactNode {
+  return (
+    <EmptyState
+      emblems={[TOOLS.photos]}
+      title="No photos yet"
+      body="This is where the group’s album will be. Photos aren’t available in this version."
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { TitleHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { ChatList } from '../chat/ChatList';
+import { useChats } from '../chat/useChats';
+import { ComingUp } from '../events/ComingUp';
+import { PRODUCT_EMBLEMS } from '../groups/emblems';
+import { useGroups } from '../groups/useGroups';
+import { useEnterInvite } from '../invites/useEnterInvite';
+import { DeletedGroups } from './DeletedGroups';
+import { GroupCards } from './GroupCards';
+
+const LATEST_LIMIT = 3;
+
+export function HomeScreen(): ReactNode {
+  const session = useSession();
+  const go = useGo();
+  const enterInvite = useEnterInvite();
+  const groups = useGroups();
+  return (
+    <Screen header={<TitleHeader title="Home" />} onRefresh={() => session.refresh()}>
+      {groups.length === 0 ? (
+        <EmptyState
+          isLarge
+          emblems={PRODUCT_EMBLEMS}
+          title={'Your people,\nin one place'}
+          body="A group keeps your chat and your plans together. Friends join with a link."
+        >
+          <Button label="Create your first group" onPress={() => go.to('NewGroup')} />
+          <Button variant="secondary" label="I have an invite" onPress={enterInvite} />
+        </EmptyState>
+      ) : (
+        <>
+          <Section title="Your groups" action={{ label: 'New group', onPress: () => go.to('NewGroup') }}>
+            <GroupCards groups={groups} />
+          </Section>
+          <ComingUp />
+          <Latest />
+        </>
+      )}
+      <DeletedGroups />
+    </Screen>
+  );
+}
+
+function Latest(): ReactNode {
+  const chats = useChats().filter(({ latest }) => latest);
+  if (chats.length === 0) return null;
+  return (
+    <Section title="Latest">
+      <ChatList chats={chats.slice(0, LATEST_LIMIT)} />
+    </Section>
+  );
+}

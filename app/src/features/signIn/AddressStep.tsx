@@ -1,0 +1,72 @@
+import { Address, requestCodeEndpoint, signInStateEndpoint } from '@friends/core/signIn/endpoints';
+import { type ReactNode, useCallback } from 'react';
+import { useClient } from '../../session/contexts';
+import { useAnswer } from '../../session/useAnswer';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/TextField';
+import { useForm } from '../../ui/useForm';
+import { wordSignInError } from '../../wording/errors';
+import { StepTitle } from './WelcomeFrame';
+
+const INPUTS = {
+  email: { label: 'E-mail address', inputMode: 'email', autoComplete: 'email' },
+  phone: { label: 'Phone number', inputMode: 'tel', autoComplete: 'tel' },
+} as const;
+
+interface AddressStepProps {
+  initial: Address;
+  isInvited: boolean;
+  onCodeSent: (address: Address) => void;
+}
+
+export function AddressStep({ initial, isInvited, onCodeSent }: AddressStepProps): ReactNode {
+  const { call } = useClient();
+  const { result: server, retry } = useAnswer(useCallback(() => call(signInStateEndpoint, {}), [call]));
+  const form = useForm({
+    schema: Address,
+    initial,
+    async onSubmit(address) {
+      const result = await call(requestCodeEndpoint, address);
+      return result.ok ? onCodeSent(address) : wordSignInError(result.error);
+    },
+  });
+  const { channel } = form.values;
+  const serverFailure = server?.ok === false ? wordSignInError(server.error) : undefined;
+
+  function sendCode(): void {
+    if (serverFailure) retry();
+    form.submit();
+  }
+
+  function switchChannel(): void {
+    form.set('channel', channel === 'email' ? 'phone' : 'email');
+    form.set('address', '');
+  }
+
+  return (
+    <>
+      <StepTitle
+        title={isInvited ? 'Sign in to join' : 'Friend Group Social'}
+        body="A private place for your small circles. New here or coming back, all you need is a code."
+      />
+      <TextField
+        key={channel}
+        {...INPUTS[channel]}
+        {...form.field('address')}
+        error={form.errorAt('address') ?? form.failure ?? serverFailure}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={sendCode}
+      />
+      <Button label="Send code" isBusy={form.isBusy} onPress={sendCode} />
+      {server?.ok && server.value.phoneSignIn && (
+        <Button
+          variant="plain"
+          label={channel === 'email' ? 'Use phone instead' : 'Use e-mail instead'}
+          onPress={switchChannel}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { tokenInText } from '@friends/core/groups/inviteLinks';
+import { profileOf } from '@friends/core/people/rows';
+import { lazy, type ReactNode, useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+import { SessionContext, useClient, useDevice, useSession } from '../../session/contexts';
+import { useLive, useSignal } from '../../session/useLive';
+import { AcceptedInviteContext } from '../invites/acceptedInvite';
+import { InviteCard } from '../invites/InviteCard';
+import { FirstLoad } from './FirstLoad';
+import { NameStep } from './NameStep';
+import { SignInSteps } from './SignInSteps';
+import { WelcomeFrame } from './WelcomeFrame';
+
+// Someone who opens an invite link downloads none of the screens behind sign-in.
+const Navigation = lazy(async () => ({ default: (await import('../../navigation/Navigation')).Navigation }));
+
+/** Leads through sign-in and name, then on to the link that the app was opened with. */
+export function SignInGate({ openingLink }: { openingLink: string | null }): ReactNode {
+  const device = useDevice();
+  const session = useSignal(useClient().session);
+  const [link, setLink] = useState(openingLink);
+  const [acceptedToken, setAcceptedToken] = useState<string>();
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => setLink(url));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!session) return undefined;
+    const stopWaking = device.onWake(() => void session.refresh());
+    return () => {
+      stopWaking();
+      // Whoever signs in next did not follow this person's link.
+      setLink(null);
+      setAcceptedToken(undefined);
+    };
+  }, [device, session]);
+
+  const token = tokenInText(link ?? '');
+  const invite = token ? <InviteCard token={token} onShown={setAcceptedToken} /> : undefined;
+
+  if (!session)
+    return (
+      <WelcomeFrame invite={invite}>
+        <SignInSteps isInvited={Boolean(token)} />
+      </WelcomeFrame>
+    );
+  return (
+    <SessionContext key={session.personId} value={session}>
+      <Onboarding invite={invite}>
+        <AcceptedInviteContext value={acceptedToken}>
+          <Navigation openingLink={link} />
+        </AcceptedInviteContext>
+      </Onboarding>
+    </SessionContext>
+  );
+}
+
+function Onboarding({ invite, children }: { invite: ReactNode; children: ReactNode }): ReactNode {
+  const isLoaded = useSignal(useSession().isLoaded);
+  const hasName = useLive(({ view, personId }) => profileOf(view, personId) !== undefined, []);
+  if (hasName) return children;
+  if (!isLoaded) return <FirstLoad />;
+  return (
+    <WelcomeFrame invite={invite}>
+      <NameStep />
+    </WelcomeFrame>
+  );
+}

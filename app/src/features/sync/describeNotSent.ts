@@ -1,0 +1,57 @@
+import type { NotSent } from '@friends/client/types';
+import { deleteMessage, editMessage, sendMessage } from '@friends/core/chat/commands';
+import {
+  answerEvent,
+  cancelEvent,
+  createEvent,
+  deleteEvent,
+  editEvent,
+  restoreEvent,
+} from '@friends/core/events/commands';
+import {
+  createGroup,
+  deleteGroup,
+  editGroup,
+  restoreGroup,
+  switchTool,
+} from '@friends/core/groups/groupCommands';
+import { revokeInvite } from '@friends/core/groups/inviteCommands';
+import { answerJoinRequest, leaveGroup, removeMember, setRole } from '@friends/core/groups/memberCommands';
+import { setName } from '@friends/core/people/commands';
+
+const TITLES: Record<string, string> = {
+  [sendMessage.name]: 'Message',
+  [editMessage.name]: 'Edit to a message',
+  [deleteMessage.name]: 'Deleting a message',
+  [createEvent.name]: 'New event',
+  [editEvent.name]: 'Edit to an event',
+  [answerEvent.name]: 'Answer to an event',
+  [cancelEvent.name]: 'Cancelling an event',
+  [restoreEvent.name]: 'Restoring an event',
+  [deleteEvent.name]: 'Deleting an event',
+  [createGroup.name]: 'New group',
+  [editGroup.name]: 'Group settings',
+  [switchTool.name]: 'Switching a tool',
+  [deleteGroup.name]: 'Deleting a group',
+  [restoreGroup.name]: 'Restoring a group',
+  [revokeInvite.name]: 'Revoking an invite',
+  [answerJoinRequest.name]: 'Answer to a join request',
+  [leaveGroup.name]: 'Leaving a group',
+  [removeMember.name]: 'Removing a member',
+  [setRole.name]: 'Changing a role',
+  [setName.name]: 'Your name',
+};
+
+/** The fields of any command's input that hold a person's own words. */
+const TYPED_FIELDS = new Set(['text', 'name', 'title', 'placeName', 'description']);
+
+function typedIn(input: unknown): string[] {
+  if (typeof input !== 'object' || input === null) return [];
+  return Object.entries(input).flatMap(([field, value]: [string, unknown]) =>
+    typeof value === 'string' && value && TYPED_FIELDS.has(field) ? [value] : typedIn(value),
+  );
+}
+
+export function describeNotSent({ name, input }: NotSent): { title: string; text: string } {
+  return { title: TITLES[name] ?? 'A change', text: typedIn(input).join('\n') };
+}

@@ -1,0 +1,61 @@
+import Contrast from 'lucide-react-native/icons/contrast';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { Card } from '../../ui/Card';
+import { ChoiceList, type Option } from '../../ui/Choice';
+import { Header } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { Chevron, Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { showToast } from '../../ui/toast';
+import { type ThemeChoice, useThemeSetting } from './ThemeProvider';
+import { useChangeName, useMe } from './useMe';
+import { useSignOut } from './useSignOut';
+
+const THEME_OPTIONS: readonly Option<ThemeChoice>[] = [
+  { value: 'system', label: 'Same as device', leading: <Icon glyph={Smartphone} /> },
+  { value: 'light', label: 'Light', leading: <Icon glyph={Sun} /> },
+  { value: 'dark', label: 'Dark', leading: <Icon glyph={Moon} /> },
+  { value: 'monochrome', label: 'Monochrome', leading: <Icon glyph={Contrast} /> },
+];
+
+export function SettingsScreen(): ReactNode {
+  return <SettingsPage onBack={useGo().back} />;
+}
+
+export function SettingsPage({ onBack }: { onBack?: () => void }): ReactNode {
+  const me = useMe();
+  const changeName = useChangeName();
+  const signOut = useSignOut();
+  const { choice, choose } = useThemeSetting();
+
+  function chooseTheme(chosen: ThemeChoice): void {
+    choose(chosen).catch(() => showToast('This device couldn’t save the theme for next time.'));
+  }
+
+  return (
+    <Screen header={<Header title="Settings" onBack={onBack} />}>
+      <Section title="Theme" note="On this device">
+        <ChoiceList label="Theme" options={THEME_OPTIONS} value={choice} onChange={chooseTheme} />
+      </Section>
+      <Section title="Account">
+        <Card>
+          <Row
+            title="Name"
+            detail={me.name}
+            leading={<Icon glyph={User} />}
+            trailing={<Chevron />}
+            onPress={changeName}
+          />
+          <Row title="Sign out" color="bad" leading={<Icon glyph={LogOut} color="bad" />} onPress={signOut} />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SyncBanners } from '../features/sync/SyncBanners';
+import { themedStyles } from '../ui/theme';
+import { useIsWide } from '../ui/useIsWide';
+import { TAB_NAMES } from './routes';
+import { CurrentTabContext, SideRail, TABS } from './TabBar';
+import { TAB_PANES } from './TabScreens';
+import { InListPaneContext } from './useGo';
+
+/** Around the stack: the banners, and in a wide window the rail and the current tab's list. */
+export function Shell({ state, children }: { state: NavigationState; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const focused = getFocusedRouteNameFromRoute(state.routes[0] ?? {});
+  const tab = TAB_NAMES.find((name) => name === focused) ?? 'Home';
+  const { Main, Beside } = TAB_PANES[tab];
+  return (
+    <CurrentTabContext value={tab}>
+      <SyncBanners>
+        <View style={styles.panes}>
+          {isWide && <SideRail />}
+          {isWide && Beside && (
+            <View role="region" aria-label={TABS[tab].label} style={styles.list}>
+              <InListPaneContext value>
+                <Main />
+              </InListPaneContext>
+            </View>
+          )}
+          <View role="main" style={styles.stack}>
+            {children}
+          </View>
+        </View>
+      </SyncBanners>
+    </CurrentTabContext>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: 390, borderEndWidth: 1, borderColor: colors.line },
+  stack: { flex: 1 },
+}));

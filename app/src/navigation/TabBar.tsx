@@ -1,0 +1,98 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import User from 'lucide-react-native/icons/user';
+import { createContext, type ReactNode, use } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '../features/chat/useChats';
+import { Badge } from '../ui/Badge';
+import { type Glyph, Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { radius, space, themedStyles } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { useIsWide } from '../ui/useIsWide';
+import { TAB_NAMES, type TabName } from './routes';
+import { useGo } from './useGo';
+
+export const TABS: Record<TabName, { label: string; icon: Glyph }> = {
+  Home: { label: 'Home', icon: House },
+  Chats: { label: 'Chats', icon: MessageCircle },
+  Todo: { label: 'To-do', icon: CircleCheck },
+  Nearby: { label: 'Nearby', icon: MapPin },
+  You: { label: 'You', icon: User },
+};
+
+export const CurrentTabContext = createContext<TabName>('Home');
+
+/** Nothing in a wide window, which has the rail. */
+export function BottomBar(): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  if (useIsWide()) return null;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <TabButtons />
+    </View>
+  );
+}
+
+export function SideRail(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="navigation" style={[styles.rail, { paddingTop: top + space.gutter }]}>
+      <TabButtons isRail />
+    </View>
+  );
+}
+
+function TabButtons({ isRail }: { isRail?: boolean }): ReactNode {
+  const styles = useStyles();
+  const go = useGo();
+  const current = use(CurrentTabContext);
+  const unread = useUnreadCount();
+  return (
+    <View role="tablist" aria-label="Main" style={isRail ? styles.down : styles.across}>
+      {TAB_NAMES.map((name) => {
+        const { label, icon } = TABS[name];
+        const isCurrent = name === current;
+        const color = isCurrent ? 'accentText' : 'muted';
+        const count = name === 'Chats' ? unread : 0;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={count > 0 ? `${label}, ${count} unread` : label}
+            aria-selected={isCurrent}
+            onPress={() => go.toTab(name)}
+            style={[styles.tab, !isRail && styles.share]}
+          >
+            <View style={[styles.icon, isCurrent && styles.current]}>
+              <Icon glyph={icon} size={23} color={color} />
+              <View style={styles.badge}>
+                <Badge count={count} of="unread" />
+              </View>
+            </View>
+            <Text variant="tab" color={color} maxFontSizeMultiplier={1.5}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  rail: { width: 84, borderEndWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  across: { flexDirection: 'row' },
+  down: { gap: space.xs },
+  tab: { minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 2, outlineOffset: -2 },
+  share: { flex: 1 },
+  icon: { width: 52, height: 31, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  current: { backgroundColor: colors.softAccent },
+  badge: { position: 'absolute', top: -4, start: 29 },
+}));

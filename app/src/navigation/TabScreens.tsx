@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { ChatsScreen, PickAChat } from '../features/chat/ChatsScreen';
+import { FirstGroup } from '../features/home/FirstGroup';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { NearbyScreen } from '../features/nearby/NearbyScreen';
+import { NextPlan, TodoScreen } from '../features/todo/TodoScreen';
+import { SettingsPage } from '../features/you/SettingsScreen';
+import { YouScreen } from '../features/you/YouScreen';
+import { useIsWide } from '../ui/useIsWide';
+import { TAB_NAMES, type TabName, type TabRoutes } from './routes';
+import { BottomBar, TABS } from './TabBar';
+
+interface TabPanes {
+  Main: ComponentType;
+  /** What a wide window shows beside `Main` until something is opened. Without it `Main` fills the window. */
+  Beside?: ComponentType;
+}
+
+export const TAB_PANES: Record<TabName, TabPanes> = {
+  Home: { Main: HomeScreen, Beside: FirstGroup },
+  Chats: { Main: ChatsScreen, Beside: PickAChat },
+  Todo: { Main: TodoScreen, Beside: NextPlan },
+  Nearby: { Main: NearbyScreen },
+  You: { Main: YouScreen, Beside: SettingsPage },
+};
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const bottomBar = (): ReactNode => <BottomBar />;
+
+export function TabScreens(): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator tabBar={bottomBar} backBehavior="fullHistory" screenOptions={{ headerShown: false }}>
+      {TAB_NAMES.map((name) => {
+        const { Main, Beside = Main } = TAB_PANES[name];
+        return (
+          <Tab.Screen key={name} name={name} options={{ title: TABS[name].label }}>
+            {() => (isWide ? <Beside /> : <Main />)}
+          </Tab.Screen>
+        );
+      })}
+    </Tab.Navigator>
+  );
+}

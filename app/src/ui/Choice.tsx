@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { radius, size, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** One of several, as rows in a card. */
+export function ChoiceList<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <Card>
+        {options.map((option) => (
+          <Row
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            detail={option.detail}
+            leading={option.leading}
+            trailing={option.value === value && <Icon glyph={Check} color="accentText" />}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+/** One of a few short answers, side by side. */
+export function ChoicePills<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.pills}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.pill, isChosen && styles.chosen]}
+          >
+            {isChosen && <Icon glyph={Check} size={18} color="onAccent" />}
+            <Text variant="row" color={isChosen ? 'onAccent' : 'text'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pill: {
+    flexGrow: 1,
+    minWidth: 90,
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.sunken,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from './Button';
+import { IconButton } from './IconButton';
+import { Heading, Text } from './Text';
+import { type Hue, size, space, themedStyles, useTheme } from './theme';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** `false` leaves one out. */
+  actions?: readonly (Required<Action> | false)[];
+}
+
+/** For the five tabs. */
+export function TitleHeader({ title, actions }: Pick<HeaderProps, 'title' | 'actions'>): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.column, styles.bar, styles.titleBar, { marginTop: top }]}>
+      <Heading level={1} style={styles.words}>
+        {title}
+      </Heading>
+      <Actions actions={actions} />
+    </View>
+  );
+}
+
+export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.lined, { paddingTop: top }]}>
+      <View style={[styles.column, styles.bar]}>
+        {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+        <View style={styles.words}>
+          <Heading level={1} variant="section" numberOfLines={1}>
+            {title}
+          </Heading>
+          {subtitle ? (
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <Actions actions={actions} />
+      </View>
+    </View>
+  );
+}
+
+/** For a page about one thing, in its hue. */
+export function HeroHeader({ title, subtitle, onBack, actions, hue }: HeaderProps & { hue: Hue }): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { fill, ink } = useTheme().tint(hue);
+  return (
+    <View style={{ paddingTop: top, backgroundColor: fill }}>
+      <View style={[styles.column, styles.bar]}>
+        {onBack && <IconButton label="Back" icon={ChevronLeft} hue={hue} onPress={onBack} />}
+        <View style={styles.words} />
+        <Actions actions={actions} hue={hue} />
+      </View>
+      <View style={[styles.column, styles.hero]}>
+        <Heading
+          level={1}
+          maxFontSizeMultiplier={1.4}
+          style={[{ color: ink }, title.length > 36 && styles.longTitle]}
+        >
+          {title}
+        </Heading>
+        <Text numberOfLines={2} style={{ color: ink }}>
+          {subtitle}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Actions({ actions, hue }: Pick<HeaderProps, 'actions'> & { hue?: Hue }): ReactNode {
+  return actions?.map((action) => action && <IconButton key={action.label} {...action} hue={hue} />);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  bar: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
+  titleBar: { paddingStart: space.gutter, paddingTop: 20 },
+  lined: { borderBottomWidth: 1, borderColor: colors.line },
+  words: { flex: 1 },
+  hero: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  longTitle: { fontSize: 20, lineHeight: 25 },
+}));

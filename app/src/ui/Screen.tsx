@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, themedStyles, useTheme } from './theme';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays in view below the content, such as a form's button. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<void>;
+  children: ReactNode;
+}
+
+/** A header above a scrolling column. */
+export function Screen({ header, footer, onRefresh, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const clearOfHomeBar = { paddingBottom: bottom + space.gutter };
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <View style={[styles.screen, !header && { paddingTop: top }]}>
+      {header}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content, !footer && clearOfHomeBar]}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.muted} />
+          )
+        }
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={[styles.column, styles.footer, clearOfHomeBar]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
+  content: { flexGrow: 1, gap: space.gutter, paddingVertical: space.gutter },
+  footer: { gap: space.sm, paddingTop: space.sm },
+}));

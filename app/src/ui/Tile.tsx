@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+import { type Hue, radius, size as sizes, themedStyles, useTheme } from './theme';
+
+export interface Emblem {
+  icon: Glyph;
+  hue: Hue;
+}
+
+export function Tile({ emblem, size = sizes.tile }: { emblem: Emblem; size?: number }): ReactNode {
+  const styles = useStyles();
+  const { fill } = useTheme().tint(emblem.hue);
+  return (
+    <View
+      style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill }]}
+    >
+      <Icon glyph={emblem.icon} hue={emblem.hue} size={size / 2} />
+    </View>
+  );
+}
+
+export function DateTile({ caption, day }: { caption: string; day: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.tile, styles.date]}>
+      <Text variant="tab" weight="bold" color="accentText" style={styles.caption}>
+        {caption}
+      </Text>
+      <Text variant="section" color="accentText" style={styles.day}>
+        {day}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  date: {
+    minWidth: sizes.tile,
+    minHeight: sizes.tile,
+    padding: 2,
+    borderRadius: radius.tile,
+    backgroundColor: colors.softAccent,
+  },
+  caption: { textTransform: 'uppercase' },
+  day: { lineHeight: 19 },
+}));

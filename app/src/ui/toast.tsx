@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { toast, Toaster } from 'sonner-native';
+import { TOAST_OFFSET, ToastCard, toastDuration } from './ToastCard';
+
+export function showToast(message: string, undo?: () => void): void {
+  const id = toast.custom(<ToastCard message={message} undo={undo} dismiss={() => toast.dismiss(id)} />, {
+    duration: toastDuration(undo),
+  });
+}
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      {children}
+      <Toaster position="bottom-center" offset={TOAST_OFFSET} />
+    </GestureHandlerRootView>
+  );
+}

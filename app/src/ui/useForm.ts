@@ -1,0 +1,80 @@
+import { type FormikErrors, getIn, setIn, useFormik } from 'formik';
+import type { z } from 'zod';
+import type { ValueFieldProps } from './Field';
+
+interface FormOptions<Values, Parsed> {
+  /** From core, so that the form and the server agree. */
+  schema: z.ZodType<Parsed>;
+  initial: Values;
+  /** Returns words for what went wrong, if anything did. The form then keeps what was typed. */
+  onSubmit: (parsed: Parsed) => string | void | Promise<string | void>;
+}
+
+export interface Form<Values> {
+  values: Values;
+  isDirty: boolean;
+  isBusy: boolean;
+  failure: string | undefined;
+  set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
+  /** By dotted path, such as `time.end`. Nothing before the first try to submit. */
+  errorAt: (path: string) => string | undefined;
+  /** Props for a text field. */
+  field: (name: keyof Values & string) => Omit<ValueFieldProps, 'label'>;
+  submit: () => void;
+}
+
+const asText = (value: unknown): string | undefined => (typeof value === 'string' ? value : undefined);
+
+export function useForm<Values extends object, Parsed>({
+  schema,
+  initial,
+  onSubmit,
+}: FormOptions<Values, Parsed>): Form<Values> {
+  const formik = useFormik<Values>({
+    initialValues: initial,
+    // From the right, so that a field's first issue is the one that stays.
+    validate: (values) =>
+      schema
+        .safeParse(values)
+        .error?.issues.reduceRight<FormikErrors<Values>>(
+          (errors, { path, message }) => setIn(errors, path.join('.'), message),
+          {},
+        ),
+    async onSubmit(values, helpers) {
+      helpers.setStatus(undefined);
+      helpers.setStatus(await onSubmit(schema.parse(values)));
+    },
+  });
+
+  function set(name: string, value: unknown): void {
+    formik.setStatus(undefined);
+    void formik.setFieldValue(name, value);
+  }
+  const errorAt = (path: string): string | undefined =>
+    formik.submitCount > 0 ? asText(getIn(formik.errors, path)) : undefined;
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isBusy: formik.isSubmitting,
+    failure: asText(formik.status),
+    set,
+    errorAt,
+    field: (name) => ({
+      value: asText(formik.values[name]) ?? '',
+      error: errorAt(name),
+      onChange: (text) => set(name, text),
+    }),
+    submit() {
+      if (!formik.isSubmitting) void formik.submitForm();
+    },
+  };
+}
+
+/** An edit sends only these, so that two people's changes to different fields both survive. */
+export function changedFields<Values extends object>(before: Values, after: Values): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const name in after)
+    if (JSON.stringify(after[name]) !== JSON.stringify(before[name])) changes[name] = after[name];
+  return changes;
+}

@@ -1,0 +1,33 @@
+import type { ApiError } from '@friends/core/api/endpoint';
+import { MAX_MEMBERS } from '@friends/core/groups/membership';
+
+const WORDS: Record<ApiError, string> = {
+  not_found: 'This is no longer there.',
+  not_allowed: 'You don’t have permission for this. Ask an admin of the group.',
+  invalid: 'Something in this can’t be saved. Check it and try again.',
+  already_exists: 'This was already added.',
+  unknown_command: 'The app and the server are on different versions. Update the app and try again.',
+  failed: 'Something went wrong on the server. Try again.',
+  tool_off: 'This tool is switched off on this server.',
+  name_needed: 'Add your name first.',
+  no_longer_member: 'You are no longer in this group.',
+  group_deleted: 'This group was deleted.',
+  group_full: `This group is full: it has ${MAX_MEMBERS} people.`,
+  last_admin: 'A group needs an admin. Make someone else admin first.',
+  invite_ended: 'This invite has ended. Ask for a new link.',
+  event_cancelled: 'This event was cancelled.',
+  unavailable: 'Can’t reach the server. Check your connection and try again.',
+  signed_out: 'You were signed out. Sign in again.',
+  too_many_requests: 'Too many tries. Wait a few minutes and try again.',
+  too_large: 'This is too large to send.',
+  bad_email: 'That doesn’t look like an e-mail address.',
+  bad_phone: 'That doesn’t look like a phone number. Try it with the country code.',
+  phone_not_supported: 'Codes can’t be sent to this number. Use e-mail instead.',
+  code_not_sent: 'The code couldn’t be sent. Check what you typed and try again.',
+  wrong_code: 'That code is wrong or has expired. Check it, or send a new one.',
+};
+
+export const wordError = (error: ApiError): string => WORDS[error];
+
+export const wordSignInError = (error: ApiError): string =>
+  error === 'unavailable' ? 'Sign-in unavailable, retry' : wordError(error);
