@@ -1,4 +1,5 @@
 import { APP_DIRECTORY } from '@friends/app/scripts/expo';
+import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
@@ -17,9 +18,13 @@ const metroPort = await getPort({ host: '127.0.0.1' });
 const { port } = await superviseServer({ host, metroPort });
 const origin = reachableOrigin(host, port);
 
+// Expo reads the page's template and icons only from inside a project.
+const devApp = join(import.meta.dirname, '../app');
+await cp(join(APP_DIRECTORY, 'public'), join(devApp, 'public'), { recursive: true });
+
 console.log('Building the app. The first time takes a minute.');
 const phoneLink = await startMetro({
-  project: phone ? APP_DIRECTORY : join(import.meta.dirname, '../app'),
+  project: phone ? APP_DIRECTORY : devApp,
   port: metroPort,
   phoneServer: phone ? origin : undefined,
 });

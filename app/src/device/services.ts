@@ -8,7 +8,7 @@ export interface DeviceServices {
   /** What a link that opens the app starts with. */
   linkPrefixes: string[];
   locale: {
-    /** Such as `nl-NL`. */
+    /** For `Intl`: the app's English with the device's region and clock, such as `en-NL-u-hc-h23`. */
     languageTag: string;
     /** Two letters, such as `NL`. */
     region: string | undefined;
