@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { webRoot } from './playwright.config';
 
 export default async function buildWebApp() {
-  const script = join(import.meta.dirname, '../app/scripts/buildWeb.mts');
+  const script = join(import.meta.dirname, '../app/scripts/buildWeb.ts');
   await promisify(execFile)(process.execPath, ['--import', 'tsx', script, webRoot]);
   return () => rm(webRoot, { recursive: true });
 }
