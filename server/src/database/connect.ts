@@ -1,9 +1,17 @@
+import { userInfo } from 'node:os';
 import { SECOND } from '@friends/core/time/durations';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { migrations } from './migrations/index';
 import type { Tables } from './tables';
+
+// Like psql, default to the system's user. pg looks only at $USER, which containers often leave unset.
+try {
+  pg.defaults.user ||= userInfo().username;
+} catch {
+  // A user without a name has to give a role in DATABASE_URL.
+}
 
 const TIME_LIMITS = {
   lock_timeout: 4 * SECOND,
