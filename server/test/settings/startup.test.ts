@@ -1,0 +1,99 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { userInfo } from 'node:os';
+import { startTestServer } from '@friends/dev/harness/testServer';
+import { afterAll, expect, test } from 'vitest';
+import { listen } from '../http/listen';
+import { writeFiles } from '../http/writeFiles';
+import { ASK_FOR_PASSWORD, ASK_FOR_SCRAM, fatal, startRefusingPostgres } from './refusingPostgres';
+import { REQUIRED, runMain } from './runMain';
+
+const server = await startTestServer({ env: { SERVER_SECRET: REQUIRED.SERVER_SECRET } });
+afterAll(() => server.dispose());
+const WORKING = { DATABASE_URL: server.databaseUrl, SMTP_HOST: '127.0.0.1', SMTP_FROM: 'codes@example.org' };
+
+async function adviceFor(env) {
+  const { status, errors } = await runMain({ ...WORKING, ...env }).ended;
+  expect(status).toBe(1);
+  expect(errors).toMatch(/^.+\.\n$/);
+  expect(errors).not.toMatch(/never.print/);
+  return errors;
+}
+
+test.each(['SIGINT', 'SIGTERM'])(
+  'it prints its address, serves the app, and closes on %s',
+  async (signal) => {
+    const main = runMain(WORKING);
+    const page = await fetch(`${await main.origin()}/groups`);
+
+    expect(await page.text()).toBe('The app');
+    main.child.kill(signal);
+    expect(await main.ended).toEqual({ status: 0, errors: '' });
+  },
+);
+
+test.each([
+  ['no secret', { SERVER_SECRET: '' }, 'Set SERVER_SECRET to at least 32'],
+  ['another secret', { SERVER_SECRET: 'never print'.repeat(3) }, 'this database was first used with'],
+  ['neither mail nor SMS', { SMTP_HOST: '', SMTP_FROM: '' }, 'set SMTP_HOST and SMTP_FROM'],
+])('%s', async (_, env, advice) => {
+  expect(await adviceFor(env)).toContain(advice);
+});
+
+test('no built web app', async () => {
+  expect(await adviceFor({ WEB_ROOT: writeFiles({}) })).toContain('run `npm run build`');
+});
+
+test('a taken port', async () => {
+  const port = await listen(createServer());
+
+  expect(await adviceFor({ PORT: String(port) })).toContain(`Port ${port} is taken`);
+});
+
+test('a missing database', async () => {
+  const url = new URL(server.databaseUrl);
+  url.pathname += '_missing';
+
+  expect(await adviceFor({ DATABASE_URL: url.href })).toContain('The database does not exist');
+});
+
+test('an address without a role means the system’s user, even when $USER is unset', async () => {
+  let greeting = '';
+  const postgres = createServer((socket) =>
+    socket.on('data', (bytes) => {
+      greeting += bytes.toString();
+      socket.end();
+    }),
+  );
+  const url = `postgres://127.0.0.1:${await listen(postgres)}/friends`;
+  await adviceFor({ DATABASE_URL: url, USER: undefined, PGUSER: undefined, PGSSLMODE: 'disable' });
+
+  expect(greeting).toContain(`user\0${userInfo().username}\0`);
+});
+
+test('PostgreSQL not running', async () => {
+  const stopped = createServer();
+  const port = await listen(stopped);
+  await once(stopped.close(), 'close');
+
+  for (const url of [
+    `postgres://ana:never-print@localhost:${port}/friends`,
+    `postgres:///friends?host=${writeFiles({})}`,
+  ]) {
+    expect(await adviceFor({ DATABASE_URL: url })).toContain('PostgreSQL does not answer: start it');
+  }
+});
+
+test.each([
+  ['a refused password', 'ana:never-print', [ASK_FOR_PASSWORD, fatal('28P01')], 'refused the password'],
+  ['a missing password', 'ana', ASK_FOR_SCRAM, 'asks for a password'],
+  ['an unknown role', 'ana:never-print', [fatal('28000')], 'create it with `createuser'],
+  ['no right to create a database', 'ana', [fatal('42501', 'createdb')], 'may not create a database'],
+  ['no right to the database', 'ana', [fatal('42501')], 'may not use the database'],
+])('%s', async (_, login, replies, advice) => {
+  const url = `postgres://${login}@127.0.0.1:${await startRefusingPostgres(replies)}/friends`;
+
+  expect(
+    await adviceFor({ DATABASE_URL: url, PGPASSWORD: '', PGSSLMODE: 'disable', HOME: writeFiles({}) }),
+  ).toContain(advice);
+});
