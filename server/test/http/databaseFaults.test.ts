@@ -61,17 +61,16 @@ test.each(['cut', 'stalled'])(
   },
 );
 
-test('half of a stalled transaction is never committed by the next one', async () => {
-  const { line, db, who } = await startOnFaultyLine();
-  const stalled = db.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('devices').execute();
-    line.state = 'stalled';
-    await sql`select 1`.execute(transaction);
-  });
-  await expect(stalled).rejects.toSatisfy(isTransient);
+test('a connection that stalled inside a transaction is not handed to the next user', async () => {
+  const { line, pool, who } = await startOnFaultyLine();
+  const client = await pool.connect();
+  await client.query('begin; delete from devices');
+
+  line.state = 'stalled';
+  await expect(client.query('select 1')).rejects.toSatisfy(isTransient);
+  await expect(client.query('rollback').finally(() => client.release())).rejects.toSatisfy(isTransient);
 
   line.state = 'open';
-  await db.transaction().execute((transaction) => sql`select 1`.execute(transaction));
   expect((await who()).status).toBe(200);
 });
 
