@@ -25,7 +25,8 @@ async function startOnFaultyLine() {
   const line = { state: 'open' };
   const relay = createServer((near) => {
     const far = host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
-    far.on('error', () => near.destroy()).pipe(near);
+    far.on('error', () => near.destroy());
+    far.on('data', (bytes) => line.state === 'open' && near.write(bytes));
     near.on('close', () => far.destroy());
     near.on('data', (bytes) => {
       if (line.state === 'open') far.write(bytes);
