@@ -27,6 +27,7 @@ async function startOnFaultyLine() {
     const far = host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
     far.on('error', () => near.destroy());
     far.on('data', (bytes) => line.state === 'open' && near.write(bytes));
+    far.on('end', () => line.state === 'open' && near.end());
     near.on('close', () => far.destroy());
     near.on('data', (bytes) => {
       if (line.state === 'open') far.write(bytes);
