@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.friendgroup.social';
 
 // Phones only: a browser talks to the server that gave it the page.
-const serverUrl = process.env.SERVER_URL ? new URL(process.env.SERVER_URL).origin : undefined;
+const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
 
 const config: ExpoConfig = {
   name: 'Friend Group Social',
@@ -40,7 +40,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl },
+  extra: { serverUrl: server?.origin },
 };
 
 export default config;

@@ -15,7 +15,7 @@ interface Fixtures {
   server: Awaited<ReturnType<typeof startTestServer>>;
   /** A blank page in a fresh browser with nothing stored, as on another person's device. */
   newPage: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Waits for a code sent to this address that it has not given before. */
+  /** The newest code for an address, and never the same one twice. Ask once the page says it was sent. */
   codeFor: (address: string) => Promise<string>;
 }
 

@@ -1,0 +1,144 @@
+import { messagesOf } from '@friends/core/chat/views';
+import { joinEndpoint, tokenInText } from '@friends/core/groups/inviteLinks';
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { Linking, NativeModules, Platform, Share } from 'react-native';
+import { keychain } from './native/secureStore';
+import { launch, layOut, see, server, signUp, tap, type } from './phone';
+
+/** The app is opened by Bo's invite link, and Ana signs up into his group. */
+async function joinFlat() {
+  const { invite, makeGroup, say } = await host.import('@friends/dev/harness/circle');
+  const bo = await server.signIn('Bo');
+  const groupId = await makeGroup(bo);
+  await launch(`friendgroup://join/${await invite(bo, groupId)}`);
+  await see('Flat');
+  await signUp('Ana');
+  await see(/2 people/);
+  return {
+    groupId,
+    boSays: (text: string) => say(bo, groupId, text),
+    messagesAtBo: () => messagesOf(bo.view, { groupId, chatId: groupId }).map(({ data }) => data.text),
+  };
+}
+
+async function pickStart(wallClock: string) {
+  const picked = { timestamp: Date.parse(`${wallClock}Z`), utcOffset: 0 };
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText('Starts'), 'change', { nativeEvent: picked });
+  NativeModules.RNCDatePicker.open.mockResolvedValueOnce({ action: 'dateSetAction', ...picked });
+  await tap(/Starts, date/);
+  await see(/2040/);
+  NativeModules.RNCTimePicker.open.mockResolvedValueOnce({ action: 'timeSetAction', ...picked });
+  await tap(/Starts, time/);
+  expect(NativeModules.RNCTimePicker.open).toHaveBeenCalledTimes(1);
+}
+
+test('signs up, makes a group, looks through its tabs and settings, and shares an invite', async () => {
+  await launch();
+  await signUp('Ana');
+  await tap('Create your first group');
+  await type('Group name', 'Flat');
+  await tap('Create group');
+  await see(/1 person/);
+
+  for (const [tab, prompt] of [
+    ['Chats', 'No messages yet'],
+    ['Calendar', 'No events yet'],
+    ['Tasks', 'No tasks yet'],
+    ['Photos', 'No photos yet'],
+  ]) {
+    await tap(tab, 'tab');
+    await see(prompt);
+  }
+  await tap('Overview', 'tab');
+
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await tap('Invite people');
+  await screen.findByLabelText('QR code of the invite link');
+  await tap('Share');
+  const bo = await server.signIn('Bo');
+  await bo.client.call(joinEndpoint, { token: tokenInText(share.mock.calls[0][0].message) });
+
+  await tap('Back');
+  await tap('Group settings');
+  await see('Group settings');
+  await see('Bo');
+});
+
+test('chats live, and what is written offline outlives a restart and is sent later', async () => {
+  const { groupId, boSays, messagesAtBo } = await joinFlat();
+  await tap('Chats', 'tab');
+  await tap(/Say hello|joined/);
+  await boSays('Who has the key?');
+  await layOut('Messages');
+  await see(/Who has the key\?/);
+  await type('Message', 'I do 🔑');
+  await tap('Send');
+  await waitFor(() => expect(messagesAtBo()).toContain('I do 🔑'));
+
+  await server.stop();
+  await type('Message', 'On my way');
+  await tap('Send');
+  await see(/On my way/);
+  await launch(`friendgroup://groups/${groupId}/chats/${groupId}`);
+  await layOut('Messages');
+  await see(/Who has the key\?/);
+  await see(/On my way/);
+
+  await server.start();
+  await waitFor(() => expect(messagesAtBo()).toContain('On my way'));
+});
+
+test('plans an event with the system’s pickers, answers it and edits it', async () => {
+  await joinFlat();
+  await tap('Calendar', 'tab');
+  await tap('Plan an event');
+  await type('Title', 'Dinner');
+  await pickStart('2040-07-14T19:30');
+  await tap('Create event');
+  await see('14 Jul 2040, 19:30');
+
+  await tap('Maybe', 'radio');
+  await screen.findByRole('radio', { name: 'Maybe', checked: true });
+
+  await tap('Event options');
+  await tap('Edit event');
+  await type('Title', 'Late dinner');
+  await tap(/Save/);
+  await screen.findByRole('heading', { name: 'Late dinner' });
+});
+
+test('opens the five tabs and the remaining screens, keeps the theme, and signs out', async () => {
+  await launch();
+  await signUp('Ana');
+  for (const [tab, prompt] of [
+    ['Chats', 'No chats yet'],
+    ['To-do', 'Nothing ahead'],
+    ['Nearby', 'Nobody sees where you are'],
+    ['Home', 'Create your first group'],
+    ['You', 'Change name'],
+  ]) {
+    await tap(tab, 'tab');
+    await see(prompt);
+  }
+  await tap(/Settings/);
+  await tap('Dark', 'radio');
+
+  const openLink = (url: string) =>
+    act(() => jest.mocked(Linking.addEventListener).mock.calls.forEach(([, listener]) => listener({ url })));
+  openLink('friendgroup://not-sent');
+  await see('Nothing is stuck');
+
+  await launch('friendgroup://settings');
+  await screen.findByRole('radio', { name: 'Dark', checked: true });
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#F4F1EB' });
+  expect(keychain.get('token').keychainAccessible).toBe(AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY);
+
+  await tap('Sign out');
+  await see('Sign out?');
+  await tap('Sign out', 'button', -1);
+  await see('Send code');
+  await waitFor(() => expect(keychain.size).toBe(0));
+});

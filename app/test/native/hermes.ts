@@ -1,0 +1,12 @@
+/** Takes away what Node has and Hermes lacks, so that using it without a polyfill fails here too. */
+export function imitateHermes() {
+  delete globalThis.crypto;
+  delete Array.prototype.toSorted;
+  delete String.prototype.isWellFormed;
+  delete String.prototype.toWellFormed;
+  delete Intl.DateTimeFormat.prototype.formatRange;
+  delete Intl.DateTimeFormat.prototype.formatRangeToParts;
+  delete Intl.NumberFormat.prototype.formatToParts;
+  const kept = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+  for (const name of Object.getOwnPropertyNames(Intl)) if (!kept.includes(name)) delete Intl[name];
+}

@@ -1,0 +1,42 @@
+import { jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+import { randomUUID } from 'node:crypto';
+import { NativeModules } from 'react-native';
+import appConfig from '../../app.config';
+import { imitateHermes } from './hermes';
+import { ExpoFetchModule, installNetwork } from './network';
+import { ExpoSecureStore } from './secureStore';
+import { ExpoSQLite } from './sqlite';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// jest-expo's own native modules do nothing. These work.
+const working = {
+  ExponentConstants: { executionEnvironment: 'bare', manifest: appConfig },
+  ExpoCrypto: { randomUUID },
+  ExpoLocalization: {
+    getLocales: () => [{ languageTag: 'nl-NL', regionCode: 'NL' }],
+    getCalendars: () => [{ timeZone: 'Europe/Amsterdam', uses24hourClock: true }],
+  },
+  ExpoFetchModule,
+  ExpoNetwork: new expo.NativeModule(),
+  ExpoSecureStore,
+  ExpoSQLite,
+};
+const core = require('expo-modules-core');
+for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const original = core[lookUp];
+  core[lookUp] = (name) => working[name] ?? original(name);
+}
+
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${picker}Picker`] = { open: jest.fn() };
+
+installNetwork();
+imitateHermes();
+require('../../src/device/prepareRuntime');

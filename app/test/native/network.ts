@@ -1,0 +1,51 @@
+// The native halves of Expo's fetch and React Native's WebSocket, on Node's.
+
+/** Sets the globals as React Native and Expo do at start-up. */
+export function installNetwork() {
+  const { DeviceEventEmitter, NativeModules } = require('react-native');
+  const expoFetch = require('expo/fetch').fetch;
+  NativeModules.FileReaderModule = {};
+  require('react-native/Libraries/Core/setUpXHR');
+  require('expo/src/winter/AbortSignal').installAbortSignalPatch(AbortSignal);
+  const { Headers, Request, Response } = require('whatwg-fetch');
+  Object.assign(globalThis, { fetch: expoFetch, Headers, Request, Response });
+
+  const sockets = new Map();
+  Object.assign(NativeModules.WebSocketModule, {
+    connect(url, _protocols, { headers }, id) {
+      const emit = (event, details) => DeviceEventEmitter.emit(event, { id, ...details });
+      const socket = new host.WebSocket(url, { headers })
+        .on('open', () => emit('websocketOpen', { protocol: '' }))
+        .on('message', (data) => emit('websocketMessage', { type: 'text', data: String(data) }))
+        .on('error', ({ message }) => emit('websocketFailed', { message }))
+        .on('close', (code) => emit('websocketClosed', { code, reason: '' }));
+      sockets.set(id, socket);
+    },
+    send: (text, id) => sockets.get(id).send(text),
+    close: (code, reason, id) => sockets.get(id).close(code, reason),
+  });
+}
+
+class NativeResponse extends expo.SharedObject {
+  get status() {
+    return this.answer.status;
+  }
+  get _rawHeaders() {
+    return [...this.answer.headers];
+  }
+  text() {
+    return this.answer.text();
+  }
+}
+
+class NativeRequest {
+  constructor(response) {
+    this.response = response;
+  }
+  async start(url, { method, headers }, body) {
+    this.response.answer = await host.fetch(url, { method, headers, body });
+  }
+  cancel() {}
+}
+
+export const ExpoFetchModule = { NativeRequest, NativeResponse };
