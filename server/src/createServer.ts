@@ -18,6 +18,8 @@ import { serveSignIn } from './signIn/routes';
 import { Sealer } from './sync/Sealer';
 import { serveSync } from './sync/serveSync';
 
+const CLOSING_GRACE_MS = 1000;
+
 export interface Ports {
   clock: Clock;
   codeSender: CodeSender;
@@ -59,7 +61,10 @@ export async function createServer(
       pool,
       listen: () => http.listen({ host: settings.host, port: settings.port }),
       async close() {
+        // A connection that was busy just now would otherwise be kept alive for over a minute.
+        const grace = setTimeout(() => http.server.closeAllConnections(), CLOSING_GRACE_MS);
         await http.close();
+        clearTimeout(grace);
         await jobs.stop();
         await committer.idle();
         await pool.end();

@@ -44,6 +44,6 @@ export function runCommand<Input>(
 ): Transaction {
   const tx = new Transaction(source, command.homes(input, circumstances.actor), circumstances);
   const refusal = command.allow(input, tx) ?? command.run(input, tx);
-  if (refusal) tx.refusal = refusal;
+  if (refusal) tx.refusal ??= refusal;
   return tx;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '@friends/core/chat/commands';
+import type { EventDetails } from '@friends/core/events/rows';
 import { createGroup } from '@friends/core/groups/groupCommands';
 import { inviteLinkEndpoint, joinEndpoint } from '@friends/core/groups/inviteLinks';
 import type { Purpose } from '@friends/core/groups/tools';
@@ -45,3 +46,12 @@ export async function say(device: Device, groupId: string, text: string): Promis
   await device.sent();
   return messageId;
 }
+
+export const DINNER_DATE = '2027-07-06';
+
+export const DINNER: EventDetails = {
+  title: 'Dinner',
+  time: { start: `${DINNER_DATE}T19:00`, end: null, zone: 'Europe/Amsterdam' },
+  placeName: '',
+  description: '',
+};

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { userInfo } from 'node:os';
 import { errorCode } from '@friends/server/errorCode';
 import pg from 'pg';
 
 const MISSING_DATABASE = '3D000';
 
-// pg takes its default user from $USER, which is often unset in containers.
-const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-
-export const localDatabaseUrl =
-  process.env.DATABASE_URL || `postgres://${user}@localhost/friend_group_social`;
+export const localDatabaseUrl = process.env.DATABASE_URL || 'postgres://localhost/friend_group_social';
 
 const nameIn = (url: string): string => new pg.Client({ connectionString: url }).database ?? '';
 const withName = (url: string, name: string): string => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { activeMembers, groupOf } from '@friends/core/groups/rows';
+import { Layer } from '@friends/core/sync/layer';
+import type { Grant, Model } from '@friends/core/sync/model';
+import type { StoredRow } from '@friends/core/sync/row';
+import { Reader, type Source } from '@friends/core/sync/source';
+import { homeOf } from '@friends/core/sync/space';
+import type { Pool } from 'pg';
+
+export const NO_ROWS: Source = { row: () => undefined, rows: () => [], head: () => 0, lastSort: () => 0 };
+
+/** Checks what foreign keys and constraints would, if rows had them. Throws at the first breach. */
+export async function checkInvariants(pool: Pool, model: Model): Promise<void> {
+  const {
+    rows: [tables],
+  } = await pool.query<{
+    rows: (StoredRow & { sealed: string | null })[];
+    readers: (Grant & { via: string })[];
+    heads: { id: StoredRow['space']; head: number }[];
+  }>(`select to_json(array(select r from rows r)) as rows, to_json(array(select r from readers r)) as readers,
+        to_json(array(select s from spaces s)) as heads`);
+  assert(tables);
+  const stored = new Layer(NO_ROWS);
+  for (const row of tables.rows) stored.put(row);
+  const reader = new Reader(stored);
+
+  for (const row of tables.rows) {
+    const kind = model.kinds.get(row.kind);
+    assert(kind, `${row.kind} is a known kind`);
+    assert.equal(kind.sealed ? row.data : row.sealed, null, `${row.kind} is sealed as declared`);
+    if (row.data) kind.schema.parse(row.data);
+    if (row.data || row.sealed) continue;
+    for (const child of kind.children ?? [])
+      assert.deepEqual(reader.list(child, row.space, row.id), [], 'A removed row has no children');
+  }
+  for (const { id, head } of tables.heads) assert.equal(head, stored.head(id), 'A head is its last change');
+
+  const homes = [...new Set(tables.rows.map((row) => homeOf(row.space)))];
+  const describe = ({ space, person, floor }: Grant, via: string): string =>
+    [via, space, person, floor].join(' ');
+  assert.deepEqual(
+    tables.readers.map((grant) => describe(grant, grant.via)).sort(),
+    homes.flatMap((home) => model.grants(reader, home).map((grant) => describe(grant, home))).sort(),
+  );
+  for (const home of homes.filter((each) => groupOf(reader, each)))
+    assert(
+      activeMembers(reader, home).some(({ data }) => data.role === 'admin'),
+      'A group has an admin',
+    );
+}

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { createGroup } from '@friends/core/groups/groupCommands';
+import { removeMember } from '@friends/core/groups/memberCommands';
+import { DINNER, invite, join, say, write } from '@friends/dev/harness/circle';
+import { createEvent } from '@friends/core/events/commands';
+import { contentsOf, textsIn } from '@friends/dev/harness/contents';
+import { createMemoryStore } from '@friends/dev/harness/memoryStore';
+import { count, probedModel, tallyOf } from '@friends/dev/harness/probes';
+import { expect, test } from 'vitest';
+import { reconnect, startWorld } from './world';
+
+test('messages written offline survive a killed app and arrive in the order written', async () => {
+  const { ana, bo, groupId } = await startWorld();
+  const texts = Array.from({ length: 250 }, (_, index) => `message ${index}`);
+  ana.network.become('offline');
+  for (const text of texts) write(ana, groupId, text);
+  await ana.restart();
+  expect(textsIn(ana, groupId)).toEqual(texts);
+
+  await reconnect(ana);
+  await expect.poll(() => textsIn(bo, groupId)).toEqual(texts);
+});
+
+test('a group made offline survives the pull that does not know it', async () => {
+  const { ana, signIn } = await startWorld();
+  const groupId = randomUUID();
+  ana.network.become('offline');
+  ana.run(createGroup, { groupId, name: 'Made in a tunnel', purpose: 'trip' });
+  write(ana, groupId, 'first');
+  await reconnect(ana);
+  expect(textsIn(await signIn('Ana'), groupId)).toEqual(['first']);
+});
+
+test('on a network that neither answers nor fails, stored chats open and take writes', async () => {
+  const { ana, groupId } = await startWorld();
+  await say(ana, groupId, 'stored');
+  ana.network.become('silent');
+  await ana.restart();
+  write(ana, groupId, 'new');
+  await expect.poll(() => textsIn(ana, groupId)).toEqual(['stored', 'new']);
+});
+
+test('a message from someone removed meanwhile stays as not sent, and can be sent once they are back', async () => {
+  const { ana, bo, groupId } = await startWorld();
+  bo.network.become('offline');
+  write(bo, groupId, 'my words');
+  write(bo, groupId, 'never mind');
+  await ana.act(removeMember, { groupId, personId: bo.personId });
+  await reconnect(bo);
+  await bo.restart();
+  const [kept, dropped] = bo.session.notSent.value;
+  expect(kept).toMatchObject({ refusal: 'no_longer_member', input: { text: 'my words' } });
+  expect(bo.session.retry(kept.id)).toBe('not_found');
+
+  await join(bo, await invite(ana, groupId));
+  bo.session.discard(dropped.id);
+  expect(bo.session.retry(kept.id)).toBeUndefined();
+  await expect.poll(() => textsIn(ana, groupId)).toEqual(['my words']);
+  await bo.restart();
+  expect(bo.session.notSent.value).toEqual([]);
+});
+
+test('two offline tabs write and one closes: each write lands once, in order', async () => {
+  const { clock, ana, bo, groupId } = await startWorld();
+  const tab = await ana.openTab();
+  for (const [device, text] of [
+    [ana, 'one'],
+    [tab, 'two'],
+    [ana, 'three'],
+  ]) {
+    ana.network.become('offline');
+    tab.network.become('offline');
+    write(device, groupId, text);
+    device.run(count, { homes: [groupId] });
+    clock.advance(10);
+  }
+  await tab.client.close();
+  await reconnect(ana);
+  await bo.session.refresh();
+  expect([textsIn(bo, groupId), tallyOf(bo.view, groupId)]).toEqual([['one', 'two', 'three'], 3]);
+});
+
+/** A disk on which `shouldFail` decides over every single call. */
+function failingStore(shouldFail) {
+  const store = createMemoryStore();
+  const guard =
+    (call) =>
+    (...args) =>
+      shouldFail() ? Promise.reject(new Error('Disk failure')) : call(...args);
+  return {
+    transact: (work) =>
+      store.transact((tx) =>
+        work(Object.fromEntries(Object.entries(tx).map(([name, call]) => [name, guard(call)]))),
+      ),
+  };
+}
+
+test('whichever storage call fails, no cursor is saved without its rows and nothing is lost', async () => {
+  const { ana, groupId, signIn } = await startWorld();
+  const healthy = await signIn('Bo');
+  let callsLeft = Infinity;
+  const bo = await signIn('Bo', { store: failingStore(() => callsLeft-- === 0) });
+
+  let failAt = 0;
+  for (let hasFailed = true; hasFailed; failAt++) {
+    callsLeft = failAt;
+    await say(ana, groupId, 'by frame');
+    await bo.act(count, { homes: [groupId] });
+    bo.network.become('offline');
+    await ana.act(createEvent, { groupId, eventId: randomUUID(), details: DINNER });
+    await say(ana, groupId, 'by pull');
+    await reconnect(bo);
+    await bo.client.close();
+    hasFailed = callsLeft < 0;
+    callsLeft = Infinity;
+
+    await bo.restart();
+    await Promise.all([reconnect(bo), healthy.session.refresh()]);
+    expect(await contentsOf(bo, probedModel)).toEqual(await contentsOf(healthy, probedModel));
+  }
+  expect(failAt).toBeGreaterThan(15);
+  expect(tallyOf(bo.view, groupId)).toBe(failAt);
+});
+
+test('a command that the disk refuses is reported, and saved once the disk works again', async () => {
+  const { groupId, signIn } = await startWorld();
+  let isFull = false;
+  const bo = await signIn('Bo', { store: failingStore(() => isFull) });
+  bo.network.become('offline');
+  isFull = true;
+  write(bo, groupId, 'one');
+  await expect.poll(() => bo.session.hasUnsaved.value).toBe(true);
+
+  isFull = false;
+  write(bo, groupId, 'two');
+  await expect.poll(() => bo.session.hasUnsaved.value).toBe(false);
+  await bo.restart();
+  expect(textsIn(bo, groupId)).toEqual(['one', 'two']);
+});
