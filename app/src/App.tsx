@@ -12,7 +12,13 @@ import { Loading } from './ui/EmptyState';
 import { loadFonts } from './ui/fonts';
 import { KeyboardSpace } from './ui/KeyboardSpace';
 
-export function App({ device }: { device: DeviceServices }): ReactNode {
+interface AppProps {
+  device: DeviceServices;
+  /** Shown under the sign-in form. */
+  signedOutFooter?: ReactNode;
+}
+
+export function App({ device, signedOutFooter }: AppProps): ReactNode {
   return (
     <DeviceContext value={device}>
       <SafeAreaProvider>
@@ -20,7 +26,7 @@ export function App({ device }: { device: DeviceServices }): ReactNode {
           <KeyboardSpace>
             <CrashBoundary>
               <Suspense fallback={<Loading />}>
-                <Start />
+                <Start signedOutFooter={signedOutFooter} />
               </Suspense>
             </CrashBoundary>
           </KeyboardSpace>
@@ -31,7 +37,7 @@ export function App({ device }: { device: DeviceServices }): ReactNode {
 }
 
 /** Opens what is stored on the device. Nothing here waits for the server. */
-function Start(): ReactNode {
+function Start({ signedOutFooter }: Pick<AppProps, 'signedOutFooter'>): ReactNode {
   const { ports } = useDevice();
   const [started, setStarted] = useState<{ client: Client; link: string | null } | Error>();
 
@@ -51,7 +57,7 @@ function Start(): ReactNode {
   if (!started) return null;
   return (
     <ClientContext value={started.client}>
-      <SignInGate openingLink={started.link} />
+      <SignInGate openingLink={started.link} signedOutFooter={signedOutFooter} />
     </ClientContext>
   );
 }

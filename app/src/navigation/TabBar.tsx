@@ -71,13 +71,13 @@ function TabButtons({ isRail }: { isRail?: boolean }): ReactNode {
           >
             <View style={[styles.icon, isCurrent && styles.current]}>
               <Icon glyph={icon} size={23} color={color} />
-              <View style={styles.badge}>
-                <Badge count={count} of="unread" />
-              </View>
             </View>
             <Text variant="tab" color={color} maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
+            <View style={styles.badge}>
+              <Badge count={count} of="unread" />
+            </View>
           </Touchable>
         );
       })}
@@ -94,5 +94,5 @@ const useStyles = themedStyles(({ colors }) => ({
   share: { flex: 1 },
   icon: { width: 52, height: 31, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
   current: { backgroundColor: colors.softAccent },
-  badge: { position: 'absolute', top: -4, start: 29 },
+  badge: { position: 'absolute', top: 4, start: '50%', marginStart: 3 },
 }));

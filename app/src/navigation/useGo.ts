@@ -26,12 +26,12 @@ export function useGo(): Go {
     () => ({
       to(...[name, params]) {
         // A pick from the list replaces what is open beside it, instead of piling up on it.
-        navigation.dispatch((stack) =>
-          isInListPane
+        navigation.dispatch((focused) =>
+          isInListPane && focused.type === 'stack'
             ? CommonActions.reset({
-                ...stack,
+                ...focused,
                 index: 1,
-                routes: [...stack.routes.slice(0, 1), { name, params }],
+                routes: [...focused.routes.slice(0, 1), { name, params }],
               })
             : CommonActions.navigate(name, params),
         );

@@ -11,6 +11,6 @@ export function useSignal<Value>(signal: ReadonlySignal<Value>): Value {
 /** How a screen reads: it renders again when a row or signal that `read` touched changes. */
 export function useLive<Value>(read: (session: Session) => Value, dependencies: DependencyList): Value {
   const session = useSession();
-  // oxlint-disable-next-line react-hooks/exhaustive-deps -- the caller lists what `read` depends on
+  // oxlint-disable-next-line react/exhaustive-deps, react/use-memo -- the caller lists what `read` depends on
   return useSignal(useMemo(() => computed(() => read(session)), [session, ...dependencies]));
 }

@@ -1,12 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { radius, size, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
+
+const PILL_WIDTH = 90;
 
 export interface Option<Value> {
   value: Value;
@@ -57,6 +59,8 @@ export function ChoicePills<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  // Equal widths, until large text makes them wrap.
+  const flexBasis = PILL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.pills}>
       {options.map((option) => {
@@ -67,7 +71,7 @@ export function ChoicePills<Value extends string>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, isChosen && styles.chosen]}
+            style={[styles.pill, { flexBasis }, isChosen && styles.chosen]}
           >
             {isChosen && <Icon glyph={Check} size={18} color="onAccent" />}
             <Text variant="row" color={isChosen ? 'onAccent' : 'text'}>
@@ -84,7 +88,6 @@ const useStyles = themedStyles(({ colors }) => ({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pill: {
     flexGrow: 1,
-    minWidth: 90,
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -36,7 +36,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
     <View style={[styles.lined, { paddingTop: top }]}>
       <View style={[styles.column, styles.bar]}>
         {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
-        <View style={styles.words}>
+        <View style={[styles.words, !onBack && styles.inset]}>
           <Heading level={1} variant="section" numberOfLines={1}>
             {title}
           </Heading>
@@ -90,6 +90,7 @@ const useStyles = themedStyles(({ colors }) => ({
   titleBar: { paddingStart: space.gutter, paddingTop: 20 },
   lined: { borderBottomWidth: 1, borderColor: colors.line },
   words: { flex: 1 },
+  inset: { paddingStart: 10 },
   hero: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   longTitle: { fontSize: 20, lineHeight: 25 },
 }));

@@ -7,29 +7,28 @@ import { KeyboardSpace } from './KeyboardSpace';
 import { Heading } from './Text';
 import { radius, size, space, themedStyles } from './theme';
 import { useIsWide } from './useIsWide';
-import { useReducedMotion } from './useReducedMotion';
 
 interface SheetProps {
   title: string;
   /** Ignores taps outside, so that a stray one loses no typed text. */
   holdsInput?: boolean;
+  isAnimated: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** At the bottom on a phone, in the middle of a wide window. Escape and Android's back close it. */
-export function Sheet({ title, holdsInput, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, holdsInput, isAnimated, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
-  const animation = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={animation}
+      animationType={isAnimated ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
       <KeyboardSpace style={[styles.scrim, isWide && styles.centered]}>
@@ -62,11 +61,13 @@ const useStyles = themedStyles(({ colors }) => ({
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     maxHeight: '90%',
+    borderTopWidth: 1,
+    borderColor: colors.line,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
-  dialog: { width: size.form, borderRadius: radius.sheet },
+  dialog: { width: size.form, borderRadius: radius.sheet, borderWidth: 1 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingStart: space.gutter },
   title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.gutter },

@@ -9,6 +9,7 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { type InputOptions, TextField } from './TextField';
 import { useForm } from './useForm';
+import { useReducedMotion } from './useReducedMotion';
 
 interface Menu {
   type: 'menu';
@@ -47,12 +48,19 @@ export function useDialog(): (dialog: Dialog) => void {
 /** All dialogs share one sheet, because iOS can't present a second while the first is closing. */
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {
   const [dialog, setDialog] = useState<Dialog>();
+  // Known before a sheet opens: in browsers, one whose animation changes never traps focus.
+  const isAnimated = !useReducedMotion();
   const close = (): void => setDialog(undefined);
   return (
     <DialogContext value={setDialog}>
       {children}
       {dialog && (
-        <Sheet title={dialog.title} holdsInput={dialog.type === 'prompt'} onClose={close}>
+        <Sheet
+          title={dialog.title}
+          holdsInput={dialog.type === 'prompt'}
+          isAnimated={isAnimated}
+          onClose={close}
+        >
           {dialog.type === 'menu' && <MenuBody {...dialog} close={close} />}
           {dialog.type === 'confirm' && <ConfirmBody {...dialog} close={close} />}
           {dialog.type === 'prompt' && <PromptBody {...dialog} close={close} />}

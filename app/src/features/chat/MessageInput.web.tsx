@@ -1,19 +1,23 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { TextInput, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, TextInput, type TextInputKeyPressEvent, type TextInputProps, View } from 'react-native';
+import { Text } from '../../ui/Text';
 
 /** Grows with its text. Enter sends and Shift+Enter starts a new line. */
 export function MessageInput({
   onSubmitEditing,
+  autoFocus,
+  style,
   ...props
 }: TextInputProps & { onSubmitEditing: () => void }): ReactNode {
   const input = useRef<TextInput>(null);
 
-  useLayoutEffect(() => {
+  // Later than the attribute would, since a closing sheet hands focus back to its button.
+  useEffect(() => {
     const area: unknown = input.current;
-    if (!(area instanceof HTMLTextAreaElement)) return;
-    area.style.height = 'auto';
-    area.style.height = `${area.scrollHeight}px`;
-  });
+    if (!autoFocus || !(area instanceof HTMLTextAreaElement)) return;
+    area.focus();
+    area.selectionStart = area.value.length;
+  }, [autoFocus]);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     const key: unknown = event.nativeEvent;
@@ -23,5 +27,23 @@ export function MessageInput({
     onSubmitEditing();
   }
 
-  return <TextInput {...props} ref={input} multiline numberOfLines={1} onKeyPress={sendOnEnter} />;
+  // A textarea has no height of its own, so an unseen copy of the text gives it one.
+  return (
+    <View style={styles.frame}>
+      <Text aria-hidden style={[style, styles.copy]}>{`${props.value}\u200b`}</Text>
+      <TextInput
+        {...props}
+        ref={input}
+        multiline
+        onKeyPress={sendOnEnter}
+        style={[style, StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  copy: { opacity: 0, overflow: 'hidden' },
+  input: { width: '100%', height: '100%' },
+});

@@ -6,7 +6,7 @@ import { chatSpace } from '@friends/core/sync/space';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactNode, type RefObject, useState } from 'react';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, Platform, StyleSheet, View } from 'react-native';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
@@ -19,6 +19,8 @@ import { TimelineEntry } from './TimelineEntry';
 import { useMarkRead } from './useMarkRead';
 
 const NEAR_END = 160;
+
+const PHONE_KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
 
 const threadOf = ({ groupId, chatId }: ChatRef): Thread => ({
   space: chatSpace(groupId),
@@ -63,7 +65,7 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
         ListHeaderComponent={<Older history={history} load={loadOlder} />}
-        keyboardShouldPersistTaps="handled"
+        {...PHONE_KEYBOARD}
         tabIndex={0}
         style={styles.fill}
         contentContainerStyle={styles.content}

@@ -29,7 +29,7 @@ interface EntryProps extends Entry {
 
 export const TimelineEntry = memo(function TimelineEntry(props: EntryProps): ReactNode {
   return (
-    <View style={styles.entry}>
+    <View role="article" style={styles.entry}>
       {props.day !== undefined && (
         <Text variant="detail" weight="semibold" color="muted" centered style={styles.day}>
           {props.day}

@@ -1,5 +1,6 @@
 import { restoreGroup, UNDO_DELETE_MS } from '@friends/core/groups/groupCommands';
 import { myDeletedGroups, personIn } from '@friends/core/groups/views';
+import { DAY } from '@friends/core/time/durations';
 import type { ReactNode } from 'react';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
@@ -10,9 +11,14 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { type OfGroup, useIsAdmin } from '../groups/useGroups';
 
-export function DeletedGroups(): ReactNode {
+const NEWS_FOR_MS = 3 * DAY;
+
+/** Those deleted lately, which Home shows first, or else the rest. */
+export function DeletedGroups({ lately = false }: { lately?: boolean }): ReactNode {
   const { now } = useDates();
-  const groups = useLive(({ view, personId }) => myDeletedGroups(view, personId, now), [now]);
+  const groups = useLive(({ view, personId }) => myDeletedGroups(view, personId, now), [now]).filter(
+    ({ data }) => (now - (data.deleted?.at ?? 0) < NEWS_FOR_MS ? lately : !lately),
+  );
   if (groups.length === 0) return null;
   return (
     <Section title="Deleted groups">

@@ -47,16 +47,16 @@ function GroupCard({ group }: OfGroup): ReactNode {
       onPress={() => go.to('Group', { groupId: group.id })}
       style={styles.card}
     >
-      <View style={styles.top}>
-        <Tile emblem={PURPOSES[purpose]} />
-        <Badge count={unread} of="unread" />
-      </View>
-      <Text variant="row" numberOfLines={2}>
+      <Tile emblem={PURPOSES[purpose]} />
+      <Text variant="row" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       <Text variant="detail" color="muted">
         {people}
       </Text>
+      <View style={styles.badge}>
+        <Badge count={unread} of="unread" />
+      </View>
     </Touchable>
   );
 }
@@ -76,10 +76,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     outlineOffset: -2,
   },
-  top: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    marginBottom: space.sm,
-  },
+  name: { marginTop: space.sm },
+  badge: { position: 'absolute', top: space.md, end: space.md },
 }));

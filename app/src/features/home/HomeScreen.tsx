@@ -24,6 +24,7 @@ export function HomeScreen(): ReactNode {
   const groups = useGroups();
   return (
     <Screen header={<TitleHeader title="Home" />} onRefresh={() => session.refresh()}>
+      <DeletedGroups lately />
       {groups.length === 0 ? (
         <EmptyState
           isLarge

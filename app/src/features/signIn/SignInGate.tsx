@@ -14,8 +14,13 @@ import { WelcomeFrame } from './WelcomeFrame';
 // Someone who opens an invite link downloads none of the screens behind sign-in.
 const Navigation = lazy(async () => ({ default: (await import('../../navigation/Navigation')).Navigation }));
 
+interface SignInGateProps {
+  openingLink: string | null;
+  signedOutFooter: ReactNode;
+}
+
 /** Leads through sign-in and name, then on to the link that the app was opened with. */
-export function SignInGate({ openingLink }: { openingLink: string | null }): ReactNode {
+export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): ReactNode {
   const device = useDevice();
   const session = useSignal(useClient().session);
   const [link, setLink] = useState(openingLink);
@@ -44,6 +49,7 @@ export function SignInGate({ openingLink }: { openingLink: string | null }): Rea
     return (
       <WelcomeFrame invite={invite}>
         <SignInSteps isInvited={Boolean(token)} />
+        {signedOutFooter}
       </WelcomeFrame>
     );
   return (
