@@ -17,6 +17,9 @@ const test = base.extend({
 const isInstalled = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
+const clearHttpCache = async (page: Page) =>
+  (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+
 /** As a real release does, it gives every script a new address and removes the old ones. */
 async function release(webRoot: string) {
   await rename(join(webRoot, '_expo/static'), join(webRoot, '_expo/second'));
@@ -25,7 +28,7 @@ async function release(webRoot: string) {
     const text = await readFile(path, 'utf8');
     await writeFile(
       path,
-      text.replaceAll('_expo/static', '_expo/second').replaceAll('revision:"', 'revision:"2'),
+      text.replaceAll('_expo/static', '_expo/second').replaceAll('"build-', '"build-second-'),
     );
   }
 }
@@ -56,7 +59,7 @@ test('opens at any address with no network', async ({ page, context, server, sig
 
   await server.stop();
   await context.setOffline(true);
-  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await clearHttpCache(page);
   const missing: string[] = [];
   page.on('requestfailed', (request) => missing.push(request.url()));
 
@@ -76,7 +79,7 @@ test('leaves /api and /dev to the server', async ({ page }) => {
   expect(fromWorker).toEqual(['/devices']);
 });
 
-test('a new release leaves open tabs working, and takes over once a tab starts alone', async ({
+test('a new release leaves open tabs working, and shows at the next reload', async ({
   page,
   context,
   server,
@@ -88,19 +91,18 @@ test('a new release leaves open tabs working, and takes over once a tab starts a
   await isInstalled(page);
 
   await release(webRoot);
-  await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
-  const otherTab = await context.newPage();
-  await otherTab.goto('/');
-  await expect(otherTab.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await page.evaluate(() => {
+    navigator.serviceWorker.addEventListener('controllerchange', () => (window.hasNewWorker = true));
+  });
+  await (await context.newPage()).goto('/');
+  await page.waitForFunction(() => window.hasNewWorker);
+  await isInstalled(page);
 
   // Home's script is loaded only now, when the server no longer has it.
+  await clearHttpCache(page);
   await signIn(page, 'Ana');
   await expect(title(page)).toHaveText('Home');
 
-  await otherTab.close();
   await page.reload();
   await expect(page.locator('script[src*="_expo/second"]').first()).toBeAttached();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();

@@ -1,6 +1,7 @@
-import { registerServiceWorker } from './serviceWorker';
-
-// Only a build has a worker, and browsers allow one only over HTTPS or on localhost.
+// The worker keeps the app for opening offline. Only a build has one, and browsers allow it only over
+// HTTPS or on localhost.
 if (!__DEV__ && 'serviceWorker' in navigator) {
-  registerServiceWorker().catch((error: unknown) => console.warn('The app won’t open offline.', error));
+  navigator.serviceWorker
+    .register('/sw.js')
+    .catch((error: unknown) => console.warn('The app won’t open offline.', error));
 }
