@@ -15,6 +15,7 @@ import type { Settings } from './settings';
 import type { CodeSender } from './signIn/CodeSender';
 import { createDevices } from './signIn/devices';
 import { serveSignIn } from './signIn/routes';
+import { RowCache } from './sync/RowCache';
 import { Sealer } from './sync/Sealer';
 import { serveSync } from './sync/serveSync';
 
@@ -47,7 +48,15 @@ export async function createServer(
   try {
     await checkSecret(db, settings.secret);
     const sealer = new Sealer(deriveKey(settings.secret, 'thread keys'));
-    const engine = { pool, model, sealer, clock, log: http.log, processId: randomUUID() };
+    const engine = {
+      pool,
+      model,
+      sealer,
+      cache: new RowCache(),
+      clock,
+      log: http.log,
+      processId: randomUUID(),
+    };
     const devices = createDevices({ db, secret: settings.secret, clock });
     const committer = serveSync(http, engine, devices);
     const services = { settings, db, devices, engine, committer };

@@ -3,24 +3,20 @@ import type { PersonId } from '@friends/core/ids';
 import type { Refusal } from '@friends/core/refusal';
 import type { Command } from '@friends/core/sync/command';
 import type { Envelope } from '@friends/core/sync/wire';
-import { isTransient } from '../database/errors';
-import { type Commit, commitBatch } from './commitBatch';
+import { getOrCreate } from '@friends/core/collections';
+import type { Commit } from './commitBatch';
 import type { Engine } from './Engine';
-import { type Order, readOrder } from './order';
+import { Lane } from './Lane';
+import { homesOf, type Order, readOrder } from './order';
 
-const MAX_BATCH = 2000;
+/** While the database stores one lane's batch, this process runs or delivers another's. */
+const LANES = 2;
 
-interface Submission {
-  orders: Order[];
-  /** With the commit that holds its last order. */
-  resolve(commit: Commit): void;
-  reject(error: unknown): void;
-}
-
-/** Commits in batches, with no timer: each takes whatever queued during the one before. */
+/** The one way in which rows are written. */
 export class Committer {
-  private readonly queue: Submission[] = [];
-  private draining: Promise<void> | undefined;
+  private readonly lanes = new Map<number, Lane>();
+  /** A person with commands under way stays in that lane, which keeps them in order. */
+  private readonly underWay = new Map<PersonId, { lane: Lane; count: number }>();
 
   constructor(
     private readonly engine: Engine,
@@ -30,7 +26,10 @@ export class Committer {
   /** A device's commands. Once this rejects, the caller must take no later ones before these. */
   push(actor: PersonId, envelopes: readonly Envelope[]): Promise<unknown> {
     const sender = { actor, now: this.engine.clock.now(), from: 'device' } as const;
-    return this.submit(envelopes.map((envelope) => readOrder(this.engine.model, envelope, sender)));
+    return this.submit(
+      actor,
+      envelopes.map((envelope) => readOrder(this.engine.model, envelope, sender)),
+    );
   }
 
   /** For the server's own routes and jobs, which may also run server-only commands. */
@@ -41,68 +40,32 @@ export class Committer {
   ): Promise<Refusal | null> {
     const now = this.engine.clock.now();
     const envelope = { id: randomUUID(), name: command.name, input, at: now };
-    const commit = await this.submit([
+    const commit = await this.submit(actor, [
       readOrder(this.engine.model, envelope, { actor, now, from: 'server' }),
     ]);
     return commit.outcomes.find(({ id }) => id === envelope.id)?.refusal ?? null;
   }
 
   async idle(): Promise<void> {
-    await this.draining;
+    for (const lane of this.lanes.values()) await lane.idle();
   }
 
-  private submit(orders: Order[]): Promise<Commit> {
-    return new Promise((resolve, reject) => {
-      this.queue.push({ orders, resolve, reject });
-      this.draining ??= this.drain();
-    });
-  }
-
-  private async drain(): Promise<void> {
-    while (this.queue.length > 0) {
-      let size = 0;
-      const overflow = this.queue.findIndex(({ orders }) => (size += orders.length) > MAX_BATCH);
-      const batch = this.queue.splice(0, overflow > 0 ? overflow : Infinity);
-      try {
-        await this.commitTogether(batch);
-      } catch (err) {
-        this.engine.log.warn({ err }, 'A batch was not committed');
-        // What queued behind it fails too, or it would overtake the same device's earlier commands.
-        for (const submission of [...batch, ...this.queue.splice(0)]) submission.reject(err);
-      }
-    }
-    this.draining = undefined;
-  }
-
-  private async commitTogether(batch: Submission[]): Promise<void> {
-    const commits = await this.commitOrSplit(batch.flatMap(({ orders }) => orders));
-    let count = 0;
-    for (const submission of batch) {
-      const commit = commits[(count += submission.orders.length) - 1];
-      if (commit) submission.resolve(commit);
-    }
-  }
-
-  /** Returns each order's commit. If the database rejects the data, halving finds the order to refuse. */
-  private async commitOrSplit(orders: Order[]): Promise<Commit[]> {
-    let commit: Commit;
+  private async submit(actor: PersonId, orders: Order[]): Promise<Commit> {
+    const own = getOrCreate(this.underWay, actor, () => ({
+      lane: this.laneOf(orders.flatMap(homesOf)[0] ?? actor),
+      count: 0,
+    }));
+    own.count++;
     try {
-      commit = await commitBatch(this.engine, orders);
-    } catch (err) {
-      if (isTransient(err)) throw err;
-      const half = Math.floor(orders.length / 2);
-      if (half > 0)
-        return [
-          ...(await this.commitOrSplit(orders.slice(0, half))),
-          ...(await this.commitOrSplit(orders.slice(half))),
-        ];
-      this.engine.log.error({ err }, 'A command could not be stored');
-      commit = await commitBatch(
-        this.engine,
-        orders.map((order) => ({ ...order, work: 'failed' })),
-      );
+      return await own.lane.submit(orders);
+    } finally {
+      if (--own.count === 0) this.underWay.delete(actor);
     }
-    this.onCommit(commit);
-    return orders.map(() => commit);
+  }
+
+  /** By home, so that lanes seldom wait for each other's locks. */
+  private laneOf(home: string): Lane {
+    const number = Number.parseInt(home.slice(-2), 16) % LANES;
+    return getOrCreate(this.lanes, number, () => new Lane(this.engine, this.onCommit));
   }
 }

@@ -2,12 +2,18 @@ import { rowKey, type RowRef, type StoredRow, type Thread, threadKey } from '@fr
 import type { ListRef, Source } from '@friends/core/sync/source';
 import type { SpaceId } from '@friends/core/sync/space';
 import type { Version } from '@friends/core/sync/wire';
+import type { KnownSpace } from './RowCache';
 import { ROW_COLUMNS, type Sealer, type TableRow } from './Sealer';
 import { type Connection, prepared } from './sql';
 
 interface Want extends ListRef {
   want: 'row' | 'kind' | 'thread' | 'last';
   id?: string;
+}
+
+interface Read {
+  want: Want;
+  found: StoredRow[];
 }
 
 // A thread's last row is wanted for its number alone, so its data is neither sent nor decrypted.
@@ -17,14 +23,14 @@ const selectWanted = prepared<TableRow & { n: number }>(
    from rows from (json_to_recordset($1) as (want text, space text, kind text, id text, parent text))
      with ordinality as w (want, space, kind, id, parent, n),
    lateral (
-     select * from rows where w.want = 'row' and (space, kind, id) = (w.space, w.kind, w.id)
+     select * from rows where w.want = 'row' and row_key(space, kind, id) = row_key(w.space, w.kind, w.id)
      union all
-     select * from rows where w.want = 'kind' and (space, kind) = (w.space, w.kind)
+     select * from rows where w.want = 'kind' and kind_key(space, kind) = kind_key(w.space, w.kind)
      union all
-     select * from rows where w.want = 'thread' and (space, kind, parent) = (w.space, w.kind, w.parent)
+     select * from rows where w.want = 'thread' and kind_key(space, kind) = kind_key(w.space, w.kind) and parent = w.parent
      union all
      (select home, sort, seq, born, space, kind, id, parent, null, null from rows
-      where w.want = 'last' and (space, kind, parent) = (w.space, w.kind, w.parent)
+      where w.want = 'last' and kind_key(space, kind) = kind_key(w.space, w.kind) and parent = w.parent
       order by sort desc limit 1)
    ) r`,
 );
@@ -34,25 +40,34 @@ const selectWanted = prepared<TableRow & { n: number }>(
  * back empty and is noted; the batch loads all such reads at once and runs again.
  */
 export class LoadedRows implements Source {
-  private readonly loaded = new Map<string, StoredRow[]>();
-  private readonly missed: { want: Want; found: StoredRow[] }[] = [];
+  private readonly loaded = new Map<string, Read>();
+  private readonly missed: Read[] = [];
 
-  constructor(private readonly versions: ReadonlyMap<SpaceId, Version>) {}
+  constructor(
+    private readonly versions: ReadonlyMap<SpaceId, Version> = new Map(),
+    private readonly known: ReadonlyMap<SpaceId, KnownSpace> = new Map(),
+  ) {}
 
-  /** Calls `run` until it has read nothing new, and returns its last result. */
+  /** Calls `run` until none of its reads was wrong, and returns its last result. */
   async settle<Value>(connection: Connection, sealer: Sealer, run: () => Value): Promise<Value> {
     for (;;) {
       const value = run();
       const missed = this.missed.splice(0);
-      if (missed.length === 0) return value;
-      const rows = await selectWanted(connection, JSON.stringify(missed.map(({ want }) => want)));
-      for (const { n, ...row } of rows) missed[n - 1]?.found.push(sealer.open(row));
+      const rows =
+        missed.length > 0
+          ? await selectWanted(connection, JSON.stringify(missed.map(({ want }) => want)))
+          : [];
+      if (rows.length === 0) return value;
+      for (const { n, ...row } of rows) {
+        const read = missed[n - 1];
+        if (read) this.learn(read, sealer.open(row));
+      }
     }
   }
 
   row(ref: RowRef): StoredRow | undefined {
     const { space, kind, id } = ref;
-    return this.read(rowKey(ref), { want: 'row', space, kind, id })[0];
+    return this.known.get(space)?.row(ref) ?? this.read(rowKey(ref), { want: 'row', space, kind, id })[0];
   }
 
   rows({ space, kind, parent }: ListRef): StoredRow[] {
@@ -62,7 +77,10 @@ export class LoadedRows implements Source {
 
   lastSort(thread: Thread): number {
     const { space, kind, parent } = thread;
-    return this.read(`last${threadKey(thread)}`, { want: 'last', space, kind, parent })[0]?.sort ?? 0;
+    const known = this.known.get(space)?.lastSort(thread);
+    return (
+      known ?? this.read(`last${threadKey(thread)}`, { want: 'last', space, kind, parent })[0]?.sort ?? 0
+    );
   }
 
   head(space: SpaceId): number {
@@ -70,11 +88,17 @@ export class LoadedRows implements Source {
   }
 
   private read(key: string, want: Want): StoredRow[] {
-    let found = this.loaded.get(key);
-    if (!found) {
-      this.loaded.set(key, (found = []));
-      this.missed.push({ want, found });
+    let read = this.loaded.get(key);
+    if (!read) {
+      this.loaded.set(key, (read = { want, found: [] }));
+      this.missed.push(read);
     }
-    return found;
+    return read.found;
+  }
+
+  private learn({ want, found }: Read, row: StoredRow): void {
+    found.push(row);
+    if (want.want === 'row') this.known.get(row.space)?.learnRow(row);
+    if (want.want === 'last') this.known.get(row.space)?.learnLast(row);
   }
 }

@@ -47,25 +47,28 @@ const selectState = prepared<{
 );
 
 /** Runs the orders in one transaction. An order that has run before is left out. */
-export function commitBatch(engine: Engine, given: readonly Order[]): Promise<Commit> {
+export async function commitBatch(engine: Engine, given: readonly Order[]): Promise<Commit> {
   const orders = [...new Map(given.map((order) => [order.actor + order.commandId, order])).values()];
   const homes = [...new Set(orders.flatMap(homesOf))];
+  const actors = orders.map((order) => order.actor);
 
-  return inTransaction(engine.pool, 'read committed', async (connection) => {
-    await lockHomes(connection, homes);
-    const actors = orders.map((order) => order.actor);
-    const [state] = await selectState(
-      connection,
-      homes,
-      actors,
-      orders.map((order) => order.commandId),
-    );
+  const commit = await inTransaction(engine.pool, 'read committed', async (connection) => {
+    // Sent together, and run one after the other.
+    const [, [state]] = await Promise.all([
+      lockHomes(connection, homes),
+      selectState(
+        connection,
+        homes,
+        actors,
+        orders.map((order) => order.commandId),
+      ),
+    ]);
     if (!state) throw new Error('A select without a table returned no row');
 
     const answered = new Set(state.answered);
     const fresh = orders.filter((_, index) => !answered.has(index));
     const versions = new Map(state.versions);
-    const loaded = new LoadedRows(versions);
+    const loaded = new LoadedRows(versions, engine.cache.at(versions));
     const result = await loaded.settle(connection, engine.sealer, () =>
       runBatch(engine.model, fresh, loaded, state),
     );
@@ -73,9 +76,13 @@ export function commitBatch(engine: Engine, given: readonly Order[]): Promise<Co
 
     const id = randomUUID();
     const regranted = await replaceReaders(connection, result.grants);
-    const audiences = await flush(engine, connection, id, result);
-    await tellPeers(engine, connection, [...audiences.map(({ space }) => homeOf(space)), ...regranted]);
+    const [audiences] = await Promise.all([
+      flush(engine, connection, id, result),
+      tellPeers(engine, connection, [...homes, ...regranted]),
+    ]);
     const mustPull = new Set([...regranted, ...actors.filter((_, index) => answered.has(index))]);
     return { id, versions, audiences, mustPull, rows: result.rows, outcomes: result.outcomes };
   });
+  engine.cache.advance(commit);
+  return commit;
 }

@@ -21,7 +21,8 @@ const write = prepared<Audience>(
    saved_rows as (
      insert into rows (home, sort, seq, born, space, kind, id, parent, data, sealed)
      select home, sort, seq, born, space, kind, id, parent, data, decode(sealed, 'base64') from written
-     on conflict (space, kind, id) do update set seq = excluded.seq, data = excluded.data, sealed = excluded.sealed
+     on conflict (row_key(space, kind, id))
+     do update set seq = excluded.seq, data = excluded.data, sealed = excluded.sealed
    ),
    moved as (
      insert into spaces (id, home, head, commit)

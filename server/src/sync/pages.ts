@@ -13,7 +13,7 @@ const RECENT_THREADS = 5;
 const selectPage = prepared<TableRow>(
   'selectPage',
   `select ${ROW_COLUMNS} from (
-     select * from rows where (space, kind, parent) = ($1, $2, $3) and (sort, id) < ($4, $5)
+     select * from rows where kind_key(space, kind) = kind_key($1, $2) and parent = $3 and (sort, id) < ($4, $5)
      order by sort desc, id desc limit ${PAGE_SIZE + 1}
    ) r
    where born > $6 order by sort desc, id desc`,
@@ -51,12 +51,12 @@ const selectNewest = prepared<TableRow & { size: number }>(
      select c.space, c.floor, k.kind, n.parent, n.born
      from json_to_recordset($1) as c (space text, floor bigint), unnest($2::text[]) as k (kind),
      lateral (
-       select parent, born from rows where (space, kind) = (c.space, k.kind) order by parent desc, sort desc limit 1
+       select parent, born from rows where kind_key(space, kind) = kind_key(c.space, k.kind) order by parent desc, sort desc limit 1
      ) n
      union all
      select t.space, t.floor, t.kind, n.parent, n.born from newest t,
      lateral (
-       select parent, born from rows where (space, kind) = (t.space, t.kind) and parent < t.parent
+       select parent, born from rows where kind_key(space, kind) = kind_key(t.space, t.kind) and parent < t.parent
        order by parent desc, sort desc limit 1
      ) n
    ),
@@ -67,7 +67,7 @@ const selectNewest = prepared<TableRow & { size: number }>(
    )
    select t.size, ${ROW_COLUMNS} from threads t,
    lateral (
-     select * from rows where (space, kind, parent) = (t.space, t.kind, t.parent)
+     select * from rows where kind_key(space, kind) = kind_key(t.space, t.kind) and parent = t.parent
      order by sort desc, id desc limit t.size + 1
    ) r
    where r.born > t.floor order by r.sort desc, r.id desc`,

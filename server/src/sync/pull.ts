@@ -32,7 +32,7 @@ const selectChanges = prepared<TableRow>(
 const selectWhole = prepared<TableRow>(
   'selectWhole',
   `select ${ROW_COLUMNS} from json_to_recordset($1) as c (space text, floor bigint), unnest($2::text[]) as k (kind),
-   lateral (select * from rows where (space, kind) = (c.space, k.kind) offset 0) r
+   lateral (select * from rows where kind_key(space, kind) = kind_key(c.space, k.kind) offset 0) r
    where r.born > c.floor and (r.data is not null or r.sealed is not null)`,
 );
 

@@ -10,7 +10,7 @@ import { pull } from './pull';
 import { Sockets } from './Sockets';
 import { takePushes } from './takePushes';
 
-/** Adds the sync routes and the socket. Returns the one way in which anything is written. */
+/** Adds the sync routes and the socket. */
 export function serveSync(http: FastifyInstance, engine: Engine, devices: Devices): Committer {
   const sockets = new Sockets(engine);
   const committer = new Committer(engine, (commit) => sockets.publish(commit));

@@ -37,11 +37,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id text collate "C" not null,
       parent text collate "C" not null,
       data jsonb,
-      sealed bytea,
-      primary key (space, kind, id)
+      sealed bytea
     );
+
+    -- No two of these indexes share a column, so a query can use only the one it names. Otherwise a plan
+    -- prepared while the table is small picks among them by chance, and later reads a whole chat for one row.
+    create function row_key(space text, kind text, id text) returns text language sql immutable
+      as $$ select space || '|' || kind || '|' || id $$;
+    create function kind_key(space text, kind text) returns text language sql immutable
+      as $$ select space || '|' || kind $$;
+    create unique index rows_by_id on rows (row_key(space, kind, id));
+    create index rows_by_thread on rows (kind_key(space, kind), parent, sort, id);
     create index rows_by_change on rows (space, seq);
-    create index rows_by_thread on rows (space, kind, parent, sort, id);
 
     create table thread_keys (
       home uuid not null,

@@ -1,0 +1,70 @@
+import { getOrCreate, groupBy } from '@friends/core/collections';
+import type { RowRef, StoredRow, Thread } from '@friends/core/sync/row';
+import type { SpaceId } from '@friends/core/sync/space';
+import type { Version } from '@friends/core/sync/wire';
+import { LRUCache } from 'lru-cache';
+
+const MAX_SPACES = 2000;
+const MAX_FACTS_PER_SPACE = 1000;
+
+/** Some rows of a space, and the ends of some threads, as they were at one commit. */
+export class KnownSpace {
+  facts = 0;
+  private readonly rows = new Map<string, Map<string, StoredRow>>();
+  private readonly lastSorts = new Map<string, Map<string, number>>();
+
+  constructor(public commit: string | null) {}
+
+  row({ kind, id }: RowRef): StoredRow | undefined {
+    return this.rows.get(kind)?.get(id);
+  }
+
+  lastSort({ kind, parent }: Thread): number | undefined {
+    return this.lastSorts.get(kind)?.get(parent);
+  }
+
+  learnRow(row: StoredRow): void {
+    if (!this.row(row)) this.facts++;
+    getOrCreate(this.rows, row.kind, () => new Map()).set(row.id, row);
+  }
+
+  learnLast(row: StoredRow): void {
+    if (!this.lastSort(row)) this.facts++;
+    getOrCreate(this.lastSorts, row.kind, () => new Map()).set(row.parent, row.sort);
+  }
+
+  /** Keeps what is known up to date, without learning more. */
+  follow(written: StoredRow): void {
+    if (this.row(written)) this.learnRow(written);
+    if (written.sort > (this.lastSort(written) ?? Infinity)) this.learnLast(written);
+  }
+}
+
+/**
+ * Rows that commands have read, such as the sender's membership, so that the next batch need not load them.
+ * A space's entry counts only while its commit is the one found under the home's lock, so another process,
+ * a lost answer or a restore can't make it stale.
+ */
+export class RowCache {
+  private readonly spaces = new LRUCache<SpaceId, KnownSpace>({ max: MAX_SPACES });
+
+  at(versions: ReadonlyMap<SpaceId, Version>): Map<SpaceId, KnownSpace> {
+    const current = new Map<SpaceId, KnownSpace>();
+    for (const [space, { commit }] of versions) {
+      let known = this.spaces.get(space);
+      if (known?.commit !== commit || known.facts > MAX_FACTS_PER_SPACE)
+        this.spaces.set(space, (known = new KnownSpace(commit)));
+      current.set(space, known);
+    }
+    return current;
+  }
+
+  advance(commit: { id: string; versions: ReadonlyMap<SpaceId, Version>; rows: StoredRow[] }): void {
+    for (const [space, rows] of groupBy(commit.rows, (row) => row.space)) {
+      const known = this.spaces.peek(space);
+      if (!known || known.commit !== commit.versions.get(space)?.commit) continue;
+      for (const row of rows) known.follow(row);
+      known.commit = commit.id;
+    }
+  }
+}
