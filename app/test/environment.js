@@ -7,7 +7,7 @@ module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     // Calls leave their time limits running, which would keep Jest from ending.
-    this.global.setTimeout = (...args) => setTimeout(...args).unref();
+    this.global.setTimeout = (run, ms, ...args) => setTimeout(() => run(...args), ms).unref();
     tsx ??= (await import('tsx/esm/api')).register({ namespace: 'host' });
     this.global.host = {
       fetch,

@@ -12,6 +12,9 @@ const { phone } = parseArgs({ options: { phone: { type: 'boolean', default: fals
 
 // Exiting runs the handlers that stop the server and Metro; dying of a signal would not.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+// A signal sent to npm alone ends only the shell between it and this process.
+const parent = process.ppid;
+setInterval(() => process.ppid === parent || process.exit(), 500);
 
 const host = process.env.HOST || (phone ? '0.0.0.0' : '127.0.0.1');
 const metroPort = await getPort({ host: '127.0.0.1' });
