@@ -1,0 +1,74 @@
+import { makeGroup } from '@friends/dev/harness/circle';
+import { textsIn } from '@friends/dev/harness/contents';
+import {
+  button,
+  chatPath,
+  choose,
+  expect,
+  field,
+  groupCard,
+  groupTab,
+  guest,
+  mainTab,
+  messages,
+  send,
+  shown,
+  test,
+} from './steps';
+
+test('acceptance 1: a new group is on Home, with a prompt on each empty tab', async ({ page, signUp }) => {
+  await page.goto('/');
+  await signUp(page, 'Ana');
+  await button(page, 'Create your first group').click();
+  await button(page, 'Create group').click();
+  await expect(shown(page, 'Give the group a name.')).toBeVisible();
+  await field(page, 'Group name').fill('Flat');
+  await button(page, 'Create group').click();
+
+  await mainTab(page, 'Home').click();
+  await groupCard(page, 'Flat').click();
+  const prompts = {
+    Overview: 'It’s just you so far',
+    Chats: 'No messages yet',
+    Calendar: 'No events yet',
+    Tasks: 'No tasks yet',
+    Photos: 'No photos yet',
+  };
+  for (const [tab, prompt] of Object.entries(prompts)) {
+    await groupTab(page, tab).click();
+    await expect(shown(page, prompt)).toBeVisible();
+  }
+});
+
+test('acceptance 2: the organiser sees a guest who answers going', async ({ server, openAs }) => {
+  await makeGroup(await server.signIn('Ana'), [await server.signIn('Bo'), await server.signIn('Cleo')]);
+  const [ana, bo] = await Promise.all([openAs('Ana'), openAs('Bo')]);
+
+  await button(ana, 'New event').click();
+  await field(ana, 'Title').fill('Taco night');
+  await button(ana, 'Create event').click();
+  await expect(guest(ana, 'No answer yet', 'Bo')).toBeVisible();
+
+  await button(bo, 'Going? Taco night').click();
+  await choose(bo, 'Going');
+
+  await expect(shown(guest(ana, 'Going', 'Bo'), 'B')).toBeVisible();
+  await expect(guest(ana, 'No answer yet', 'Cleo')).toBeVisible();
+});
+
+test('acceptance 10: a message written offline is pending, then sent', async ({ server, openAs }) => {
+  const bo = await server.signIn('Bo');
+  const groupId = await makeGroup(await server.signIn('Ana'), [bo]);
+  const ana = await openAs('Ana', chatPath(groupId));
+
+  await ana.context().setOffline(true);
+  await send(ana, 'In the tunnel');
+  await expect(shown(messages(ana), 'Pending')).toBeVisible();
+  await expect(shown(ana, 'Offline · 1 change will be sent later')).toBeVisible();
+  expect(textsIn(bo, groupId)).toEqual([]);
+
+  await ana.context().setOffline(false);
+  await expect(shown(messages(ana), 'Sent')).toBeVisible();
+  await expect(shown(messages(ana), 'Pending')).toBeHidden();
+  await expect.poll(() => textsIn(bo, groupId)).toEqual(['In the tunnel']);
+});

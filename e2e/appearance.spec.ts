@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { createEvent } from '@friends/core/events/commands';
+import { DINNER, makeGroup, say } from '@friends/dev/harness/circle';
+import axe from 'axe-core';
+import { button, expect, field, groupCard, mainTab, messages, shown, test, title } from './steps';
+
+async function expectAccessible(page, heading) {
+  await expect(title(page)).toHaveText(heading);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
+  );
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+  expect.soft(problems, heading).toEqual([]);
+}
+
+test('the theme survives a reload', async ({ server, openAs }) => {
+  await server.signIn('Ana');
+  const page = await openAs('Ana', '/settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await button(page, 'Back').click();
+  await page.reload();
+  await expect(title(page)).toHaveCSS('color', 'rgb(244, 241, 235)');
+});
+
+for (const theme of ['Light', 'Dark', 'Monochrome'])
+  test(`the main screens pass axe in the ${theme} theme`, async ({ page, server, signIn }) => {
+    const [ana, bo] = [await server.signIn('Ana'), await server.signIn('Bo')];
+    const groupId = await makeGroup(ana, [bo], 'Flat', 'household');
+    const details = { ...DINNER, time: { ...DINNER.time, start: '2040-07-06T19:00' } };
+    await bo.act(createEvent, { groupId, eventId: randomUUID(), details });
+    await say(ana, groupId, 'Who is cooking?');
+    await say(bo, groupId, 'Me');
+    const back = () => button(page, 'Back').click();
+
+    await page.emulateMedia({ colorScheme: theme === 'Dark' ? 'dark' : 'light', reducedMotion: 'reduce' });
+    await page.goto('/settings');
+    await page.evaluate(axe.source);
+    await expectAccessible(page, 'Friend Group Social');
+    await signIn(page, 'Ana');
+    await page.getByRole('radio', { name: theme }).click();
+    await expectAccessible(page, 'Settings');
+    await back();
+    for (const tab of ['You', 'Nearby', 'To-do', 'Chats', 'Home']) {
+      await mainTab(page, tab).click();
+      await expectAccessible(page, tab);
+    }
+
+    await groupCard(page, 'Flat').click();
+    await expectAccessible(page, 'Flat');
+    const screens = [
+      { opener: 'Group settings', heading: 'Group settings', content: button(page, 'Leave group') },
+      { opener: 'Invite people', heading: 'Invite people', content: button(page, 'Copy link') },
+      { opener: 'New event', heading: 'New event', content: field(page, 'Title') },
+      { opener: /^Dinner/, heading: 'Dinner', content: shown(page, 'Guests') },
+      { opener: /Bo: Me/, heading: 'Flat', content: shown(messages(page), 'Me') },
+    ];
+    for (const { opener, heading, content } of screens) {
+      await button(page, opener).click();
+      await content.waitFor();
+      await expectAccessible(page, heading);
+      await back();
+    }
+    await button(page, 'Going? Dinner').click();
+    await page.getByRole('dialog').waitFor();
+    await expectAccessible(page, 'Flat');
+  });
+
+test('the longest names push nothing off a 320-wide screen', async ({ server, openAs }) => {
+  const long = 'W'.repeat(60);
+  const other = await server.signIn(long, { email: 'long@example.com' });
+  const groupId = await makeGroup(await server.signIn('Ana'), [other], long);
+  const time = { ...DINNER.time, start: '2040-07-06T19:00' };
+  const details = { title: long, placeName: long, description: long, time };
+  await other.act(createEvent, { groupId, eventId: randomUUID(), details });
+  await say(other, groupId, long);
+  const page = await openAs('Ana', '/', { viewport: { width: 320, height: 640 } });
+
+  async function expectToFit() {
+    const overflowing = await shown(page, /WWW/).evaluateAll((texts) =>
+      texts.map((text) => text.getBoundingClientRect().right > innerWidth),
+    );
+    expect(new Set(overflowing), page.url()).toEqual(new Set([false]));
+  }
+
+  await groupCard(page, long).waitFor();
+  await expectToFit();
+  await groupCard(page, long).click();
+  const screens = [
+    { opener: 'Group settings', content: button(page, 'Leave group') },
+    { opener: /6 Jul 2040/, content: shown(page, 'Guests') },
+    { opener: /W: W/, content: shown(messages(page), long) },
+  ];
+  for (const { opener, content } of screens) {
+    await button(page, opener).click();
+    await content.waitFor();
+    await expectToFit();
+    await button(page, 'Back').click();
+  }
+  await expectToFit();
+});

@@ -1,0 +1,101 @@
+import { deleteGroup, restoreGroup } from '@friends/core/groups/groupCommands';
+import { removeMember } from '@friends/core/groups/memberCommands';
+import { makeGroup, say } from '@friends/dev/harness/circle';
+import { textsIn } from '@friends/dev/harness/contents';
+import { button, chatPath, choose, expect, field, mainTab, messages, send, shown, test } from './steps';
+
+/** Ana in a browser with the chat open, and Bo, the admin, on a device without a screen. */
+async function openChat(server, openAs, options = {}) {
+  const bo = await server.signIn('Bo');
+  const ana = await server.signIn('Ana');
+  const groupId = await makeGroup(bo, [ana]);
+  await say(bo, groupId, 'Door code is 4711');
+  const page = await openAs('Ana', chatPath(groupId), options);
+  await expect(shown(messages(page), 'Door code is 4711')).toBeVisible();
+  return { page, bo, groupId, anaId: ana.personId };
+}
+
+const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+test('with the server down, what is stored stays readable', async ({ server, openAs }) => {
+  const { page } = await openChat(server, openAs);
+  await installed(page);
+  await server.stop();
+  await page.reload();
+  await expect(shown(messages(page), 'Door code is 4711')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Offline');
+});
+
+test('a network that neither answers nor fails holds nothing up', async ({ server, openAs }) => {
+  const { page } = await openChat(server, openAs, { serviceWorkers: 'block' });
+  await page.route('**/api/**', () => {});
+  await page.routeWebSocket(/\/api\//, () => {});
+  const givenUp = [];
+  await page.reload();
+  page.on('requestfailed', (request) => givenUp.push(request.url()));
+
+  await expect(shown(messages(page), 'Door code is 4711')).toBeVisible();
+  await send(page, 'Anyone there?');
+  await expect(shown(messages(page), 'Pending')).toBeVisible();
+  expect(givenUp).toEqual([]);
+});
+
+test('writes pending when the app closes are sent after the next start', async ({ server, openAs }) => {
+  const { page, bo, groupId } = await openChat(server, openAs);
+  await server.stop();
+  for (const text of ['One', 'Two', 'Three']) await send(page, text);
+  await button(page, 'Back').click();
+  await mainTab(page, 'You').click();
+  await button(page, /^Settings/).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('You have 3 unsent changes');
+  await page.close();
+
+  await server.start();
+  const next = await page.context().newPage();
+  await next.goto(chatPath(groupId));
+  await expect(shown(messages(next), 'Sent')).toBeVisible();
+  await bo.session.refresh();
+  await expect.poll(() => textsIn(bo, groupId)).toEqual(['Door code is 4711', 'One', 'Two', 'Three']);
+});
+
+test('someone removed while offline finds their text under Not sent', async ({ server, openAs }) => {
+  const { page, bo, groupId, anaId } = await openChat(server, openAs, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.context().setOffline(true);
+  await send(page, 'A long and careful thought');
+  await bo.act(removeMember, { groupId, personId: anaId });
+  await page.context().setOffline(false);
+
+  await expect(shown(page, 'This chat isn’t available')).toBeVisible();
+  await button(page, /1 change not sent/).click();
+  await expect(shown(page, 'You are no longer in this group.')).toBeVisible();
+  await button(page, 'Copy').click();
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('A long and careful thought');
+
+  await button(page, 'Discard').click();
+  await choose(page, 'Discard');
+  await expect(shown(page, 'Nothing is stuck')).toBeVisible();
+});
+
+test('refused messages stay in their chat, to retry or edit', async ({ server, openAs }) => {
+  const { page, bo, groupId } = await openChat(server, openAs);
+  await page.context().setOffline(true);
+  for (const text of ['First', 'Secnd']) await send(page, text);
+  await bo.act(deleteGroup, { groupId });
+  await page.context().setOffline(false);
+  await expect(button(page, /2 changes not sent/)).toBeVisible();
+  await bo.act(restoreGroup, { groupId });
+
+  const reasons = shown(messages(page), 'Not sent. This group was deleted.');
+  const entry = (text) => messages(page).getByRole('article').filter({ hasText: text });
+  await expect(reasons).toHaveCount(2);
+  await button(entry('First'), 'Retry').click();
+  await button(entry('Secnd'), 'Edit').click();
+  await expect(field(page, 'Message')).toHaveValue('Secnd');
+  await send(page, 'Second');
+  await expect(reasons).toHaveCount(0);
+  await expect.poll(() => textsIn(bo, groupId)).toEqual(['Door code is 4711', 'First', 'Second']);
+});

@@ -1,0 +1,63 @@
+import { expect, test as base } from './fixtures';
+
+export const emailOf = (name) => `${name.toLowerCase()}@example.com`;
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const mainTab = (page, name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name });
+export const groupTab = (page, name) =>
+  page.getByRole('tablist', { name: 'Group' }).getByRole('tab', { name });
+export const groupCard = (page, name) => button(page, new RegExp(`^${name}, \\d+ (person|people)`));
+export const title = (page) => page.getByRole('main').getByRole('heading', { level: 1 });
+export const messages = (page) => page.getByRole('log', { name: 'Messages' });
+export const guest = (page, answer, name) =>
+  page.getByRole('list', { name: answer, exact: true }).getByRole('listitem', { name, exact: true });
+
+/** Screens under the top one stay in the page, hidden. */
+export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Presses these buttons in a sheet, one after the other. */
+export async function choose(page, ...names) {
+  for (const name of names) await button(page.getByRole('dialog'), name).click();
+}
+
+export async function send(page, text) {
+  await field(page, 'Message').fill(text);
+  await field(page, 'Message').press('Enter');
+  await expect(shown(messages(page), text)).toBeVisible();
+}
+
+export const chatPath = (groupId) => `/groups/${groupId}/chats/${groupId}`;
+
+export const test = base.extend({
+  /** Goes through the sign-in screens that the page is showing. */
+  signIn: ({ codeFor }, provide) =>
+    provide(async (page, name) => {
+      await field(page, 'E-mail address').fill(emailOf(name));
+      await button(page, 'Send code').click();
+      await field(page, 'Code').waitFor();
+      await field(page, 'Code').fill(await codeFor(emailOf(name)));
+      await button(page, 'Sign in').click();
+      await expect(field(page, 'Code')).toBeHidden();
+    }),
+
+  /** The same for someone new, who also gives their name. */
+  signUp: ({ signIn }, provide) =>
+    provide(async (page, name) => {
+      await signIn(page, name);
+      await field(page, 'Your name').fill(name);
+      await button(page, 'Continue').click();
+    }),
+
+  /** A fresh browser at `path`, signed in as someone whom `server.signIn` has made. */
+  openAs: ({ newPage, signIn }, provide) =>
+    provide(async (name, path = '/', options = {}) => {
+      const page = await newPage(options);
+      await page.goto(path);
+      await signIn(page, name);
+      await title(page).waitFor();
+      return page;
+    }),
+});
+
+export { expect };
