@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { homeOf, type SpaceId } from '@friends/core/sync/space';
+import type { SpaceId } from '@friends/core/sync/space';
 import type { Version } from '@friends/core/sync/wire';
 import type { Engine } from './Engine';
 import { type Audience, flush } from './flush';
