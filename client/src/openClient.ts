@@ -50,7 +50,7 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
     await vault?.write(null);
   }
 
-  /** A browser may hold a cookie that this tab knows nothing of. */
+  /** A browser may hold a cookie that this tab knows nothing of. Asking also renews it. */
   async function followCookie(): Promise<void> {
     if (vault) return;
     const state = await signedOutCall(signInStateEndpoint, {});
@@ -60,7 +60,7 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
 
   const personId = PersonId.safeParse(await store.transact((tx) => tx.get(SIGNED_IN_KEY))).data;
   if (personId) await open({ personId, token: (await vault?.read()) ?? null });
-  else void followCookie();
+  void followCookie();
 
   return {
     session,
