@@ -1,5 +1,12 @@
 import { getOrCreate } from '@friends/core/collections';
-import { byPosition, type Position, type RowRef, type StoredRow, threadKey } from '@friends/core/sync/row';
+import {
+  byPosition,
+  type Position,
+  type RowRef,
+  type StoredRow,
+  type Thread,
+  threadKey,
+} from '@friends/core/sync/row';
 import type { ListRef } from '@friends/core/sync/source';
 import type { Cursor } from '@friends/core/sync/wire';
 import type { History } from './types';
@@ -13,6 +20,7 @@ export interface Window {
 interface KindRows {
   byId: Map<string, StoredRow>;
   byParent: Map<string, Map<string, StoredRow>>;
+  lastSorts: Map<string, number>;
 }
 
 /** One space's confirmed rows in memory. A reset replaces it, which is how late pages are told apart. */
@@ -28,12 +36,21 @@ export class HeldSpace {
 
   /** Returns the newer of this row and the one held. */
   keep(row: StoredRow): StoredRow {
-    const kind = getOrCreate(this.kinds, row.kind, () => ({ byId: new Map(), byParent: new Map() }));
+    const kind = getOrCreate(this.kinds, row.kind, () => ({
+      byId: new Map(),
+      byParent: new Map(),
+      lastSorts: new Map(),
+    }));
     const held = kind.byId.get(row.id);
     if (held && held.seq >= row.seq) return held;
     kind.byId.set(row.id, row);
     getOrCreate(kind.byParent, row.parent, () => new Map()).set(row.id, row);
+    kind.lastSorts.set(row.parent, Math.max(this.lastSort(row), row.sort));
     return row;
+  }
+
+  lastSort({ kind, parent }: Thread): number {
+    return this.kinds.get(kind)?.lastSorts.get(parent) ?? 0;
   }
 
   row({ kind, id }: RowRef): StoredRow | undefined {

@@ -51,6 +51,6 @@ export class Replica implements Source {
   }
 
   lastSort(thread: Thread): number {
-    return this.rows(thread).reduce((last, row) => Math.max(last, row.sort), 0);
+    return this.spaces.get(thread.space)?.lastSort(thread) ?? 0;
   }
 }

@@ -57,13 +57,12 @@ function transactionOn(
     get: (key) => entries.get(key),
     values: (range) => entries.getAll(keysIn(range)),
     async lastValues(range, limit) {
-      const values: string[] = [];
-      let cursor = await entries.openCursor(keysIn(range), 'prev');
-      while (cursor && values.length < limit) {
-        values.push(cursor.value);
-        cursor = await cursor.continue();
-      }
-      return values;
+      // Three requests, where walking a cursor would take one for each value.
+      const last = await entries.openKeyCursor(keysIn(range), 'prev');
+      const tooOld = limit > 0 ? await last?.advance(limit) : last;
+      return (
+        await entries.getAll(tooOld ? IDBKeyRange.bound(tooOld.key, range.to, true, true) : keysIn(range))
+      ).reverse();
     },
     async put(pairs) {
       onPut();

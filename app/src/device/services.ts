@@ -20,6 +20,6 @@ export interface DeviceServices {
   /** Opens the share sheet. Also resolves when the person dismisses it. */
   shareText?(text: string): Promise<void>;
   tapFeedback?(): void;
-  /** Calls `listener` when the app comes to the front or the network comes back. Returns how to stop. */
+  /** Calls `listener` when the app comes to the front or the network comes or goes. Returns how to stop. */
   onWake(listener: () => void): () => void;
 }

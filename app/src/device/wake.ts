@@ -5,9 +5,7 @@ export function onWake(listener: () => void): () => void {
   const front = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
   });
-  const network = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
-  });
+  const network = addNetworkStateListener(() => listener());
   return () => {
     front.remove();
     network.remove();

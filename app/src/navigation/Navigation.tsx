@@ -20,6 +20,7 @@ import { ToastHost } from '../ui/toast';
 import { useReducedMotion } from '../ui/useReducedMotion';
 import { addresses } from './linking';
 import { NotFoundScreen } from './Missing';
+import { restWhileCovered } from './restWhileCovered';
 import type { Routes } from './routes';
 import { Shell } from './Shell';
 import { TabScreens } from './TabScreens';
@@ -58,7 +59,11 @@ export function Navigation({ openingLink }: { openingLink: string | null }): Rea
       <ToastHost>
         <DialogHost>
           <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle}>
-            <Stack.Navigator layout={shell} screenOptions={{ headerShown: false, animation }}>
+            <Stack.Navigator
+              layout={shell}
+              screenLayout={restWhileCovered}
+              screenOptions={{ headerShown: false, animation }}
+            >
               <Stack.Screen name="Tabs" component={TabScreens} />
               <Stack.Screen name="NewGroup" component={NewGroupScreen} options={{ title: 'New group' }} />
               <Stack.Screen name="Group" component={GroupScreen} options={{ title: 'Group' }} />

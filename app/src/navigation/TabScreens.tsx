@@ -8,6 +8,7 @@ import { NextPlan, TodoScreen } from '../features/todo/TodoScreen';
 import { SettingsPage } from '../features/you/SettingsScreen';
 import { YouScreen } from '../features/you/YouScreen';
 import { useIsWide } from '../ui/useIsWide';
+import { restWhileCovered } from './restWhileCovered';
 import { TAB_NAMES, type TabName, type TabRoutes } from './routes';
 import { BottomBar, TABS } from './TabBar';
 
@@ -31,7 +32,12 @@ const bottomBar = (): ReactNode => <BottomBar />;
 export function TabScreens(): ReactNode {
   const isWide = useIsWide();
   return (
-    <Tab.Navigator tabBar={bottomBar} backBehavior="fullHistory" screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={bottomBar}
+      screenLayout={restWhileCovered}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+    >
       {TAB_NAMES.map((name) => {
         const { Main, Beside = Main } = TAB_PANES[name];
         return (

@@ -1,10 +1,18 @@
 import type { Session } from '@friends/client/types';
 import { computed, type ReadonlySignal } from '@preact/signals-core';
-import { type DependencyList, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { createContext, type DependencyList, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useSession } from './contexts';
 
+/** Screens under the top one stay mounted. They catch up when shown again, so that they slow no tap. */
+export const InFrontContext = createContext<ReadonlySignal<boolean>>(computed(() => true));
+
 export function useSignal<Value>(signal: ReadonlySignal<Value>): Value {
-  const subscribe = useCallback((onChange: () => void) => signal.subscribe(onChange), [signal]);
+  const isInFront = use(InFrontContext);
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      computed(() => (isInFront.value ? [signal.value] : null)).subscribe((shown) => shown && onChange()),
+    [isInFront, signal],
+  );
   return useSyncExternalStore(subscribe, () => signal.peek());
 }
 

@@ -2,6 +2,7 @@ import { toInstant, toLocalTime } from '@friends/core/time/localTime';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useDevice } from '../session/contexts';
 import { Chip } from './Chip';
 import { Field, type ValueFieldProps } from './Field';
 import { space, useTheme } from './theme';
@@ -17,6 +18,7 @@ const FORMATS = {
 /** Picks a `LocalTime` with the system's own pickers. */
 export function DateTimeField({ label, error, value, onChange }: ValueFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const { languageTag } = useDevice().locale;
   const picker = {
     value: new Date(toInstant(value, ZONE)),
     timeZoneName: ZONE,
@@ -38,7 +40,7 @@ export function DateTimeField({ label, error, value, onChange }: ValueFieldProps
           (['date', 'time'] as const).map((mode) => (
             <Chip
               key={mode}
-              label={new Intl.DateTimeFormat(undefined, FORMATS[mode]).format(picker.value)}
+              label={new Intl.DateTimeFormat(languageTag, FORMATS[mode]).format(picker.value)}
               about={`${label}, ${mode}`}
               onPress={() => DateTimePickerAndroid.open({ ...picker, mode })}
             />

@@ -45,9 +45,17 @@ export class Sealer {
   }
 }
 
+// Drawn in bulk: a call for one costs almost as much as encrypting a message.
+const ivs = (function* (): Generator<Buffer, never> {
+  for (;;) {
+    const stock = randomBytes(256 * IV_BYTES);
+    for (let at = 0; at < stock.length; at += IV_BYTES) yield stock.subarray(at, at + IV_BYTES);
+  }
+})();
+
 /** `place` is authenticated, so that ciphertext copied to another row does not open there. */
 function encrypt(key: KeyObject, plain: Buffer, place: string): Buffer {
-  const iv = randomBytes(IV_BYTES);
+  const iv = ivs.next().value;
   const cipher = createCipheriv('aes-256-gcm', key, iv).setAAD(Buffer.from(place));
   return Buffer.concat([iv, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
 }

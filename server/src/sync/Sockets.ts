@@ -74,7 +74,7 @@ export class Sockets {
   }
 }
 
-function send(socket: WebSocket, text: string): void {
+function send(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else socket.send(text);
+  else socket.send(text, { binary: false });
 }

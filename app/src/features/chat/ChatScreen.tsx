@@ -15,18 +15,18 @@ import { Composer } from './Composer';
 import { draftsOf } from './drafts';
 import { MessageList } from './MessageList';
 import type { Entry } from './timeline';
-import { useChats } from './useChats';
+import { useChatTitle } from './useChats';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const { groupId, chatId } = route.params;
   const go = useGo();
   const members = useMembers(groupId);
-  const chat = useChats(groupId).find((each) => each.chatId === chatId);
-  if (!chat) return <Missing what="chat" />;
+  const title = useChatTitle(route.params);
+  if (!title) return <Missing what="chat" />;
   return (
     <>
       <Header
-        title={chat.title}
+        title={title}
         subtitle={countedPeople(members.length)}
         onBack={go.back}
         actions={[{ label: 'Open the group', icon: Users, onPress: () => go.to('Group', { groupId }) }]}

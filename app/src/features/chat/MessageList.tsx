@@ -5,7 +5,7 @@ import type { Thread } from '@friends/core/sync/row';
 import { chatSpace } from '@friends/core/sync/space';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactNode, type RefObject, useState } from 'react';
+import { type ReactNode, type RefObject, useCallback, useState } from 'react';
 import { type NativeScrollEvent, Platform, StyleSheet, View } from 'react-native';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
@@ -31,6 +31,9 @@ const threadOf = ({ groupId, chatId }: ChatRef): Thread => ({
 const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean =>
   contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
 
+const keyOf = ({ id }: Entry): string => id;
+const isSameEntry = (a: Entry, b: Entry): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 interface MessageListProps {
   chat: ChatRef;
   listRef: RefObject<LegendListRef | null>;
@@ -45,6 +48,10 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
   const [isAtEnd, setIsAtEnd] = useState(true);
   useMarkRead(chat, isAtEnd);
   const loadOlder = (): void => void session.loadOlder(threadOf(chat));
+  const renderItem = useCallback(
+    ({ item }: { item: Entry }) => <TimelineEntry {...item} groupId={chat.groupId} onEdit={onEdit} />,
+    [chat.groupId, onEdit],
+  );
 
   if (history === 'opening') return <View style={styles.fill} />;
   if (entries.length === 0) return <NoMessages />;
@@ -53,8 +60,9 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
       <LegendList
         ref={listRef}
         data={entries}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <TimelineEntry {...item} groupId={chat.groupId} onEdit={onEdit} />}
+        keyExtractor={keyOf}
+        itemsAreEqual={isSameEntry}
+        renderItem={renderItem}
         estimatedItemSize={56}
         recycleItems={false}
         alignItemsAtEnd
