@@ -5,7 +5,7 @@ import type { Grant } from '../sync/model';
 import type { Reader } from '../sync/source';
 import { chatSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { activeMembers, groupOf, type InviteRow, memberOf } from './rows';
+import { activeMembers, groupOf, type InviteRow, memberOf, type MemberRow } from './rows';
 
 /** The start of every group command's input. */
 export const InGroup = z.object({ groupId: Uuid });
@@ -44,6 +44,11 @@ export function mayInvite(reader: Reader, groupId: string, personId: string, wit
 /** A link works only while its maker could still make it. */
 export function isInviteOpen(reader: Reader, groupId: string, { data }: InviteRow, now: number): boolean {
   return now < data.expiresAt && mayInvite(reader, groupId, data.createdBy, data.withHistory);
+}
+
+/** Someone who was removed or declined needs a link that was made since. */
+export function isBarredFrom(invite: InviteRow, { data, seq }: MemberRow): boolean {
+  return (data.status === 'removed' || data.status === 'declined') && invite.born < seq;
 }
 
 export function groupGrants(reader: Reader, groupId: string): Grant[] {

@@ -5,7 +5,7 @@ import { anyone, defineCommand } from '../sync/command';
 import type { DataOf } from '../sync/row';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
-import { groupHome, InGroup, isAdmin, isInviteOpen, mayInvite, members } from './access';
+import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayInvite, members } from './access';
 import { admit } from './membership';
 import { groupOf, Invite, Member, memberOf } from './rows';
 
@@ -59,9 +59,7 @@ export const joinGroup = defineCommand({
     const profile = profileOf(tx, tx.actor);
     if (before?.data.status === 'active') return;
     if (!invite || !isInviteOpen(tx, groupId, invite, tx.now)) return 'invite_ended';
-    // Someone who was turned away needs a link that was made since.
-    const wasTurnedAway = before?.data.status === 'removed' || before?.data.status === 'declined';
-    if (wasTurnedAway && invite.born < before.seq) return 'invite_ended';
+    if (before && isBarredFrom(invite, before)) return 'invite_ended';
     if (!profile) return 'name_needed';
 
     const applicant: DataOf<typeof Member> = {

@@ -3,7 +3,7 @@ import type { Person } from '../people/person';
 import type { Reader, View } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
-import { isInviteOpen } from './access';
+import { isBarredFrom, isInviteOpen } from './access';
 import { UNDO_DELETE_MS } from './groupCommands';
 import { Group, type GroupRow, Invite, type InviteRow, Member, memberOf, type MemberRow } from './rows';
 import { Tool } from './tools';
@@ -56,14 +56,11 @@ export function reusableInvite(
   like: Pick<InviteRow['data'], 'createdBy' | 'withHistory'>,
   now: number,
 ): InviteRow | undefined {
-  // A link from before someone was turned away would not let them back in.
-  const turnedAway = reader
-    .list(Member, mainSpace(groupId))
-    .filter(({ data }) => data.status === 'removed' || data.status === 'declined');
+  const everyone = reader.list(Member, mainSpace(groupId));
   return openInvites(reader, groupId, now + DAY).find(
-    ({ data, born }) =>
-      data.createdBy === like.createdBy &&
-      data.withHistory === like.withHistory &&
-      turnedAway.every((member) => born > member.seq),
+    (invite) =>
+      invite.data.createdBy === like.createdBy &&
+      invite.data.withHistory === like.withHistory &&
+      !everyone.some((member) => isBarredFrom(invite, member)),
   );
 }

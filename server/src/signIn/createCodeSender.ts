@@ -6,12 +6,12 @@ import { createTwilioSender } from './twilioSender';
 
 /** The real services that the settings name, as one sender. */
 export function createCodeSender({ mail, sms }: Settings): CodeSender {
-  if (!mail && !sms) {
+  if (!mail) {
     throw new StartupProblem(
-      'Sign-in codes can’t be sent: set SMTP_HOST and SMTP_FROM for mail, or the TWILIO_ settings for texts (see docs/server.md).',
+      'Sign-in codes can’t be sent: set SMTP_HOST and SMTP_FROM (see docs/server.md).',
     );
   }
-  const senders = { email: mail && createSmtpSender(mail), phone: sms && createTwilioSender(sms) };
+  const senders = { email: createSmtpSender(mail), phone: sms && createTwilioSender(sms) };
   return {
     sendsToPhones: sms !== undefined,
     canReach: (to) => senders[to.channel]?.canReach(to) ?? false,

@@ -10,7 +10,7 @@ import {
   tokenInText,
 } from '@friends/core/groups/inviteLinks';
 import { answerJoinRequest, leaveGroup, removeMember } from '@friends/core/groups/memberCommands';
-import { joinRequests, myGroups, openInvites } from '@friends/core/groups/views';
+import { joinRequests, myGroups, openInvites, reusableInvite } from '@friends/core/groups/views';
 import { DAY } from '@friends/core/time/durations';
 import { invite, join, makeGroup, say } from '@friends/dev/harness/circle';
 import { textsIn } from '@friends/dev/harness/contents';
@@ -76,10 +76,14 @@ test('a link that was cut short, or pieced together from two, does not work', as
     expect(await cleo.client.call(joinEndpoint, { token })).toEqual(ENDED);
 });
 
-test('someone who was removed can’t return by a link from before', async () => {
-  const { ana, bo, groupId } = await startWorld();
+test('someone who was removed can’t return by a link from before, so it is not handed out again', async () => {
+  const { ana, bo, clock, groupId } = await startWorld();
   const token = await invite(ana, groupId);
+  const toHandOut = () =>
+    reusableInvite(ana.view, groupId, { createdBy: ana.personId, withHistory: false }, clock.now());
+  expect(toHandOut()).toBeDefined();
   await ana.act(removeMember, { groupId, personId: bo.personId });
+  expect(toHandOut()).toBeUndefined();
   expect(await bo.client.call(joinEndpoint, { token })).toEqual(ENDED);
 });
 

@@ -35,7 +35,7 @@ test.each(['SIGINT', 'SIGTERM'])(
 test.each([
   ['no secret', { SERVER_SECRET: '' }, 'Set SERVER_SECRET to at least 32'],
   ['another secret', { SERVER_SECRET: 'never print'.repeat(3) }, 'this database was first used with'],
-  ['neither mail nor SMS', { SMTP_HOST: '', SMTP_FROM: '' }, 'set SMTP_HOST and SMTP_FROM'],
+  ['no mail server', { SMTP_HOST: '', SMTP_FROM: '' }, 'set SMTP_HOST and SMTP_FROM'],
 ])('%s', async (_, env, advice) => {
   expect(await adviceFor(env)).toContain(advice);
 });

@@ -86,6 +86,21 @@ test('a commit between a pull’s snapshot and its answer is not missed', async 
   expect(textsIn(bo, groupId)).toEqual(['first', 'in between']);
 });
 
+test('a command made while a pull is on its way shows once, even if its frame is lost', async () => {
+  const { ana, bo, groupId } = await startWorld();
+  await say(bo, groupId, 'first');
+  const { aroundPost } = bo.network;
+  bo.network.deliver = () => [];
+  bo.network.aroundPost = async (_path, post) => {
+    bo.network.aroundPost = aroundPost;
+    bo.run(count, { homes: [groupId] });
+    await say(ana, groupId, 'long enough for it to commit, had it been sent');
+    return post();
+  };
+  await bo.session.refresh();
+  expect(tallyOf(bo.view, groupId)).toBe(1);
+});
+
 test('a commit between a pull’s snapshot and the socket’s opening is not missed', async () => {
   const { clock, ana, bo, groupId } = await startWorld();
   const held = holdAnswer(bo, pullEndpoint);

@@ -106,7 +106,9 @@ test('whichever storage call fails, no cursor is saved without its rows and noth
     callsLeft = failAt;
     await say(ana, groupId, 'by frame');
     await bo.act(count, { homes: [groupId] });
+    await say(bo, groupId, 'by the next frame');
     bo.network.become('offline');
+    await bo.restart().catch(() => bo.restart());
     await ana.act(createEvent, { groupId, eventId: randomUUID(), details: DINNER });
     await say(ana, groupId, 'by pull');
     await reconnect(bo);
