@@ -86,3 +86,11 @@ test('a message over the limit is explained and kept', async ({ server, openAs }
   await page.keyboard.press('Enter');
   await expect.poll(() => textsIn(bo, groupId)).toEqual(['a'.repeat(4000)]);
 });
+
+test('closing the tab on a half-written message asks first', async ({ server, openAs }) => {
+  const ana = await openAs('Ana', chatPath(await makeGroup(await server.signIn('Ana'))));
+  await field(ana, 'Message').fill('Half a thought');
+  const [question] = await Promise.all([ana.waitForEvent('dialog'), ana.close({ runBeforeUnload: true })]);
+  await question.dismiss();
+  await expect(field(ana, 'Message')).toHaveValue('Half a thought');
+});

@@ -43,11 +43,11 @@ export class Intake {
   /** Returns false, and takes nothing, if the frame does not join on to what is held. */
   takeFrame({ changes, outcomes }: Frame): boolean {
     const spaces: PulledSpace[] = [];
-    for (const { space, floor, from, to, rows } of changes) {
+    for (const { space, from, to, rows } of changes) {
       const held = this.parts.replica.cursor(space);
-      if (held?.floor === floor && held.seq >= to.seq) continue;
-      if (!isSameCursor(held, { space, floor, ...from })) return false;
-      spaces.push({ cursor: { space, floor, ...to }, reset: false, rows, edges: [] });
+      if (held && held.seq >= to.seq) continue;
+      if (!held || !isSameCursor(held, { ...held, ...from })) return false;
+      spaces.push({ cursor: { ...held, ...to }, reset: false, rows, edges: [] });
     }
     batch(() => this.take(spaces, outcomes));
     return true;

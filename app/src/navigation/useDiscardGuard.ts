@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDialog } from '../ui/dialogs';
+import { useCloseGuard } from '../ui/useCloseGuard';
 
 /** Asks before a form with changes is left. Call what it returns once they are saved. */
 export function useDiscardGuard(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const show = useDialog();
   const isSaved = useRef(false);
+  useCloseGuard(isDirty);
 
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);

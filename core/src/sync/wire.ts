@@ -60,7 +60,6 @@ export interface Page {
 
 export interface SpaceChange {
   space: SpaceId;
-  floor: number;
   from: Version;
   to: Version;
   rows: StoredRow[];

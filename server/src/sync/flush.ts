@@ -4,7 +4,7 @@ import type { BatchResult } from './runBatch';
 import { sealRows } from './sealRows';
 import { type Connection, prepared } from './sql';
 
-/** The people who read a space from the same floor, and so get the same rows. */
+/** People who get the same rows of a commit. A floor that hides none of them counts as 0. */
 export interface Audience {
   space: SpaceId;
   floor: number;
@@ -24,21 +24,20 @@ const write = prepared<Audience>(
      on conflict (row_key(space, kind, id))
      do update set seq = excluded.seq, data = excluded.data, sealed = excluded.sealed
    ),
-   moved as (
-     insert into spaces (id, home, head, commit)
-     select space, home, max(seq), $1 from written group by space, home
+   changed as (select space, home, max(seq) as head, min(born) as oldest from written group by space, home),
+   saved_heads as (
+     insert into spaces (id, home, head, commit) select space, home, head, $1 from changed
      on conflict (id) do update set head = excluded.head, commit = excluded.commit
-     returning id
    ),
    saved_outcomes as (
      insert into outcomes (person, command, refusal, at)
      select *, $2 from json_to_recordset($4) as (person uuid, id uuid, refusal text)
    ),
    saved_commit as (insert into commits values ($1, $2))
-   select moved.id as space, audience.* from moved, lateral (
-     select floor, json_agg(person) as people
-     from (select person, min(floor) as floor from readers where space = moved.id group by person) lowest
-     group by floor
+   select changed.space, audience.* from changed, lateral (
+     select case when floor < oldest then 0 else floor end as floor, json_agg(person) as people
+     from (select person, min(floor) as floor from readers where space = changed.space group by person) lowest
+     group by 1
    ) audience`,
 );
 

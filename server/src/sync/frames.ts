@@ -24,7 +24,6 @@ export function* framesOf(
     const rows = rowsBySpace.get(space) ?? [];
     const change: SpaceChange = {
       space,
-      floor,
       from: commit.versions.get(space) ?? { seq: 0, commit: null },
       to: { seq: rows.reduce((head, row) => Math.max(head, row.seq), 0), commit: commit.id },
       rows: rows.filter((row) => row.born > floor),

@@ -9,6 +9,7 @@ import { ErrorText } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { size, space, themedStyles, typography, useTheme } from '../../ui/theme';
+import { useCloseGuard } from '../../ui/useCloseGuard';
 import { MessageInput } from './MessageInput';
 
 interface ComposerProps {
@@ -34,6 +35,7 @@ export function Composer({ initial, onSend, onChange, onCancel }: ComposerProps)
   const [text, setText] = useState(initial);
   const problem = problemWith(text.trim());
   const canSend = text.trim() !== '' && !problem;
+  useCloseGuard(text.trim() !== '');
 
   function change(typed: string): void {
     setText(typed);
