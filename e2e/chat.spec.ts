@@ -60,14 +60,14 @@ test('my own message can be edited and deleted, without losing a draft', async (
   await send(page, 'See you at 7');
   await field(page, 'Message').fill('Half a thought');
 
-  await button(page, 'Message options').click();
+  await button(page, 'See you at 7').click();
   await choose(page, 'Edit message');
   await expect(field(page, 'Message')).toBeFocused();
   await send(page, 'See you at 8');
   await expect.poll(() => textsIn(bo, groupId)).toEqual(['See you at 8']);
   await expect(field(page, 'Message')).toHaveValue('Half a thought');
 
-  await button(page, 'Message options').click();
+  await button(page, 'See you at 8').click();
   await choose(page, 'Delete message', 'Delete');
   await expect(shown(messages(page), 'Message deleted')).toBeVisible();
   await expect.poll(() => textsIn(bo, groupId)).toEqual(['']);
@@ -93,4 +93,23 @@ test('closing the tab on a half-written message asks first', async ({ server, op
   const [question] = await Promise.all([ana.waitForEvent('dialog'), ana.close({ runBeforeUnload: true })]);
   await question.dismiss();
   await expect(field(ana, 'Message')).toHaveValue('Half a thought');
+});
+
+test('the newest message stays in view after a long send, and when a keyboard takes room', async ({
+  server,
+  openAs,
+}) => {
+  const { bo, groupId } = await chatOf(server, 45);
+  const page = await openAs('Ana', chatPath(groupId));
+  for (const words of [4, 10, 30, 60, 700, 4]) {
+    await field(page, 'Message').fill('word '.repeat(words));
+    await field(page, 'Message').pressSequentially('end', { delay: 30 });
+    await button(page, 'Send').click();
+    await expect.poll(() => textsIn(bo, groupId).at(-1)).toHaveLength(5 * words + 3);
+    await say(bo, groupId, `Reply ${textsIn(bo, groupId).length}`);
+    await expect(shown(messages(page), textsIn(bo, groupId).at(-1))).toBeInViewport({ ratio: 1 });
+    await expect(field(page, 'Message')).toBeFocused();
+  }
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(shown(messages(page), textsIn(bo, groupId).at(-1))).toBeInViewport({ ratio: 1 });
 });

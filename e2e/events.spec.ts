@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent, editEvent } from '@friends/core/events/commands';
 import { eventOf } from '@friends/core/events/views';
+import { switchTool } from '@friends/core/groups/groupCommands';
 import { makeGroup } from '@friends/dev/harness/circle';
 import { button, choose, expect, field, shown, test, title } from './steps';
 
@@ -33,6 +34,8 @@ test('times are in the viewer’s zone, and the end follows the start', async ({
   const { page } = await openDinner(server, openAs);
   await expect(shown(page, '6 Jul 2040, 20:00–23:00')).toBeVisible();
   await choose(page, 'Edit event');
+  // A date that is half typed is empty.
+  await page.getByLabel('Starts, date').clear();
   await page.getByLabel('Starts, date').fill('2040-07-08');
   await page.getByLabel('Ends, time').fill('19:00');
   await button(page, 'Save').click();
@@ -54,4 +57,11 @@ test('cancelling can be undone, and deleting asks first', async ({ server, openA
   await choose(page, 'Delete event', 'Delete');
   await expect(title(page)).toHaveText('Flat');
   await expect.poll(stored).toBeUndefined();
+});
+
+test('an event says why it is gone when the calendar is switched off', async ({ server, openAs }) => {
+  const { page, otherDevice, ref } = await openDinner(server, openAs);
+  await page.keyboard.press('Escape');
+  await otherDevice.act(switchTool, { groupId: ref.groupId, tool: 'calendar', on: false });
+  await expect(shown(page, 'This tool is switched off for Flat. Nothing in it was deleted.')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { editGroup } from '@friends/core/groups/groupCommands';
 import { invite, makeGroup } from '@friends/dev/harness/circle';
 import { button, choose, expect, field, groupCard, groupTab, shown, test, title } from './steps';
 
@@ -93,4 +94,25 @@ test('a pasted invite waits for approval, then opens the group', async ({ server
 
   await button(ana, 'Approve Bo').click();
   await expect(title(bo)).toHaveText('Flat');
+});
+
+test('a request to join shows on the admin’s Home, and whoever is declined is told', async ({
+  server,
+  openAs,
+}) => {
+  const admin = await server.signIn('Ana');
+  await server.signIn('Bo');
+  const groupId = await makeGroup(admin);
+  await admin.act(editGroup, { groupId, changes: { needsApproval: true } });
+  const [ana, bo] = [await openAs('Ana'), await openAs('Bo', `/join/${await invite(admin, groupId)}`)];
+  await expect(shown(bo, 'Waiting for approval')).toBeVisible();
+  await bo.reload();
+  await button(bo, 'Go to Home').click();
+  await expect(shown(bo, 'You asked to join')).toBeVisible();
+
+  await button(ana, 'Decline Bo').click();
+  await choose(ana, 'Decline');
+  await expect(shown(bo, 'Your request was declined')).toBeVisible();
+  await button(bo, 'Hide Flat').click();
+  await expect(shown(bo, 'Flat')).toBeHidden();
 });

@@ -81,3 +81,14 @@ test('a wide window shows the list beside what was picked from it', async ({ ser
   await mainTab(page, 'You').click();
   await expect(page.getByRole('region', { name: 'You' })).toBeVisible();
 });
+
+test('the Tab key never reaches a tab that is out of sight', async ({ server, openAs }) => {
+  await makeGroup(await server.signIn('Ana'));
+  const page = await openAs('Ana');
+  await mainTab(page, 'You').click();
+  await expect(title(page)).toHaveText('You');
+  for (let presses = 0; presses < 15; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+});

@@ -115,7 +115,7 @@ test.each([
       .get(name)
       .input.safeParse({ ...fixedInput, messageId: uuid(6), eventId: uuid(8), ...inputWith(text) }).success;
   expect(
-    ['x'.repeat(limit), ` ${'x'.repeat(limit)}\n`, '🌮', 'x'.repeat(limit + 1), ' \n'].map(takes),
+    ['x'.repeat(limit), ` ${'x'.repeat(limit)}\n`, '🌮', 'x'.repeat(limit + 1), ' \n\u200b'].map(takes),
   ).toEqual([true, true, true, false, false]);
 });
 

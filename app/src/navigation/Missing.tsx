@@ -1,3 +1,7 @@
+import type { Session } from '@friends/client/types';
+import { groupOf } from '@friends/core/groups/rows';
+import type { Tool } from '@friends/core/groups/tools';
+import { shownTools } from '@friends/core/groups/views';
 import Compass from 'lucide-react-native/icons/compass';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useSession } from '../session/contexts';
@@ -8,15 +12,24 @@ import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { useGo } from './useGo';
 
+function whyMissing({ view, toolsOff, isLoaded, connection }: Session, groupId: string, tool?: Tool): string {
+  const group = groupOf(view, groupId);
+  if (group?.data.deleted) return `${group.data.name} was deleted. An admin can restore it from Home.`;
+  if (group && tool && !shownTools(group, toolsOff.value).includes(tool))
+    return `This tool is switched off for ${group.data.name}. Nothing in it was deleted.`;
+  if (!isLoaded.value || connection.value === 'offline')
+    return 'It isn’t on this device. If it is new, it will open when you are back online.';
+  return group
+    ? 'It may have been deleted.'
+    : 'You aren’t in this group, or no longer. Ask one of its admins for an invite.';
+}
+
 /** In place of a screen whose row is not on the device. It catches up first, as the row may be new. */
-export function Missing({ what }: { what: string }): ReactNode {
+export function Missing({ what, groupId, tool }: { what: string; groupId: string; tool?: Tool }): ReactNode {
   const session = useSession();
   const go = useGo();
   const [hasRefreshed, setHasRefreshed] = useState(false);
-  const mayBeBehind = useLive(
-    ({ isLoaded, connection }) => !isLoaded.value || connection.value === 'offline',
-    [],
-  );
+  const reason = useLive((live) => whyMissing(live, groupId, tool), [groupId, tool]);
   useEffect(() => {
     void session.refresh().then(() => setHasRefreshed(true));
   }, [session]);
@@ -27,16 +40,7 @@ export function Missing({ what }: { what: string }): ReactNode {
         <Loading />
       </Screen>
     );
-  return (
-    <DeadEnd
-      title={`This ${what} isn’t available`}
-      body={
-        mayBeBehind
-          ? 'It isn’t on this device. If it is new, it will open when you are back online.'
-          : 'It may have been deleted, or you may not be in the group. A member can send you an invite.'
-      }
-    />
-  );
+  return <DeadEnd title={`This ${what} isn’t available`} body={reason} />;
 }
 
 export function NotFoundScreen(): ReactNode {

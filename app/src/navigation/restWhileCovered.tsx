@@ -1,7 +1,12 @@
 import { signal } from '@preact/signals-core';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { InFrontContext } from '../session/useLive';
+
+const FILL = { flex: 1 };
+// Otherwise the Tab key walks through tabs that lie behind the current one.
+const COVERED = Platform.select<object>({ web: { visibility: 'hidden' } });
 
 function RestWhileCovered({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
@@ -10,7 +15,11 @@ function RestWhileCovered({ children }: { children: ReactNode }): ReactNode {
     return { isInFront: state, set: (value: boolean) => void (state.value = value) };
   });
   useLayoutEffect(() => set(isFocused), [isFocused, set]);
-  return <InFrontContext value={isInFront}>{children}</InFrontContext>;
+  return (
+    <InFrontContext value={isInFront}>
+      <View style={[FILL, !isFocused && COVERED]}>{children}</View>
+    </InFrontContext>
+  );
 }
 
 /** A navigator's `screenLayout`. */

@@ -21,6 +21,7 @@ export interface Form<Values> {
   /** Props for a text field. */
   field: (name: keyof Values & string) => Omit<ValueFieldProps, 'label'>;
   submit: () => void;
+  reset: () => void;
 }
 
 const asText = (value: unknown): string | undefined => (typeof value === 'string' ? value : undefined);
@@ -65,6 +66,7 @@ export function useForm<Values extends object, Parsed>({
       error: errorAt(name),
       onChange: (text) => set(name, text),
     }),
+    reset: () => formik.resetForm(),
     submit() {
       if (!formik.isSubmitting) void formik.submitForm();
     },

@@ -24,7 +24,7 @@ const WORDS: Record<ApiError, string> = {
   bad_phone: 'That doesn’t look like a phone number. Try it with the country code.',
   phone_not_supported: 'Codes can’t be sent to this number. Use e-mail instead.',
   code_not_sent: 'The code couldn’t be sent. Check what you typed and try again.',
-  wrong_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  wrong_code: 'That code is wrong or has expired. After five tries you need a new one.',
 };
 
 export const wordError = (error: ApiError): string => WORDS[error];

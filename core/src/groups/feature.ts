@@ -1,12 +1,12 @@
 import type { Feature } from '../sync/model';
 import { groupGrants } from './access';
 import { createGroup, deleteGroup, editGroup, purgeGroup, restoreGroup, switchTool } from './groupCommands';
-import { joinGroup, openInvite, revokeInvite } from './inviteCommands';
+import { dismissApplication, joinGroup, openInvite, revokeInvite } from './inviteCommands';
 import { answerJoinRequest, leaveGroup, refreshMembership, removeMember, setRole } from './memberCommands';
-import { Group, Invite, Member } from './rows';
+import { Application, Group, Invite, Member } from './rows';
 
 export const groups: Feature = {
-  kinds: [Group, Member, Invite],
+  kinds: [Group, Member, Invite, Application],
   commands: [
     createGroup,
     editGroup,
@@ -22,6 +22,7 @@ export const groups: Feature = {
     openInvite,
     revokeInvite,
     joinGroup,
+    dismissApplication,
   ],
   grants: groupGrants,
 };

@@ -7,7 +7,7 @@ import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
 import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayInvite, members } from './access';
 import { admit } from './membership';
-import { groupOf, Invite, Member, memberOf } from './rows';
+import { Application, applicationOf, groupOf, Invite, Member, memberOf } from './rows';
 
 export const INVITE_LIFETIME_MS = 7 * DAY;
 
@@ -71,7 +71,24 @@ export const joinGroup = defineCommand({
       chatFloor: 0,
       withHistory: invite.data.withHistory,
     };
-    if (!groupOf(tx, groupId)?.data.needsApproval) return admit(tx, groupId, applicant);
+    const group = groupOf(tx, groupId)?.data;
+    if (!group?.needsApproval) return admit(tx, groupId, applicant);
     tx.put(Member, mainSpace(groupId), { id: tx.actor, data: applicant });
+    tx.put(Application, mainSpace(tx.actor), {
+      id: groupId,
+      data: { groupName: group.name, declined: false },
+    });
+  },
+});
+
+/** Hides it from the applicant. A request that is still open stays open. */
+export const dismissApplication = defineCommand({
+  name: 'dismissApplication',
+  input: InGroup,
+  homes: (_, actor) => [actor],
+  allow: anyone,
+  run({ groupId }, tx) {
+    const application = applicationOf(tx, groupId, tx.actor);
+    if (application) tx.remove(Application, application);
   },
 });

@@ -49,10 +49,7 @@ export const previewInviteEndpoint = defineEndpoint(
   WithToken,
 ).answers<InvitePreview>();
 
-export const joinEndpoint = defineEndpoint('/api/invites/join', WithToken).answers<{
-  groupId: string;
-  awaitsApproval: boolean;
-}>();
+export const joinEndpoint = defineEndpoint('/api/invites/join', WithToken).answers<null>();
 
 export const inviteLink = (origin: string, token: string): string => `${origin}/join/${token}`;
 

@@ -5,7 +5,7 @@ import { profileOf } from '../people/rows';
 import { defineCommand } from '../sync/command';
 import { admins, groupHome, InGroup, membersOfAnyState } from './access';
 import { admit, endMembership } from './membership';
-import { activeMembers, Member, memberOf, Role } from './rows';
+import { activeMembers, Application, applicationOf, Member, memberOf, Role } from './rows';
 
 const OfMember = InGroup.extend({ personId: PersonId });
 
@@ -51,12 +51,16 @@ export const leaveGroup = defineCommand({
 export const answerJoinRequest = defineCommand({
   name: 'answerJoinRequest',
   input: OfMember.extend({ approve: z.boolean() }),
-  homes: groupHome,
+  homes: ({ groupId, personId }) => [groupId, personId],
   allow: admins,
   run({ groupId, personId, approve }, tx) {
     const applicant = memberOf(tx, groupId, personId);
     if (applicant?.data.status !== 'requested') return 'not_found';
-    if (!approve) return tx.update(Member, applicant, { status: 'declined' });
+    if (!approve) {
+      const application = applicationOf(tx, groupId, personId);
+      if (application) tx.update(Application, application, { declined: true });
+      return tx.update(Member, applicant, { status: 'declined' });
+    }
     // They may have changed their name while waiting.
     tx.enqueue(spreadProfileJob, { personId });
     return admit(tx, groupId, applicant.data);

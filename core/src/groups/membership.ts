@@ -4,7 +4,7 @@ import type { Refusal } from '../refusal';
 import type { DataOf } from '../sync/row';
 import { chatSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { activeMembers, Invite, Member, type MemberRow } from './rows';
+import { activeMembers, Application, applicationOf, Invite, Member, type MemberRow } from './rows';
 
 export const MAX_MEMBERS = 250;
 
@@ -20,6 +20,8 @@ export function admit(tx: Transaction, groupId: string, applicant: DataOf<typeof
       chatFloor: tx.head(chatSpace(groupId)),
     },
   });
+  const application = applicationOf(tx, groupId, applicant.personId);
+  if (application) tx.remove(Application, application);
   announce(tx, groupId, 'joined', applicant.personId);
   markEverythingRead(tx, groupId, applicant.personId);
 }

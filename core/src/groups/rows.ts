@@ -56,6 +56,20 @@ export const Invite = defineKind({
 });
 export type InviteRow = RowOf<typeof Invite>;
 
+/** An applicant's own record of asking to join, in their home under the group's id. Gone once they are in. */
+export const Application = defineKind({
+  name: 'application',
+  schema: z.object({ groupName: GroupName, declined: z.boolean() }),
+});
+
+export function applicationOf(
+  reader: Reader,
+  groupId: string,
+  personId: string,
+): RowOf<typeof Application> | undefined {
+  return reader.get(Application, mainSpace(personId), groupId);
+}
+
 export function groupOf(reader: Reader, groupId: string): GroupRow | undefined {
   return reader.get(Group, mainSpace(groupId), groupId);
 }

@@ -6,9 +6,10 @@ import {
   restoreGroup,
   switchTool,
 } from '@friends/core/groups/groupCommands';
-import { revokeInvite } from '@friends/core/groups/inviteCommands';
+import { dismissApplication, revokeInvite } from '@friends/core/groups/inviteCommands';
 import { inviteLinkEndpoint, joinEndpoint } from '@friends/core/groups/inviteLinks';
 import { answerJoinRequest, leaveGroup, removeMember, setRole } from '@friends/core/groups/memberCommands';
+import { Application } from '@friends/core/groups/rows';
 import { joinRequests, openInvites } from '@friends/core/groups/views';
 import { setName } from '@friends/core/people/commands';
 import type { Move, Turn } from './Move';
@@ -57,6 +58,11 @@ export const groupMoves: Move[] = [
   [12, inviteOther],
   [4, answerRequests],
   [1, revokeInvites],
+  [
+    1,
+    ({ device, groupId }) =>
+      device.session.run(dismissApplication, { groupId: device.view.all(Application)[0]?.id ?? groupId }),
+  ],
   [
     4,
     ({ device, other, groupId, random }) =>

@@ -5,7 +5,6 @@ import {
   previewInvite,
   previewInviteEndpoint,
 } from '@friends/core/groups/inviteLinks';
-import { memberOf } from '@friends/core/groups/rows';
 import type { FastifyInstance } from 'fastify';
 import { ApiFailure } from '../http/ApiFailure';
 import { serve } from '../http/serve';
@@ -45,7 +44,6 @@ export function serveInvites(
     const invite = inviteOf(token);
     const refusal = await committer.run(personId, joinGroup, invite);
     if (refusal) throw new ApiFailure(refusal === 'not_found' ? 'invite_ended' : refusal);
-    const member = await readRows(engine, (reader) => memberOf(reader, invite.groupId, personId));
-    return { groupId: invite.groupId, awaitsApproval: member?.data.status === 'requested' };
+    return null;
   });
 }

@@ -78,7 +78,9 @@ test('every command has a rule here, and the admin may run each', async () => {
   const fromDevices = [...model.commands.values()]
     .filter(({ serverOnly }) => !serverOnly)
     .map(({ name }) => name);
-  expect(new Set(fromDevices)).toEqual(new Set([...Object.keys(rules), 'setName', 'createGroup']));
+  expect(new Set(fromDevices)).toEqual(
+    new Set([...Object.keys(rules), 'setName', 'createGroup', 'dismissApplication']),
+  );
   await expectRefusals(ana, () => null);
 });
 

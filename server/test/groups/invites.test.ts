@@ -10,6 +10,7 @@ import {
   tokenInText,
 } from '@friends/core/groups/inviteLinks';
 import { answerJoinRequest, leaveGroup, removeMember } from '@friends/core/groups/memberCommands';
+import { Application } from '@friends/core/groups/rows';
 import { joinRequests, myGroups, openInvites, reusableInvite } from '@friends/core/groups/views';
 import { DAY } from '@friends/core/time/durations';
 import { invite, join, makeGroup, say } from '@friends/dev/harness/circle';
@@ -107,8 +108,7 @@ test('with approval on, an applicant gets in when an admin says so, and reads fr
   const [cleo, dev] = [await signIn('Cleo'), await signIn('Dev')];
   await ana.act(editGroup, { groupId, changes: { needsApproval: true } });
   const token = await invite(ana, groupId);
-  for (const { client } of [cleo, dev])
-    expect((await client.call(joinEndpoint, { token })).value).toEqual({ groupId, awaitsApproval: true });
+  for (const device of [cleo, dev]) await join(device, token);
   await say(ana, groupId, 'shall we let them in?');
   expect(joinRequests(ana.view, groupId).map(({ data }) => data.name)).toEqual(['Cleo', 'Dev']);
 
@@ -118,4 +118,8 @@ test('with approval on, an applicant gets in when an admin says so, and reads fr
   await expect.poll(() => textsIn(cleo, groupId)).toEqual(['welcome']);
   expect(await dev.client.call(joinEndpoint, { token })).toEqual(ENDED);
   expect(myGroups(dev.view, dev.personId)).toEqual([]);
+  expect(cleo.view.all(Application)).toEqual([]);
+  await expect
+    .poll(() => dev.view.all(Application))
+    .toMatchObject([{ data: { groupName: 'Flat', declined: true } }]);
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import type { Entry } from './timeline';
 import { DELETED_TEXT } from './wording';
 
@@ -13,20 +14,26 @@ function lookOf({ isDeleted, notSent, isMine }: Entry): keyof typeof INKS {
   return isMine ? 'mine' : 'theirs';
 }
 
-export function Bubble({ entry, onLongPress }: { entry: Entry; onLongPress?: () => void }): ReactNode {
+/** A tap, a long press and the Enter key all open the menu. */
+export function Bubble({ entry, showMenu }: { entry: Entry; showMenu?: () => void }): ReactNode {
   const styles = useStyles();
   const look = lookOf(entry);
+  const style = [styles.bubble, styles[look]];
+  const words = (
+    <Text variant="message" color={INKS[look]}>
+      {entry.isDeleted ? DELETED_TEXT : entry.text}
+    </Text>
+  );
+  if (!showMenu) return <View style={style}>{words}</View>;
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onLongPress={onLongPress}
-      style={[styles.bubble, styles[look]]}
+    <Touchable
+      accessibilityHint="Shows the message’s options"
+      onPress={showMenu}
+      onLongPress={showMenu}
+      style={style}
     >
-      <Text variant="message" color={INKS[look]}>
-        {entry.isDeleted ? DELETED_TEXT : entry.text}
-      </Text>
-    </Pressable>
+      {words}
+    </Touchable>
   );
 }
 
@@ -37,7 +44,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.sm,
     borderRadius: 20,
     borderWidth: 1,
-    cursor: 'auto',
   },
   mine: { borderColor: colors.accent, backgroundColor: colors.accent },
   theirs: { borderColor: colors.line, backgroundColor: colors.surface },

@@ -1,8 +1,7 @@
 import { editMessage, sendMessage } from '@friends/core/chat/commands';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
-import type { LegendListRef } from '@legendapp/list/react-native';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
@@ -22,7 +21,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   const go = useGo();
   const members = useMembers(groupId);
   const title = useChatTitle(route.params);
-  if (!title) return <Missing what="chat" />;
+  if (!title) return <Missing what="chat" groupId={groupId} tool="chat" />;
   return (
     <>
       <Header
@@ -41,13 +40,13 @@ function Conversation({ groupId, chatId }: ChatRef): ReactNode {
   const client = useClient();
   const session = useSession();
   const run = useRun();
-  const list = useRef<LegendListRef>(null);
+  const [sentCount, setSentCount] = useState(0);
   const [editing, setEditing] = useState<Entry>();
   const drafts = draftsOf(session);
 
   function send(text: string): boolean {
     const isSent = run(sendMessage, { ...chat, messageId: client.newId(), text });
-    if (isSent) void list.current?.scrollToEnd({ animated: false });
+    if (isSent) setSentCount(sentCount + 1);
     return isSent;
   }
 
@@ -63,7 +62,7 @@ function Conversation({ groupId, chatId }: ChatRef): ReactNode {
 
   return (
     <>
-      <MessageList chat={chat} listRef={list} onEdit={setEditing} />
+      <MessageList chat={chat} sentCount={sentCount} onEdit={setEditing} />
       {editing ? (
         <Composer
           key={editing.id}

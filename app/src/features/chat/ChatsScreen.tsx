@@ -21,7 +21,7 @@ export function ChatsScreen(): ReactNode {
         <EmptyState
           emblems={[TOOLS.chat]}
           title="No chats yet"
-          body="Every group comes with a chat, and they all gather here."
+          body="Your groups’ chats gather here, unless an admin has switched them off."
         >
           <Button label="Create a group" onPress={() => go.to('NewGroup')} />
         </EmptyState>

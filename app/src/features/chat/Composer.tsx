@@ -2,8 +2,8 @@ import { MAX_MESSAGE_LENGTH, MessageText } from '@friends/core/chat/rows';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorText } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
@@ -32,6 +32,7 @@ export function Composer({ initial, onSend, onChange, onCancel }: ComposerProps)
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const input = useRef<TextInput>(null);
   const [text, setText] = useState(initial);
   const problem = problemWith(text.trim());
   const canSend = text.trim() !== '' && !problem;
@@ -44,6 +45,7 @@ export function Composer({ initial, onSend, onChange, onCancel }: ComposerProps)
 
   function send(): void {
     if (canSend && onSend(text)) change('');
+    input.current?.focus();
   }
 
   return (
@@ -58,6 +60,7 @@ export function Composer({ initial, onSend, onChange, onCancel }: ComposerProps)
         <View style={styles.line}>
           {onCancel && <IconButton label="Stop editing" icon={X} onPress={onCancel} />}
           <MessageInput
+            ref={input}
             aria-label="Message"
             placeholder="Message"
             placeholderTextColor={colors.muted}
@@ -66,6 +69,7 @@ export function Composer({ initial, onSend, onChange, onCancel }: ComposerProps)
             value={text}
             onChangeText={change}
             onSubmitEditing={send}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onCancel?.()}
             style={styles.input}
           />
           <IconButton

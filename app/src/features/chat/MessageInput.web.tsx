@@ -1,25 +1,25 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect } from 'react';
 import { StyleSheet, TextInput, type TextInputKeyPressEvent, type TextInputProps, View } from 'react-native';
 import { Text } from '../../ui/Text';
 
 /** Grows with its text. Enter sends and Shift+Enter starts a new line. */
 export function MessageInput({
+  ref: input,
   onSubmitEditing,
   autoFocus,
   style,
   ...props
-}: TextInputProps & { onSubmitEditing: () => void }): ReactNode {
-  const input = useRef<TextInput>(null);
-
+}: TextInputProps & { ref: RefObject<TextInput | null>; onSubmitEditing: () => void }): ReactNode {
   // Later than the attribute would, since a closing sheet hands focus back to its button.
   useEffect(() => {
     const area: unknown = input.current;
     if (!autoFocus || !(area instanceof HTMLTextAreaElement)) return;
     area.focus();
     area.selectionStart = area.value.length;
-  }, [autoFocus]);
+  }, [autoFocus, input]);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
+    props.onKeyPress?.(event);
     const key: unknown = event.nativeEvent;
     // While composing, as in Japanese, Enter picks the word.
     if (!(key instanceof KeyboardEvent) || key.key !== 'Enter' || key.shiftKey || key.isComposing) return;

@@ -3,10 +3,10 @@ import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { Message } from '@friends/core/chat/rows';
 import type { Thread } from '@friends/core/sync/row';
 import { chatSpace } from '@friends/core/sync/space';
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { LegendList } from '@legendapp/list/react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactNode, type RefObject, useCallback, useState } from 'react';
-import { type NativeScrollEvent, Platform, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
@@ -17,8 +17,7 @@ import { NoMessages } from './GroupChats';
 import { type Entry, timelineOf } from './timeline';
 import { TimelineEntry } from './TimelineEntry';
 import { useMarkRead } from './useMarkRead';
-
-const NEAR_END = 160;
+import { useStayAtEnd } from './useStayAtEnd';
 
 const PHONE_KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
 
@@ -28,24 +27,22 @@ const threadOf = ({ groupId, chatId }: ChatRef): Thread => ({
   parent: chatId,
 });
 
-const isNearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean =>
-  contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
-
 const keyOf = ({ id }: Entry): string => id;
 const isSameEntry = (a: Entry, b: Entry): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 interface MessageListProps {
   chat: ChatRef;
-  listRef: RefObject<LegendListRef | null>;
+  /** How many messages were sent from this screen. */
+  sentCount: number;
   onEdit: (entry: Entry) => void;
 }
 
-export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactNode {
+export function MessageList({ chat, sentCount, onEdit }: MessageListProps): ReactNode {
   const session = useSession();
   const dates = useDates();
   const entries = useLive((live) => timelineOf(live, chat, dates), [chat, dates]);
   const history = useLive((live) => live.history(threadOf(chat)), [chat]);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { listRef, isAtEnd, goToEnd, onScroll, onResize } = useStayAtEnd(sentCount);
   useMarkRead(chat, isAtEnd);
   const loadOlder = (): void => void session.loadOlder(threadOf(chat));
   const renderItem = useCallback(
@@ -56,7 +53,7 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
   if (history === 'opening') return <View style={styles.fill} />;
   if (entries.length === 0) return <NoMessages />;
   return (
-    <View role="log" aria-label="Messages" style={styles.fill}>
+    <View role="log" aria-label="Messages" onLayout={onResize} style={styles.fill}>
       <LegendList
         ref={listRef}
         data={entries}
@@ -71,7 +68,7 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
         maintainVisibleContentPosition
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onScroll={onScroll}
         ListHeaderComponent={<Older history={history} load={loadOlder} />}
         {...PHONE_KEYBOARD}
         tabIndex={0}
@@ -80,11 +77,7 @@ export function MessageList({ chat, listRef, onEdit }: MessageListProps): ReactN
       />
       {!isAtEnd && (
         <View style={styles.jump}>
-          <Chip
-            label="Latest"
-            icon={ArrowDown}
-            onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
-          />
+          <Chip label="Latest" icon={ArrowDown} onPress={goToEnd} />
         </View>
       )}
     </View>

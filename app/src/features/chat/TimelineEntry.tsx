@@ -1,13 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../session/useDates';
 import { Avatar } from '../../ui/Avatar';
 import { ErrorText } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { wordError } from '../../wording/errors';
@@ -70,12 +68,7 @@ function Message({ groupId, onEdit, ...entry }: EntryProps): ReactNode {
             )}
           </View>
         )}
-        {isMine && hasMenu && (
-          <View style={styles.options}>
-            <IconButton variant="quiet" label="Message options" icon={Ellipsis} onPress={showMenu} />
-          </View>
-        )}
-        <Bubble entry={entry} onLongPress={hasMenu ? showMenu : undefined} />
+        <Bubble entry={entry} showMenu={hasMenu ? showMenu : undefined} />
       </View>
       {(delivery ?? isEdited) && (
         <View style={caption}>
@@ -119,6 +112,5 @@ const styles = StyleSheet.create({
   },
   runStart: { paddingTop: space.sm },
   avatar: { width: AVATAR, marginEnd: space.sm, justifyContent: 'flex-end' },
-  options: { justifyContent: 'center', marginVertical: -2 },
   notSent: { alignSelf: 'flex-end', maxWidth: '100%', paddingTop: space.xs },
 });

@@ -9,15 +9,19 @@ import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useSave } from '../../session/useRun';
 import { changedFields } from '../../ui/useForm';
-import { type OfGroup, useGroup } from '../groups/useGroups';
+import { type OfGroup, useGroupsWith } from '../groups/useGroups';
 import { inZone } from './editorTime';
 import { EventForm } from './EventForm';
 
 export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactNode {
   const { groupId, eventId } = route.params;
-  const group = useGroup(groupId);
+  const [group] = useGroupsWith('calendar', groupId);
   const event = useLive(({ view }) => eventOf(view, groupId, eventId), [eventId, groupId]);
-  return group && event ? <Editor key={eventId} group={group} event={event} /> : <Missing what="event" />;
+  return group && event ? (
+    <Editor key={eventId} group={group} event={event} />
+  ) : (
+    <Missing what="event" groupId={groupId} tool="calendar" />
+  );
 }
 
 function Editor({ group, event }: OfGroup & { event: EventRow }): ReactNode {

@@ -1,21 +1,24 @@
 import { EventDetails } from '@friends/core/events/rows';
+import { toInstant } from '@friends/core/time/localTime';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { ErrorText } from '../../ui/Field';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { useForm } from '../../ui/useForm';
 import type { OfGroup } from '../groups/useGroups';
-import { withStart, withSuggestedEnd } from './editorTime';
+import { isPicked, withStart, withSuggestedEnd } from './editorTime';
 
 interface EventFormProps extends OfGroup {
   title: string;
@@ -32,6 +35,13 @@ export function EventForm({ group, title, submitLabel, initial, save, onSaved }:
   const form = useForm({ schema: EventDetails, initial, onSubmit: saveAndLeave });
   const allowLeaving = useDiscardGuard(form.isDirty);
   const { time } = form.values;
+  const { now } = useDates();
+  const [lastPickedStart, setLastPickedStart] = useState(time.start);
+
+  function moveStart(start: string): void {
+    form.set('time', withStart(time, start, lastPickedStart));
+    if (isPicked(start)) setLastPickedStart(start);
+  }
 
   function saveAndLeave(details: EventDetails): string | void {
     const failure = save(details);
@@ -60,8 +70,13 @@ export function EventForm({ group, title, submitLabel, initial, save, onSaved }:
         label="Starts"
         value={time.start}
         error={form.errorAt('time.start')}
-        onChange={(start) => form.set('time', withStart(time, start))}
+        onChange={moveStart}
       />
+      {isPicked(time.start) && toInstant(time.start, time.zone) < now && (
+        <Text variant="detail" color="muted">
+          This is in the past.
+        </Text>
+      )}
       {time.end !== null && (
         <DateTimeField
           label="Ends"

@@ -18,7 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { DateTile, Tile } from '../../ui/Tile';
 import { PURPOSES } from '../groups/emblems';
-import { useGroup } from '../groups/useGroups';
+import { useGroupsWith } from '../groups/useGroups';
 import { Guests } from './Guests';
 import { useEventMenu } from './useEventMenu';
 import { ANSWERS, useRsvp } from './usePlans';
@@ -26,12 +26,16 @@ import { ANSWERS, useRsvp } from './usePlans';
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const { groupId, eventId, occurrence } = route.params;
   const go = useGo();
-  const group = useGroup(groupId);
+  const [group] = useGroupsWith('calendar', groupId);
   const plan = useLive(
     ({ view }) => group && planOf(view, group, eventId, occurrence),
     [eventId, group, occurrence],
   );
-  return plan ? <EventPage plan={plan} onBack={go.back} /> : <Missing what="event" />;
+  return plan ? (
+    <EventPage plan={plan} onBack={go.back} />
+  ) : (
+    <Missing what="event" groupId={groupId} tool="calendar" />
+  );
 }
 
 export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void }): ReactNode {

@@ -7,7 +7,7 @@ import { useGo } from '../../navigation/useGo';
 import { useClient } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useSave } from '../../session/useRun';
-import { useGroup } from '../groups/useGroups';
+import { useGroupsWith } from '../groups/useGroups';
 import { suggestedTime } from './editorTime';
 import { EventForm } from './EventForm';
 
@@ -18,8 +18,8 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
   const save = useSave();
   const { now, zone } = useDates();
   const [eventId] = useState(() => client.newId());
-  const group = useGroup(groupId);
-  if (!group) return <Missing what="group" />;
+  const [group] = useGroupsWith('calendar', groupId);
+  if (!group) return <Missing what="calendar" groupId={groupId} tool="calendar" />;
   return (
     <EventForm
       group={group}

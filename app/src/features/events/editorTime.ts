@@ -6,7 +6,7 @@ const onClock = (time: string): number => toInstant(time, 'UTC');
 const later = (time: string, ms: number): string => toLocalTime(onClock(time) + ms, 'UTC');
 
 // A browser's inputs are empty while a date is half typed.
-const isPicked = (time: string): boolean => LocalTime.safeParse(time).success;
+export const isPicked = (time: string): boolean => LocalTime.safeParse(time).success;
 
 /** The next 19:00 that is at least an hour away. */
 export function suggestedTime(now: number, zone: string): EventTime {
@@ -15,10 +15,10 @@ export function suggestedTime(now: number, zone: string): EventTime {
   return { start: evening >= earliest ? evening : later(evening, DAY), end: null, zone };
 }
 
-/** The end moves along, so that the event keeps its length. */
-export function withStart(time: EventTime, start: string): EventTime {
-  if (time.end === null || ![time.start, time.end, start].every(isPicked)) return { ...time, start };
-  return { ...time, start, end: later(start, onClock(time.end) - onClock(time.start)) };
+/** The end moves along, so that the event keeps the length it had from `lastPickedStart`. */
+export function withStart(time: EventTime, start: string, lastPickedStart: string): EventTime {
+  if (time.end === null || ![time.end, start].every(isPicked)) return { ...time, start };
+  return { ...time, start, end: later(start, onClock(time.end) - onClock(lastPickedStart)) };
 }
 
 export function withSuggestedEnd(time: EventTime): EventTime {

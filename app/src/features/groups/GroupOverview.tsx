@@ -34,7 +34,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
         </Card>
       )}
       {chats.length > 0 && (
-        <Section title="Latest">
+        <Section title="Chat">
           <ChatList chats={chats} />
         </Section>
       )}

@@ -20,7 +20,7 @@ const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview 
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
   const go = useGo();
   const group = useGroup(route.params.groupId);
-  if (!group) return <Missing what="group" />;
+  if (!group) return <Missing what="group" groupId={route.params.groupId} />;
   return (
     <>
       <GroupPage

@@ -11,6 +11,8 @@ import { useChats } from '../chat/useChats';
 import { ComingUp } from '../events/ComingUp';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
+import { JoinRequests } from '../invites/JoinRequests';
+import { MyApplications } from '../invites/MyApplications';
 import { useEnterInvite } from '../invites/useEnterInvite';
 import { DeletedGroups } from './DeletedGroups';
 import { GroupCards } from './GroupCards';
@@ -25,6 +27,10 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={<TitleHeader title="Home" />} onRefresh={() => session.refresh()}>
       <DeletedGroups lately />
+      <MyApplications />
+      {groups.map((group) => (
+        <JoinRequests key={group.id} group={group} />
+      ))}
       {groups.length === 0 ? (
         <EmptyState
           isLarge

@@ -28,7 +28,7 @@ const EMBLEMS = [{ icon: UserPlus, hue: 'amber' }] as const;
 export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   const go = useGo();
   const group = useGroup(route.params.groupId);
-  if (!group) return <Missing what="group" />;
+  if (!group) return <Missing what="group" groupId={route.params.groupId} />;
   return (
     <Screen header={<Header title="Invite people" subtitle={group.data.name} onBack={go.back} />}>
       <InviteWhenPossible group={group} />

@@ -7,14 +7,16 @@ import { useRun } from '../../session/useRun';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { useDialog } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { type OfGroup, useIsAdmin } from '../groups/useGroups';
 
 /** Nothing unless I am an admin and someone is waiting. */
-export function JoinRequests({ group: { id: groupId } }: OfGroup): ReactNode {
+export function JoinRequests({ group: { id: groupId, data: group } }: OfGroup): ReactNode {
   const run = useRun();
+  const show = useDialog();
   const isAdmin = useIsAdmin(groupId);
   const people = useLive(
     ({ view }) => joinRequests(view, groupId).map(({ data }) => personIn(view, groupId, data.personId)),
@@ -22,11 +24,18 @@ export function JoinRequests({ group: { id: groupId } }: OfGroup): ReactNode {
   );
   if (!isAdmin || people.length === 0) return null;
   return (
-    <Section title="Asking to join">
+    <Section title={`Asking to join ${group.name}`}>
       <Card>
         {people.map((person) => {
           const answer = (approve: boolean): boolean =>
             run(answerJoinRequest, { groupId, personId: person.id, approve });
+          const askToDecline = (): void =>
+            show({
+              type: 'confirm',
+              title: `Decline ${person.name}?`,
+              body: 'They are told, and need a new link to ask again.',
+              action: { label: 'Decline', onPress: () => answer(false) },
+            });
           return (
             <Row
               key={person.id}
@@ -34,7 +43,7 @@ export function JoinRequests({ group: { id: groupId } }: OfGroup): ReactNode {
               leading={<Avatar person={person} />}
               controls={
                 <>
-                  <IconButton label={`Decline ${person.name}`} icon={X} onPress={() => answer(false)} />
+                  <IconButton label={`Decline ${person.name}`} icon={X} onPress={askToDecline} />
                   <Chip label="Approve" about={person.name} onPress={() => answer(true)} />
                 </>
               }

@@ -1,5 +1,7 @@
 import { type InvitePreview, joinEndpoint } from '@friends/core/groups/inviteLinks';
+import { type Application, applicationOf } from '@friends/core/groups/rows';
 import { profileOf } from '@friends/core/people/rows';
+import type { DataOf } from '@friends/core/sync/row';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { type ReactNode, use, useCallback, useEffect, useState } from 'react';
@@ -43,12 +45,17 @@ function Invitation({ token, preview }: InviteProps): ReactNode {
   const [isAccepted, setIsAccepted] = useState(use(AcceptedInviteContext) === token);
   // A name given a moment ago must reach the server before it can let its owner in.
   const isNameSent = useLive(({ view, personId }) => !profileOf(view, personId)?.pending, []);
+  const application = useLive(
+    ({ view, personId }) => applicationOf(view, groupId, personId)?.data,
+    [groupId],
+  );
   const isMember = useGroup(groupId) !== undefined;
   useEffect(() => {
     if (isMember) go.onTo('Group', { groupId });
   }, [go, groupId, isMember]);
 
-  if (isAccepted) return isNameSent ? <Joining token={token} preview={preview} /> : <Loading />;
+  if (isAccepted) return isNameSent ? <Joining token={token} application={application} /> : <Loading />;
+  if (application && !application.declined) return <Asked {...application} />;
   return (
     <EmptyState
       isLarge
@@ -65,10 +72,15 @@ function Invitation({ token, preview }: InviteProps): ReactNode {
   );
 }
 
-function Joining({ token, preview }: InviteProps): ReactNode {
+function Joining({
+  token,
+  application,
+}: {
+  token: string;
+  application?: DataOf<typeof Application>;
+}): ReactNode {
   const { call } = useClient();
   const session = useSession();
-  const go = useGo();
   const { result, retry } = useAnswer(
     useCallback(async () => {
       const joined = await call(joinEndpoint, { token });
@@ -77,13 +89,22 @@ function Joining({ token, preview }: InviteProps): ReactNode {
     }, [call, session, token]),
   );
 
+  if (result && application && (result.ok || isDeadLink(result.error))) return <Asked {...application} />;
   if (result?.ok === false) return <JoinFailed error={result.error} retry={retry} />;
-  if (!result?.value.awaitsApproval) return <Loading />;
+  return <Loading />;
+}
+
+function Asked({ groupName, declined }: DataOf<typeof Application>): ReactNode {
+  const go = useGo();
   return (
     <EmptyState
       emblems={[{ icon: Hourglass, hue: 'amber' }]}
-      title="Waiting for approval"
-      body={`${preview.groupName} will appear on Home as soon as an admin lets you in.`}
+      title={declined ? 'Your request was declined' : 'Waiting for approval'}
+      body={
+        declined
+          ? `To ask ${groupName} again, you need a new link.`
+          : `${groupName} will appear on Home as soon as an admin lets you in.`
+      }
     >
       <Button variant="secondary" label="Go to Home" onPress={() => go.toTab('Home')} />
     </EmptyState>
@@ -97,7 +118,7 @@ function JoinFailed({ error, retry }: { error: ApiError; retry: () => void }): R
     <EmptyState
       emblems={[{ icon: Link2Off, hue: 'amber' }]}
       title="This invite has ended"
-      body="It ran out or was revoked. Ask someone in the group for a new link."
+      body="The link no longer works, or only part of it was copied. Ask for a new one."
     >
       <Button label="Go to Home" onPress={() => go.toTab('Home')} />
     </EmptyState>

@@ -1,4 +1,4 @@
-import { revokeInvite } from '@friends/core/groups/inviteCommands';
+import { INVITE_LIFETIME_MS, revokeInvite } from '@friends/core/groups/inviteCommands';
 import { openInvites, personIn } from '@friends/core/groups/views';
 import type { ReactNode } from 'react';
 import { useDates } from '../../session/useDates';
@@ -15,7 +15,7 @@ import { type OfGroup, useIsAdmin } from '../groups/useGroups';
 export function OpenInvites({ group: { id: groupId } }: OfGroup): ReactNode {
   const run = useRun();
   const show = useDialog();
-  const { now, day } = useDates();
+  const { now, day, span } = useDates();
   const isAdmin = useIsAdmin(groupId);
   const invites = useLive(
     ({ view, personId }) =>
@@ -49,7 +49,7 @@ export function OpenInvites({ group: { id: groupId } }: OfGroup): ReactNode {
           <Row
             key={id}
             title={title}
-            detail={`Ends ${day(data.expiresAt)}${data.withHistory ? ' · with earlier chat' : ''}`}
+            detail={`${span(data.expiresAt - INVITE_LIFETIME_MS)} · ends ${day(data.expiresAt)}${data.withHistory ? ' · with earlier chat' : ''}`}
             controls={<Chip label="Revoke" about={title} onPress={() => askToRevoke(id)} />}
           />
         ))}

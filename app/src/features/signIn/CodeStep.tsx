@@ -26,6 +26,7 @@ export function CodeStep({ address, onBack }: { address: Address; onBack: () => 
   useAndroidBack(onBack);
 
   async function resend(): Promise<void> {
+    form.reset();
     setResendNote('Sending…');
     const result = await client.call(requestCodeEndpoint, address);
     setResendNote(result.ok ? 'A new code is on its way.' : wordSignInError(result.error));

@@ -15,7 +15,7 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
   const go = useGo();
   const group = useGroup(route.params.groupId);
   const isAdmin = useIsAdmin(route.params.groupId);
-  if (!group) return <Missing what="group" />;
+  if (!group) return <Missing what="group" groupId={route.params.groupId} />;
   return (
     <Screen header={<Header title="Group settings" subtitle={group.data.name} onBack={go.back} />}>
       {isAdmin && <About group={group} />}
