@@ -29,7 +29,7 @@ test('a phone can sort a copy of a list', () => {
   expect([2, 10, 1].toSorted((a, b) => a - b)).toEqual([1, 2, 10]);
 });
 
-test('the app wakes when it comes to the front or the network comes back, and not when they go', () => {
+test('the app wakes when it comes to the front or the network comes or goes, and not when it leaves the front', () => {
   const wake = jest.fn();
   onWake(wake);
   const [, changeState] = jest.mocked(AppState.addEventListener).mock.lastCall;
@@ -37,9 +37,9 @@ test('the app wakes when it comes to the front or the network comes back, and no
     requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected });
 
   changeState('background');
-  changeNetwork(false);
   expect(wake).not.toHaveBeenCalled();
   changeState('active');
+  changeNetwork(false);
   changeNetwork(true);
-  expect(wake).toHaveBeenCalledTimes(2);
+  expect(wake).toHaveBeenCalledTimes(3);
 });
