@@ -2,7 +2,7 @@ import type { PersonId } from '@friends/core/ids';
 import type { Refusal } from '@friends/core/refusal';
 import { runCommand } from '@friends/core/sync/command';
 import { Layer } from '@friends/core/sync/layer';
-import type { Model } from '@friends/core/sync/model';
+import { type Model, readWork } from '@friends/core/sync/model';
 import type { SpaceId } from '@friends/core/sync/space';
 import type { Envelope } from '@friends/core/sync/wire';
 import type { Replica } from './Replica';
@@ -23,13 +23,12 @@ export class Optimistic {
     return [...new Set([...this.replica.spaces.keys(), ...this.layer.written().map((row) => row.space)])];
   }
 
-  add({ id, name, input, at }: Envelope): Refusal | undefined {
-    const command = this.model.commands.get(name);
-    if (!command || command.serverOnly) return 'unknown_command';
-    const parsed = command.input.safeParse(input);
-    if (!parsed.success) return 'invalid';
+  add(envelope: Envelope): Refusal | undefined {
+    const work = readWork(this.model, envelope, 'device');
+    if (typeof work === 'string') return work;
 
-    const tx = runCommand(command, parsed.data, this.layer, {
+    const { id, at } = envelope;
+    const tx = runCommand(work.command, work.input, this.layer, {
       commandId: id,
       actor: this.actor,
       at,

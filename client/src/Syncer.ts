@@ -63,17 +63,21 @@ export class Syncer {
   }
 
   private hear(message: ServerMessage): void {
-    const { intake, outbox } = this.parts;
-    if (this.pulling) return void this.heldBack.push(message);
-    const isInStep =
-      message.type === 'frame'
-        ? intake.takeFrame(message)
-        : message.type === 'heartbeat'
-          ? !intake.isBehind(message.cursors, message.toolsOff) &&
-            !this.inFlight.hasOverdue(outbox.waiting.peek())
-          : message.type !== 'pull';
-    if (isInStep) this.send();
+    if (this.pulling) this.heldBack.push(message);
+    else if (this.takeIn(message)) this.send();
     else void this.pull();
+  }
+
+  /** Returns false if a pull is needed. A kind of message from a newer server needs none. */
+  private takeIn(message: ServerMessage): boolean {
+    const { intake, outbox } = this.parts;
+    if (message.type === 'frame') return intake.takeFrame(message);
+    if (message.type === 'heartbeat')
+      return (
+        !intake.isBehind(message.cursors, message.toolsOff) &&
+        !this.inFlight.hasOverdue(outbox.waiting.peek())
+      );
+    return message.type !== 'pull';
   }
 
   /** Resolves after a pull that started no earlier than this call. */

@@ -1,5 +1,5 @@
 import type { Refusal } from '@friends/core/refusal';
-import type { Model } from '@friends/core/sync/model';
+import { type Model, readWork } from '@friends/core/sync/model';
 import { SOCKET_PATH } from '@friends/core/sync/wire';
 import { batch, computed, signal } from '@preact/signals-core';
 import { type Credentials, pathAs } from './call';
@@ -48,14 +48,14 @@ export async function openSession(
   });
 
   function queue(name: string, given: unknown, replaces?: string): Refusal | undefined {
-    const command = model.commands.get(name);
-    const parsed = command?.input.safeParse(given);
-    if (!command || !parsed?.success) return command ? 'invalid' : 'unknown_command';
-    const envelope = { id: ports.newId(), name, input: parsed.data, at: clock.now() };
+    const work = readWork(model, { name, input: given }, 'device');
+    if (typeof work === 'string') return work;
+    const { command, input } = work;
+    const envelope = { id: ports.newId(), name, input, at: clock.now() };
     return batch(() => {
       const refusal = optimistic.add(envelope);
       if (refusal) return refusal;
-      outbox.add(envelope, command.mergeKey && `${name} ${command.mergeKey(parsed.data)}`, replaces);
+      outbox.add(envelope, command.mergeKey && `${name} ${command.mergeKey(input)}`, replaces);
       syncer.send();
       return undefined;
     });

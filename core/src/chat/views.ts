@@ -1,5 +1,6 @@
 import type { GroupRow } from '../groups/rows';
 import type { PersonId } from '../ids';
+import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { chatSpace, mainSpace } from '../sync/space';
 import { type ChatRef, readUpTo } from './readMarkers';
@@ -10,6 +11,10 @@ export interface ChatSummary extends ChatRef {
   title: string;
   latest: MessageRow | undefined;
   unread: number;
+}
+
+export function threadOf({ groupId, chatId }: ChatRef): Thread {
+  return { space: chatSpace(groupId), kind: Message.name, parent: chatId };
 }
 
 /** Those that the device has loaded, oldest first, with pending ones last. */

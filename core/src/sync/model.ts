@@ -1,3 +1,4 @@
+import type { Refusal } from '../refusal';
 import type { Command } from './command';
 import type { Kind } from './row';
 import type { Reader } from './source';
@@ -30,6 +31,23 @@ export function defineModel(features: readonly Feature[]): Model {
     commands: byName(features.flatMap((feature) => feature.commands)),
     grants: (reader, home) => features.flatMap((feature) => feature.grants?.(reader, home) ?? []),
   };
+}
+
+export interface Work {
+  command: Command;
+  input: unknown;
+}
+
+/** The named command with its input parsed, or why it can't be run. */
+export function readWork(
+  model: Model,
+  { name, input }: { name: string; input: unknown },
+  from: 'device' | 'server',
+): Work | Refusal {
+  const command = model.commands.get(name);
+  if (!command || (command.serverOnly && from !== 'server')) return 'unknown_command';
+  const parsed = command.input.safeParse(input);
+  return parsed.success ? { command, input: parsed.data } : 'invalid';
 }
 
 function byName<Item extends { name: string }>(items: Item[]): Map<string, Item> {

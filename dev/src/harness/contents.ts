@@ -1,14 +1,14 @@
-import { Chat, Message, type MessageRow } from '@friends/core/chat/rows';
-import { messagesOf } from '@friends/core/chat/views';
+import { Chat, type MessageRow } from '@friends/core/chat/rows';
+import { messagesOf, threadOf } from '@friends/core/chat/views';
 import type { Model } from '@friends/core/sync/model';
 import { type Row, rowKey } from '@friends/core/sync/row';
-import { chatSpace, homeOf } from '@friends/core/sync/space';
+import { homeOf } from '@friends/core/sync/space';
 import type { Device } from './Device';
 import { until } from './until';
 
 /** Pages back to the start of a chat. */
 export async function wholeChat(device: Device, groupId: string, chatId = groupId): Promise<MessageRow[]> {
-  const thread = { space: chatSpace(groupId), kind: Message.name, parent: chatId };
+  const thread = threadOf({ groupId, chatId });
   await until(async () => {
     await device.session.loadOlder(thread);
     return device.session.history(thread) === 'complete';

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteMessage, editMessage, markRead, sendMessage } from '@friends/core/chat/commands';
-import { Message } from '@friends/core/chat/rows';
-import { messagesOf } from '@friends/core/chat/views';
-import { chatSpace } from '@friends/core/sync/space';
+import { messagesOf, threadOf } from '@friends/core/chat/views';
 import type { Move, Turn } from './Move';
 
 function send({ device, groupId, random }: Turn): void {
@@ -33,9 +31,5 @@ export const chatMoves: Move[] = [
     ({ device, groupId, random }) =>
       device.session.run(markRead, { groupId, chatId: groupId, upTo: 1 + random.below(200) }),
   ],
-  [
-    6,
-    ({ device, groupId }) =>
-      void device.session.loadOlder({ space: chatSpace(groupId), kind: Message.name, parent: groupId }),
-  ],
+  [6, ({ device, groupId }) => void device.session.loadOlder(threadOf({ groupId, chatId: groupId }))],
 ];

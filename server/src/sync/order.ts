@@ -1,7 +1,6 @@
 import type { PersonId } from '@friends/core/ids';
 import type { Refusal } from '@friends/core/refusal';
-import type { Command } from '@friends/core/sync/command';
-import type { Model } from '@friends/core/sync/model';
+import { type Model, readWork, type Work } from '@friends/core/sync/model';
 import type { Circumstances } from '@friends/core/sync/transaction';
 import type { Envelope } from '@friends/core/sync/wire';
 import { DAY } from '@friends/core/time/durations';
@@ -10,7 +9,7 @@ const OLDEST_CLAIMED_TIME_MS = 30 * DAY;
 
 /** A command that the server has taken in: ready to run, or already refused. */
 export interface Order extends Circumstances {
-  work: { command: Command; input: unknown } | Refusal;
+  work: Work | Refusal;
 }
 
 export function readOrder(
@@ -19,14 +18,7 @@ export function readOrder(
   { actor, now, from }: { actor: PersonId; now: number; from: 'device' | 'server' },
 ): Order {
   const at = Math.min(now, Math.max(envelope.at, now - OLDEST_CLAIMED_TIME_MS));
-  return { commandId: envelope.id, actor, at, now, work: readWork(model, envelope, from === 'server') };
-}
-
-function readWork(model: Model, { name, input }: Envelope, isTrusted: boolean): Order['work'] {
-  const command = model.commands.get(name);
-  if (!command || (command.serverOnly && !isTrusted)) return 'unknown_command';
-  const parsed = command.input.safeParse(input);
-  return parsed.success ? { command, input: parsed.data } : 'invalid';
+  return { commandId: envelope.id, actor, at, now, work: readWork(model, envelope, from) };
 }
 
 export function homesOf({ work, actor }: Order): string[] {

@@ -1,8 +1,6 @@
 import type { History } from '@friends/client/types';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
-import { Message } from '@friends/core/chat/rows';
-import type { Thread } from '@friends/core/sync/row';
-import { chatSpace } from '@friends/core/sync/space';
+import { threadOf } from '@friends/core/chat/views';
 import { LegendList } from '@legendapp/list/react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ReactNode, useCallback } from 'react';
@@ -20,12 +18,6 @@ import { useMarkRead } from './useMarkRead';
 import { useStayAtEnd } from './useStayAtEnd';
 
 const PHONE_KEYBOARD = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
-
-const threadOf = ({ groupId, chatId }: ChatRef): Thread => ({
-  space: chatSpace(groupId),
-  kind: Message.name,
-  parent: chatId,
-});
 
 const keyOf = ({ id }: Entry): string => id;
 const isSameEntry = (a: Entry, b: Entry): boolean => JSON.stringify(a) === JSON.stringify(b);
