@@ -45,9 +45,12 @@ export class Intake {
     const spaces: PulledSpace[] = [];
     for (const { space, from, to, rows } of changes) {
       const held = this.parts.replica.cursor(space);
-      if (held && held.seq >= to.seq) continue;
-      if (!held || !isSameCursor(held, { ...held, ...from })) return false;
-      spaces.push({ cursor: { ...held, ...to }, reset: false, rows, edges: [] });
+      if (!held) return false;
+      // A change that is already held adds nothing, but the disk must have it before its outcome is stored.
+      if (held.seq >= to.seq) spaces.push({ cursor: held, reset: false, rows: [], edges: [] });
+      else if (isSameCursor(held, { ...held, ...from }))
+        spaces.push({ cursor: { ...held, ...to }, reset: false, rows, edges: [] });
+      else return false;
     }
     batch(() => this.take(spaces, outcomes));
     return true;

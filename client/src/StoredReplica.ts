@@ -42,8 +42,11 @@ export class StoredReplica {
     const needed: SpaceUpdate[] = [];
     for (const update of updates) {
       const stored = await this.cursor(tx, update.cursor.space);
-      if (update.reset || isSameCursor(stored, update.previous)) needed.push(update);
-      else if (!hasReached(stored, update.cursor)) return false;
+      const isInStep = isSameCursor(stored, update.previous);
+      // Another tab got there first. Not even a reset may undo that: its commands have left the outbox.
+      if (!isInStep && hasReached(stored, update.cursor)) continue;
+      if (!isInStep && !update.reset) return false;
+      needed.push(update);
     }
     for (const { cursor, reset, rows, edges } of needed) {
       if (reset) await this.drop(tx, cursor.space);

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createGroup } from '@friends/core/groups/groupCommands';
 import { removeMember } from '@friends/core/groups/memberCommands';
-import { DINNER, invite, join, say, write } from '@friends/dev/harness/circle';
+import { pullEndpoint } from '@friends/core/sync/wire';
+import { DINNER, invite, join, makeGroup, say, write } from '@friends/dev/harness/circle';
 import { createEvent } from '@friends/core/events/commands';
 import { contentsOf, textsIn } from '@friends/dev/harness/contents';
 import { createMemoryStore } from '@friends/dev/harness/memoryStore';
 import { count, probedModel, tallyOf } from '@friends/dev/harness/probes';
+import { until } from '@friends/dev/harness/until';
 import { expect, test } from 'vitest';
-import { reconnect, startWorld } from './world';
+import { holdAnswer, reconnect, startWorld } from './world';
 
 test('messages written offline survive a killed app and arrive in the order written', async () => {
   const { ana, bo, groupId } = await startWorld();
@@ -80,6 +82,27 @@ test('two offline tabs write and one closes: each write lands once, in order', a
   expect([textsIn(bo, groupId), tallyOf(bo.view, groupId)]).toEqual([['one', 'two', 'three'], 3]);
 });
 
+test('one tab’s late pull does not take the shared disk back to before another tab’s write', async () => {
+  const { ana, signIn } = await startWorld();
+  const tab = await ana.openTab();
+  tab.network.become('offline');
+  await tab.session.refresh();
+  const groupId = await makeGroup(await signIn('Cleo'), [ana]);
+  tab.network.become('httpOnly');
+  const held = holdAnswer(tab, pullEndpoint);
+  const refreshed = tab.session.refresh();
+  const release = await held;
+  await ana.act(count, { homes: [groupId] });
+  tab.network.become('offline');
+  release();
+  await refreshed;
+  await tab.client.close();
+
+  ana.network.become('offline');
+  await ana.restart();
+  expect(tallyOf(ana.view, groupId)).toBe(1);
+});
+
 /** A disk on which `shouldFail` decides over every single call. */
 function failingStore(shouldFail) {
   const store = createMemoryStore();
@@ -122,6 +145,24 @@ test('whichever storage call fails, no cursor is saved without its rows and noth
   }
   expect(failAt).toBeGreaterThan(15);
   expect(tallyOf(bo.view, groupId)).toBe(failAt);
+});
+
+test('a repeated frame does not clear a command whose rows the disk missed', async () => {
+  const { groupId, signIn } = await startWorld();
+  let callsLeft = Infinity;
+  const bo = await signIn('Bo', { store: failingStore(() => callsLeft-- === 0) });
+  await until(
+    async () => (await say(bo, groupId, 'until the socket is in use')) && bo.network.sent.length > 0,
+  );
+  bo.network.deliver = (text) => {
+    if (text.includes('tally')) callsLeft = 0;
+    return [text, text];
+  };
+  await bo.act(count, { homes: [groupId] });
+
+  bo.network.become('offline');
+  await bo.restart();
+  expect(tallyOf(bo.view, groupId)).toBe(1);
 });
 
 test('a command that the disk refuses is reported, and saved once the disk works again', async () => {
