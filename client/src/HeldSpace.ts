@@ -9,7 +9,7 @@ import {
 } from '@friends/core/sync/row';
 import type { ListRef } from '@friends/core/sync/source';
 import type { Cursor } from '@friends/core/sync/wire';
-import type { History } from './types';
+import type { Absence, History } from './types';
 
 /** How much of a paged thread is in memory: every row from `oldest` on. */
 export interface Window {
@@ -26,7 +26,10 @@ interface KindRows {
 /** One space's confirmed rows in memory. A reset replaces it, which is how late pages are told apart. */
 export class HeldSpace {
   readonly windows = new Map<string, Window>();
+  /** By row key: rows that were asked for one at a time, and are not here. */
+  readonly absences = new Map<string, Absence>();
   private readonly kinds = new Map<string, KindRows>();
+  private readonly erased = new Set<string>();
 
   constructor(
     public cursor: Cursor,
@@ -36,6 +39,7 @@ export class HeldSpace {
 
   /** Returns the newer of this row and the one held. */
   keep(row: StoredRow): StoredRow {
+    if (this.erased.size > 0 && this.erased.has(threadKey(row))) return { ...row, data: null };
     const kind = getOrCreate(this.kinds, row.kind, () => ({
       byId: new Map(),
       byParent: new Map(),
@@ -47,6 +51,15 @@ export class HeldSpace {
     getOrCreate(kind.byParent, row.parent, () => new Map()).set(row.id, row);
     kind.lastSorts.set(row.parent, Math.max(this.lastSort(row), row.sort));
     return row;
+  }
+
+  /** For good: a page that arrives later does not bring it back. */
+  erase(thread: Thread): void {
+    const kind = this.kinds.get(thread.kind);
+    for (const id of kind?.byParent.get(thread.parent)?.keys() ?? []) kind?.byId.delete(id);
+    kind?.byParent.delete(thread.parent);
+    this.erased.add(threadKey(thread));
+    this.windows.set(threadKey(thread), { history: 'complete' });
   }
 
   lastSort({ kind, parent }: Thread): number {

@@ -1,6 +1,6 @@
 import type { SpaceId } from '@friends/core/sync/space';
 import type { Cursor, Frame, Outcome, Pulled, PulledSpace } from '@friends/core/sync/wire';
-import { batch, type Signal } from '@preact/signals-core';
+import { batch, type Signal, signal } from '@preact/signals-core';
 import type { Optimistic } from './Optimistic';
 import type { Entry, Outbox } from './Outbox';
 import type { DeviceStore, StoreTransaction } from './ports';
@@ -19,6 +19,7 @@ interface IntakeParts {
 
 /** Takes in what the server says. Rows, cursors and outcomes change together, on screen and on disk. */
 export class Intake {
+  readonly accessLosses = signal(0);
   /** Spaces in which the disk missed a change. The next pull fetches them afresh. */
   private readonly behindOnDisk = new Set<SpaceId>();
   private missedAWrite = false;
@@ -66,7 +67,10 @@ export class Intake {
     const changed = spaces.filter(
       ({ cursor, reset }) => reset || !isSameCursor(cursor, replica.cursor(cursor.space)),
     );
+    const floors = new Map(spaces.map(({ cursor }) => [cursor.space, cursor.floor]));
     batch(() => {
+      if (replica.cursors().some(({ space, floor }) => (floors.get(space) ?? Infinity) > floor))
+        this.accessLosses.value++;
       if (toolsOff.join() !== this.parts.toolsOff.peek()?.join()) this.parts.toolsOff.value = toolsOff;
       for (const { space } of replica.cursors()) if (!readable.has(space)) replica.drop(space);
       outbox.adopt(fromOtherTabs);

@@ -60,6 +60,11 @@ export class Link {
     this.awaitsAnswer = true;
   }
 
+  /** For what gets no answer, and may be lost. */
+  mention(text: string): void {
+    if (this.isOpen) this.socket?.send(text);
+  }
+
   /** Gives up on this socket and tries another later. */
   drop(): void {
     this.close();

@@ -36,7 +36,7 @@ export class Optimistic {
     });
     if (tx.refusal) return tx.refusal;
     for (const row of tx.written()) {
-      this.layer.put({ ...row, pending: true });
+      this.layer.put({ ...row, pending: this.replica.row(row) ? 'changed' : 'new' });
       this.replica.changes.announce(row.kind, row.space);
     }
     return undefined;

@@ -1,5 +1,5 @@
 import { type Position, type Thread, threadKey } from '@friends/core/sync/row';
-import { pageEndpoint } from '@friends/core/sync/wire';
+import { PAGE_SIZE, pageEndpoint } from '@friends/core/sync/wire';
 import { batch } from '@preact/signals-core';
 import type { HeldSpace, Window } from './HeldSpace';
 import type { DeviceStore } from './ports';
@@ -9,7 +9,7 @@ import type { Call, History } from './types';
 
 const AFTER_THE_NEWEST: Position = { sort: Number.MAX_SAFE_INTEGER, id: '' };
 
-interface PagerParts {
+export interface PagerParts {
   replica: Replica;
   stored: StoredReplica;
   store: DeviceStore;
@@ -36,23 +36,28 @@ export class Pager {
     if (known || !held?.isFromDisk) return known;
     const window: Window = { history: 'opening' };
     held.windows.set(threadKey(thread), window);
-    this.loads.set(window, this.load(held, thread, window));
+    this.loads.set(window, this.load(held, thread, window, PAGE_SIZE));
     return window;
   }
 
-  async loadOlder(thread: Thread): Promise<void> {
+  async loadOlder(thread: Thread, size = PAGE_SIZE): Promise<void> {
     const held = this.parts.replica.spaces.get(thread.space);
     const window = this.open(thread);
     if (!held || !window) return;
     if (window.history === 'hasOlder' || window.history === 'failed') {
       window.history = 'loading';
-      this.loads.set(window, this.load(held, thread, window));
+      this.loads.set(window, this.load(held, thread, window, size));
       this.parts.replica.changes.announce(thread.kind, thread.space);
     }
     await this.loads.get(window);
   }
 
-  private async load(held: HeldSpace, { space, kind, parent }: Thread, window: Window): Promise<void> {
+  private async load(
+    held: HeldSpace,
+    { space, kind, parent }: Thread,
+    window: Window,
+    size: number,
+  ): Promise<void> {
     const { replica, stored, store, call } = this.parts;
     const thread = { space, kind, parent };
     const { sort, id } = window.oldest ?? AFTER_THE_NEWEST;
@@ -60,9 +65,11 @@ export class Pager {
     const asked = held.cursor;
 
     const fromDisk = await store
-      .transact((tx) => stored.readPage(tx, thread, before, asked))
+      .transact((tx) => stored.readPage(tx, thread, before, size, asked))
       .catch(() => undefined);
-    const answer = fromDisk ? undefined : await call(pageEndpoint, { thread, before, floor: asked.floor });
+    const answer = fromDisk
+      ? undefined
+      : await call(pageEndpoint, { thread, before, size, floor: asked.floor });
     if (replica.spaces.get(space) !== held) return;
 
     const page = answer?.ok ? answer.value : fromDisk;

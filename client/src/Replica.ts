@@ -1,3 +1,4 @@
+import { erasedBy } from '@friends/core/sync/erasedThreads';
 import { type RowRef, type StoredRow, type Thread, threadKey } from '@friends/core/sync/row';
 import type { ListRef, Source } from '@friends/core/sync/source';
 import type { SpaceId } from '@friends/core/sync/space';
@@ -14,6 +15,7 @@ export class Replica implements Source {
   constructor({ cursors, rows }: StoredState) {
     for (const cursor of cursors) this.spaces.set(cursor.space, new HeldSpace(cursor, true));
     for (const row of rows) this.spaces.get(row.space)?.keep(row);
+    for (const thread of erasedBy(rows)) this.spaces.get(thread.space)?.erase(thread);
   }
 
   cursor(space: SpaceId): Cursor | undefined {
@@ -31,7 +33,10 @@ export class Replica implements Source {
     held.cursor = cursor;
     for (const edge of edges) held.windows.set(threadKey(edge), { history: 'hasOlder', oldest: edge });
     for (const row of rows) held.keep(row);
-    for (const kind of new Set(rows.map((row) => row.kind))) this.changes.announce(kind, cursor.space);
+    const erased = erasedBy(rows);
+    for (const thread of erased) held.erase(thread);
+    for (const kind of new Set([...rows, ...erased].map((each) => each.kind)))
+      this.changes.announce(kind, cursor.space);
   }
 
   drop(space: SpaceId): void {

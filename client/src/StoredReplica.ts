@@ -1,7 +1,8 @@
+import { erasedBy } from '@friends/core/sync/erasedThreads';
 import type { Model } from '@friends/core/sync/model';
 import { byPosition, type Position, type StoredRow, type Thread } from '@friends/core/sync/row';
 import type { SpaceId } from '@friends/core/sync/space';
-import { type Cursor, type Page, PAGE_SIZE, type PulledSpace } from '@friends/core/sync/wire';
+import type { Cursor, Page, PulledSpace } from '@friends/core/sync/wire';
 import type { StoreTransaction } from './ports';
 import { type StoreKeys, under } from './storeKeys';
 
@@ -55,6 +56,10 @@ export class StoredReplica {
         ...edges.map((edge) => [this.keys.edge(edge), JSON.stringify(edge)] as const),
         [this.keys.cursor(cursor.space), JSON.stringify(cursor)],
       ]);
+      for (const thread of erasedBy(rows)) {
+        await tx.deleteRange(under(this.keys.thread(thread)));
+        await tx.delete(this.keys.edge(thread));
+      }
     }
     return true;
   }
@@ -74,15 +79,32 @@ export class StoredReplica {
     tx: StoreTransaction,
     thread: Thread,
     before: Position,
+    size: number,
     held: Cursor,
   ): Promise<Page | undefined> {
     if (!hasReached(await this.cursor(tx, thread.space), held)) return undefined;
     const edge = await this.edge(tx, thread);
     if (edge && byPosition(edge, before) >= 0) return undefined;
     const from = edge ? this.keys.pagedRow(thread, edge) : under(this.keys.thread(thread)).from;
-    const texts = await tx.lastValues({ from, to: this.keys.pagedRow(thread, before) }, PAGE_SIZE + 1);
-    const rows: StoredRow[] = texts.slice(0, PAGE_SIZE).map((text) => JSON.parse(text));
-    return { rows, hasOlder: texts.length > PAGE_SIZE || edge !== undefined };
+    const texts = await tx.lastValues({ from, to: this.keys.pagedRow(thread, before) }, size + 1);
+    const rows: StoredRow[] = texts.slice(0, size).map((text) => JSON.parse(text));
+    return { rows, hasOlder: texts.length > size || edge !== undefined };
+  }
+
+  /** One paged row, also from beyond its thread's edge. */
+  async readRow(
+    tx: StoreTransaction,
+    place: Thread & Position,
+    held: Cursor,
+  ): Promise<StoredRow | undefined> {
+    if (!hasReached(await this.cursor(tx, place.space), held)) return undefined;
+    const text = await tx.get(this.keys.pagedRow(place, place));
+    return text && JSON.parse(text);
+  }
+
+  /** It stays current, since every later change to the space is stored too. */
+  async writeRow(tx: StoreTransaction, row: StoredRow, held: Cursor): Promise<void> {
+    if (isSameCursor(await this.cursor(tx, row.space), held)) await this.putRows(tx, [row]);
   }
 
   /** Keeps a page from the server if it joins on to what is stored. */

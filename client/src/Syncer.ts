@@ -1,24 +1,29 @@
 import { MAX_PULL_ITEMS, pullEndpoint, pushEndpoint, type ServerMessage } from '@friends/core/sync/wire';
 import type { Clock } from '@friends/core/time/clock';
 import { signal } from '@preact/signals-core';
+import { Cues } from './Cues';
 import { InFlight } from './InFlight';
 import type { Intake } from './Intake';
 import { Link } from './Link';
 import type { Outbox } from './Outbox';
 import type { Socket, SocketListener } from './ports';
+import type { Replica } from './Replica';
 import type { Call } from './types';
 
 interface SyncerParts {
+  replica: Replica;
   outbox: Outbox;
   intake: Intake;
   clock: Clock;
   call: Call;
   dial: (listener: SocketListener) => Socket;
+  onPulled(): void;
 }
 
 /** Decides when to pull and when to send, over the socket or, without one, over HTTP. */
 export class Syncer {
   readonly connection = signal<'connecting' | 'online' | 'offline'>('connecting');
+  readonly cues: Cues;
   private readonly link: Link;
   private readonly inFlight: InFlight;
   private pulling: Promise<void> | undefined;
@@ -37,10 +42,14 @@ export class Syncer {
       void this.pull();
     };
     this.link = new Link(parts.dial, parts.clock, {
-      onOpen: startOver,
+      onOpen: () => {
+        startOver();
+        this.cues.resume();
+      },
       onDown: startOver,
       onMessage: (message) => this.hear(message),
     });
+    this.cues = new Cues(parts.clock, (cue) => this.link.mention(JSON.stringify(cue)));
   }
 
   refresh(): Promise<void> {
@@ -60,10 +69,13 @@ export class Syncer {
     this.isClosed = true;
     this.link.close();
     this.inFlight.close();
+    this.cues.close();
   }
 
   private hear(message: ServerMessage): void {
-    if (this.pulling) this.heldBack.push(message);
+    if (message.type === 'typing')
+      this.cues.hearTyping(message.thread, message.person, this.parts.replica.lastSort(message.thread));
+    else if (this.pulling) this.heldBack.push(message);
     else if (this.takeIn(message)) this.send();
     else void this.pull();
   }
@@ -109,6 +121,7 @@ export class Syncer {
     if (pulled.ok) intake.takePull(pulled.value, fromOtherTabs);
     else this.heldBack.length = 0;
     this.connection.value = pulled.ok ? 'online' : 'offline';
+    if (pulled.ok) this.parts.onPulled();
     // Reconnecting is what retries a pull.
     if (!pulled.ok && this.link.isOpen && !this.nextPull) this.link.drop();
   }

@@ -83,7 +83,10 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
       const revoked = await call(signOutEndpoint, {});
       if (!revoked.ok && revoked.error !== 'signed_out') return revoked;
       await end();
-      await store.transact((tx) => tx.deleteRange(under(new StoreKeys(current.personId).outbox)));
+      const { outbox, local } = new StoreKeys(current.personId);
+      await store.transact(async (tx) => {
+        for (const part of [outbox, local]) await tx.deleteRange(under(part));
+      });
       return { ok: true, value: null };
     },
     async close() {

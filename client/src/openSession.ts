@@ -3,13 +3,16 @@ import { type Model, readWork } from '@friends/core/sync/model';
 import { SOCKET_PATH } from '@friends/core/sync/wire';
 import { batch, computed, signal } from '@preact/signals-core';
 import { type Credentials, pathAs } from './call';
+import { Excerpt } from './Excerpt';
 import { Intake } from './Intake';
 import { LiveView } from './LiveView';
+import { LocalValues, readLocalValues } from './LocalValues';
 import { Optimistic } from './Optimistic';
 import { Outbox, readOutbox } from './Outbox';
 import { Pager } from './Pager';
 import type { ClientPorts } from './ports';
 import { Replica } from './Replica';
+import { RowFinder } from './RowFinder';
 import { StoredReplica } from './StoredReplica';
 import { StoreKeys } from './storeKeys';
 import { Syncer } from './Syncer';
@@ -29,8 +32,9 @@ export async function openSession(
   const { store, clock, network } = ports;
   const keys = new StoreKeys(credentials.personId);
   const stored = new StoredReplica(keys, model);
-  const [state, entries] = await store.transact(
-    async (tx) => [await stored.read(tx), await readOutbox(tx, keys)] as const,
+  const [state, entries, localValues] = await store.transact(
+    async (tx) =>
+      [await stored.read(tx), await readOutbox(tx, keys), await readLocalValues(tx, keys)] as const,
   );
 
   const replica = new Replica(state);
@@ -38,12 +42,18 @@ export async function openSession(
   const optimistic = new Optimistic(replica, model, credentials.personId);
   const toolsOff = signal<readonly string[] | undefined>(state.toolsOff);
   const replay = (): void => optimistic.replay(outbox.waiting.peek());
-  const pager = new Pager({ replica, stored, store, call, onLoaded: replay });
+  const paging = { replica, stored, store, call, onLoaded: replay };
+  const pager = new Pager(paging);
+  const finder = new RowFinder(paging);
+  const view = new LiveView(optimistic, replica.changes, pager);
+  const intake = new Intake({ replica, stored, store, outbox, optimistic, toolsOff });
   const syncer = new Syncer({
+    replica,
     outbox,
     clock,
     call,
-    intake: new Intake({ replica, stored, store, outbox, optimistic, toolsOff }),
+    intake,
+    onPulled: () => finder.retry(),
     dial: (listener) => network.connect(pathAs(SOCKET_PATH, credentials), credentials.token, listener),
   });
 
@@ -65,7 +75,9 @@ export async function openSession(
   void syncer.refresh();
   return {
     personId: credentials.personId,
-    view: new LiveView(optimistic, replica.changes, pager),
+    view,
+    local: new LocalValues(store, keys, localValues),
+    accessLosses: intake.accessLosses,
     isLoaded: computed(() => toolsOff.value !== undefined),
     connection: syncer.connection,
     toolsOff: computed(() => toolsOff.value ?? []),
@@ -79,7 +91,17 @@ export async function openSession(
     },
     discard: (id) => outbox.discard(id),
     history: (thread) => pager.history(thread),
-    loadOlder: (thread) => pager.loadOlder(thread),
+    loadOlder: (thread, size) => pager.loadOlder(thread, size),
+    find: (kind, { space, parent }, { sort, id }) =>
+      view.get(kind, space, id) ?? finder.seek({ space, kind: kind.name, parent, sort, id }),
+    excerpt(kind, { space, parent }, middle) {
+      const excerpt = new Excerpt(paging, view, kind, { space, kind: kind.name, parent }, middle);
+      void excerpt.loadOlder();
+      return excerpt;
+    },
+    watch: (thread) => syncer.cues.watch(thread),
+    sayTyping: (thread) => syncer.cues.sayTyping(thread),
+    typingIn: (thread) => syncer.cues.typingIn(thread),
     refresh: () => syncer.refresh(),
     close: () => syncer.close(),
   };

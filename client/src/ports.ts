@@ -51,7 +51,10 @@ export interface TokenVault {
   write(token: string | null): Promise<void>;
 }
 
+export type FilePort = object;
+
 export interface ClientPorts {
+  files?: FilePort;
   store: DeviceStore;
   network: Network;
   /** Absent in browsers, where the token is in a cookie that scripts can't read. */

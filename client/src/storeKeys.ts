@@ -12,6 +12,7 @@ export const SIGNED_IN_KEY = 'signedIn';
 export class StoreKeys {
   readonly replica: string;
   readonly outbox: string;
+  readonly local: string;
   readonly cursors: string;
   readonly rows: string;
   /** Absent until the first pull. */
@@ -20,6 +21,7 @@ export class StoreKeys {
   constructor(personId: string) {
     this.replica = `replica|${personId}`;
     this.outbox = `outbox|${personId}`;
+    this.local = `local|${personId}`;
     this.cursors = `${this.replica}|cursor`;
     this.rows = `${this.replica}|row`;
     this.toolsOff = `${this.replica}|toolsOff`;

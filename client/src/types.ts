@@ -3,10 +3,12 @@ import type { PersonId } from '@friends/core/ids';
 import type { Refusal } from '@friends/core/refusal';
 import type { Address } from '@friends/core/signIn/endpoints';
 import type { Command } from '@friends/core/sync/command';
-import type { Thread } from '@friends/core/sync/row';
+import type { Kind, Position, Row, Thread } from '@friends/core/sync/row';
 import type { View } from '@friends/core/sync/source';
 import type { Envelope } from '@friends/core/sync/wire';
 import type { ReadonlySignal } from '@preact/signals-core';
+import type { Excerpt } from './Excerpt';
+import type { LocalValues } from './LocalValues';
 
 /** Never throws: no answer is the error `unavailable`. */
 export type Call = <Input, Given, Answer>(
@@ -21,11 +23,23 @@ export interface NotSent extends Envelope {
 /** `opening`: its newest rows are still being read from the device. `failed`: older ones did not load. */
 export type History = 'opening' | 'hasOlder' | 'loading' | 'failed' | 'complete';
 
+/** Why a row is not here. `hidden`: it is not for this person to see, or no longer there. */
+export type Absence = 'loading' | 'failed' | 'hidden';
+
+export interface Typist {
+  personId: PersonId;
+  /** The thread's newest number when they were last heard typing. A later row of theirs ends it. */
+  after: number;
+}
+
 /** One signed-in person's data on this device. */
 export interface Session {
   readonly personId: PersonId;
   /** Confirmed rows with pending commands on top. A `computed` or `effect` that reads it follows it. */
   readonly view: View;
+  readonly local: LocalValues;
+  /** Rises when the person can no longer read something that the device held, so that caches can follow. */
+  readonly accessLosses: ReadonlySignal<number>;
   /** False until the first pull after signing in, when "no rows" does not yet mean "nothing there". */
   readonly isLoaded: ReadonlySignal<boolean>;
   readonly connection: ReadonlySignal<'connecting' | 'online' | 'offline'>;
@@ -45,7 +59,17 @@ export interface Session {
   /** Followed like `view`. */
   history(thread: Thread): History;
   /** Adds a page of older rows to `view`, from the device or else the server. */
-  loadOlder(thread: Thread): Promise<void>;
+  loadOlder(thread: Thread, size?: number): Promise<void>;
+  /** One row of a numbered thread, however old. Followed like `view`; the first look fetches it. */
+  find<Data extends object>(kind: Kind<Data>, thread: Thread, position: Position): Row<Data> | Absence;
+  /** Starts loading the rows around a number. */
+  excerpt<Data extends object>(kind: Kind<Data>, thread: Thread, middle: number): Excerpt<Data>;
+  /** Tells the server that this thread is on screen with the app in front. Returns how to stop. */
+  watch(thread: Thread): () => void;
+  /** May be called at every key. */
+  sayTyping(thread: Thread): void;
+  /** Followed like `view`. */
+  typingIn(thread: Thread): Typist[];
   /** Reconnects if need be and catches up now. Resolves when that has succeeded or failed. */
   refresh(): Promise<void>;
 }

@@ -1,9 +1,11 @@
+import { activity } from './activity/feature';
+import { albums } from './albums/feature';
 import { chat } from './chat/feature';
 import { events } from './events/feature';
 import { groups } from './groups/feature';
 import { people } from './people/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 
-export const features: readonly Feature[] = [people, groups, chat, events];
+export const features: readonly Feature[] = [people, groups, chat, events, albums, activity];
 
 export const model: Model = defineModel(features);

@@ -13,4 +13,7 @@ export type Refusal =
   | 'group_full'
   | 'last_admin'
   | 'invite_ended'
-  | 'event_cancelled';
+  | 'event_cancelled'
+  | 'too_many_chats'
+  | 'too_many_pins'
+  | 'poll_closed';

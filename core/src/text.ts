@@ -5,6 +5,8 @@ const isStorable = (value: string): boolean => !value.includes('\0') && !/[\ud80
 
 const SOMETHING_VISIBLE = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3164]/;
 
+export const hasSomethingVisible = (text: string): boolean => SOMETHING_VISIBLE.test(text);
+
 /** Text that a person typed. The messages are shown beside the field. */
 export function optionalText(max: number): z.ZodString {
   return z
@@ -13,6 +15,21 @@ export function optionalText(max: number): z.ZodString {
     .max(max, `Use at most ${max} characters.`)
     .refine(isStorable, 'This holds a character that can’t be saved.');
 }
+
+/** One emoji, with its skin tone, joiners or flag letters. */
+export const Emoji = z
+  .string()
+  .max(32)
+  .regex(
+    /^(?:\p{RI}{2}|[#*\d]\ufe0f?\u20e3|\p{ExtPict}(?:\p{EMod}|\ufe0f|[\u{e0020}-\u{e007f}]|\u200d\p{ExtPict})*)$/u,
+    'Pick one emoji.',
+  );
+
+/** An address that is safe to open from a tap. */
+export const WebAddress = requiredText(2000, 'Paste a link.').regex(
+  /^https?:\/\/[^\s/\\?#@]+\.[^\s/\\?#@]+([/?#]\S*)?$/i,
+  'Use a link that starts with https://',
+);
 
 export function requiredText(max: number, whenEmpty: string): z.ZodString {
   return optionalText(max).regex(SOMETHING_VISIBLE, whenEmpty);

@@ -12,6 +12,7 @@ const [groupId, inviteId] = [uuid(1), uuid(2)];
 const people = [uuid(3), uuid(4), uuid(5)];
 const time = { start: '2027-03-28T02:30', end: null, zone: 'Europe/Amsterdam' };
 const details = { title: 'Dinner', time, placeName: '', description: '' };
+const photo = { id: `${people[0]}_${uuid(12)}`, type: 'photo', name: '', bytes: 1 };
 
 // One input with the fields of every command: each schema keeps its own.
 const anyStep = fc.record({
@@ -19,8 +20,9 @@ const anyStep = fc.record({
   actor: fc.constantFrom(...people),
   input: fc.record({
     personId: fc.constantFrom(...people),
-    messageId: fc.constantFrom(uuid(6), uuid(7)),
+    messageId: fc.constantFrom(uuid(6), uuid(7), uuid(13)),
     eventId: fc.constantFrom(uuid(8), uuid(9)),
+    chatId: fc.constantFrom(groupId, uuid(10)),
     role: fc.constantFrom('admin', 'member'),
     approve: fc.boolean(),
     changes: fc.record({ needsApproval: fc.boolean(), title: fc.constant('Lunch') }),
@@ -42,11 +44,33 @@ const fixedInput = {
   occurrence: '2027-03-28',
   answer: 'maybe',
   deletedAt: 1000,
+  emoji: '🎉',
+  choices: [1],
+  isClosed: true,
+  isPinned: true,
+  until: null,
+  albumId: groupId,
+  items: [{ itemId: uuid(11), file: photo }],
+  itemIds: [uuid(11)],
+  url: 'https://photos.example/a',
+  avatar: photo,
+  cover: photo,
+  space: `${groupId}/main`,
+  kind: 'group',
+  id: groupId,
+  fileId: photo.id,
+  facts: { state: 'ready' },
 };
 const opening = [
   ...people.map((actor) => ({ name: 'setName', actor })),
   ...['createGroup', 'openInvite'].map((name) => ({ name, actor: people[0] })),
   { name: 'joinGroup', actor: people[1] },
+  {
+    name: 'sendMessage',
+    actor: people[1],
+    input: { messageId: uuid(6), poll: { options: ['A', 'B'], allowsMany: false } },
+  },
+  { name: 'sendMessage', actor: people[1], input: { messageId: uuid(7) } },
   { name: 'editGroup', actor: people[0], input: { changes: { needsApproval: true } } },
 ];
 

@@ -1,15 +1,42 @@
+import type { Writable } from 'node:stream';
+import type { Clock } from '@friends/core/time/clock';
+import type { FastifyInstance } from 'fastify';
+import type { TaskList } from 'graphile-worker';
 import type { Kysely } from 'kysely';
 import type { Tables } from './database/tables';
+import type { MediaStore } from './files/MediaStore';
+import type { Notifier } from './notifications/Notifier';
 import type { Settings } from './settings';
+import type { CodeSender } from './signIn/CodeSender';
 import type { Devices } from './signIn/devices';
 import type { Committer } from './sync/Committer';
 import type { Engine } from './sync/Engine';
 
+/** What an entry point hands the server. */
+export interface Ports {
+  clock: Clock;
+  codeSender: CodeSender;
+  mediaStore: MediaStore;
+  notifier: Notifier;
+  /** Standard output unless given. */
+  logStream?: Writable;
+}
+
 /** What a feature's routes and jobs are built from. */
-export interface Services {
+export interface Services extends Ports {
+  http: FastifyInstance;
   settings: Settings;
   db: Kysely<Tables>;
   devices: Devices;
   engine: Engine;
   committer: Committer;
+}
+
+/** What a feature does besides answering the routes that it has added. */
+export interface Duties {
+  jobs?: TaskList;
+  /** Called once a night. */
+  prune?(): Promise<void>;
+  /** Called once requests and jobs have ended. */
+  close?(): Promise<void>;
 }

@@ -1,40 +1,56 @@
 import { randomUUID } from 'node:crypto';
-import type { Writable } from 'node:stream';
 import { model as productModel } from '@friends/core/features';
 import type { Model } from '@friends/core/sync/model';
-import type { Clock } from '@friends/core/time/clock';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { checkSecret } from './database/checkSecret';
 import { connectDatabase } from './database/connect';
+import { startFiles } from './files/startFiles';
+import { groupJobs } from './groups/jobs';
 import { serveInvites } from './groups/routes';
 import { createHttp } from './http/createHttp';
 import { startJobs } from './jobs/startJobs';
 import { deriveKey } from './keys';
+import { startNotifications } from './notifications/startNotifications';
+import { peopleJobs } from './people/jobs';
+import { startSearch } from './search/startSearch';
+import type { Duties, Ports, Services } from './Services';
 import type { Settings } from './settings';
-import type { CodeSender } from './signIn/CodeSender';
 import { createDevices } from './signIn/devices';
+import { pruneSignIn } from './signIn/prune';
 import { serveSignIn } from './signIn/routes';
+import { syncDuties } from './sync/duties';
 import { RowCache } from './sync/RowCache';
 import { Sealer } from './sync/Sealer';
 import { serveSync } from './sync/serveSync';
+import type { Sockets } from './sync/Sockets';
+import { Watchers } from './sync/Watchers';
 
 const CLOSING_GRACE_MS = 1000;
-
-export interface Ports {
-  clock: Clock;
-  codeSender: CodeSender;
-  /** Standard output unless given. */
-  logStream?: Writable;
-}
 
 export interface Server {
   /** An entry point adds the web app to it before `listen`. */
   http: FastifyInstance;
   pool: Pool;
+  sockets: Pick<Sockets, 'tell'>;
   /** Resolves with the origin. */
   listen(): Promise<string>;
   close(): Promise<void>;
+}
+
+async function startFeatures(services: Services): Promise<Duties[]> {
+  const { http, db, clock, engine } = services;
+  serveSignIn(http, services);
+  serveInvites(http, services);
+  return [
+    syncDuties(engine),
+    { prune: () => pruneSignIn(db, clock.now()) },
+    { jobs: peopleJobs(services) },
+    { jobs: groupJobs(services) },
+    await startFiles(services),
+    await startNotifications(services),
+    await startSearch(services),
+  ];
 }
 
 export async function createServer(
@@ -42,32 +58,31 @@ export async function createServer(
   ports: Ports,
   model: Model = productModel,
 ): Promise<Server> {
-  const { clock, codeSender } = ports;
+  const { clock } = ports;
   const http = await createHttp(settings, ports.logStream);
   const { pool, db } = await connectDatabase(settings.databaseUrl, http.log);
   try {
     await checkSecret(db, settings.secret);
-    const sealer = new Sealer(deriveKey(settings.secret, 'thread keys'));
     const engine = {
       pool,
       model,
-      sealer,
+      sealer: new Sealer(deriveKey(settings.secret, 'thread keys')),
       cache: new RowCache(),
+      watchers: new Watchers(clock),
+      commitHooks: [],
       clock,
       log: http.log,
       processId: randomUUID(),
     };
     const devices = createDevices({ db, secret: settings.secret, clock });
-    const committer = serveSync(http, engine, devices);
-    const services = { settings, db, devices, engine, committer };
-
-    serveSignIn(http, { db, devices, settings, clock, codeSender });
-    serveInvites(http, services);
-    const jobs = await startJobs(services);
+    const { committer, sockets } = serveSync(http, engine, devices);
+    const duties = await startFeatures({ ...ports, http, settings, db, devices, engine, committer });
+    const jobs = await startJobs(engine, duties);
 
     return {
       http,
       pool,
+      sockets,
       listen: () => http.listen({ host: settings.host, port: settings.port }),
       async close() {
         // A connection that was busy just now would otherwise be kept alive for over a minute.
@@ -75,6 +90,7 @@ export async function createServer(
         await http.close();
         clearTimeout(grace);
         await jobs.stop();
+        for (const each of duties) await each.close?.();
         await committer.idle();
         await pool.end();
       },

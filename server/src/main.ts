@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { systemClock } from '@friends/core/time/clock';
 import { createServer } from './createServer';
+import { createMediaStore } from './files/createMediaStore';
 import { serveWebApp } from './http/webApp';
+import { createNotifier } from './notifications/createNotifier';
 import { readSettings } from './settings';
 import { createCodeSender } from './signIn/createCodeSender';
 import { startupAdvice } from './startupAdvice';
@@ -15,7 +17,12 @@ async function run(): Promise<void> {
     throw new StartupProblem(`There is no web app in ${settings.webRoot}: run \`npm run build\` first.`);
   }
 
-  const server = await createServer(settings, { clock: systemClock, codeSender });
+  const server = await createServer(settings, {
+    clock: systemClock,
+    codeSender,
+    mediaStore: createMediaStore(settings),
+    notifier: createNotifier(settings),
+  });
   await serveWebApp(server.http, settings.webRoot);
   const address = await server.listen();
 

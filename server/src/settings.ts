@@ -1,20 +1,12 @@
 import { join } from 'node:path';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import { type FileSettings, readFileSettings } from './files/settings';
+import { type PushSettings, readPushSettings } from './notifications/settings';
+import { Count, listOf, wholeNumber } from './settingTypes';
 import { StartupProblem } from './StartupProblem';
 
-// Each message finishes the sentence "Set NAME to …". None quotes the value, which may be a secret.
-const wholeNumber = (min: number, max: number): z.ZodCoercedNumber =>
-  z.coerce.number(`a whole number from ${min} to ${max}`).int().min(min).max(max);
-
-const listOf = (isValid: (item: string) => boolean, wanted: string): z.ZodType<string[], string> =>
-  z
-    .string(wanted)
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .refine((items) => items.length > 0 && items.every(isValid), wanted);
-
 const Network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
-const Count = wholeNumber(1, 1_000_000_000);
 
 const Server = z
   .object({
@@ -108,7 +100,12 @@ const Sms = z
 
 export type MailSettings = z.infer<typeof Mail>;
 export type SmsSettings = z.infer<typeof Sms>;
-export type Settings = z.infer<typeof Server> & { mail?: MailSettings; sms?: SmsSettings };
+export type Settings = z.infer<typeof Server> & {
+  mail?: MailSettings;
+  sms?: SmsSettings;
+  files: FileSettings;
+  push: PushSettings;
+};
 
 /** An empty value counts as unset. Naming one setting of a service asks for all that it needs. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
@@ -128,5 +125,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     ...read(Server),
     mail: hasAny('SMTP_') ? read(Mail) : undefined,
     sms: hasAny('TWILIO_') ? read(Sms) : undefined,
+    files: readFileSettings({ read, hasAny }),
+    push: readPushSettings({ read, hasAny }),
   };
 }

@@ -1,54 +1,114 @@
 import { z } from 'zod';
-import { groupHome, InGroup, members } from '../groups/access';
-import { Uuid } from '../ids';
-import type { Refusal } from '../refusal';
+import { groupHome } from '../groups/access';
+import { MAX_MEMBERS } from '../groups/membership';
 import { defineCommand } from '../sync/command';
+import { NewAttachment } from '../sync/files';
 import type { DataOf } from '../sync/row';
 import { chatSpace, mainSpace } from '../sync/space';
-import type { Transaction } from '../sync/transaction';
-import { type ChatRef, raiseMarker } from './readMarkers';
-import { Chat, Message, MessageText } from './rows';
+import { Emoji, hasSomethingVisible } from '../text';
+import { chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
+import { raiseMarker } from './readMarkers';
+import { CardRef, Mention, Message, MessageText, NewPoll, Pin } from './rows';
 
-const InChat = InGroup.extend({ chatId: Uuid });
-const OfMessage = InGroup.extend({ messageId: Uuid });
+export const MAX_ATTACHMENTS = 30;
+export const MAX_BURST = 40;
 
-function chatMembers(input: ChatRef, tx: Transaction): Refusal | undefined {
-  const chat = tx.get(Chat, mainSpace(input.groupId), input.chatId);
-  return members(input, tx) ?? (chat ? undefined : 'not_found');
-}
+const Mentions = z.array(Mention).max(MAX_MEMBERS).optional();
+
+type Content = Pick<DataOf<typeof Message>, 'text' | 'attachments' | 'card'>;
+
+const saysSomething = ({ text, attachments, card }: Content): boolean =>
+  hasSomethingVisible(text) || attachments !== undefined || card !== undefined;
+
+/** A mention gets past a mute, so it counts only if everyone can read it. */
+const mentionsIn = (text: string, mentions: Mention[]): Mention[] =>
+  mentions.filter(({ name }) => text.includes(`@${name}`));
 
 export const sendMessage = defineCommand({
   name: 'sendMessage',
-  input: InChat.extend({ messageId: Uuid, text: MessageText }),
-  tool: 'chat',
-  homes: groupHome,
+  input: InChat.extend({
+    messageId: OfMessage.shape.messageId,
+    text: MessageText,
+    attachments: z.array(NewAttachment).min(1).max(MAX_ATTACHMENTS).optional(),
+    replyToId: OfMessage.shape.messageId.optional(),
+    mentions: Mentions,
+    poll: NewPoll.optional(),
+    card: CardRef.optional(),
+    burst: z.int().min(1).max(MAX_BURST).optional(),
+  })
+    .refine(saysSomething, { path: ['text'], error: 'Write a message.' })
+    .refine(({ burst, text }) => !burst || Emoji.safeParse(text).success),
+  ...inChats,
   allow: chatMembers,
-  run({ groupId, chatId, messageId, text }, tx) {
-    tx.create(Message, chatSpace(groupId), {
-      id: messageId,
-      parent: chatId,
-      data: { authorId: tx.actor, at: tx.now, text },
-    });
+  run({ groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst }, tx) {
+    if (card && !tx.has({ ...card, space: mainSpace(groupId) })) return 'not_found';
+    const data: DataOf<typeof Message> = { authorId: tx.actor, at: tx.now, text };
+    // What was written is worth sending even if what it answers never arrived.
+    const quoted = replyToId ? messageFor(tx, { groupId, messageId: replyToId }) : undefined;
+    if (quoted?.parent === chatId) data.replyTo = { id: quoted.id, sort: quoted.sort };
+    if (attachments) data.attachments = attachments;
+    if (mentions) data.mentions = mentionsIn(text, mentions);
+    if (poll) data.poll = { ...poll, isClosed: false, votes: [] };
+    if (card) data.card = card;
+    if (burst) data.burst = burst;
+    tx.create(Message, chatSpace(groupId), { id: messageId, parent: chatId, data });
+    tx.tell('message', Message, chatSpace(groupId), messageId);
   },
 });
 
 export const editMessage = defineCommand({
   name: 'editMessage',
-  input: OfMessage.extend({ text: MessageText }),
-  tool: 'chat',
-  homes: groupHome,
-  allow: members,
-  run: (input, tx) => changeOwnMessage(tx, input, { text: input.text, edited: true }),
+  input: OfMessage.extend({ text: MessageText, mentions: Mentions }),
+  ...inChats,
+  run({ text, mentions, ...input }, tx) {
+    const message = messageFor(tx, input);
+    if (!message || message.data.deleted) return 'not_found';
+    if (message.data.authorId !== tx.actor || !isEditable(message.data)) return 'not_allowed';
+    if (!saysSomething({ ...message.data, text })) return 'invalid';
+    const named = mentions ?? message.data.mentions;
+    tx.update(Message, message, { text, mentions: named && mentionsIn(text, named), edited: true });
+  },
 });
 
-/** Erases the text for everyone, for good. The message keeps its place. */
+/** Not a poll, whose votes answer the question as it was asked. */
+export const isEditable = ({ notice, deleted, poll, burst }: DataOf<typeof Message>): boolean =>
+  !notice && !deleted && !poll && !burst;
+
+/** Erases all that it holds for everyone, for good. The message keeps its place. */
 export const deleteMessage = defineCommand({
   name: 'deleteMessage',
   input: OfMessage,
-  tool: 'chat',
-  homes: groupHome,
-  allow: members,
-  run: (input, tx) => changeOwnMessage(tx, input, { text: '', deleted: true }),
+  ...inChats,
+  run(input, tx) {
+    const message = messageFor(tx, input);
+    if (!message || message.data.deleted) return 'not_found';
+    if (!mayModerate(tx, message, tx.actor)) return 'not_allowed';
+    const { authorId, at } = message.data;
+    const data = {
+      authorId,
+      at,
+      text: '',
+      deleted: true,
+      ...(authorId !== tx.actor && { deletedBy: tx.actor }),
+    };
+    tx.put(Message, message.space, { id: message.id, data });
+    const pin = tx.get(Pin, message.space, message.id);
+    if (pin) tx.remove(Pin, pin);
+  },
+});
+
+/** Replaces the actor's reaction. Null takes it back. */
+export const react = defineCommand({
+  name: 'react',
+  input: OfMessage.extend({ emoji: Emoji.nullable() }),
+  ...inChats,
+  run({ emoji, ...input }, tx) {
+    const message = messageFor(tx, input);
+    if (!message || message.data.deleted) return 'not_found';
+    const others = message.data.reactions?.filter(({ personId }) => personId !== tx.actor) ?? [];
+    tx.update(Message, message, { reactions: emoji ? [...others, { personId: tx.actor, emoji }] : others });
+    if (emoji) tx.tell('reaction', Message, message.space, message.id, [message.data.authorId]);
+  },
 });
 
 /** `upTo` is the `sort` of the newest confirmed message that was on screen. */
@@ -60,14 +120,3 @@ export const markRead = defineCommand({
   allow: chatMembers,
   run: (input, tx) => raiseMarker(tx, input, tx.actor, input.upTo),
 });
-
-function changeOwnMessage(
-  tx: Transaction,
-  { groupId, messageId }: z.infer<typeof OfMessage>,
-  changes: Partial<DataOf<typeof Message>>,
-): Refusal | void {
-  const message = tx.get(Message, chatSpace(groupId), messageId);
-  if (!message || message.data.deleted) return 'not_found';
-  if (message.data.authorId !== tx.actor) return 'not_allowed';
-  tx.update(Message, message, changes);
-}

@@ -1,8 +1,25 @@
 import type { Feature } from '../sync/model';
-import { deleteMessage, editMessage, markRead, sendMessage } from './commands';
-import { Chat, Message, ReadMarker } from './rows';
+import { createChat, deleteChat, renameChat } from './chatCommands';
+import { deleteMessage, editMessage, markRead, react, sendMessage } from './commands';
+import { muteChat } from './mutes';
+import { pinMessage } from './pins';
+import { closePoll, vote } from './polls';
+import { Chat, Message, Mute, Pin, ReadMarker } from './rows';
 
 export const chat: Feature = {
-  kinds: [Chat, Message, ReadMarker],
-  commands: [sendMessage, editMessage, deleteMessage, markRead],
+  kinds: [Chat, Message, ReadMarker, Pin, Mute],
+  commands: [
+    createChat,
+    renameChat,
+    deleteChat,
+    muteChat,
+    sendMessage,
+    editMessage,
+    deleteMessage,
+    react,
+    vote,
+    closePoll,
+    pinMessage,
+    markRead,
+  ],
 };

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { recordActivity } from '../activity/rows';
 import { groupHome, InGroup, members } from '../groups/access';
 import { Uuid } from '../ids';
 import type { Refusal } from '../refusal';
@@ -23,6 +24,7 @@ export const createEvent = defineCommand({
       id: eventId,
       data: { ...details, firstOccurrence: occurrence, organiserId: tx.actor, cancelled: false },
     });
+    recordActivity(tx, groupId, { type: 'eventCreated', subjectId: eventId });
     return answerEvent.run({ groupId, eventId, occurrence, answer: 'going' }, tx);
   },
 });
@@ -31,24 +33,31 @@ export const editEvent = defineCommand({
   name: 'editEvent',
   input: OfEvent.extend({ changes: EventDetails.partial() }),
   ...inCalendar,
-  run: (input, tx) => changeEvent(tx, input, (event) => tx.update(Event, event, input.changes)),
+  run: ({ changes, ...input }, tx) =>
+    changeEvent(tx, input, (event) => {
+      tx.update(Event, event, changes);
+      const { time = event.data.time, placeName = event.data.placeName } = changes;
+      const isMoved = time.start !== event.data.time.start || time.zone !== event.data.time.zone;
+      if (isMoved || placeName !== event.data.placeName)
+        recordActivity(tx, input.groupId, { type: 'eventChanged', subjectId: event.id });
+    }),
 });
 
 export const cancelEvent = defineCommand({
   name: 'cancelEvent',
   input: OfEvent,
   ...inCalendar,
-  run: (input, tx) => changeEvent(tx, input, (event) => tx.update(Event, event, { cancelled: true })),
+  run: (input, tx) => setCancelled(tx, input, true),
 });
 
 export const restoreEvent = defineCommand({
   name: 'restoreEvent',
   input: OfEvent,
   ...inCalendar,
-  run: (input, tx) => changeEvent(tx, input, (event) => tx.update(Event, event, { cancelled: false })),
+  run: (input, tx) => setCancelled(tx, input, false),
 });
 
-/** For good, with its answers. */
+/** For good, with its answers and its album. */
 export const deleteEvent = defineCommand({
   name: 'deleteEvent',
   input: OfEvent,
@@ -71,6 +80,17 @@ export const answerEvent = defineCommand({
     });
   },
 });
+
+function setCancelled(tx: Transaction, input: z.infer<typeof OfEvent>, cancelled: boolean): Refusal | void {
+  return changeEvent(tx, input, (event) => {
+    if (event.data.cancelled === cancelled) return;
+    tx.update(Event, event, { cancelled });
+    recordActivity(tx, input.groupId, {
+      type: cancelled ? 'eventCancelled' : 'eventRestored',
+      subjectId: event.id,
+    });
+  });
+}
 
 function changeEvent(
   tx: Transaction,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AlbumItem, AlbumLink } from '../albums/rows';
 import { PersonId } from '../ids';
 import { defineKind, type RowOf } from '../sync/row';
 import { optionalText, requiredText } from '../text';
@@ -41,6 +42,6 @@ export const Event = defineKind({
     organiserId: PersonId,
     cancelled: z.boolean(),
   }),
-  children: [Rsvp],
+  children: [Rsvp, AlbumItem, AlbumLink],
 });
 export type EventRow = RowOf<typeof Event>;

@@ -5,7 +5,7 @@ import type { Grant } from '../sync/model';
 import type { Reader } from '../sync/source';
 import { chatSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { activeMembers, groupOf, type InviteRow, memberOf, type MemberRow } from './rows';
+import { activeMembers, chatFloorOf, groupOf, type InviteRow, memberOf, type MemberRow } from './rows';
 
 /** The start of every group command's input. */
 export const InGroup = z.object({ groupId: Uuid });
@@ -52,8 +52,8 @@ export function isBarredFrom(invite: InviteRow, { data, seq }: MemberRow): boole
 }
 
 export function groupGrants(reader: Reader, groupId: string): Grant[] {
-  return activeMembers(reader, groupId).flatMap(({ id: person, data }) => [
-    { space: mainSpace(groupId), person, floor: 0 },
-    { space: chatSpace(groupId), person, floor: data.withHistory ? 0 : data.chatFloor },
+  return activeMembers(reader, groupId).flatMap((member) => [
+    { space: mainSpace(groupId), person: member.id, floor: 0 },
+    { space: chatSpace(groupId), person: member.id, floor: chatFloorOf(member) },
   ]);
 }

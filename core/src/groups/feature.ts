@@ -1,6 +1,14 @@
 import type { Feature } from '../sync/model';
 import { groupGrants } from './access';
-import { createGroup, deleteGroup, editGroup, purgeGroup, restoreGroup, switchTool } from './groupCommands';
+import {
+  createGroup,
+  deleteGroup,
+  editGroup,
+  purgeGroup,
+  restoreGroup,
+  setCover,
+  switchTool,
+} from './groupCommands';
 import { dismissApplication, joinGroup, openInvite, revokeInvite } from './inviteCommands';
 import { answerJoinRequest, leaveGroup, refreshMembership, removeMember, setRole } from './memberCommands';
 import { Application, Group, Invite, Member } from './rows';
@@ -10,6 +18,7 @@ export const groups: Feature = {
   commands: [
     createGroup,
     editGroup,
+    setCover,
     switchTool,
     deleteGroup,
     restoreGroup,

@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { NOBODY, recordActivity } from '../activity/rows';
 import { announce } from '../chat/notices';
 import { PersonId } from '../ids';
 import { profileOf } from '../people/rows';
 import { anyone, defineCommand } from '../sync/command';
+import { NewPhoto } from '../sync/files';
 import { defineJob } from '../sync/job';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
@@ -47,6 +49,7 @@ export const createGroup = defineCommand({
       data: {
         personId: tx.actor,
         name: profile.data.name,
+        avatar: profile.data.avatar ?? null,
         role: 'admin',
         status: 'active',
         joinedSeq: 0,
@@ -55,6 +58,7 @@ export const createGroup = defineCommand({
       },
     });
     tx.create(Chat, space, { id: groupId, data: { name: null } });
+    recordActivity(tx, groupId, { type: 'groupCreated' }, NOBODY);
   },
 });
 
@@ -67,6 +71,22 @@ export const editGroup = defineCommand({
     const group = groupOf(tx, groupId);
     if (!group) return 'not_found';
     tx.update(Group, group, changes);
+    if (changes.name && changes.name !== group.data.name)
+      recordActivity(tx, groupId, { type: 'groupRenamed' }, NOBODY);
+  },
+});
+
+/** Null takes the cover away. */
+export const setCover = defineCommand({
+  name: 'setCover',
+  input: InGroup.extend({ cover: NewPhoto.nullable() }),
+  homes: groupHome,
+  allow: admins,
+  run({ groupId, cover }, tx) {
+    const group = groupOf(tx, groupId);
+    if (!group) return 'not_found';
+    tx.update(Group, group, { cover });
+    if (cover) recordActivity(tx, groupId, { type: 'coverChanged' }, NOBODY);
   },
 });
 

@@ -7,7 +7,7 @@ import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
 import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayInvite, members } from './access';
 import { admit } from './membership';
-import { Application, applicationOf, groupOf, Invite, Member, memberOf } from './rows';
+import { activeMembers, Application, applicationOf, groupOf, Invite, Member, memberOf } from './rows';
 
 export const INVITE_LIFETIME_MS = 7 * DAY;
 
@@ -74,6 +74,10 @@ export const joinGroup = defineCommand({
     const group = groupOf(tx, groupId)?.data;
     if (!group?.needsApproval) return admit(tx, groupId, applicant);
     tx.put(Member, mainSpace(groupId), { id: tx.actor, data: applicant });
+    const admins = activeMembers(tx, groupId).flatMap(({ data }) =>
+      data.role === 'admin' ? data.personId : [],
+    );
+    tx.tell('joinRequest', Member, mainSpace(groupId), tx.actor, admins);
     tx.put(Application, mainSpace(tx.actor), {
       id: groupId,
       data: { groupName: group.name, declined: false },

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
-import { spreadProfileJob } from '../people/commands';
 import { profileOf } from '../people/rows';
 import { defineCommand } from '../sync/command';
 import { admins, groupHome, InGroup, membersOfAnyState } from './access';
@@ -61,8 +60,6 @@ export const answerJoinRequest = defineCommand({
       if (application) tx.update(Application, application, { declined: true });
       return tx.update(Member, applicant, { status: 'declined' });
     }
-    // They may have changed their name while waiting.
-    tx.enqueue(spreadProfileJob, { personId });
     return admit(tx, groupId, applicant.data);
   },
 });
@@ -75,7 +72,8 @@ export const refreshMembership = defineCommand({
   allow: membersOfAnyState,
   run({ groupId }, tx) {
     const member = memberOf(tx, groupId, tx.actor);
-    const name = profileOf(tx, tx.actor)?.data.name;
-    if (member && member.data.name !== name) tx.update(Member, member, { name });
+    const { name, avatar } = profileOf(tx, tx.actor)?.data ?? {};
+    if (member && (member.data.name !== name || member.data.avatar?.id !== avatar?.id))
+      tx.update(Member, member, { name, avatar });
   },
 });

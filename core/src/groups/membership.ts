@@ -1,5 +1,6 @@
 import { announce } from '../chat/notices';
 import { markEverythingRead } from '../chat/readMarkers';
+import { spreadProfileJob } from '../people/commands';
 import type { Refusal } from '../refusal';
 import type { DataOf } from '../sync/row';
 import { chatSpace, mainSpace } from '../sync/space';
@@ -24,6 +25,8 @@ export function admit(tx: Transaction, groupId: string, applicant: DataOf<typeof
   if (application) tx.remove(Application, application);
   announce(tx, groupId, 'joined', applicant.personId);
   markEverythingRead(tx, groupId, applicant.personId);
+  // For their picture, which only they can attach, and a name that changed while they waited.
+  tx.enqueue(spreadProfileJob, { personId: applicant.personId });
 }
 
 export function endMembership(
@@ -32,7 +35,7 @@ export function endMembership(
   member: MemberRow,
   how: 'left' | 'removed',
 ): void {
-  tx.update(Member, member, { status: how, role: 'member' });
+  tx.update(Member, member, { status: how, role: 'member', avatar: null });
   const remaining = activeMembers(tx, groupId);
   const [longestStanding] = remaining;
   if (!longestStanding) return tx.eraseHome(groupId);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
 import { PersonName } from '../people/rows';
+import { Attachment } from '../sync/files';
 import { defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
@@ -27,7 +28,9 @@ export const Group = defineKind({
     createdBy: PersonId,
     createdAt: z.int(),
     deleted: z.object({ by: PersonId, at: z.int() }).nullable(),
+    cover: Attachment.nullish(),
   }),
+  files: ['cover'],
 });
 export type GroupRow = RowOf<typeof Group>;
 
@@ -37,6 +40,8 @@ export const Member = defineKind({
   schema: z.object({
     personId: PersonId,
     name: PersonName,
+    /** Only while they are a member: nothing would take it away later. */
+    avatar: Attachment.nullish(),
     role: Role,
     status: z.enum(['requested', 'declined', 'active', 'left', 'removed']),
     /** The main space's counter on joining, which orders members by standing. */
@@ -46,8 +51,12 @@ export const Member = defineKind({
     withHistory: z.boolean(),
   }),
   grantsAccess: true,
+  files: ['avatar'],
 });
 export type MemberRow = RowOf<typeof Member>;
+
+/** A member sees the messages that were born above this. */
+export const chatFloorOf = ({ data }: MemberRow): number => (data.withHistory ? 0 : data.chatFloor);
 
 /** Holds no secret: the link is this row's address, signed by the server. */
 export const Invite = defineKind({

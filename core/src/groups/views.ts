@@ -32,7 +32,8 @@ export function shownTools(group: GroupRow, toolsOff: readonly string[]): Tool[]
 
 /** The one way from an id in a group's rows to someone to show, former members included. */
 export function personIn(reader: Reader, groupId: string, personId: PersonId): Person {
-  return { id: personId, name: memberOf(reader, groupId, personId)?.data.name ?? 'Someone' };
+  const { name = 'Someone', avatar } = memberOf(reader, groupId, personId)?.data ?? {};
+  return { id: personId, name, avatar };
 }
 
 export function joinRequests(reader: Reader, groupId: string): MemberRow[] {

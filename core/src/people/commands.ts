@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
 import { anyone, defineCommand } from '../sync/command';
+import { NewPhoto } from '../sync/files';
 import { defineJob } from '../sync/job';
 import { mainSpace } from '../sync/space';
 import { PersonName, Profile, profileOf } from './rows';
@@ -8,6 +9,20 @@ import { PersonName, Profile, profileOf } from './rows';
 export const spreadProfileJob = defineJob({
   name: 'spreadProfile',
   payload: z.object({ personId: PersonId }),
+});
+
+/** Null takes the picture away. */
+export const setAvatar = defineCommand({
+  name: 'setAvatar',
+  input: z.object({ avatar: NewPhoto.nullable() }),
+  homes: (_, actor) => [actor],
+  allow: anyone,
+  run({ avatar }, tx) {
+    const profile = profileOf(tx, tx.actor);
+    if (!profile) return 'name_needed';
+    tx.update(Profile, profile, { avatar });
+    tx.enqueue(spreadProfileJob, { personId: tx.actor });
+  },
 });
 
 export const setName = defineCommand({

@@ -1,7 +1,9 @@
 import type { PersonId } from '../ids';
+import type { Attachment } from '../sync/files';
 
 /** Someone as a screen shows them. Nothing that names a person assumes that they have an account. */
 export interface Person {
   id: PersonId;
   name: string;
+  avatar?: Attachment | null;
 }

@@ -1,6 +1,8 @@
 import type { Refusal } from '../refusal';
 import type { Command } from './command';
+import { ErasedThread } from './erasedThreads';
 import type { Kind } from './row';
+import { defineSettleFile, type SettleFile } from './settleFile';
 import type { Reader } from './source';
 import type { SpaceId } from './space';
 
@@ -22,13 +24,17 @@ export interface Feature {
 export interface Model {
   kinds: ReadonlyMap<string, Kind>;
   commands: ReadonlyMap<string, Command>;
+  settleFile: SettleFile;
   grants(reader: Reader, home: string): Grant[];
 }
 
 export function defineModel(features: readonly Feature[]): Model {
+  const kinds = byName([ErasedThread, ...features.flatMap((feature) => feature.kinds)]);
+  const settleFile = defineSettleFile(kinds);
   return {
-    kinds: byName(features.flatMap((feature) => feature.kinds)),
-    commands: byName(features.flatMap((feature) => feature.commands)),
+    kinds,
+    commands: byName([settleFile, ...features.flatMap((feature) => feature.commands)]),
+    settleFile,
     grants: (reader, home) => features.flatMap((feature) => feature.grants?.(reader, home) ?? []),
   };
 }

@@ -28,7 +28,7 @@ export interface Row<Data> extends Thread, RowRef, Position {
   born: number;
   data: Data;
   /** On a device: written by a command that the server has not confirmed. */
-  pending?: true;
+  pending?: 'new' | 'changed';
 }
 
 /** A row of any kind. Null data is a tombstone. */
@@ -37,7 +37,7 @@ export type StoredRow = Row<object | null>;
 export interface Kind<Data extends object = object> {
   name: string;
   schema: z.ZodType<Data>;
-  /** Numbered 1, 2, 3… within its thread (`sort`), and loaded a page at a time. */
+  /** Loaded a page at a time. Unless its command gives a `sort`, it is numbered 1, 2, 3… in its thread. */
   paged?: true;
   /** Encrypted at rest with its thread's key. */
   sealed?: true;
@@ -45,12 +45,16 @@ export interface Kind<Data extends object = object> {
   grantsAccess?: true;
   /** Kinds whose rows are removed along with the row that is their parent. */
   children?: readonly Kind[];
+  /** The fields that hold an `Attachment` or a list of them. Whoever sees the row may read those files. */
+  files?: readonly string[];
 }
 
 export type DataOf<OfKind> = OfKind extends Kind<infer Data> ? Data : never;
 export type RowOf<OfKind> = Row<DataOf<OfKind>>;
 
-export function defineKind<Data extends object>(kind: Kind<Data>): Kind<Data> {
+export function defineKind<Data extends object>(
+  kind: Kind<Data> & { files?: readonly (keyof NoInfer<Data>)[] },
+): Kind<Data> {
   return kind;
 }
 

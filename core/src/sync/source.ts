@@ -25,6 +25,10 @@ export class Reader {
     return row && isLive(kind, row) ? row : undefined;
   }
 
+  has(ref: RowRef): boolean {
+    return Boolean(this.source.row(ref)?.data);
+  }
+
   /** Oldest first. */
   list<Data extends object>(kind: Kind<Data>, space: SpaceId, parent?: string): Row<Data>[] {
     return this.source

@@ -1,7 +1,10 @@
 import type { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
+import { ErasedThread, eraseThreadJob, erasureId } from './erasedThreads';
+import { type FileChange, fileIdsIn, uploaderOf } from './files';
 import type { Job, QueuedJob } from './job';
 import { Layer } from './layer';
+import type { News } from './news';
 import type { Kind, Row, RowRef, StoredRow, Thread } from './row';
 import { type ListRef, Reader, type Source } from './source';
 import { homeOf, type SpaceId } from './space';
@@ -20,7 +23,9 @@ export interface Circumstances {
 interface NewRow<Data> {
   id: string;
   parent?: string;
-  /** Shows the row to exactly those who see this other row of its space, as a reaction needs. */
+  /** Its place in a paged thread that is not in order of creation. At least 1. */
+  sort?: number;
+  /** Shows the row to exactly those who see this other row of its space, as a pin needs. */
   bornWith?: Row<unknown>;
   data: Data;
 }
@@ -33,6 +38,8 @@ export class Transaction extends Reader implements Circumstances {
   readonly now: number;
   readonly jobs: QueuedJob[] = [];
   readonly erasedHomes: string[] = [];
+  readonly news: News[] = [];
+  readonly fileChanges: FileChange[] = [];
   /** Set by a write that must not happen, so that no command has to remember the check. */
   refusal: Refusal | undefined;
   private readonly layer: Layer;
@@ -71,9 +78,18 @@ export class Transaction extends Reader implements Circumstances {
 
   /** Leaves a tombstone, for the row and for its children. */
   remove(kind: Kind, row: Row<object>): void {
-    for (const childKind of kind.children ?? [])
-      for (const child of this.list(childKind, row.space, row.id)) this.remove(childKind, child);
+    for (const childKind of kind.children ?? []) this.removeAll(childKind, row.space, row.id);
     this.write(kind, row, null);
+  }
+
+  /** Removes a parent's rows of one kind. A paged thread is erased whole, and can't be added to again. */
+  removeAll(kind: Kind, space: SpaceId, parent: string): void {
+    if (!kind.paged) for (const row of this.list(kind, space, parent)) this.remove(kind, row);
+    else if (this.lastSort(kind, space, parent) > 0) {
+      const thread = { space, kind: kind.name, parent };
+      this.put(ErasedThread, space, { id: erasureId(thread), data: thread });
+      this.enqueue(eraseThreadJob, thread);
+    }
   }
 
   /** Forgets all that a home holds. Its id can never be used again. */
@@ -86,20 +102,52 @@ export class Transaction extends Reader implements Circumstances {
     this.jobs.push({ name: job.name, payload, runAt });
   }
 
+  /** Offers an alert to everyone but the actor who sees this row, or to those of them in `to`. */
+  tell(type: string, kind: Kind, space: SpaceId, id: string, to?: readonly PersonId[]): void {
+    const row = this.get(kind, space, id);
+    if (row)
+      this.news.push({
+        type,
+        actor: this.actor,
+        space,
+        kind: kind.name,
+        id,
+        parent: row.parent,
+        born: row.born,
+        to,
+      });
+  }
+
   written(): StoredRow[] {
     return this.layer.written();
   }
 
-  private insert(kind: Kind, space: SpaceId, { id, parent = '', bornWith, data }: NewRow<object>): void {
+  private insert(kind: Kind, space: SpaceId, row: NewRow<object>): void {
+    const { id, parent = '', bornWith, data } = row;
     const next = this.head(space) + 1;
-    const sort = kind.paged ? this.lastSort(kind, space, parent) + 1 : next;
+    const sort = row.sort ?? (kind.paged ? this.lastSort(kind, space, parent) + 1 : next);
     this.write(kind, { space, id, parent, sort, born: bornWith?.born ?? next }, data);
   }
 
   private write(kind: Kind, row: Omit<StoredRow, 'kind' | 'seq' | 'data'>, data: object | null): void {
-    if (data && !kind.schema.safeParse(data).success) this.refusal ??= 'invalid';
     const { space, id, parent, sort, born } = row;
-    this.layer.put({ space, kind: kind.name, id, parent, sort, seq: this.head(space) + 1, born, data });
+    const written = { space, kind: kind.name, id, parent, sort, seq: this.head(space) + 1, born, data };
+    if (data && !kind.schema.safeParse(data).success) this.refusal ??= 'invalid';
+    else if (kind.files) this.trackFiles(kind, written);
+    this.layer.put(written);
+  }
+
+  /** Only its uploader attaches a file, or knowing an id would be enough to read it. */
+  private trackFiles(kind: Kind, row: StoredRow): void {
+    const before = fileIdsIn(kind, this.layer.row(row)?.data);
+    const after = fileIdsIn(kind, row.data);
+    const { space, id, parent, born } = row;
+    for (const fileId of [...before, ...after]) {
+      const isNamed = after.includes(fileId);
+      if (isNamed === before.includes(fileId)) continue;
+      if (isNamed && uploaderOf(fileId) !== this.actor) this.refusal ??= 'not_allowed';
+      this.fileChanges.push({ fileId, space, kind: kind.name, id, parent, born, isNamed });
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
-import { Uuid } from '../ids';
+import { type PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import { SECOND } from '../time/durations';
 import type { Position, StoredRow, Thread } from './row';
@@ -8,6 +8,10 @@ import type { SpaceId } from './space';
 
 export const HEARTBEAT_MS = 25 * SECOND;
 export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+/** How often a device repeats that it shows a thread, and that its person is typing. */
+export const WATCH_REPEAT_MS = 15 * SECOND;
+export const TYPING_REPEAT_MS = 3 * SECOND;
 /** How many commands a device may have sent without an answer. */
 export const MAX_IN_FLIGHT = 100;
 /** The largest request or socket message that the server takes. */
@@ -15,8 +19,9 @@ export const MAX_REQUEST_BYTES = 1024 * 1024;
 /** How many commands a pull may ask after, and how many cursors it may send. */
 export const MAX_PULL_ITEMS = 4000;
 
-const Name = z.string().regex(/^[\w:/.-]{0,200}$/);
-const Space = z.templateLiteral([Uuid, '/', Name]);
+export const Name = z.string().regex(/^[\w:/.-]{0,200}$/);
+export const Space = z.templateLiteral([Uuid, '/', Name]);
+export const ThreadAddress = z.object({ space: Space, kind: Name, parent: Name });
 const Count = z.int().nonnegative();
 
 export const Envelope = z.object({ id: Uuid, name: Name, input: z.unknown(), at: z.int() });
@@ -77,9 +82,18 @@ export type ServerMessage =
   /** Where every readable space stands, so that a lost frame is noticed. */
   | { type: 'heartbeat'; cursors: Cursor[]; toolsOff: string[] }
   /** What the person may read has changed. */
-  | { type: 'pull' };
+  | { type: 'pull' }
+  | { type: 'typing'; thread: Thread; person: PersonId };
 
-/** The one message that a device sends on its socket, or posts when it has none. */
+/** What a device says of the moment. It goes only by socket, and is neither stored nor answered. */
+export const Cue = z.union([
+  /** The thread that is on screen with the app in front. */
+  z.object({ watching: ThreadAddress.nullable() }),
+  z.object({ typing: ThreadAddress }),
+]);
+export type Cue = z.infer<typeof Cue>;
+
+/** How a device sends commands on its socket, or posts them when it has none. */
 export const Push = z.object({ commands: z.array(Envelope).min(1).max(MAX_IN_FLIGHT) });
 
 export const pushEndpoint = defineEndpoint('/api/sync/push', Push).answers<null>();
@@ -92,8 +106,9 @@ export type PullRequest = z.infer<typeof PullRequest>;
 export const pullEndpoint = defineEndpoint('/api/sync/pull', PullRequest).answers<Pulled>();
 
 export const PageRequest = z.object({
-  thread: z.object({ space: Space, kind: Name, parent: Name }),
+  thread: ThreadAddress,
   before: z.object({ sort: Count, id: Name }),
+  size: z.int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
   /** As the device knows it. If it has changed, the page would not fit what the device holds. */
   floor: Count,
 });

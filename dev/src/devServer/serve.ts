@@ -1,10 +1,14 @@
+import { join } from 'node:path';
 import { systemClock } from '@friends/core/time/clock';
 import { createServer } from '@friends/server/createServer';
+import { createMediaStore } from '@friends/server/files/createMediaStore';
 import { readSettings } from '@friends/server/settings';
 import { startupAdvice } from '@friends/server/startupAdvice';
+import envPaths from 'env-paths';
+import { createAlertInbox } from '../alertInbox';
 import { createCodeInbox } from '../codeInbox';
 import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
-import { createDatabaseIfMissing, localDatabaseUrl } from '../harness/databases';
+import { createDatabaseIfMissing, databaseName, localDatabaseUrl } from '../harness/databases';
 import { serveDevPage } from './devPage';
 import { proxyToMetro } from './proxyToMetro';
 import type { Listening } from './superviseServer';
@@ -12,6 +16,8 @@ import type { Listening } from './superviseServer';
 const DEFAULTS = {
   // The same in every clone, since the database outlives them. It guards nothing: /dev signs anyone in.
   SERVER_SECRET: 'for development only, and known to everyone',
+  // Outside the clone, for the same reason.
+  MEDIA_DIR: join(envPaths('friend-group-social').data, databaseName(localDatabaseUrl)),
   LOG_LEVEL: 'warn',
   CODES_PER_CALLER_PER_HOUR: '10000',
   CODES_PER_ADDRESS_PER_HOUR: '10000',
@@ -25,7 +31,15 @@ async function serve(metroHost: string): Promise<Listening> {
   const inbox = createCodeInbox(({ to, code }) => {
     if (!isSeeding) console.log(`Sign-in code for ${to}: ${code}`);
   });
-  const server = await createServer(settings, { clock: systemClock, codeSender: inbox });
+  const alerts = createAlertInbox();
+  const mediaStore = createMediaStore(settings);
+  const server = await createServer(settings, {
+    clock: systemClock,
+    codeSender: inbox,
+    mediaStore,
+    notifier: alerts,
+  });
+  alerts.deliverThrough(server.sockets);
   serveDevPage(server.http, inbox);
   await proxyToMetro(server.http, metroHost);
   const origin = await server.listen();

@@ -4,6 +4,7 @@ import type { EventDetails } from '@friends/core/events/rows';
 import { createGroup } from '@friends/core/groups/groupCommands';
 import { inviteLinkEndpoint, joinEndpoint } from '@friends/core/groups/inviteLinks';
 import type { Purpose } from '@friends/core/groups/tools';
+import { fileIdFor, type NewAttachment } from '@friends/core/sync/files';
 import { type Device, valueOf } from './Device';
 
 /** Returns the link's token. */
@@ -45,6 +46,11 @@ export async function say(device: Device, groupId: string, text: string): Promis
   const messageId = write(device, groupId, text);
   await device.sent();
   return messageId;
+}
+
+/** A photo as a command names it, whose bytes never follow. */
+export function promisedPhoto(device: Device): NewAttachment & { type: 'photo' } {
+  return { id: fileIdFor(device.personId, randomUUID()), type: 'photo', name: 'photo.jpg', bytes: 1000 };
 }
 
 export const DINNER_DATE = '2027-07-06';

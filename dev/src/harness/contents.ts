@@ -1,18 +1,25 @@
+import { activityThread } from '@friends/core/activity/views';
+import { albumThread } from '@friends/core/albums/views';
 import { Chat, type MessageRow } from '@friends/core/chat/rows';
 import { messagesOf, threadOf } from '@friends/core/chat/views';
+import { Event } from '@friends/core/events/rows';
+import { Group } from '@friends/core/groups/rows';
 import type { Model } from '@friends/core/sync/model';
-import { type Row, rowKey } from '@friends/core/sync/row';
+import { type Row, rowKey, type Thread } from '@friends/core/sync/row';
 import { homeOf } from '@friends/core/sync/space';
 import type { Device } from './Device';
 import { until } from './until';
 
+export function loadWhole({ session }: Device, thread: Thread): Promise<void> {
+  return until(async () => {
+    await session.loadOlder(thread);
+    return session.history(thread) === 'complete';
+  });
+}
+
 /** Pages back to the start of a chat. */
 export async function wholeChat(device: Device, groupId: string, chatId = groupId): Promise<MessageRow[]> {
-  const thread = threadOf({ groupId, chatId });
-  await until(async () => {
-    await device.session.loadOlder(thread);
-    return device.session.history(thread) === 'complete';
-  });
+  await loadWhole(device, threadOf({ groupId, chatId }));
   return messagesOf(device.view, { groupId, chatId });
 }
 
@@ -26,6 +33,9 @@ export function textsIn(device: Device, groupId: string): string[] {
 /** Every row that a device can show, for comparing one device with another. */
 export async function contentsOf(device: Device, model: Model): Promise<Record<string, Row<object>>> {
   for (const chat of device.view.all(Chat)) await wholeChat(device, homeOf(chat.space), chat.id);
+  for (const { id, space } of [...device.view.all(Group), ...device.view.all(Event)])
+    await loadWhole(device, albumThread({ groupId: homeOf(space), albumId: id }));
+  for (const group of device.view.all(Group)) await loadWhole(device, activityThread(group.id));
   const rows = [...model.kinds.values()].flatMap((kind) => device.view.all(kind));
   return Object.fromEntries(rows.map((row) => [rowKey(row), row]));
 }

@@ -6,7 +6,7 @@ const MISSING_DATABASE = '3D000';
 
 export const localDatabaseUrl = process.env.DATABASE_URL || 'postgres://localhost/friend_group_social';
 
-const nameIn = (url: string): string => new pg.Client({ connectionString: url }).database ?? '';
+export const databaseName = (url: string): string => new pg.Client({ connectionString: url }).database ?? '';
 const withName = (url: string, name: string): string => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
 async function runAt(url: string, statement: string): Promise<void> {
@@ -17,7 +17,7 @@ async function runAt(url: string, statement: string): Promise<void> {
 
 const administer = (url: string, statement: string): Promise<void> =>
   runAt(withName(url, 'postgres'), statement);
-const identifierOf = (url: string): string => pg.escapeIdentifier(nameIn(url));
+const identifierOf = (url: string): string => pg.escapeIdentifier(databaseName(url));
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   try {

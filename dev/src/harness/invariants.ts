@@ -30,7 +30,7 @@ export async function checkInvariants(pool: Pool, model: Model): Promise<void> {
     assert.equal(kind.sealed ? row.data : row.sealed, null, `${row.kind} is sealed as declared`);
     if (row.data) kind.schema.parse(row.data);
     if (row.data || row.sealed) continue;
-    for (const child of kind.children ?? [])
+    for (const child of kind.children?.filter(({ paged }) => !paged) ?? [])
       assert.deepEqual(reader.list(child, row.space, row.id), [], 'A removed row has no children');
   }
   for (const { id, head } of tables.heads) assert.equal(head, stored.head(id), 'A head is its last change');

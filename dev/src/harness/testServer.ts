@@ -1,13 +1,20 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Writable } from 'node:stream';
 import type { Model } from '@friends/core/sync/model';
 import { type Clock, systemClock } from '@friends/core/time/clock';
 import { createServer, type Server } from '@friends/server/createServer';
+import { createMediaStore } from '@friends/server/files/createMediaStore';
+import type { MediaStore } from '@friends/server/files/MediaStore';
 import { serveWebApp } from '@friends/server/http/webApp';
+import type { Notifier } from '@friends/server/notifications/Notifier';
 import { readSettings } from '@friends/server/settings';
 import type { CodeSender } from '@friends/server/signIn/CodeSender';
 import type { Pool } from 'pg';
+import { type AlertInbox, createAlertInbox } from '../alertInbox';
 import { type CodeInbox, createCodeInbox } from '../codeInbox';
-import { createScratchDatabase, dropDatabase } from './databases';
+import { createScratchDatabase, databaseName, dropDatabase } from './databases';
 import { Device, type DeviceOptions } from './Device';
 
 export interface TestServerOptions {
@@ -15,6 +22,8 @@ export interface TestServerOptions {
   env?: Record<string, string | undefined>;
   clock?: Clock;
   codeSender?: CodeSender;
+  mediaStore?: MediaStore;
+  notifier?: Notifier;
   webRoot?: string;
   model?: Model;
 }
@@ -22,6 +31,8 @@ export interface TestServerOptions {
 export interface TestServer {
   readonly origin: string;
   readonly inbox: CodeInbox;
+  readonly alerts: AlertInbox;
+  readonly mediaDirectory: string;
   readonly pool: Pool;
   readonly databaseUrl: string;
   /** One JSON line each. */
@@ -38,7 +49,9 @@ export interface TestServer {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { env, clock = systemClock, webRoot, model } = options;
   const databaseUrl = env?.DATABASE_URL ?? (await createScratchDatabase());
+  const mediaDirectory = join(tmpdir(), databaseName(databaseUrl));
   const settings = readSettings({
+    MEDIA_DIR: mediaDirectory,
     DATABASE_URL: databaseUrl,
     SERVER_SECRET: 'a secret that only test servers use',
     PORT: '0',
@@ -47,6 +60,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...env,
   });
   const inbox = createCodeInbox();
+  const alerts = createAlertInbox();
+  const { codeSender = inbox, notifier = alerts, mediaStore = createMediaStore(settings) } = options;
   const devices: Device[] = [];
   const logs: string[] = [];
   const logStream = new Writable({
@@ -59,11 +74,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   let origin = '';
 
   async function start(): Promise<void> {
-    server = await createServer(
-      settings,
-      { clock, codeSender: options.codeSender ?? inbox, logStream },
-      model,
-    );
+    server = await createServer(settings, { clock, codeSender, mediaStore, notifier, logStream }, model);
+    alerts.deliverThrough(server.sockets);
     if (webRoot) await serveWebApp(server.http, webRoot);
     origin = await server.listen();
     settings.port = Number(new URL(origin).port);
@@ -78,6 +90,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   return {
     origin,
     inbox,
+    alerts,
+    mediaDirectory,
     databaseUrl,
     logs,
     get pool() {
@@ -94,7 +108,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     async dispose() {
       await Promise.allSettled(devices.map((device) => device.client.close()));
       await stop();
-      if (!env?.DATABASE_URL) await dropDatabase(databaseUrl);
+      if (env?.DATABASE_URL) return;
+      await Promise.all([dropDatabase(databaseUrl), rm(mediaDirectory, { recursive: true, force: true })]);
     },
   };
 }

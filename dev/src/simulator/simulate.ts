@@ -10,13 +10,14 @@ import { Random } from '../harness/Random';
 import { createTestClock, type TestClock } from '../harness/testClock';
 import { startTestServer, type TestServer } from '../harness/testServer';
 import { until } from '../harness/until';
+import { albumMoves } from './albums';
 import { chatMoves } from './chat';
 import { eventMoves } from './events';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 
-const MOVES = [...groupMoves, ...chatMoves, ...eventMoves, ...faultMoves].flatMap(([weight, make]) =>
-  Array.from({ length: weight }, () => make),
+const MOVES = [...groupMoves, ...chatMoves, ...eventMoves, ...albumMoves, ...faultMoves].flatMap(
+  ([weight, make]) => Array.from({ length: weight }, () => make),
 );
 
 interface Player {

@@ -1,27 +1,21 @@
 import { Logger, run, type Runner } from 'graphile-worker';
-import { groupJobs } from '../groups/jobs';
-import { peopleJobs } from '../people/jobs';
-import type { Services } from '../Services';
-import { pruneSignIn } from '../signIn/prune';
-import { pruneSync } from '../sync/prune';
+import type { Duties } from '../Services';
+import type { Engine } from '../sync/Engine';
 
-export function startJobs(services: Services): Promise<Runner> {
-  const { engine, db } = services;
+export function startJobs({ pool, log }: Engine, duties: readonly Duties[]): Promise<Runner> {
   return run({
-    pgPool: engine.pool,
-    concurrency: 2,
+    pgPool: pool,
+    concurrency: 4,
     noHandleSignals: true,
     // Its own messages quote errors, which can quote people's data.
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
-      if (level === 'error') engine.log.error({ job: taskIdentifier, err: meta?.error }, 'A job failed');
+      if (level === 'error') log.error({ job: taskIdentifier, err: meta?.error }, 'A job failed');
     }),
     crontab: '17 3 * * * prune',
     taskList: {
-      ...peopleJobs(services),
-      ...groupJobs(services),
+      ...Object.fromEntries(duties.flatMap(({ jobs = {} }) => Object.entries(jobs))),
       async prune() {
-        await pruneSignIn(db, engine.clock.now());
-        await pruneSync(engine);
+        for (const each of duties) await each.prune?.();
       },
     },
   });

@@ -1,9 +1,17 @@
 import type { Model } from '@friends/core/sync/model';
 import type { Clock } from '@friends/core/time/clock';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { RowCache } from './RowCache';
+import type { BatchResult } from './runBatch';
 import type { Sealer } from './Sealer';
+import type { Watchers } from './Watchers';
+
+/**
+ * Writes a feature's own tables in a batch's transaction. Readers are up to date by then; rows are being
+ * written alongside. It runs for every batch, so with nothing to do it must send no statement.
+ */
+export type CommitHook = (connection: PoolClient, batch: BatchResult) => Promise<unknown>;
 
 /** What the parts of the sync engine share. */
 export interface Engine {
@@ -11,6 +19,8 @@ export interface Engine {
   model: Model;
   sealer: Sealer;
   cache: RowCache;
+  watchers: Watchers;
+  commitHooks: CommitHook[];
   clock: Clock;
   log: FastifyBaseLogger;
   /** Tells this process's notifications from those of others on the same database. */

@@ -43,6 +43,17 @@ export class Sockets {
       for (const { socket } of this.of(person)) send(socket, frame);
   }
 
+  /** To these people's sockets, or only to those of one device. A device ignores a type that it doesn't know. */
+  tell(
+    people: readonly string[],
+    message: ServerMessage | { type: `x-${string}` },
+    onlyDevice?: string,
+  ): void {
+    const text = JSON.stringify(message);
+    for (const { deviceId, socket } of people.flatMap((person) => this.of(person)))
+      if (deviceId === (onlyDevice ?? deviceId)) send(socket, text);
+  }
+
   cut(deviceIds: ReadonlySet<string>): void {
     for (const sockets of this.byPerson.values())
       for (const { deviceId, socket } of sockets) if (deviceIds.has(deviceId)) socket.terminate();

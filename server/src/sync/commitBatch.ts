@@ -79,6 +79,7 @@ export async function commitBatch(engine: Engine, given: readonly Order[]): Prom
     const [audiences] = await Promise.all([
       flush(engine, connection, id, result),
       tellPeers(engine, connection, [...homes, ...regranted]),
+      ...engine.commitHooks.map((hook) => hook(connection, result)),
     ]);
     const mustPull = new Set([...regranted, ...actors.filter((_, index) => answered.has(index))]);
     return { id, versions, audiences, mustPull, rows: result.rows, outcomes: result.outcomes };

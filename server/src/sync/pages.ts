@@ -14,7 +14,7 @@ const selectPage = prepared<TableRow>(
   'selectPage',
   `select ${ROW_COLUMNS} from (
      select * from rows where kind_key(space, kind) = kind_key($1, $2) and parent = $3 and (sort, id) < ($4, $5)
-     order by sort desc, id desc limit ${PAGE_SIZE + 1}
+     order by sort desc, id desc limit $7
    ) r
    where born > $6 order by sort desc, id desc`,
 );
@@ -22,7 +22,7 @@ const selectPage = prepared<TableRow>(
 export function readPage(
   { pool, sealer }: Engine,
   person: string,
-  { thread, before, floor }: PageRequest,
+  { thread, before, size, floor }: PageRequest,
 ): Promise<Page> {
   return inTransaction(pool, 'repeatable read, read only', async (connection) => {
     const readable = (await readableSpaces(connection, [person]))(person);
@@ -36,10 +36,11 @@ export function readPage(
       before.sort,
       before.id,
       floor,
+      size + 1,
     );
     return {
-      rows: rows.slice(0, PAGE_SIZE).map((row) => sealer.open(row)),
-      hasOlder: rows.length > PAGE_SIZE,
+      rows: rows.slice(0, size).map((row) => sealer.open(row)),
+      hasOlder: rows.length > size,
     };
   });
 }

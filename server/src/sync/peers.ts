@@ -1,4 +1,5 @@
 import type { PoolClient } from 'pg';
+import { CUE_CHANNEL, type CueRelay } from './CueRelay';
 import type { Engine } from './Engine';
 import type { Sockets } from './Sockets';
 import { type Connection, prepared } from './sql';
@@ -30,6 +31,7 @@ export class PeerListener {
   constructor(
     private readonly engine: Engine,
     private readonly sockets: Sockets,
+    private readonly cues: CueRelay,
   ) {}
 
   /** Does nothing while it is listening, so it can be called to recover from a lost connection. */
@@ -38,10 +40,12 @@ export class PeerListener {
     const connection = await this.engine.pool.connect();
     this.connection = connection;
     connection.on('error', () => this.connection === connection && this.close());
-    connection.on('notification', ({ payload = '' }) => {
-      this.hear(payload).catch((err: unknown) => this.engine.log.warn({ err }, 'News from a peer was lost'));
+    connection.on('notification', ({ channel, payload = '' }) => {
+      this.hear(channel, payload).catch((err: unknown) =>
+        this.engine.log.warn({ err }, 'News from a peer was lost'),
+      );
     });
-    await connection.query(`listen ${CHANNEL}`).catch((error: unknown) => {
+    await connection.query(`listen ${CUE_CHANNEL}; listen ${CHANNEL}`).catch((error: unknown) => {
       this.close();
       throw error;
     });
@@ -52,7 +56,8 @@ export class PeerListener {
     this.connection = undefined;
   }
 
-  private async hear(payload: string): Promise<void> {
+  private async hear(channel: string, payload: string): Promise<void> {
+    if (channel === CUE_CHANNEL) return this.cues.hearFromPeer(payload);
     if (payload.startsWith(this.engine.processId)) return;
     const ids = payload.split(' ').slice(1);
     this.sockets.cut(new Set(ids));

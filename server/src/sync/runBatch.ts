@@ -1,8 +1,10 @@
 import type { Refusal } from '@friends/core/refusal';
 import { runCommand } from '@friends/core/sync/command';
+import type { FileChange } from '@friends/core/sync/files';
 import type { QueuedJob } from '@friends/core/sync/job';
 import { Layer } from '@friends/core/sync/layer';
 import type { Grant, Model } from '@friends/core/sync/model';
+import type { News } from '@friends/core/sync/news';
 import type { StoredRow } from '@friends/core/sync/row';
 import { Reader, type Source } from '@friends/core/sync/source';
 import { homeOf } from '@friends/core/sync/space';
@@ -13,6 +15,9 @@ export interface BatchResult {
   rows: StoredRow[];
   outcomes: (Outcome & { person: string })[];
   jobs: QueuedJob[];
+  news: News[];
+  /** In the order in which they happened. */
+  fileChanges: FileChange[];
   erasedHomes: string[];
   /** All grants of each home in which access may have changed. */
   grants: Map<string, Grant[]>;
@@ -33,6 +38,8 @@ export function runBatch(
     rows: [],
     outcomes: [],
     jobs: [],
+    news: [],
+    fileChanges: [],
     erasedHomes: [],
     grants: new Map(),
     errors: [],
@@ -50,6 +57,8 @@ export function runBatch(
     for (const home of tx.erasedHomes) erased.add(home);
     result.erasedHomes.push(...tx.erasedHomes);
     result.jobs.push(...tx.jobs);
+    result.news.push(...tx.news);
+    result.fileChanges.push(...tx.fileChanges);
     return null;
   }
 

@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { serve } from '../http/serve';
 import type { Caller, Devices } from '../signIn/devices';
 import { Committer } from './Committer';
+import { CueRelay } from './CueRelay';
 import type { Engine } from './Engine';
 import { readPage } from './pages';
 import { PeerListener, tellPeers } from './peers';
@@ -11,8 +12,13 @@ import { Sockets } from './Sockets';
 import { takePushes } from './takePushes';
 
 /** Adds the sync routes and the socket. */
-export function serveSync(http: FastifyInstance, engine: Engine, devices: Devices): Committer {
+export function serveSync(
+  http: FastifyInstance,
+  engine: Engine,
+  devices: Devices,
+): { committer: Committer; sockets: Sockets } {
   const sockets = new Sockets(engine);
+  const cues = new CueRelay(engine, sockets);
   const committer = new Committer(engine, (commit) => sockets.publish(commit));
   const personOf = async (request: FastifyRequest): Promise<Caller['personId']> =>
     (await devices.authenticate(request)).personId;
@@ -32,7 +38,7 @@ export function serveSync(http: FastifyInstance, engine: Engine, devices: Device
     const caller = callers.get(request);
     if (!caller) return socket.terminate();
     sockets.add(caller.personId, caller.deviceId, socket);
-    takePushes(socket, caller.personId, committer);
+    takePushes(socket, caller.personId, committer, cues.from(socket, caller));
   });
 
   devices.onRevoked((deviceId) => {
@@ -41,17 +47,18 @@ export function serveSync(http: FastifyInstance, engine: Engine, devices: Device
       engine.log.warn({ err }, 'Peers were not told'),
     );
   });
-  keepBeating(http, engine, sockets);
-  return committer;
+  keepBeating(http, engine, sockets, cues);
+  return { committer, sockets };
 }
 
-function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets): void {
-  const peers = new PeerListener(engine, sockets);
+function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets, cues: CueRelay): void {
+  const peers = new PeerListener(engine, sockets, cues);
   let cancel: (() => void) | undefined;
   let beating: Promise<void> | undefined;
 
   function beat(): Promise<void> {
     cancel = engine.clock.after(HEARTBEAT_MS, () => void beat());
+    engine.watchers.prune();
     return (beating = peers
       .listen()
       .then(() => sockets.heartbeat(sockets.people()))
@@ -61,7 +68,7 @@ function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets): v
   http.addHook('onReady', beat);
   http.addHook('onClose', async () => {
     cancel?.();
-    await beating;
+    await Promise.all([beating, cues.idle()]);
     peers.close();
   });
 }

@@ -1,6 +1,7 @@
 import type { PersonId } from '@friends/core/ids';
-import { type Envelope, MAX_IN_FLIGHT, Push } from '@friends/core/sync/wire';
+import { Cue, MAX_IN_FLIGHT, Push } from '@friends/core/sync/wire';
 import type { WebSocket } from 'ws';
+import type { z } from 'zod';
 import type { Committer } from './Committer';
 
 const POLICY_VIOLATION = 1008;
@@ -9,12 +10,19 @@ const TRY_AGAIN_LATER = 1013;
 const MAX_WAITING = 2 * MAX_IN_FLIGHT;
 
 /** Commits what arrives on a socket. Any failure closes it, so that no later command overtakes. */
-export function takePushes(socket: WebSocket, actor: PersonId, committer: Committer): void {
+export function takePushes(
+  socket: WebSocket,
+  actor: PersonId,
+  committer: Committer,
+  takeCue: (cue: Cue) => void,
+): void {
   let waiting = 0;
   socket.on('message', (bytes: Buffer) => {
     if (socket.readyState !== socket.OPEN) return;
-    const commands = readPush(bytes);
-    if (!commands) return socket.close(POLICY_VIOLATION, 'invalid');
+    const message = readMessage(bytes);
+    if (!message) return socket.close(POLICY_VIOLATION, 'invalid');
+    if (!('commands' in message)) return takeCue(message);
+    const { commands } = message;
     if ((waiting += commands.length) > MAX_WAITING)
       return socket.close(POLICY_VIOLATION, 'too_many_requests');
     committer.push(actor, commands).then(
@@ -24,9 +32,10 @@ export function takePushes(socket: WebSocket, actor: PersonId, committer: Commit
   });
 }
 
-function readPush(bytes: Buffer): Envelope[] | undefined {
+function readMessage(bytes: Buffer): z.infer<typeof Push> | Cue | undefined {
   try {
-    return Push.parse(JSON.parse(bytes.toString())).commands;
+    const message = JSON.parse(bytes.toString());
+    return ('commands' in message ? Push : Cue).parse(message);
   } catch {
     return undefined;
   }

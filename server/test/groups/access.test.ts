@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { addToAlbum } from '@friends/core/albums/commands';
+import { createChat } from '@friends/core/chat/chatCommands';
+import { sendMessage } from '@friends/core/chat/commands';
 import { createEvent, deleteEvent } from '@friends/core/events/commands';
 import { Event } from '@friends/core/events/rows';
 import { model } from '@friends/core/features';
@@ -6,7 +9,15 @@ import { editGroup } from '@friends/core/groups/groupCommands';
 import { removeMember } from '@friends/core/groups/memberCommands';
 import { groupOf, Invite } from '@friends/core/groups/rows';
 import { mainSpace } from '@friends/core/sync/space';
-import { DINNER, DINNER_DATE, invite, join, makeGroup, say } from '@friends/dev/harness/circle';
+import {
+  DINNER,
+  DINNER_DATE,
+  invite,
+  join,
+  makeGroup,
+  promisedPhoto,
+  say,
+} from '@friends/dev/harness/circle';
 import { contentsOf } from '@friends/dev/harness/contents';
 import { expect, test } from 'vitest';
 import { pushDirectly, startWorld } from '../sync/world';
@@ -27,6 +38,11 @@ async function startFurnishedWorld() {
   const eventId = randomUUID();
   await ana.act(createEvent, { groupId, eventId, details: DINNER });
   const messageId = await say(ana, groupId, 'hello');
+  const [chatId, pollId, itemId] = [randomUUID(), randomUUID(), randomUUID()];
+  const poll = { options: ['Yes', 'No'], allowsMany: false };
+  ana.run(createChat, { groupId, chatId, name: 'Side' });
+  ana.run(sendMessage, { groupId, chatId: groupId, messageId: pollId, text: 'Pizza?', poll });
+  await ana.act(addToAlbum, { groupId, albumId: groupId, items: [{ itemId, file: promisedPhoto(ana) }] });
   const inviteId = ana.view.list(Invite, mainSpace(groupId))[0].id;
 
   // `needs` is who may run it; `refers` is set if it names a row that exists.
@@ -37,6 +53,29 @@ async function startFurnishedWorld() {
       input: { chatId: groupId, messageId: randomUUID(), text: 'hi' },
     },
     markRead: { needs: 'member', refers: true, input: { chatId: groupId, upTo: 1 } },
+    react: { needs: 'member', refers: true, input: { messageId, emoji: '🎉' } },
+    pinMessage: { needs: 'member', refers: true, input: { messageId, isPinned: true } },
+    vote: { needs: 'member', refers: true, input: { messageId: pollId, choices: [0] } },
+    closePoll: { needs: 'author', refers: true, input: { messageId: pollId, isClosed: true } },
+    createChat: { needs: 'member', input: { chatId: randomUUID(), name: 'Another' } },
+    muteChat: { needs: 'member', refers: true, input: { chatId, until: null } },
+    renameChat: { needs: 'author', refers: true, input: { chatId, name: 'Aside' } },
+    deleteChat: { needs: 'author', refers: true, input: { chatId } },
+    addToAlbum: {
+      needs: 'member',
+      refers: true,
+      input: (device) => ({
+        albumId: eventId,
+        items: [{ itemId: randomUUID(), file: promisedPhoto(device) }],
+      }),
+    },
+    deleteFromAlbum: { needs: 'author', refers: true, input: { albumId: groupId, itemIds: [itemId] } },
+    linkAlbum: {
+      needs: 'member',
+      refers: true,
+      input: { albumId: groupId, url: 'https://photos.example/a' },
+    },
+    setCover: { needs: 'admin', input: (device) => ({ cover: promisedPhoto(device) }) },
     editMessage: { needs: 'author', refers: true, input: { messageId, text: 'edited' } },
     deleteMessage: { needs: 'author', refers: true, input: { messageId } },
     createEvent: { needs: 'member', input: { eventId: randomUUID(), details: DINNER } },
@@ -64,7 +103,10 @@ async function startFurnishedWorld() {
     const tried = Object.entries(rules).filter(([, rule]) => expectedOf(rule) !== undefined);
     const refusals = await pushDirectly(
       device,
-      ...tried.map(([name, { input }]) => [{ name }, { groupId: inGroup, ...input }]),
+      ...tried.map(([name, { input }]) => [
+        { name },
+        { groupId: inGroup, ...(typeof input === 'function' ? input(device) : input) },
+      ]),
     );
     expect(tried.map(([name], index) => [name, refusals[index]])).toEqual(
       tried.map(([name, rule]) => [name, expectedOf(rule)]),
@@ -79,7 +121,7 @@ test('every command has a rule here, and the admin may run each', async () => {
     .filter(({ serverOnly }) => !serverOnly)
     .map(({ name }) => name);
   expect(new Set(fromDevices)).toEqual(
-    new Set([...Object.keys(rules), 'setName', 'createGroup', 'dismissApplication']),
+    new Set([...Object.keys(rules), 'setName', 'setAvatar', 'createGroup', 'dismissApplication']),
   );
   await expectRefusals(ana, () => null);
 });
@@ -103,6 +145,21 @@ test('outsiders, applicants and former members change nothing, not through a gro
 test('a plain member may run only what is for members', async () => {
   const { bo, expectRefusals } = await startFurnishedWorld();
   await expectRefusals(bo, ({ needs }) => (needs === 'member' ? null : 'not_allowed'));
+});
+
+test('nobody attaches a file that someone else uploaded', async () => {
+  const { ana, bo, groupId } = await startWorld();
+  const theirs = promisedPhoto(bo);
+  const withPoster = { ...promisedPhoto(ana), type: 'video', posterId: theirs.id };
+  const message = { groupId, chatId: groupId, messageId: randomUUID(), text: '' };
+  const attempts = [
+    [sendMessage, { ...message, attachments: [theirs] }],
+    [sendMessage, { ...message, attachments: [withPoster] }],
+    [addToAlbum, { groupId, albumId: groupId, items: [{ itemId: randomUUID(), file: theirs }] }],
+    [{ name: 'setCover' }, { groupId, cover: theirs }],
+    [{ name: 'setAvatar' }, { avatar: theirs }],
+  ];
+  expect(await pushDirectly(ana, ...attempts)).toEqual(attempts.map(() => 'not_allowed'));
 });
 
 test('a device can’t run a server-only command', async () => {

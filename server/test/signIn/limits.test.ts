@@ -1,8 +1,7 @@
 import { HOUR } from '@friends/core/time/durations';
 import { createCodeInbox } from '@friends/dev/codeInbox';
 import { expect, onTestFinished, test } from 'vitest';
-import { createServer } from '../../src/createServer';
-import { readSettings } from '../../src/settings';
+import { startTestServer } from '@friends/dev/harness/testServer';
 import { refusal } from '../http/post';
 import { email, phone, signInApi, startSignIn } from './signInApi';
 
@@ -61,10 +60,13 @@ test('behind a trusted proxy, callers count by IPv4 address or IPv6 /64', async 
 test('two servers on one database share the count, also for requests sent at once', async () => {
   const env = { CODES_PER_ADDRESS_PER_HOUR: '3', SERVER_SECRET: 's'.repeat(32) };
   const { api, server, clock } = await startSignIn({ env });
-  const settings = readSettings({ ...env, DATABASE_URL: server.databaseUrl, PORT: '0', LOG_LEVEL: 'silent' });
-  const second = await createServer(settings, { clock, codeSender: server.inbox });
-  onTestFinished(() => second.close());
-  const apis = [api, signInApi({ origin: await second.listen() })];
+  const second = await startTestServer({
+    env: { ...env, DATABASE_URL: server.databaseUrl },
+    clock,
+    codeSender: server.inbox,
+  });
+  onTestFinished(() => second.dispose());
+  const apis = [api, signInApi(second)];
 
   const answers = await Promise.all(Array.from({ length: 20 }, (_, index) => apis[index % 2].request(ana)));
 

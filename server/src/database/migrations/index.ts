@@ -1,9 +1,13 @@
 import type { Migration } from 'kysely';
 import * as accounts from './001-accounts';
 import * as sync from './002-sync';
+import * as files from './003-files';
+import * as notifications from './004-notifications';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-sync': sync,
+  '003-files': files,
+  '004-notifications': notifications,
 };

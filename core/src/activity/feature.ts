@@ -1,0 +1,4 @@
+import type { Feature } from '../sync/model';
+import { Activity } from './rows';
+
+export const activity: Feature = { kinds: [Activity], commands: [] };

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { PersonId } from '../ids';
+import { defineKind, type RowOf } from '../sync/row';
+import { mainSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { Name } from '../sync/wire';
+
+export const ActivityType = z.enum([
+  'groupCreated',
+  'groupRenamed',
+  'coverChanged',
+  'groupDeleted',
+  'groupRestored',
+  'joined',
+  'left',
+  'removed',
+  'chatCreated',
+  'eventCreated',
+  'eventChanged',
+  'eventCancelled',
+  'eventRestored',
+  'photosAdded',
+]);
+export type ActivityType = z.infer<typeof ActivityType>;
+
+const Happening = z.object({
+  type: ActivityType,
+  /** The person, chat, event or album that it is about. Never its name, which is gone once that is deleted. */
+  subjectId: Name.optional(),
+  count: z.int().optional(),
+});
+
+/** One thing that someone did in a group. In its main space, without a parent. */
+export const Activity = defineKind({
+  name: 'activity',
+  schema: Happening.extend({ actorId: PersonId, at: z.int() }),
+  paged: true,
+});
+export type ActivityRow = RowOf<typeof Activity>;
+
+/** Adds to the group's activity, and offers an alert to its members, or to those of them in `to`. */
+export function recordActivity(
+  tx: Transaction,
+  groupId: string,
+  happening: z.infer<typeof Happening>,
+  to?: readonly PersonId[],
+): void {
+  const id = `${tx.commandId}/${happening.type}`;
+  tx.create(Activity, mainSpace(groupId), { id, data: { ...happening, actorId: tx.actor, at: tx.now } });
+  if (to?.length !== 0) tx.tell('activity', Activity, mainSpace(groupId), id, to);
+}
+
+/** For `recordActivity`: worth a line, but not an alert. */
+export const NOBODY: readonly PersonId[] = [];

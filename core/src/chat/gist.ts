@@ -1,0 +1,24 @@
+import type { Attachment } from '../sync/files';
+import type { MessageRow } from './rows';
+
+export const DELETED_TEXT = 'Message deleted';
+
+const ATTACHMENTS: Record<Attachment['type'], [sign: string, one: string, many: string]> = {
+  photo: ['📷', 'Photo', 'photos'],
+  video: ['🎬', 'Video', 'videos'],
+  audio: ['🎵', 'Audio', 'audio files'],
+  voice: ['🎤', 'Voice note', 'voice notes'],
+  file: ['📎', 'File', 'files'],
+};
+
+/** A message in one line, for a chat list, a quote, a pin or an alert. Not for a notice. */
+export function gistOf({ text, deleted, attachments = [], poll, card }: MessageRow['data']): string {
+  if (deleted) return DELETED_TEXT;
+  if (poll) return `📊 ${text}`;
+  const [first] = attachments;
+  if (!first) return text || (card ? 'Shared a card' : '');
+  const [sign, one, many] =
+    ATTACHMENTS[attachments.every(({ type }) => type === first.type) ? first.type : 'file'];
+  const single = first.type === 'file' && first.name ? first.name : one;
+  return `${sign} ${text || (attachments.length > 1 ? `${attachments.length} ${many}` : single)}`;
+}

@@ -1,0 +1,19 @@
+import type { Teller } from '../activity/story';
+import { eventPath } from '../paths';
+import { eventOf } from './views';
+
+const aboutEvent =
+  (deed: string): Teller =>
+  ({ reader, groupId, actor, subjectId }) => {
+    const event = eventOf(reader, groupId, subjectId)?.data;
+    if (!event) return undefined;
+    const path = eventPath(groupId, subjectId, event.firstOccurrence);
+    return { sentence: `${actor} ${deed} ${event.title}`, path, tool: 'calendar' };
+  };
+
+export const eventTellers = {
+  eventCreated: aboutEvent('planned'),
+  eventChanged: aboutEvent('changed the time or place of'),
+  eventCancelled: aboutEvent('cancelled'),
+  eventRestored: aboutEvent('restored'),
+};

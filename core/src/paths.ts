@@ -1,0 +1,13 @@
+// Where alerts and activity lead. Each is the address of a screen in the app.
+
+export const groupPath = (groupId: string): string => `/groups/${groupId}`;
+
+/** `at` is the number of the message to show. */
+export const chatPath = (groupId: string, chatId: string, at?: number): string =>
+  `${groupPath(groupId)}/chats/${chatId}${at ? `?at=${at}` : ''}`;
+
+export const eventPath = (groupId: string, eventId: string, occurrence: string): string =>
+  `${groupPath(groupId)}/events/${eventId}/${occurrence}`;
+
+export const albumPath = (groupId: string, albumId: string): string =>
+  `${groupPath(groupId)}/albums/${albumId}`;

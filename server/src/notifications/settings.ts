@@ -1,0 +1,5 @@
+import type { Environment } from '../settingTypes';
+
+export type PushSettings = object;
+
+export const readPushSettings = (_environment: Environment): PushSettings => ({});
