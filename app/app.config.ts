@@ -18,6 +18,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would copy the group's messages to Google.
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       backgroundColor: '#C93C17',
       foregroundImage: './assets/icon-foreground.png',
@@ -28,6 +29,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-localization',
+    [
+      'expo-notifications',
+      { icon: './assets/icon-foreground.png', color: '#C93C17', enableBackgroundRemoteNotifications: true },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     [
@@ -40,7 +45,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: server?.origin },
+  extra: { serverUrl: server?.origin, eas: { projectId: process.env.EXPO_PROJECT_ID } },
 };
 
 export default config;

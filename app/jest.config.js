@@ -11,6 +11,7 @@ const NEEDS_BABEL = [
   'sonner-native',
   'standard-navigation',
   'temporal-',
+  'thumbhash',
   'uqr',
   'yocto-queue',
 ];

@@ -6,8 +6,11 @@ import { modelName } from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
 import { createURL } from 'expo-linking';
 import { Share } from 'react-native';
+import { createFilePort } from './files/createFilePort';
 import { readLocale } from './locale';
+import { createMedia } from './media/createMedia';
 import { createNetwork } from './network';
+import { createPush } from './push/createPush';
 import { secureVault } from './secureVault';
 import type { DeviceServices } from './services';
 import { createSqliteStore } from './sqliteStore';
@@ -29,12 +32,15 @@ export function createDevice(): DeviceServices {
     ports: {
       store: createSqliteStore('friends.db'),
       network: createNetwork(serverUrl, (url, headers) => new WebSocket(url, undefined, { headers })),
+      files: createFilePort(serverUrl),
       vault: secureVault,
       clock: systemClock,
       newId: randomUUID,
       deviceName: modelName ?? 'Phone',
     },
     serverUrl,
+    media: createMedia(),
+    push: createPush(),
     linkPrefixes: [createURL(''), serverUrl],
     locale: readLocale(),
     copyText: (text) => setStringAsync(text),

@@ -1,9 +1,12 @@
 import { systemClock } from '@friends/core/time/clock';
 import { setStringAsync } from 'expo-clipboard';
 import { v4 as uuid } from 'uuid';
+import { createFilePort } from './files/createFilePort';
 import { createIndexedDbStore } from './indexedDbStore';
 import { readLocale } from './locale';
+import { createMedia } from './media/createMedia';
 import { createNetwork } from './network';
+import { createPush } from './push/createPush';
 import type { DeviceServices } from './services';
 import { onWake } from './wake';
 
@@ -13,12 +16,15 @@ export function createDevice(): DeviceServices {
     ports: {
       store: createIndexedDbStore('friends'),
       network: createNetwork(serverUrl, (url) => new WebSocket(url)),
+      files: createFilePort(serverUrl),
       clock: systemClock,
       // Plain HTTP has no `crypto.randomUUID`.
       newId: () => uuid(),
       deviceName: 'Web browser',
     },
     serverUrl,
+    media: createMedia(),
+    push: createPush(),
     linkPrefixes: [serverUrl],
     locale: readLocale(),
     copyText: (text) => setStringAsync(text),

@@ -1,8 +1,12 @@
 import type { ClientPorts } from '@friends/client/ports';
+import type { MediaServices } from './media/services';
+import type { PushServices } from './push/services';
 
 /** All that the app asks of the phone or browser. An optional service is absent where there is none. */
 export interface DeviceServices {
   ports: ClientPorts;
+  media: MediaServices;
+  push?: PushServices;
   /** The server's origin, such as `https://friends.example`. Invite links start with it. */
   serverUrl: string;
   /** What a link that opens the app starts with. */

@@ -1,17 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentProps, type ReactElement, type ReactNode, useMemo } from 'react';
-import { ChatScreen } from '../features/chat/ChatScreen';
-import { EditEventScreen } from '../features/events/EditEventScreen';
-import { EventScreen } from '../features/events/EventScreen';
-import { NewEventScreen } from '../features/events/NewEventScreen';
-import { GroupScreen } from '../features/groups/GroupScreen';
-import { NewGroupScreen } from '../features/groups/NewGroupScreen';
-import { GroupSettingsScreen } from '../features/groups/settings/GroupSettingsScreen';
-import { InviteScreen } from '../features/invites/InviteScreen';
-import { JoinScreen } from '../features/invites/JoinScreen';
-import { NotSentScreen } from '../features/sync/NotSentScreen';
-import { SettingsScreen } from '../features/you/SettingsScreen';
+import { type ComponentProps, type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useDevice } from '../session/contexts';
 import { DatesProvider } from '../session/useDates';
 import { DialogHost } from '../ui/dialogs';
@@ -19,13 +8,12 @@ import { useTheme } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
 import { useReducedMotion } from '../ui/useReducedMotion';
 import { addresses } from './linking';
-import { NotFoundScreen } from './Missing';
 import { restWhileCovered } from './restWhileCovered';
-import type { Routes } from './routes';
+import { SCREENS } from './screens';
 import { Shell } from './Shell';
 import { TabScreens } from './TabScreens';
 
-const Stack = createNativeStackNavigator<Routes>();
+const Stack = createNativeStackNavigator();
 
 const shell = ({ state, children }: ComponentProps<typeof Shell>): ReactElement => (
   <Shell state={state}>{children}</Shell>
@@ -65,22 +53,14 @@ export function Navigation({ openingLink }: { openingLink: string | null }): Rea
               screenOptions={{ headerShown: false, animation }}
             >
               <Stack.Screen name="Tabs" component={TabScreens} />
-              <Stack.Screen name="NewGroup" component={NewGroupScreen} options={{ title: 'New group' }} />
-              <Stack.Screen name="Group" component={GroupScreen} options={{ title: 'Group' }} />
-              <Stack.Screen
-                name="GroupSettings"
-                component={GroupSettingsScreen}
-                options={{ title: 'Group settings' }}
-              />
-              <Stack.Screen name="Invite" component={InviteScreen} options={{ title: 'Invite people' }} />
-              <Stack.Screen name="Join" component={JoinScreen} options={{ title: 'Join a group' }} />
-              <Stack.Screen name="Chat" component={ChatScreen} options={{ title: 'Chat' }} />
-              <Stack.Screen name="NewEvent" component={NewEventScreen} options={{ title: 'New event' }} />
-              <Stack.Screen name="EditEvent" component={EditEventScreen} options={{ title: 'Edit event' }} />
-              <Stack.Screen name="Event" component={EventScreen} options={{ title: 'Event' }} />
-              <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
-              <Stack.Screen name="NotSent" component={NotSentScreen} options={{ title: 'Not sent' }} />
-              <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: 'Not found' }} />
+              {Object.entries(SCREENS).map(([name, { Screen, title }]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={Screen as ComponentType}
+                  options={{ title }}
+                />
+              ))}
             </Stack.Navigator>
           </NavigationContainer>
         </DialogHost>

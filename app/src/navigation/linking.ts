@@ -5,6 +5,7 @@ import {
   type Route,
 } from '@react-navigation/native';
 import type { Routes, TabName } from './routes';
+import { SCREENS } from './screens';
 
 type LinkedRoute = PartialRoute<Route<string>>;
 
@@ -24,18 +25,7 @@ export const addresses: Omit<LinkingOptions<Routes>, 'prefixes'> = {
   config: {
     screens: {
       Tabs: { screens: { Home: '', Chats: 'chats', Todo: 'todo', Nearby: 'nearby', You: 'you' } },
-      NewGroup: 'groups/new',
-      Group: 'groups/:groupId/:tab?',
-      GroupSettings: 'groups/:groupId/settings',
-      Invite: 'groups/:groupId/invite',
-      Join: 'join/:token',
-      Chat: 'groups/:groupId/chats/:chatId',
-      NewEvent: 'groups/:groupId/events/new',
-      EditEvent: 'groups/:groupId/events/:eventId/edit',
-      Event: 'groups/:groupId/events/:eventId/:occurrence',
-      Settings: 'settings',
-      NotSent: 'not-sent',
-      NotFound: '*',
+      ...Object.fromEntries(Object.entries(SCREENS).map(([name, { path }]) => [name, path])),
     },
   },
   getStateFromPath(path, config) {

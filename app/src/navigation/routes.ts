@@ -1,27 +1,37 @@
-import type { ChatRef } from '@friends/core/chat/readMarkers';
-import type { InGroup } from '@friends/core/groups/access';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { ActivityRoutes } from '../features/activity/screens';
+import type { AlbumRoutes } from '../features/albums/screens';
+import type { ChatRoutes } from '../features/chat/screens';
+import type { EventRoutes } from '../features/events/screens';
+import type { GroupRoutes } from '../features/groups/screens';
+import type { InviteRoutes } from '../features/invites/screens';
+import type { NotificationRoutes } from '../features/notifications/screens';
+import type { SearchRoutes } from '../features/search/screens';
 
 export const TAB_NAMES = ['Home', 'Chats', 'Todo', 'Nearby', 'You'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabRoutes = Record<TabName, undefined>;
 
-/** One stack with the tabs at its bottom. A new screen goes here, in `linking` and in `Navigation`. */
+/** One stack with the tabs at its bottom. Each feature lists its own screens in its `screens.ts`. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  NewGroup: undefined;
-  Group: InGroup & { tab?: string };
-  GroupSettings: InGroup;
-  Invite: InGroup;
-  Join: { token: string };
-  Chat: ChatRef;
-  NewEvent: InGroup;
-  EditEvent: InGroup & { eventId: string };
-  Event: InGroup & { eventId: string; occurrence: string };
   Settings: undefined;
   NotSent: undefined;
   NotFound: undefined;
-};
+} & GroupRoutes &
+  InviteRoutes &
+  ChatRoutes &
+  EventRoutes &
+  AlbumRoutes &
+  ActivityRoutes &
+  SearchRoutes &
+  NotificationRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** A parameter that the path does not name goes in the address's query, and comes back from it as text. */
+export type Screens<Names extends keyof Routes> = {
+  [Name in Names]: { path: string; title: string; Screen: ComponentType<ScreenProps<Name>> };
+};

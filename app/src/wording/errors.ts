@@ -1,4 +1,6 @@
 import type { ApiError } from '@friends/core/api/endpoint';
+import { MAX_CHATS } from '@friends/core/chat/chatCommands';
+import { MAX_PINS } from '@friends/core/chat/pins';
 import { MAX_MEMBERS } from '@friends/core/groups/membership';
 
 const WORDS: Record<ApiError, string> = {
@@ -16,6 +18,9 @@ const WORDS: Record<ApiError, string> = {
   last_admin: 'A group needs an admin. Make someone else admin first.',
   invite_ended: 'This invite has ended. Ask for a new link.',
   event_cancelled: 'This event was cancelled.',
+  too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
+  too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
+  poll_closed: 'This poll is closed.',
   unavailable: 'Can’t reach the server. Check your connection and try again.',
   signed_out: 'You were signed out. Sign in again.',
   too_many_requests: 'Too many tries. Wait a few minutes and try again.',

@@ -3,8 +3,10 @@ import 'react-native-gesture-handler/jestSetup';
 import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
+import { fileModules } from './files';
 import { imitateHermes } from './hermes';
 import { ExpoFetchModule, installNetwork } from './network';
+import { notificationModules } from './notifications';
 import { ExpoSecureStore } from './secureStore';
 import { ExpoSQLite } from './sqlite';
 
@@ -27,6 +29,8 @@ const working = {
   ExpoNetwork: new expo.NativeModule(),
   ExpoSecureStore,
   ExpoSQLite,
+  ...fileModules,
+  ...notificationModules,
 };
 const core = require('expo-modules-core');
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {

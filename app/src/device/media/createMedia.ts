@@ -1,0 +1,3 @@
+import type { MediaServices } from './services';
+
+export const createMedia = (): MediaServices => ({});

@@ -1,0 +1,3 @@
+import type { PushServices } from './services';
+
+export const createPush = (): PushServices | undefined => undefined;

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes';
+
+export type ActivityRoutes = {};
+
+export const activityScreens: Screens<keyof ActivityRoutes> = {};

@@ -1,0 +1,17 @@
+import type { InGroup } from '@friends/core/groups/access';
+import type { Screens } from '../../navigation/routes';
+import { EditEventScreen } from './EditEventScreen';
+import { EventScreen } from './EventScreen';
+import { NewEventScreen } from './NewEventScreen';
+
+export type EventRoutes = {
+  NewEvent: InGroup;
+  EditEvent: InGroup & { eventId: string };
+  Event: InGroup & { eventId: string; occurrence: string };
+};
+
+export const eventScreens: Screens<keyof EventRoutes> = {
+  NewEvent: { path: 'groups/:groupId/events/new', title: 'New event', Screen: NewEventScreen },
+  EditEvent: { path: 'groups/:groupId/events/:eventId/edit', title: 'Edit event', Screen: EditEventScreen },
+  Event: { path: 'groups/:groupId/events/:eventId/:occurrence', title: 'Event', Screen: EventScreen },
+};

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes';
+
+export type NotificationRoutes = {};
+
+export const notificationScreens: Screens<keyof NotificationRoutes> = {};

@@ -1,0 +1,26 @@
+import { activityScreens } from '../features/activity/screens';
+import { albumScreens } from '../features/albums/screens';
+import { chatScreens } from '../features/chat/screens';
+import { eventScreens } from '../features/events/screens';
+import { groupScreens } from '../features/groups/screens';
+import { inviteScreens } from '../features/invites/screens';
+import { notificationScreens } from '../features/notifications/screens';
+import { searchScreens } from '../features/search/screens';
+import { NotSentScreen } from '../features/sync/NotSentScreen';
+import { SettingsScreen } from '../features/you/SettingsScreen';
+import { NotFoundScreen } from './Missing';
+import type { Routes, Screens } from './routes';
+
+export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
+  ...groupScreens,
+  ...inviteScreens,
+  ...chatScreens,
+  ...eventScreens,
+  ...albumScreens,
+  ...activityScreens,
+  ...searchScreens,
+  ...notificationScreens,
+  Settings: { path: 'settings', title: 'Settings', Screen: SettingsScreen },
+  NotSent: { path: 'not-sent', title: 'Not sent', Screen: NotSentScreen },
+  NotFound: { path: '*', title: 'Not found', Screen: NotFoundScreen },
+};
