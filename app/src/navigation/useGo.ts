@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, LinkingContext, StackActions, useNavigation } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 import type { Routes, TabName } from './routes';
 
@@ -11,10 +11,14 @@ type Destination = {
     : [name: Name, params: Routes[Name]];
 }[keyof Routes];
 
-interface Go {
+export interface Go {
   to: (...destination: Destination) => void;
   /** Takes this screen's place, so that Back skips a finished form. */
   onTo: (...destination: Destination) => void;
+  /** Returns to the nearest such screen below, or takes this one's place if there is none. */
+  backTo: (...destination: Destination) => void;
+  /** Opens one of core's paths on top of this screen. */
+  toPath: (path: string) => void;
   toTab: (tab: TabName) => void;
   back: () => void;
 }
@@ -22,24 +26,30 @@ interface Go {
 export function useGo(): Go {
   const navigation = useNavigation();
   const isInListPane = use(InListPaneContext);
-  return useMemo(
-    () => ({
-      to(...[name, params]) {
-        // A pick from the list replaces what is open beside it, instead of piling up on it.
-        navigation.dispatch((focused) =>
-          isInListPane && focused.type === 'stack'
-            ? CommonActions.reset({
-                ...focused,
-                index: 1,
-                routes: [...focused.routes.slice(0, 1), { name, params }],
-              })
-            : CommonActions.navigate(name, params),
-        );
-      },
+  const { options } = use(LinkingContext);
+  return useMemo(() => {
+    function open(name: string, params?: object): void {
+      // A pick from the list replaces what is open beside it, instead of piling up on it.
+      navigation.dispatch((focused) =>
+        isInListPane && focused.type === 'stack'
+          ? CommonActions.reset({
+              ...focused,
+              index: 1,
+              routes: [...focused.routes.slice(0, 1), { name, params }],
+            })
+          : CommonActions.navigate(name, params),
+      );
+    }
+    return {
+      to: (...[name, params]) => open(name, params),
       onTo: (...[name, params]) => navigation.dispatch(StackActions.replace(name, params)),
+      backTo: (...[name, params]) => navigation.dispatch(StackActions.popTo(name, params)),
+      toPath(path) {
+        const route = options?.getStateFromPath?.(path, options.config)?.routes.at(-1);
+        open(route?.name ?? 'NotFound', route?.params);
+      },
       toTab: (screen) => navigation.dispatch(CommonActions.navigate('Tabs', { screen }, { pop: true })),
       back: () => navigation.goBack(),
-    }),
-    [isInListPane, navigation],
-  );
+    };
+  }, [isInListPane, navigation, options]);
 }

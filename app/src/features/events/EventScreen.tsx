@@ -1,4 +1,3 @@
-import { mayChangeEvent } from '@friends/core/events/access';
 import { isOver, type Plan, planOf } from '@friends/core/events/views';
 import { personIn } from '@friends/core/groups/views';
 import Ban from 'lucide-react-native/icons/ban';
@@ -44,7 +43,6 @@ export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void })
   const dates = useDates();
   const showMenu = useEventMenu(plan, onBack);
   const { guests, myAnswer, answer } = useRsvp(plan);
-  const mayChange = useLive(({ view, personId }) => mayChangeEvent(view, event, personId), [event]);
   const organiser = useLive(
     ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, group.id, organiserId).name),
     [group.id, organiserId],
@@ -58,7 +56,7 @@ export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void })
           title={title}
           subtitle={`${group.data.name} · by ${organiser}${event.pending ? ' · Pending' : ''}`}
           onBack={onBack}
-          actions={[mayChange && { label: 'Event options', icon: Ellipsis, onPress: showMenu }]}
+          actions={showMenu && [{ label: 'Event options', icon: Ellipsis, onPress: showMenu }]}
         />
       }
     >

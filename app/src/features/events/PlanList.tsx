@@ -32,8 +32,7 @@ function PlanRow({ plan, showsGroup }: { plan: Plan; showsGroup?: boolean }): Re
   const go = useGo();
   const show = useDialog();
   const dates = useDates();
-  const { guests, myAnswer, answer } = useRsvp(plan);
-  const going = guests.filter((guest) => guest.answer === 'going').map(({ person }) => person);
+  const { going, myAnswer, answer } = useRsvp(plan);
   const needsAnswer = !myAnswer && !cancelled && !isOver(occurrence, dates.now);
   const details = [
     cancelled && 'Cancelled',

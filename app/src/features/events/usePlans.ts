@@ -1,6 +1,8 @@
+import type { CardRef } from '@friends/core/chat/rows';
 import { answerEvent } from '@friends/core/events/commands';
-import type { Answer } from '@friends/core/events/rows';
+import { type Answer, Event } from '@friends/core/events/rows';
 import { type Guest, guestsOf, type Plan, upcomingPlans } from '@friends/core/events/views';
+import type { Person } from '@friends/core/people/person';
 import type { Routes } from '../../navigation/routes';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
@@ -22,6 +24,12 @@ export const refOf = ({ group, event, occurrence }: Plan): Routes['Event'] => ({
   occurrence: occurrence.key,
 });
 
+export const cardOf = ({ eventId, occurrence }: Routes['Event']): CardRef => ({
+  kind: Event.name,
+  id: eventId,
+  part: occurrence,
+});
+
 /** In one group, or in all of mine. */
 export function useUpcomingPlans(groupId?: string): Plan[] {
   const { now } = useDates();
@@ -31,6 +39,7 @@ export function useUpcomingPlans(groupId?: string): Plan[] {
 
 interface Rsvp {
   guests: Guest[];
+  going: Person[];
   myAnswer: Answer | null;
   answer: (answer: Answer) => void;
 }
@@ -41,6 +50,7 @@ export function useRsvp(plan: Plan): Rsvp {
   const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
   return {
     guests,
+    going: guests.filter(({ answer }) => answer === 'going').map(({ person }) => person),
     myAnswer: guests.find(({ person }) => person.id === personId)?.answer ?? null,
     answer: (answer) => run(answerEvent, { ...refOf(plan), answer }),
   };

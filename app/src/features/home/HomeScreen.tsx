@@ -14,6 +14,7 @@ import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';
 import { MyApplications } from '../invites/MyApplications';
 import { useEnterInvite } from '../invites/useEnterInvite';
+import { useSearchAction } from '../search/useSearchAction';
 import { DeletedGroups } from './DeletedGroups';
 import { GroupCards } from './GroupCards';
 
@@ -24,8 +25,12 @@ export function HomeScreen(): ReactNode {
   const go = useGo();
   const enterInvite = useEnterInvite();
   const groups = useGroups();
+  const search = useSearchAction();
   return (
-    <Screen header={<TitleHeader title="Home" />} onRefresh={() => session.refresh()}>
+    <Screen
+      header={<TitleHeader title="Home" actions={[groups.length > 0 && search]} />}
+      onRefresh={() => session.refresh()}
+    >
       <DeletedGroups lately />
       <MyApplications />
       {groups.map((group) => (

@@ -11,18 +11,23 @@ import { EventPage } from '../events/EventScreen';
 import { useNewEvent } from '../events/useNewEvent';
 import { useUpcomingPlans } from '../events/usePlans';
 import { TOOLS } from '../groups/emblems';
+import { useSearchAction } from '../search/useSearchAction';
 
 export function TodoScreen(): ReactNode {
   const session = useSession();
   const go = useGo();
   const plans = useUpcomingPlans();
   const newEvent = useNewEvent();
+  const search = useSearchAction();
   return (
     <Screen
       header={
         <TitleHeader
           title="To-do"
-          actions={newEvent && [{ label: 'New event', icon: CalendarPlus, onPress: newEvent }]}
+          actions={[
+            search,
+            newEvent !== undefined && { label: 'New event', icon: CalendarPlus, onPress: newEvent },
+          ]}
         />
       }
       onRefresh={() => session.refresh()}

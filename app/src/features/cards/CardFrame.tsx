@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+
+const WIDTH = 288;
+
+export function CardFrame({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={[styles.frame, styles.full]}>
+      {children}
+    </View>
+  );
+}
+
+/** In place of a card that can't be shown. */
+export function CardNote({ icon, text }: { icon: Glyph; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.note]}>
+      <Icon glyph={icon} size={16} color="muted" />
+      <Text color="muted" style={styles.words}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    maxWidth: '100%',
+    backgroundColor: colors.surface,
+    borderColor: colors.line,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  full: { width: WIDTH },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,30 @@
+import { mainSpace } from '@friends/core/sync/space';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import type { ReactNode } from 'react';
+import { useLive } from '../../session/useLive';
+import { useGroupsWith } from '../groups/useGroups';
+import { CardNote } from './CardFrame';
+import type { CardProps, CardType } from './CardType';
+import { CARD_TYPES } from './cardTypes';
+
+type LiveCardProps = Omit<CardProps, 'group'> & { groupId: string };
+
+/** A message's card: the row as it is now, whatever it was when the message was sent. */
+export function LiveCard(props: LiveCardProps): ReactNode {
+  const type = CARD_TYPES.find(({ kind }) => kind.name === props.card.kind);
+  if (!type) return <CardNote icon={CircleArrowUp} text="Update the app to see this" />;
+  return <KnownCard {...props} type={type} />;
+}
+
+function KnownCard({ groupId, type, card, onLongPress }: LiveCardProps & { type: CardType }): ReactNode {
+  const { Card, icon, tool, words } = type;
+  const { kind, id } = card;
+  const [group] = useGroupsWith(tool, groupId);
+  const isThere = useLive(
+    ({ view }) => view.has({ space: mainSpace(groupId), kind, id }),
+    [groupId, id, kind],
+  );
+  if (!isThere) return <CardNote icon={icon} text={words.gone} />;
+  if (!group) return <CardNote icon={icon} text={`${words.name} hidden: its tool is switched off`} />;
+  return <Card group={group} card={card} onLongPress={onLongPress} />;
+}

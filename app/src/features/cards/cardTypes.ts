@@ -1,0 +1,4 @@
+import { eventCard } from '../events/card';
+import type { CardType } from './CardType';
+
+export const CARD_TYPES: readonly CardType[] = [eventCard];

@@ -1,0 +1,102 @@
+import { type Guest, isOver, type Plan, planOf } from '@friends/core/events/views';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { AvatarStack } from '../../ui/Avatar';
+import { ChoicePills } from '../../ui/Choice';
+import { Chevron } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/theme';
+import { DateTile } from '../../ui/Tile';
+import { Touchable } from '../../ui/Touchable';
+import { CardFrame, CardNote } from '../cards/CardFrame';
+import type { CardProps } from '../cards/CardType';
+import { TOOLS } from '../groups/emblems';
+import { ANSWERS, refOf, useRsvp } from './usePlans';
+
+export function EventCard({ group, card: { id, part = '' }, onLongPress }: CardProps): ReactNode {
+  const plan = useLive(({ view }) => planOf(view, group, id, part), [group, id, part]);
+  if (!plan) return <CardNote icon={TOOLS.calendar.icon} text="This date is no longer planned" />;
+  return <PlanCard plan={plan} onLongPress={onLongPress} />;
+}
+
+function wordTurnout(guests: readonly Guest[]): string {
+  const count = (wanted: Guest['answer']): number => guests.filter(({ answer }) => answer === wanted).length;
+  const going = count('going') > 0 ? `${count('going')} going` : 'Nobody going';
+  return count('maybe') > 0 ? `${going} · ${count('maybe')} maybe` : going;
+}
+
+function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan: Plan }): ReactNode {
+  const { title, placeName, cancelled } = plan.event.data;
+  const { startsAt, endsAt } = plan.occurrence;
+  const go = useGo();
+  const dates = useDates();
+  const { guests, going, myAnswer, answer } = useRsvp(plan);
+  return (
+    <CardFrame label={`Event: ${title}`}>
+      <Touchable onPress={() => go.to('Event', refOf(plan))} onLongPress={onLongPress} style={styles.head}>
+        <DateTile {...dates.tile(startsAt)} />
+        <View style={styles.words}>
+          <Text variant="row" color={cancelled ? 'muted' : 'text'} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="detail" color="muted">
+            {dates.span(startsAt, endsAt)}
+          </Text>
+          {placeName ? (
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {placeName}
+            </Text>
+          ) : null}
+        </View>
+        <Chevron />
+      </Touchable>
+      <View style={styles.body}>
+        {cancelled ? (
+          <Text variant="detail" weight="semibold" color="bad">
+            This event is cancelled
+          </Text>
+        ) : (
+          <>
+            <View style={styles.turnout}>
+              {going.length > 0 && (
+                <AvatarStack people={going} label={going.map(({ name }) => name).join(', ')} />
+              )}
+              <Text variant="detail" color="muted" style={styles.words}>
+                {wordTurnout(guests)}
+              </Text>
+            </View>
+            {isOver(plan.occurrence, dates.now) ? (
+              <Text variant="detail" weight="semibold" color="muted">
+                This event is over
+              </Text>
+            ) : (
+              <ChoicePills
+                label={`Your answer to ${title}`}
+                options={ANSWERS}
+                value={myAnswer}
+                onChange={answer}
+              />
+            )}
+          </>
+        )}
+      </View>
+    </CardFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+  body: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+  // As high with avatars as without, so that an answer doesn't move the chat.
+  turnout: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,20 @@
+import { Event } from '@friends/core/events/rows';
+import { upcomingPlans } from '@friends/core/events/views';
+import type { CardType } from '../cards/CardType';
+import { TOOLS } from '../groups/emblems';
+import { EventCard } from './EventCard';
+import { cardOf, refOf } from './usePlans';
+
+export const eventCard: CardType = {
+  kind: Event,
+  tool: 'calendar',
+  icon: TOOLS.calendar.icon,
+  words: { name: 'Event', create: 'New event', fromMessage: 'Make an event', gone: 'This event was deleted' },
+  Card: EventCard,
+  choices: (reader, group, dates) =>
+    upcomingPlans(reader, [group], dates.now).map((plan) => ({
+      label: `${plan.event.data.title} · ${dates.day(plan.occurrence.startsAt)}`,
+      card: cardOf(refOf(plan)),
+    })),
+  openForm: (go, origin) => go.to('NewEvent', origin),
+};

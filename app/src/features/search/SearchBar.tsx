@@ -1,0 +1,84 @@
+import { MAX_QUERY_LENGTH } from '@friends/core/search/scope';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef } from 'react';
+import { TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ValueFieldProps } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { radius, size, space, themedStyles, typography, useTheme } from '../../ui/theme';
+
+/** The search screen's header. */
+export function SearchBar({
+  label,
+  value,
+  onChange,
+  onBack,
+}: ValueFieldProps & { onBack: () => void }): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const input = useRef<TextInput>(null);
+
+  function clear(): void {
+    onChange('');
+    input.current?.focus();
+  }
+
+  return (
+    <View style={[styles.lined, { paddingTop: top }]}>
+      <View style={styles.bar}>
+        <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />
+        <TextInput
+          ref={input}
+          role="searchbox"
+          aria-label={label}
+          placeholder={label}
+          value={value}
+          onChangeText={onChange}
+          maxLength={MAX_QUERY_LENGTH}
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={scheme}
+          style={styles.input}
+        />
+        {value !== '' && (
+          <View style={styles.clear}>
+            <IconButton label="Clear" icon={X} variant="quiet" onPress={clear} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  lined: { borderBottomWidth: 1, borderColor: colors.line },
+  bar: {
+    width: '100%',
+    maxWidth: size.column,
+    minHeight: 64,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 6,
+    paddingEnd: space.gutter,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    paddingStart: space.gutter,
+    paddingEnd: size.target,
+    borderRadius: radius.pill,
+    backgroundColor: colors.sunken,
+    color: colors.text,
+    fontFamily: typography.message.fontFamily,
+    fontSize: typography.message.fontSize,
+  },
+  clear: { position: 'absolute', end: space.gutter },
+}));
