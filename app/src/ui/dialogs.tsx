@@ -36,7 +36,14 @@ interface Prompt {
   onSubmit: (text: string) => string | void;
 }
 
-type Dialog = { title: string } & (Menu | Confirm | Prompt);
+/** Anything else. It is drawn outside the screen that shows it, so the screen's contexts don't reach it. */
+interface Custom {
+  type: 'custom';
+  holdsInput?: boolean;
+  render: (close: () => void) => ReactNode;
+}
+
+type Dialog = { title: string } & (Menu | Confirm | Prompt | Custom);
 type Body<Kind> = Kind & { close: () => void };
 
 const DialogContext = createContext<(dialog: Dialog) => void>(() => undefined);
@@ -57,20 +64,21 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
       {dialog && (
         <Sheet
           title={dialog.title}
-          holdsInput={dialog.type === 'prompt'}
+          holdsInput={dialog.type === 'custom' ? dialog.holdsInput : dialog.type === 'prompt'}
           isAnimated={isAnimated}
           onClose={close}
         >
           {dialog.type === 'menu' && <MenuBody {...dialog} close={close} />}
           {dialog.type === 'confirm' && <ConfirmBody {...dialog} close={close} />}
           {dialog.type === 'prompt' && <PromptBody {...dialog} close={close} />}
+          {dialog.type === 'custom' && dialog.render(close)}
         </Sheet>
       )}
     </DialogContext>
   );
 }
 
-function MenuBody({ actions, close }: Body<Menu>): ReactNode {
+export function MenuBody({ actions, close }: Body<Pick<Menu, 'actions'>>): ReactNode {
   return (
     <Card>
       {actions

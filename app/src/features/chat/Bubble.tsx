@@ -1,10 +1,10 @@
+import { DELETED_TEXT } from '@friends/core/chat/gist';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import type { Entry } from './timeline';
-import { DELETED_TEXT } from './wording';
 
 const INKS = { mine: 'onAccent', theirs: 'text', refused: 'text', deleted: 'muted' } as const;
 

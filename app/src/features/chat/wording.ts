@@ -1,10 +1,11 @@
-import type { Session } from '@friends/client/types';
+import type { Absence, Session } from '@friends/client/types';
+import { gistOf } from '@friends/core/chat/gist';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { MessageRow, NoticeType } from '@friends/core/chat/rows';
+import { messagesOf, threadOf } from '@friends/core/chat/views';
 import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import { homeOf } from '@friends/core/sync/space';
-
-export const DELETED_TEXT = 'Message deleted';
 
 const NOTICES: Record<NoticeType, (author: string, subject: string) => string> = {
   joined: (_, subject) => `${subject} joined`,
@@ -14,9 +15,34 @@ const NOTICES: Record<NoticeType, (author: string, subject: string) => string> =
   groupRestored: (author) => `${author} restored the group`,
 };
 
+const ABSENCES: Record<Absence, string> = {
+  loading: 'Loading the message…',
+  failed: 'This loads when you are online',
+  hidden: 'From before you joined',
+};
+
+export const nameIn = ({ view, personId: me }: Session, groupId: string, personId: PersonId): string =>
+  personId === me ? 'You' : personIn(view, groupId, personId).name;
+
 /** A notice or a message as one sentence, such as "Bo joined" or "Bo: Hello". */
-export function wordMessage({ view, personId }: Session, { space, data }: MessageRow): string {
-  const nameOf = (id: PersonId): string => (id === personId ? 'You' : personIn(view, homeOf(space), id).name);
+export function wordMessage(session: Session, { space, data }: MessageRow): string {
+  const nameOf = (id: PersonId): string => nameIn(session, homeOf(space), id);
   if (data.notice) return NOTICES[data.notice.type](nameOf(data.authorId), nameOf(data.notice.personId));
-  return `${nameOf(data.authorId)}: ${data.deleted ? DELETED_TEXT : data.text}`;
+  return `${nameOf(data.authorId)}: ${gistOf(data)}`;
+}
+
+/** What a quote or a pin points to. */
+export const wordFound = (found: MessageRow | Absence): string =>
+  typeof found === 'string' ? ABSENCES[found] : gistOf(found.data);
+
+export function wordTyping(session: Session, chat: ChatRef): string | undefined {
+  const hasSent = (personId: PersonId, after: number): boolean =>
+    messagesOf(session.view, chat).some(({ sort, data }) => sort > after && data.authorId === personId);
+  const names = session
+    .typingIn(threadOf(chat))
+    .filter(({ personId, after }) => personId !== session.personId && !hasSent(personId, after))
+    .map(({ personId }) => nameIn(session, chat.groupId, personId));
+  if (names.length === 0) return undefined;
+  if (names.length > 2) return `${names.length} people are typing…`;
+  return `${names.join(' and ')} ${names.length === 1 ? 'is' : 'are'} typing…`;
 }

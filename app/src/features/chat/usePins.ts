@@ -1,0 +1,35 @@
+import { pinsIn } from '@friends/core/chat/pins';
+import { Message } from '@friends/core/chat/rows';
+import { personIn } from '@friends/core/groups/views';
+import Pin from 'lucide-react-native/icons/pin';
+import { useLive } from '../../session/useLive';
+import type { Emblem } from '../../ui/Tile';
+import { wordFound } from './wording';
+
+export const PIN_EMBLEM: Emblem = { icon: Pin, hue: 'amber' };
+
+export interface ShownPin {
+  messageId: string;
+  chatId: string;
+  sort: number;
+  gist: string;
+  byline: string;
+}
+
+/** In one chat or in all of a group's, the latest pinned first. */
+export function usePins(groupId: string, chatId?: string): ShownPin[] {
+  return useLive(
+    ({ view, personId, find }) =>
+      pinsIn(view, groupId, chatId).map((pin) => {
+        const { messageSort: sort, by } = pin.data;
+        return {
+          messageId: pin.id,
+          chatId: pin.parent,
+          sort,
+          gist: wordFound(find(Message, pin, { id: pin.id, sort })),
+          byline: `Pinned by ${by === personId ? 'you' : personIn(view, groupId, by).name}`,
+        };
+      }),
+    [chatId, groupId],
+  );
+}
