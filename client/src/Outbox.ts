@@ -94,7 +94,7 @@ export class Outbox {
     this.refused.value = all.filter(isRefused);
   }
 
-  private all(): Entry[] {
+  all(): Entry[] {
     return [...this.refused.peek(), ...this.waiting.peek()];
   }
 

@@ -91,6 +91,19 @@ export class StoredReplica {
     return { rows, hasOlder: texts.length > size || edge !== undefined };
   }
 
+  /** Also from beyond the thread's edge. */
+  async readHeld(
+    tx: StoreTransaction,
+    thread: Thread,
+    before: Position,
+    size: number,
+    held: Cursor,
+  ): Promise<StoredRow[]> {
+    if (!hasReached(await this.cursor(tx, thread.space), held)) return [];
+    const range = { from: under(this.keys.thread(thread)).from, to: this.keys.pagedRow(thread, before) };
+    return (await tx.lastValues(range, size)).map((text) => JSON.parse(text));
+  }
+
   /** One paged row, also from beyond its thread's edge. */
   async readRow(
     tx: StoreTransaction,

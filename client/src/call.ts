@@ -10,7 +10,10 @@ export interface Credentials {
 }
 
 export const pathAs = (path: string, { personId }: Credentials): string =>
-  `${path}?${PERSON_PARAMETER}=${personId}`;
+  `${path}${path.includes('?') ? '&' : '?'}${PERSON_PARAMETER}=${personId}`;
+
+export const headersFor = (token: string | null): Record<string, string> =>
+  token === null ? {} : { authorization: `Bearer ${token}` };
 
 export function createCall(
   network: Network,

@@ -80,6 +80,7 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
     async signOut() {
       const current = session.peek();
       if (!current) return { ok: true, value: null };
+      await current.uploads.abandonAll();
       const revoked = await call(signOutEndpoint, {});
       if (!revoked.ok && revoked.error !== 'signed_out') return revoked;
       await end();
@@ -87,6 +88,7 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
       await store.transact(async (tx) => {
         for (const part of [outbox, local]) await tx.deleteRange(under(part));
       });
+      await current.uploads.wipe();
       return { ok: true, value: null };
     },
     async close() {

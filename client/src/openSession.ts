@@ -1,8 +1,9 @@
 import type { Refusal } from '@friends/core/refusal';
+import { fileIdFor } from '@friends/core/sync/files';
 import { type Model, readWork } from '@friends/core/sync/model';
 import { SOCKET_PATH } from '@friends/core/sync/wire';
 import { batch, computed, signal } from '@preact/signals-core';
-import { type Credentials, pathAs } from './call';
+import { type Credentials, headersFor, pathAs } from './call';
 import { Excerpt } from './Excerpt';
 import { Intake } from './Intake';
 import { LiveView } from './LiveView';
@@ -17,8 +18,11 @@ import { StoredReplica } from './StoredReplica';
 import { StoreKeys } from './storeKeys';
 import { Syncer } from './Syncer';
 import type { Call, Session } from './types';
+import { readUploads, UploadRecords } from './uploads/UploadRecords';
+import { UploadQueue } from './uploads/UploadQueue';
 
 export interface OpenSession extends Session {
+  readonly uploads: UploadQueue;
   close(): void;
 }
 
@@ -29,12 +33,17 @@ export async function openSession(
   credentials: Credentials,
   call: Call,
 ): Promise<OpenSession> {
-  const { store, clock, network } = ports;
+  const { store, clock, network, files } = ports;
   const keys = new StoreKeys(credentials.personId);
   const stored = new StoredReplica(keys, model);
-  const [state, entries, localValues] = await store.transact(
+  const [state, entries, localValues, uploadRecords] = await store.transact(
     async (tx) =>
-      [await stored.read(tx), await readOutbox(tx, keys), await readLocalValues(tx, keys)] as const,
+      [
+        await stored.read(tx),
+        await readOutbox(tx, keys),
+        await readLocalValues(tx, keys),
+        await readUploads(tx, keys),
+      ] as const,
   );
 
   const replica = new Replica(state);
@@ -53,8 +62,22 @@ export async function openSession(
     clock,
     call,
     intake,
-    onPulled: () => finder.retry(),
+    onPulled() {
+      finder.retry();
+      uploads.review();
+    },
     dial: (listener) => network.connect(pathAs(SOCKET_PATH, credentials), credentials.token, listener),
+  });
+  const headers = headersFor(credentials.token);
+  const uploads: UploadQueue = new UploadQueue({
+    records: new UploadRecords(store, keys, uploadRecords),
+    connection: syncer.connection,
+    newFileId: () => fileIdFor(credentials.personId, ports.newId()),
+    files,
+    outbox,
+    clock,
+    call,
+    headers,
   });
 
   function queue(name: string, given: unknown, replaces?: string): Refusal | undefined {
@@ -65,6 +88,7 @@ export async function openSession(
     return batch(() => {
       const refusal = optimistic.add(envelope);
       if (refusal) return refusal;
+      uploads.startNamedIn(input);
       outbox.add(envelope, command.mergeKey && `${name} ${command.mergeKey(input)}`, replaces);
       syncer.send();
       return undefined;
@@ -77,6 +101,7 @@ export async function openSession(
     personId: credentials.personId,
     view,
     local: new LocalValues(store, keys, localValues),
+    uploads,
     accessLosses: intake.accessLosses,
     isLoaded: computed(() => toolsOff.value !== undefined),
     connection: syncer.connection,
@@ -89,11 +114,19 @@ export async function openSession(
       const entry = outbox.refused.peek().find((each) => each.id === id);
       return entry ? queue(entry.name, entry.input, id) : 'not_found';
     },
-    discard: (id) => outbox.discard(id),
+    discard(id) {
+      const entry = outbox.all().find((each) => each.id === id);
+      outbox.discard(id);
+      if (entry) uploads.releaseNamedIn(entry.input);
+    },
     history: (thread) => pager.history(thread),
     loadOlder: (thread, size) => pager.loadOlder(thread, size),
     find: (kind, { space, parent }, { sort, id }) =>
       view.get(kind, space, id) ?? finder.seek({ space, kind: kind.name, parent, sort, id }),
+    async readStored(thread, before, size) {
+      const held = replica.cursor(thread.space);
+      return held ? store.transact((tx) => stored.readHeld(tx, thread, before, size, held)) : [];
+    },
     excerpt(kind, { space, parent }, middle) {
       const excerpt = new Excerpt(paging, view, kind, { space, kind: kind.name, parent }, middle);
       void excerpt.loadOlder();
@@ -102,7 +135,11 @@ export async function openSession(
     watch: (thread) => syncer.cues.watch(thread),
     sayTyping: (thread) => syncer.cues.sayTyping(thread),
     typingIn: (thread) => syncer.cues.typingIn(thread),
+    sourceOf: (path) => ({ uri: files.serverUrl + pathAs(path, credentials), headers }),
     refresh: () => syncer.refresh(),
-    close: () => syncer.close(),
+    close() {
+      syncer.close();
+      uploads.close();
+    },
   };
 }

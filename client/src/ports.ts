@@ -1,3 +1,5 @@
+import type { ApiError, Result } from '@friends/core/api/endpoint';
+import type { FileId } from '@friends/core/sync/files';
 import type { Clock } from '@friends/core/time/clock';
 
 /** Keys from `from` up to but not including `to`. Keys are ASCII and ordered by character code. */
@@ -51,10 +53,30 @@ export interface TokenVault {
   write(token: string | null): Promise<void>;
 }
 
-export type FilePort = object;
+export interface Transfer {
+  id: FileId;
+  headers: Record<string, string>;
+  onProgress(sent: number): void;
+  /** Without an error, the server has the whole file. */
+  onEnd(error?: ApiError): void;
+}
+
+/** The device's own copies of files that are on their way, and the means to send them. */
+export interface FilePort {
+  readonly serverUrl: string;
+  /** Copies what the uri holds to where it outlasts a restart, and gives its size. */
+  keep(id: FileId, uri: string, maxBytes: number): Promise<Result<number>>;
+  /** Undefined if there is no copy. */
+  uriOf(id: FileId): Promise<string | undefined>;
+  drop(id: FileId): Promise<void>;
+  /** Sends what the server still lacks of a copy. Returns how to stop, after which nothing is reported. */
+  send(transfer: Transfer): () => void;
+  /** Where tabs share the copies: runs `work`, unless another tab is at work on this file. */
+  unlessBusy?(id: FileId, work: () => Promise<void>): Promise<void>;
+}
 
 export interface ClientPorts {
-  files?: FilePort;
+  files: FilePort;
   store: DeviceStore;
   network: Network;
   /** Absent in browsers, where the token is in a cookie that scripts can't read. */

@@ -13,6 +13,7 @@ export class StoreKeys {
   readonly replica: string;
   readonly outbox: string;
   readonly local: string;
+  readonly uploads: string;
   readonly cursors: string;
   readonly rows: string;
   /** Absent until the first pull. */
@@ -22,6 +23,7 @@ export class StoreKeys {
     this.replica = `replica|${personId}`;
     this.outbox = `outbox|${personId}`;
     this.local = `local|${personId}`;
+    this.uploads = `uploads|${personId}`;
     this.cursors = `${this.replica}|cursor`;
     this.rows = `${this.replica}|row`;
     this.toolsOff = `${this.replica}|toolsOff`;
@@ -29,6 +31,10 @@ export class StoreKeys {
 
   command(id: string): string {
     return `${this.outbox}|${id}`;
+  }
+
+  upload(id: string): string {
+    return `${this.uploads}|${id}`;
   }
 
   cursor(space: SpaceId): string {

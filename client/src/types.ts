@@ -1,9 +1,10 @@
-import type { Endpoint, Result } from '@friends/core/api/endpoint';
+import type { ApiError, Endpoint, Result } from '@friends/core/api/endpoint';
 import type { PersonId } from '@friends/core/ids';
 import type { Refusal } from '@friends/core/refusal';
 import type { Address } from '@friends/core/signIn/endpoints';
 import type { Command } from '@friends/core/sync/command';
-import type { Kind, Position, Row, Thread } from '@friends/core/sync/row';
+import type { FileId } from '@friends/core/sync/files';
+import type { Kind, Position, Row, StoredRow, Thread } from '@friends/core/sync/row';
 import type { View } from '@friends/core/sync/source';
 import type { Envelope } from '@friends/core/sync/wire';
 import type { ReadonlySignal } from '@preact/signals-core';
@@ -32,12 +33,44 @@ export interface Typist {
   after: number;
 }
 
+export interface UploadState {
+  sent: number;
+  total: number;
+  /** Why it has stopped until it is retried. A lost connection is no failure: it resumes by itself. */
+  failure?: ApiError;
+}
+
+export interface UnfinishedUpload extends UploadState {
+  id: FileId;
+  name: string;
+}
+
+/** Files on their way to the server. They outlast a restart, and never hold up a command. */
+export interface Uploads {
+  /** Those that were started and have not arrived, failed ones too. */
+  readonly count: ReadonlySignal<number>;
+  /** The same, the earliest first. Followed like the view. */
+  list(): UnfinishedUpload[];
+  /** Takes a lasting copy of a `blob:`, `data:` or `file:` uri, under a new id. */
+  keep(uri: string): Promise<Result<{ id: FileId; bytes: number }>>;
+  /** Queues a kept file. A command that names one queues it too, but without a name to list it by. */
+  start(id: FileId, name: string): void;
+  /** Drops the copy. A row that waits for the file is told that it failed. */
+  cancel(id: FileId): void;
+  retry(id: FileId): void;
+  /** Undefined unless it was started and has not arrived. Followed like the view. */
+  stateOf(id: FileId): UploadState | undefined;
+  /** The device's own copy, until a few minutes after it has arrived. Followed like the view. */
+  localUri(id: FileId): string | undefined;
+}
+
 /** One signed-in person's data on this device. */
 export interface Session {
   readonly personId: PersonId;
   /** Confirmed rows with pending commands on top. A `computed` or `effect` that reads it follows it. */
   readonly view: View;
   readonly local: LocalValues;
+  readonly uploads: Uploads;
   /** Rises when the person can no longer read something that the device held, so that caches can follow. */
   readonly accessLosses: ReadonlySignal<number>;
   /** False until the first pull after signing in, when "no rows" does not yet mean "nothing there". */
@@ -62,6 +95,8 @@ export interface Session {
   loadOlder(thread: Thread, size?: number): Promise<void>;
   /** One row of a numbered thread, however old. Followed like `view`; the first look fetches it. */
   find<Data extends object>(kind: Kind<Data>, thread: Thread, position: Position): Row<Data> | Absence;
+  /** A paged thread's rows on the device's disk, newest first. It never asks the server, so there may be gaps. */
+  readStored(thread: Thread, before: Position, size: number): Promise<StoredRow[]>;
   /** Starts loading the rows around a number. */
   excerpt<Data extends object>(kind: Kind<Data>, thread: Thread, middle: number): Excerpt<Data>;
   /** Tells the server that this thread is on screen with the app in front. Returns how to stop. */
@@ -70,6 +105,8 @@ export interface Session {
   sayTyping(thread: Thread): void;
   /** Followed like `view`. */
   typingIn(thread: Thread): Typist[];
+  /** How an image, a player or a download reaches a path on the server as this person. */
+  sourceOf(path: string): { uri: string; headers: Record<string, string> };
   /** Reconnects if need be and catches up now. Resolves when that has succeeded or failed. */
   refresh(): Promise<void>;
 }

@@ -9,6 +9,11 @@ export type ApiError =
   | 'signed_out'
   | 'too_many_requests'
   | 'too_large'
+  /** The person's files take up all the room that the server gives them. */
+  | 'storage_full'
+  | 'device_full'
+  | 'file_removed'
+  | 'file_unreadable'
   | 'bad_email'
   | 'bad_phone'
   | 'phone_not_supported'

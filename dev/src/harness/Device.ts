@@ -14,6 +14,7 @@ import { type Clock, systemClock } from '@friends/core/time/clock';
 import type { CodeInbox } from '../codeInbox';
 import { FaultyNetwork } from './FaultyNetwork';
 import { createMemoryStore } from './memoryStore';
+import { createNodeFilePort, type FileCopies } from './nodeFilePort';
 import { createNodeNetwork } from './nodeNetwork';
 import { until } from './until';
 
@@ -21,13 +22,14 @@ export interface DeviceOptions {
   /** `<name>@example.com` unless given. */
   email?: string;
   store?: DeviceStore;
+  copies?: FileCopies;
   vault?: TokenVault;
   network?: FaultyNetwork;
   clock?: Clock;
   model?: Model;
 }
 
-type Ports = ClientPorts & { network: FaultyNetwork; vault: TokenVault };
+type Ports = ClientPorts & { network: FaultyNetwork; vault: TokenVault; copies: FileCopies };
 
 export function valueOf<Value>(result: Result<Value>): Value {
   if (!result.ok) throw new Error(`The server answered ${result.error}`);
@@ -45,9 +47,12 @@ export class Device {
 
   static async open(origin: string, options: DeviceOptions = {}): Promise<Device> {
     let token: string | null = null;
+    const { network = new FaultyNetwork(createNodeNetwork(origin)), copies = new Map() } = options;
     const ports: Ports = {
       store: options.store ?? createMemoryStore(),
-      network: options.network ?? new FaultyNetwork(createNodeNetwork(origin)),
+      network,
+      copies,
+      files: createNodeFilePort(origin, network, copies),
       vault: options.vault ?? { read: async () => token, write: async (next) => void (token = next) },
       clock: options.clock ?? systemClock,
       newId: randomUUID,

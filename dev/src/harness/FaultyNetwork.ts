@@ -2,6 +2,12 @@ import type { Network, Socket, SocketListener } from '@friends/client/ports';
 
 type Response = Awaited<ReturnType<Network['post']>>;
 
+interface UploadRequest {
+  id: string;
+  method: string;
+  bytes: number;
+}
+
 /** A real network with faults that a test can switch on. */
 export class FaultyNetwork implements Network {
   /** Everything that the server sent. */
@@ -9,6 +15,10 @@ export class FaultyNetwork implements Network {
   readonly sent: string[] = [];
   /** Stands between a request and its answer, to delay or lose either. */
   aroundPost = (_path: string, post: () => Promise<Response>): Promise<Response> => post();
+  /** The bytes of files that have left the device. */
+  uploadedBytes = 0;
+  /** Like `aroundPost`, for each request of an upload. */
+  aroundUpload = <Answer>(_request: UploadRequest, send: () => Promise<Answer>): Promise<Answer> => send();
   /** What the device gets in place of a socket message: nothing, it, or it twice. */
   deliver = (text: string): string[] => [text];
   private state: 'online' | 'offline' | 'httpOnly' | 'silent' = 'online';
@@ -28,11 +38,20 @@ export class FaultyNetwork implements Network {
   }
 
   async post(path: string, body: unknown, token: string | null): Promise<Response> {
-    if (this.state === 'silent') return new Promise(() => {});
-    if (this.state === 'offline') throw new Error('Offline');
-    const response = await this.aroundPost(path, () => this.real.post(path, body, token));
+    const response = await this.ifReachable(() =>
+      this.aroundPost(path, () => this.real.post(path, body, token)),
+    );
     this.received.push(JSON.stringify(response.body));
     return response;
+  }
+
+  upload<Answer>(request: UploadRequest, send: () => Promise<Answer>): Promise<Answer> {
+    return this.aroundUpload(request, () =>
+      this.ifReachable(() => {
+        this.uploadedBytes += request.bytes;
+        return send();
+      }),
+    );
   }
 
   connect(path: string, token: string | null, listener: SocketListener): Socket {
@@ -57,5 +76,11 @@ export class FaultyNetwork implements Network {
       },
       close: () => socket.close(),
     };
+  }
+
+  private async ifReachable<Answer>(request: () => Promise<Answer>): Promise<Answer> {
+    if (this.state === 'silent') return new Promise(() => {});
+    if (this.state === 'offline') throw new Error('Offline');
+    return request();
   }
 }

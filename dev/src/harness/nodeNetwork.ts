@@ -1,19 +1,17 @@
+import { headersFor } from '@friends/client/call';
 import type { Network } from '@friends/client/ports';
 import { WebSocket } from 'ws';
-
-const bearer = (token: string | null): Record<string, string> =>
-  token ? { authorization: `Bearer ${token}` } : {};
 
 /** A client's network in Node. */
 export function createNodeNetwork(origin: string): Network {
   return {
     async post(path, body, token) {
-      const headers = { 'content-type': 'application/json', ...bearer(token) };
+      const headers = { 'content-type': 'application/json', ...headersFor(token) };
       const response = await fetch(origin + path, { method: 'POST', headers, body: JSON.stringify(body) });
       return { status: response.status, body: await response.json() };
     },
     connect(path, token, listener) {
-      const socket = new WebSocket(origin + path, { headers: bearer(token) });
+      const socket = new WebSocket(origin + path, { headers: headersFor(token) });
       socket.on('open', () => listener.onOpen());
       socket.on('message', (bytes: Buffer) => listener.onMessage(bytes.toString()));
       socket.on('close', () => listener.onClose());

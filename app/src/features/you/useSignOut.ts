@@ -8,7 +8,7 @@ import { wordError } from '../../wording/errors';
 /** Returns a function that asks, and then signs out. */
 export function useSignOut(): () => void {
   const client = useClient();
-  const { pendingCount, notSent } = useSession();
+  const { pendingCount, notSent, uploads } = useSession();
   const go = useGo();
   const show = useDialog();
 
@@ -20,15 +20,21 @@ export function useSignOut(): () => void {
   }
 
   return () => {
-    const unsent = pendingCount.value + notSent.value.length;
+    const changes = pendingCount.value + notSent.value.length;
+    const files = uploads.count.value;
+    const unsent = [
+      changes > 0 && counted(changes, 'unsent change'),
+      files > 0 && counted(files, 'unfinished upload'),
+    ]
+      .filter(Boolean)
+      .join(' and ');
     show({
       type: 'confirm',
       title: 'Sign out?',
-      body:
-        unsent > 0
-          ? `You have ${counted(unsent, 'unsent change')}, which will be lost for good.`
-          : 'Your groups are removed from this device until you sign in again.',
-      action: { label: unsent > 0 ? 'Sign out anyway' : 'Sign out', onPress: () => void signOut() },
+      body: unsent
+        ? `You have ${unsent}, which will be lost for good.`
+        : 'Your groups are removed from this device until you sign in again.',
+      action: { label: unsent ? 'Sign out anyway' : 'Sign out', onPress: () => void signOut() },
     });
   };
 }
