@@ -19,6 +19,18 @@ const { warnings } = await generateSW({
   navigateFallbackDenylist: [/^\/(api|dev)([/?]|$)/],
   cacheId: `build-${Date.now()}`,
   importScripts: ['/sw-earlier-builds.js'],
+  runtimeCaching: [
+    {
+      urlPattern: /\/api\/files\/[^/]+\/(thumb|view)(\?|$)/,
+      handler: 'CacheFirst',
+      // Named without the build, so that pictures outlive it.
+      options: {
+        cacheName: 'files',
+        cacheableResponse: { statuses: [200] },
+        expiration: { maxEntries: 2000, purgeOnQuotaError: true },
+      },
+    },
+  ],
   skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,

@@ -3,9 +3,10 @@ import { albums } from './albums/feature';
 import { chat } from './chat/feature';
 import { events } from './events/feature';
 import { groups } from './groups/feature';
+import { notifications } from './notifications/feature';
 import { people } from './people/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 
-export const features: readonly Feature[] = [people, groups, chat, events, albums, activity];
+export const features: readonly Feature[] = [people, groups, chat, events, albums, activity, notifications];
 
 export const model: Model = defineModel(features);

@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AlertsProvider } from '../features/notifications/AlertsProvider';
 import { SyncBanners } from '../features/sync/SyncBanners';
 import { themedStyles } from '../ui/theme';
 import { useIsWide } from '../ui/useIsWide';
@@ -18,21 +19,23 @@ export function Shell({ state, children }: { state: NavigationState; children: R
   const { Main, Beside } = TAB_PANES[tab];
   return (
     <CurrentTabContext value={tab}>
-      <SyncBanners>
-        <View style={styles.panes}>
-          {isWide && <SideRail />}
-          {isWide && Beside && (
-            <View role="region" aria-label={TABS[tab].label} style={styles.list}>
-              <InListPaneContext value>
-                <Main />
-              </InListPaneContext>
+      <AlertsProvider>
+        <SyncBanners>
+          <View style={styles.panes}>
+            {isWide && <SideRail />}
+            {isWide && Beside && (
+              <View role="region" aria-label={TABS[tab].label} style={styles.list}>
+                <InListPaneContext value>
+                  <Main />
+                </InListPaneContext>
+              </View>
+            )}
+            <View role="main" style={styles.stack}>
+              {children}
             </View>
-          )}
-          <View role="main" style={styles.stack}>
-            {children}
           </View>
-        </View>
-      </SyncBanners>
+        </SyncBanners>
+      </AlertsProvider>
     </CurrentTabContext>
   );
 }

@@ -16,6 +16,7 @@ function screensUnder({ name, params }: LinkedRoute): LinkedRoute[] {
   if (name === 'Tabs') return [];
   if (name === 'Chat') return [tabs('Chats')];
   if (name === 'Settings') return [tabs('You')];
+  if (name === 'Notifications') return [tabs('You'), { name: 'Settings' }];
   if (name !== 'Group' && params && 'groupId' in params)
     return [tabs('Home'), { name: 'Group', params: { groupId: params.groupId } }];
   return [tabs('Home')];

@@ -15,10 +15,16 @@ import { chatMoves } from './chat';
 import { eventMoves } from './events';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
+import { notificationMoves } from './notifications';
 
-const MOVES = [...groupMoves, ...chatMoves, ...eventMoves, ...albumMoves, ...faultMoves].flatMap(
-  ([weight, make]) => Array.from({ length: weight }, () => make),
-);
+const MOVES = [
+  ...groupMoves,
+  ...chatMoves,
+  ...eventMoves,
+  ...albumMoves,
+  ...notificationMoves,
+  ...faultMoves,
+].flatMap(([weight, make]) => Array.from({ length: weight }, () => make));
 
 interface Player {
   name: string;

@@ -75,6 +75,7 @@ async function startFurnishedWorld() {
       refers: true,
       input: { albumId: groupId, url: 'https://photos.example/a' },
     },
+    setGroupAlerts: { needs: 'member', input: { level: 'mentions' } },
     setCover: { needs: 'admin', input: (device) => ({ cover: promisedPhoto(device) }) },
     editMessage: { needs: 'author', refers: true, input: { messageId, text: 'edited' } },
     deleteMessage: { needs: 'author', refers: true, input: { messageId } },
@@ -121,7 +122,15 @@ test('every command has a rule here, and the admin may run each', async () => {
     .filter(({ serverOnly }) => !serverOnly)
     .map(({ name }) => name);
   expect(new Set(fromDevices)).toEqual(
-    new Set([...Object.keys(rules), 'setName', 'setAvatar', 'createGroup', 'dismissApplication']),
+    new Set([
+      ...Object.keys(rules),
+      'setName',
+      'setAvatar',
+      'createGroup',
+      'dismissApplication',
+      'editAlertSettings',
+      'switchAlertKind',
+    ]),
   );
   await expectRefusals(ana, () => null);
 });

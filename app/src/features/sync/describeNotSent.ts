@@ -23,6 +23,7 @@ import {
 } from '@friends/core/groups/groupCommands';
 import { revokeInvite } from '@friends/core/groups/inviteCommands';
 import { answerJoinRequest, leaveGroup, removeMember, setRole } from '@friends/core/groups/memberCommands';
+import { editAlertSettings, setGroupAlerts, switchAlertKind } from '@friends/core/notifications/commands';
 import { setAvatar, setName } from '@friends/core/people/commands';
 
 const TITLES: Record<string, string> = {
@@ -59,6 +60,9 @@ const TITLES: Record<string, string> = {
   [removeMember.name]: 'Removing a member',
   [setRole.name]: 'Changing a role',
   [setName.name]: 'Your name',
+  [editAlertSettings.name]: 'Notification settings',
+  [switchAlertKind.name]: 'Switching a kind of notification',
+  [setGroupAlerts.name]: 'Notifications from a group',
 };
 
 /** The fields of any command's input that hold a person's own words. */

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Contrast from 'lucide-react-native/icons/contrast';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Moon from 'lucide-react-native/icons/moon';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
 }
 
 export function SettingsPage({ onBack }: { onBack?: () => void }): ReactNode {
+  const go = useGo();
   const me = useMe();
   const changeName = useChangeName();
   const signOut = useSignOut();
@@ -41,6 +43,14 @@ export function SettingsPage({ onBack }: { onBack?: () => void }): ReactNode {
 
   return (
     <Screen header={<Header title="Settings" onBack={onBack} />}>
+      <Card>
+        <Row
+          title="Notifications"
+          leading={<Icon glyph={Bell} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('Notifications')}
+        />
+      </Card>
       <Section title="Theme" note="On this device">
         <ChoiceList label="Theme" options={THEME_OPTIONS} value={choice} onChange={chooseTheme} />
       </Section>

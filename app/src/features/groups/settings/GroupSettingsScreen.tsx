@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGo } from '../../../navigation/useGo';
+import { Card } from '../../../ui/Card';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { JoinRequests } from '../../invites/JoinRequests';
 import { OpenInvites } from '../../invites/OpenInvites';
+import { GroupAlertsRow } from '../../notifications/GroupAlertsRow';
 import { useGroup, useIsAdmin } from '../useGroups';
 import { About, JoiningRules, ToolSwitches } from './AdminSettings';
 import { LeaveOrDelete } from './LeaveOrDelete';
@@ -20,6 +22,9 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
     <Screen header={<Header title="Group settings" subtitle={group.data.name} onBack={go.back} />}>
       {isAdmin && <About group={group} />}
       <JoinRequests group={group} />
+      <Card>
+        <GroupAlertsRow group={group} title="Notifications" />
+      </Card>
       <Members group={group} />
       {isAdmin && <JoiningRules group={group} />}
       <OpenInvites group={group} />

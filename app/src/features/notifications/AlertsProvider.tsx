@@ -1,0 +1,40 @@
+import { createContext, type ReactNode, useEffect, useMemo } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useClient, useDevice, useProvided, useSession } from '../../session/contexts';
+import { DeviceAlerts } from './DeviceAlerts';
+import { useFollowZone } from './useFollowZone';
+
+const DeviceAlertsContext = createContext<DeviceAlerts | null>(null);
+
+export const useDeviceAlerts = (): DeviceAlerts => useProvided(DeviceAlertsContext);
+
+/** Registers the device if it is permitted, follows taps on alerts, and clears them on signing out. */
+export function AlertsProvider({ children }: { children: ReactNode }): ReactNode {
+  const { push, onWake } = useDevice();
+  const client = useClient();
+  const session = useSession();
+  const go = useGo();
+  const alerts = useMemo(() => new DeviceAlerts(push, session, client.call), [client, push, session]);
+  useFollowZone();
+
+  useEffect(() => {
+    const check = (): void => void alerts.check();
+    const stops = [onWake(check), session.connection.subscribe(check)];
+    return () => {
+      for (const stop of stops) stop();
+      if (client.session.peek() !== session) void push?.clear();
+    };
+  }, [alerts, client, onWake, push, session]);
+
+  useEffect(
+    () =>
+      push?.listen({
+        onOpen: go.toPath,
+        onQueued: () => void session.refresh(),
+        onRenewed: () => void alerts.renew(),
+      }),
+    [alerts, go, push, session],
+  );
+
+  return <DeviceAlertsContext value={alerts}>{children}</DeviceAlertsContext>;
+}

@@ -1,0 +1,19 @@
+import type { Tool } from '../groups/tools';
+import type { AlertKind } from '../notifications/alert';
+import type { NewsType } from '../notifications/wording';
+import { Activity } from './rows';
+import { storyOf } from './views';
+
+const KINDS: Partial<Record<Tool, AlertKind>> = { calendar: 'events', photos: 'photos' };
+
+const activity: NewsType = {
+  word(reader, { space, id }, me) {
+    const row = reader.get(Activity, space, id);
+    const story = row && storyOf(reader, row, me);
+    if (!story) return undefined;
+    const { sentence, path, tool } = story;
+    return { kind: (tool && KINDS[tool]) ?? 'group', body: sentence, path, tool };
+  },
+};
+
+export const activityNews = { activity };
