@@ -51,13 +51,14 @@ export function ChoiceList<Value extends string>({
   );
 }
 
-/** One of a few short answers, side by side. */
+/** One of a few short answers, side by side. `isCompact` fits three in a chat's card. */
 export function ChoicePills<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  isCompact,
+}: ChoiceProps<Value> & { isCompact?: boolean }): ReactNode {
   const styles = useStyles();
   // Equal widths, until large text makes them wrap.
   const flexBasis = PILL_WIDTH * useWindowDimensions().fontScale;
@@ -71,10 +72,14 @@ export function ChoicePills<Value extends string>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, { flexBasis }, isChosen && styles.chosen]}
+            style={[styles.pill, isCompact ? styles.compact : { flexBasis }, isChosen && styles.chosen]}
           >
-            {isChosen && <Icon glyph={Check} size={18} color="onAccent" />}
-            <Text variant="row" color={isChosen ? 'onAccent' : 'text'}>
+            {isChosen && <Icon glyph={Check} size={isCompact ? 14 : 18} color="onAccent" />}
+            <Text
+              variant={isCompact ? 'detail' : 'row'}
+              weight="semibold"
+              color={isChosen ? 'onAccent' : 'text'}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -97,5 +102,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.sunken,
   },
+  compact: { minHeight: size.target, gap: space.xs },
   chosen: { backgroundColor: colors.accent },
 }));
