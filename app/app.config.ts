@@ -5,6 +5,11 @@ const APP_ID = 'app.friendgroup.social';
 // Phones only: a browser talks to the server that gave it the page.
 const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
 
+const cameraPermission = 'The camera takes the photos and videos that you share with your groups.';
+const microphonePermission = 'The microphone records your voice notes and the sound of your videos.';
+const photosPermission = 'Only the photos that you pick are shared with your groups.';
+const savePhotosPermission = 'Photos and videos that you save from your groups are added to your library.';
+
 const config: ExpoConfig = {
   name: 'Friend Group Social',
   slug: 'friend-group-social',
@@ -18,6 +23,11 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would copy the group's messages to Google.
     allowBackup: false,
+    // The system's picker hands over what a person chose, so the app never reads the library.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       backgroundColor: '#C93C17',
@@ -27,8 +37,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     'expo-font',
+    'expo-image',
+    ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     'expo-localization',
+    ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
     [
       'expo-notifications',
       { icon: './assets/icon-foreground.png', color: '#C93C17', enableBackgroundRemoteNotifications: true },

@@ -5,6 +5,7 @@ const NEEDS_BABEL = [
   '@react-navigation',
   '@formatjs',
   '@legendapp',
+  'exifreader',
   'ky/',
   'lucide-react-native',
   'p-limit',
@@ -13,6 +14,7 @@ const NEEDS_BABEL = [
   'temporal-',
   'thumbhash',
   'uqr',
+  'uuid',
   'yocto-queue',
 ];
 

@@ -7,6 +7,7 @@ import type { ChatRoutes } from '../features/chat/screens';
 import type { EventRoutes } from '../features/events/screens';
 import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
+import type { MediaRoutes } from '../features/media/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { SearchRoutes } from '../features/search/screens';
 
@@ -25,6 +26,7 @@ export type Routes = {
   ChatRoutes &
   EventRoutes &
   AlbumRoutes &
+  MediaRoutes &
   ActivityRoutes &
   SearchRoutes &
   NotificationRoutes;

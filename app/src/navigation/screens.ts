@@ -4,6 +4,7 @@ import { chatScreens } from '../features/chat/screens';
 import { eventScreens } from '../features/events/screens';
 import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
+import { mediaScreens } from '../features/media/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { searchScreens } from '../features/search/screens';
 import { NotSentScreen } from '../features/sync/NotSentScreen';
@@ -17,6 +18,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...chatScreens,
   ...eventScreens,
   ...albumScreens,
+  ...mediaScreens,
   ...activityScreens,
   ...searchScreens,
   ...notificationScreens,

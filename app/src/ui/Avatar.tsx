@@ -1,6 +1,7 @@
 import type { Person } from '@friends/core/people/person';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Picture } from '../features/media/Picture';
 import { Text } from './Text';
 import { hueOf, radius, space, themedStyles, useTheme } from './theme';
 
@@ -20,6 +21,7 @@ export function Avatar({ person, size = 40 }: { person: Person; size?: number })
       >
         {initial.toUpperCase()}
       </Text>
+      {person.avatar && <Picture attachment={person.avatar} version="thumb" isQuiet />}
     </View>
   );
 }
@@ -41,7 +43,7 @@ export function AvatarStack({ people, label }: { people: readonly Person[]; labe
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.pill },
   stack: { flexDirection: 'row', alignItems: 'center', paddingStart: space.sm },
   stacked: { marginStart: -space.sm, borderWidth: 2, borderColor: colors.surface, borderRadius: radius.pill },
 }));

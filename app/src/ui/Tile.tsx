@@ -9,7 +9,14 @@ export interface Emblem {
   hue: Hue;
 }
 
-export function Tile({ emblem, size = sizes.tile }: { emblem: Emblem; size?: number }): ReactNode {
+interface TileProps {
+  emblem: Emblem;
+  size?: number;
+  /** A picture that covers the emblem. */
+  children?: ReactNode;
+}
+
+export function Tile({ emblem, size = sizes.tile, children }: TileProps): ReactNode {
   const styles = useStyles();
   const { fill } = useTheme().tint(emblem.hue);
   return (
@@ -17,6 +24,7 @@ export function Tile({ emblem, size = sizes.tile }: { emblem: Emblem; size?: num
       style={[styles.tile, { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill }]}
     >
       <Icon glyph={emblem.icon} hue={emblem.hue} size={size / 2} />
+      {children}
     </View>
   );
 }
@@ -36,7 +44,7 @@ export function DateTile({ caption, day }: { caption: string; day: string }): Re
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  tile: { alignItems: 'center', justifyContent: 'center' },
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   date: {
     minWidth: sizes.tile,
     minHeight: sizes.tile,

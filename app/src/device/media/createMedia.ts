@@ -1,3 +1,24 @@
+import { Image } from 'expo-image';
+import { Linking } from 'react-native';
+import { forgetDownloads, readBytes, release, save } from './phone/files';
+import { pickFiles } from './phone/pickers';
+import { posterOf, shrink } from './phone/pictures';
+import { openSound, record } from './phone/sound';
 import type { MediaServices } from './services';
 
-export const createMedia = (): MediaServices => ({});
+export const createMedia = (): MediaServices => ({
+  pick: pickFiles,
+  read: readBytes,
+  shrink,
+  posterOf,
+  release,
+  record,
+  openSound,
+  save,
+  hasLibrary: true,
+  async forgetPictures() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    forgetDownloads();
+  },
+  openSettings: () => void Linking.openSettings(),
+});

@@ -6,6 +6,8 @@ import { SessionContext, useClient, useDevice, useSession } from '../../session/
 import { useLive, useSignal } from '../../session/useLive';
 import { AcceptedInviteContext } from '../invites/acceptedInvite';
 import { InviteCard } from '../invites/InviteCard';
+import { MediaProvider } from '../media/MediaProvider';
+import { useForgetPictures } from '../media/useForgetPictures';
 import { FirstLoad } from './FirstLoad';
 import { NameStep } from './NameStep';
 import { SignInSteps } from './SignInSteps';
@@ -25,6 +27,7 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
   const session = useSignal(useClient().session);
   const [link, setLink] = useState(openingLink);
   const [acceptedToken, setAcceptedToken] = useState<string>();
+  useForgetPictures();
 
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) => setLink(url));
@@ -54,11 +57,13 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
     );
   return (
     <SessionContext key={session.personId} value={session}>
-      <Onboarding invite={invite}>
-        <AcceptedInviteContext value={acceptedToken}>
-          <Navigation openingLink={link} />
-        </AcceptedInviteContext>
-      </Onboarding>
+      <MediaProvider>
+        <Onboarding invite={invite}>
+          <AcceptedInviteContext value={acceptedToken}>
+            <Navigation openingLink={link} />
+          </AcceptedInviteContext>
+        </Onboarding>
+      </MediaProvider>
     </SessionContext>
   );
 }

@@ -1,3 +1,4 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useMemo } from 'react';
@@ -11,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { type Color, size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { counted } from '../../wording/counts';
+import { useHasTransfers, useTransfers } from '../media/useTransfers';
 
 /** Says above every screen what has not reached the server. */
 export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
@@ -19,7 +21,8 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const isOffline = useLive(({ connection }) => connection.value === 'offline', []);
   const notSentCount = useLive(({ notSent }) => notSent.value.length, []);
   const hasUnsaved = useSignal(useSession().hasUnsaved);
-  const isShown = isOffline || hasUnsaved || notSentCount > 0;
+  const hasTransfers = useHasTransfers();
+  const isShown = isOffline || hasTransfers || hasUnsaved || notSentCount > 0;
 
   // A banner clears the status bar, so the header under it must not do so again.
   const insets = useSafeAreaInsets();
@@ -37,7 +40,7 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
           />
         )}
         {notSentCount > 0 && (
-          <Touchable onPress={() => go.to('NotSent')} style={styles.notSent}>
+          <Touchable onPress={() => go.to('NotSent')} style={[styles.link, styles.notSent]}>
             <Line
               icon={CircleAlert}
               color="accentText"
@@ -45,6 +48,7 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
             />
           </Touchable>
         )}
+        {hasTransfers && <TransferLine />}
       </View>
       <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
     </>
@@ -55,6 +59,26 @@ function OfflineLine(): ReactNode {
   const waiting = useSignal(useSession().pendingCount);
   const detail = waiting > 0 ? `${counted(waiting, 'change')} will be sent later` : 'you can keep going';
   return <Line icon={CloudOff} color="muted" text={`Offline · ${detail}`} />;
+}
+
+function TransferLine(): ReactNode {
+  const styles = useStyles();
+  const go = useGo();
+  const { words, isStuck } = useTransfers();
+  return (
+    // A screen reader would otherwise read out every percent.
+    <Touchable
+      aria-live={isStuck ? 'polite' : 'off'}
+      onPress={() => go.to('Uploads')}
+      style={[styles.link, isStuck && styles.notSent]}
+    >
+      <Line
+        icon={isStuck ? CircleAlert : ArrowUpDown}
+        color={isStuck ? 'accentText' : 'muted'}
+        text={words}
+      />
+    </Touchable>
+  );
 }
 
 function Line({ icon, color, text }: { icon: Glyph; color: Color; text: string }): ReactNode {
@@ -71,12 +95,8 @@ function Line({ icon, color, text }: { icon: Glyph; color: Color; text: string }
 
 const useStyles = themedStyles(({ colors }) => ({
   banners: { backgroundColor: colors.sunken },
-  notSent: {
-    minHeight: size.target,
-    justifyContent: 'center',
-    backgroundColor: colors.softAccent,
-    outlineOffset: -2,
-  },
+  link: { minHeight: size.target, justifyContent: 'center', outlineOffset: -2 },
+  notSent: { backgroundColor: colors.softAccent },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,22 @@
+import { download, pickFiles, readBytes } from './browser/files';
+import { posterOf, shrink } from './browser/pictures';
+import { openSound, record } from './browser/sound';
+import type { MediaServices } from './services';
+
+/** The service worker fills it. */
+const PICTURE_CACHE = 'files';
+
+export const createMedia = (): MediaServices => ({
+  pick: pickFiles,
+  read: readBytes,
+  shrink,
+  posterOf,
+  release: (uri) => URL.revokeObjectURL(uri),
+  record: isSecureContext ? record : undefined,
+  openSound,
+  save: download,
+  hasLibrary: false,
+  async forgetPictures() {
+    if (isSecureContext) await caches.delete(PICTURE_CACHE);
+  },
+});

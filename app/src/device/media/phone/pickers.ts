@@ -1,0 +1,56 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  VideoExportPreset,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { type LocalFile, PermissionDenied, type PickOptions, type PickSource } from '../services';
+
+/** iOS can't present a picker while the menu that offered it is still closing. */
+const SHEET_CLOSING_MS = 400;
+
+function localFileOf({ uri, fileName, mimeType, type }: ImagePickerAsset): LocalFile {
+  const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
+  // The picker may have converted the file, and left its name as it was.
+  const stem = fileName?.replace(/\.\w+$/, '') ?? (type === 'video' ? 'Video' : 'Photo');
+  return {
+    uri,
+    name: stem + extension,
+    mimeType: mimeType ?? (type === 'video' ? 'video/mp4' : 'image/jpeg'),
+  };
+}
+
+export async function pickFiles(
+  source: PickSource,
+  { limit, onlyPhotos, isSquare }: PickOptions,
+): Promise<LocalFile[]> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, SHEET_CLOSING_MS));
+
+  if (source === 'files') {
+    const { assets } = await getDocumentAsync({ multiple: limit > 1 });
+    return (assets ?? []).map(({ uri, name, mimeType = '' }) => ({ uri, name, mimeType }));
+  }
+
+  // The library needs no permission: the system's picker hands over only what was chosen.
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+    throw new PermissionDenied('camera');
+  const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
+    mediaTypes: onlyPhotos ? ['images'] : ['images', 'videos'],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+    allowsEditing: isSquare,
+    aspect: [1, 1],
+    // With these two, a photo is copied as it is and not decoded.
+    quality: 1,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    // iPhones film in HEVC, which many browsers can't play.
+    videoExportPreset: VideoExportPreset.H264_1920x1080,
+    shouldDownloadFromNetwork: true,
+  });
+  return (assets ?? []).map(localFileOf);
+}

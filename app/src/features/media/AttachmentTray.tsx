@@ -1,0 +1,109 @@
+import FileIcon from 'lucide-react-native/icons/file';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { radius, size, space, themedStyles, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { counted } from '../../wording/counts';
+import { OverPicture } from './OverPicture';
+import { Picture } from './Picture';
+import { typeOf } from './Preparer';
+import type { Picked } from './Tray';
+import type { PickedAttachments } from './useAttachments';
+import { wordBytes } from './wording';
+
+/** Nothing while no file is picked. */
+export function AttachmentTray({
+  picked,
+  remove,
+  isOriginal,
+  setOriginal,
+  isPreparing,
+}: PickedAttachments): ReactNode {
+  const styles = useStyles();
+  if (picked.length === 0) return null;
+  const bytes = picked.reduce((sum, { attachment }) => sum + (attachment?.bytes ?? 0), 0);
+  return (
+    <View role="group" aria-label="Attachments">
+      <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.strip}>
+        {picked.map((entry) => (
+          <Preview key={entry.file.uri} {...entry} onRemove={() => remove(entry)} />
+        ))}
+      </ScrollView>
+      <View style={styles.foot}>
+        <Text variant="detail" color="muted" style={styles.total}>
+          {isPreparing ? 'Preparing…' : `${counted(picked.length, 'file')} · ${wordBytes(bytes)}`}
+        </Text>
+        {picked.some(({ file }) => typeOf(file) === 'photo') && (
+          <Touchable
+            role="checkbox"
+            aria-checked={isOriginal}
+            onPress={() => setOriginal(!isOriginal)}
+            style={styles.quality}
+          >
+            <Icon glyph={isOriginal ? SquareCheck : Square} color={isOriginal ? 'accentText' : 'muted'} />
+            <Text variant="detail" weight="semibold">
+              Original quality
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Preview({ file, attachment, onRemove }: Picked & { onRemove: () => void }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.preview}>
+      {!attachment && <ActivityIndicator aria-label={`Preparing ${file.name}`} color={colors.muted} />}
+      {attachment?.thumbhash ? <Picture attachment={attachment} version="thumb" /> : null}
+      {attachment && !attachment.thumbhash && (
+        <View style={styles.document}>
+          <Icon glyph={FileIcon} color="muted" />
+          <Text variant="tab" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {file.name}
+          </Text>
+        </View>
+      )}
+      {attachment?.posterId && <OverPicture icon={Play} style={styles.video} />}
+      <Touchable aria-label={`Remove ${file.name}`} onPress={onRemove} style={styles.remove}>
+        <OverPicture icon={X} style={styles.cross} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md },
+  preview: {
+    width: 80,
+    height: 80,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colors.sunken,
+  },
+  document: { flex: 1, justifyContent: 'space-between', padding: space.sm },
+  video: { position: 'absolute', start: space.xs, bottom: space.xs },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'flex-end',
+    padding: space.xs,
+    outlineOffset: -2,
+  },
+  cross: { paddingHorizontal: space.xs },
+  foot: { minHeight: 28, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.md },
+  total: { flex: 1 },
+  quality: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

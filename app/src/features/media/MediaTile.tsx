@@ -1,0 +1,77 @@
+import type { Attachment } from '@friends/core/sync/files';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, type StyleProp, View, type ViewStyle } from 'react-native';
+import { space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { OverPicture } from './OverPicture';
+import { Picture } from './Picture';
+import { useTransit } from './useFile';
+import { useStuckUpload } from './useStuckUpload';
+import { wordDuration } from './wording';
+
+interface MediaTileProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  attachment: Attachment;
+  label: string;
+  version?: 'thumb' | 'view';
+  style: StyleProp<ViewStyle>;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Drawn on top. */
+  children?: ReactNode;
+}
+
+/** A photo or video to tap, which shows how far it has got. */
+export function MediaTile({
+  attachment,
+  label,
+  version = 'thumb',
+  style,
+  onPress,
+  children,
+  ...rest
+}: MediaTileProps): ReactNode {
+  const styles = useStyles();
+  const transit = useTransit(attachment);
+  const { explain } = useStuckUpload();
+  const { type, durationMs } = attachment;
+  return (
+    <Touchable
+      {...rest}
+      aria-label={transit ? `${label}, ${transit.words}` : label}
+      onPress={() => (transit?.failure ? explain(attachment, transit.failure) : onPress())}
+      style={[styles.tile, style]}
+    >
+      <Picture attachment={attachment} version={version} />
+      {type === 'video' && (
+        <OverPicture
+          icon={Play}
+          words={durationMs ? wordDuration(durationMs) : 'Video'}
+          style={styles.length}
+        />
+      )}
+      {transit && (
+        <OverPicture
+          icon={transit.failure || transit.isLost ? CircleAlert : undefined}
+          words={transit.words}
+        />
+      )}
+      {transit?.progress !== undefined && (
+        <View style={[styles.progress, { width: `${transit.progress * 100}%` }]} />
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.sunken,
+  },
+  length: { position: 'absolute', start: space.xs, bottom: space.xs },
+  progress: { position: 'absolute', start: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,88 @@
+import type { Attachment } from '@friends/core/sync/files';
+import { SECOND } from '@friends/core/time/durations';
+import { Image } from 'expo-image';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice, useSession } from '../../session/contexts';
+import { useLive } from '../../session/useLive';
+import { OverPicture } from './OverPicture';
+import { serverSource, useIsOffline } from './useFile';
+
+const RETRY_MS = 3 * SECOND;
+const MAX_RETRIES = 3;
+
+interface PictureProps {
+  /** Of a video, the poster is shown. */
+  attachment: Attachment;
+  version: 'thumb' | 'view';
+  fit?: 'cover' | 'contain';
+  /** For decoration, which says nothing when it can't load. */
+  isQuiet?: boolean;
+}
+
+/** Fills its parent, which carries the label. */
+export function Picture(props: PictureProps): ReactNode {
+  return <PictureOfFile key={props.attachment.id} {...props} />;
+}
+
+function PictureOfFile({ attachment, version, fit = 'cover', isQuiet }: PictureProps): ReactNode {
+  const session = useSession();
+  const { clock } = useDevice().ports;
+  const { type, state, thumbhash } = attachment;
+  const id = type === 'photo' ? attachment.id : attachment.posterId;
+  const localUri = useLive(({ uploads }) => id && uploads.localUri(id), [id]);
+  const isOffline = useIsOffline();
+  const [failedUri, setFailedUri] = useState<string>();
+  const [retries, setRetries] = useState(0);
+
+  const source = useMemo(() => {
+    if (id && state === 'ready') return serverSource(session, id, version);
+    return localUri ? { uri: localUri } : undefined;
+  }, [id, localUri, session, state, version]);
+  const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
+  const hasFailed = source !== undefined && source.uri === failedUri;
+  const isMissing = hasFailed && state === 'ready';
+
+  useEffect(() => {
+    if (!isMissing || isOffline || retries >= MAX_RETRIES) return undefined;
+    return clock.after(retries * RETRY_MS, () => {
+      setRetries(retries + 1);
+      setFailedUri(undefined);
+    });
+  }, [clock, isMissing, isOffline, retries]);
+
+  return (
+    <View style={styles.picture}>
+      <Image
+        aria-hidden
+        accessibilityLabel=""
+        source={hasFailed ? undefined : source}
+        placeholder={placeholder}
+        contentFit={fit}
+        placeholderContentFit={fit}
+        // A zoomed picture needs all its pixels.
+        allowDownscaling={fit === 'cover'}
+        cachePolicy="memory-disk"
+        transition={100}
+        draggable={false}
+        onError={() => setFailedUri(source?.uri)}
+        style={StyleSheet.absoluteFill}
+      />
+      {isMissing && !isQuiet && (
+        <OverPicture icon={isOffline ? CloudOff : ImageOff} words={isOffline ? 'Offline' : 'Can’t load'} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,117 @@
+import type { Uploads } from '@friends/client/types';
+import type { Result } from '@friends/core/api/endpoint';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, VIEW_LONG_SIDE } from '@friends/core/files/limits';
+import type { NewAttachment } from '@friends/core/sync/files';
+import pLimit from 'p-limit';
+import type { LocalFile, Shape } from '../../device/media/services';
+import type { DeviceServices } from '../../device/services';
+import { takenAtOf } from './takenAt';
+
+const SHAPES = {
+  standard: { maxSide: VIEW_LONG_SIDE },
+  avatar: { maxSide: 640, isSquare: true },
+  // Shrunk only to learn its size and placeholder.
+  original: { maxSide: 100 },
+} satisfies Record<string, Shape>;
+export type Quality = keyof typeof SHAPES;
+
+const POSTER: Shape = { maxSide: 1280 };
+const MAX_NAME_CHARACTERS = 120;
+
+type Description = Omit<NewAttachment, 'id' | 'bytes'>;
+
+/** A drawing such as an SVG counts as a file, since it could run script. */
+export function typeOf({ name, mimeType }: LocalFile): 'photo' | 'video' | 'audio' | 'file' {
+  // Windows and Linux give HEIC no type.
+  if (/^image\/(jpeg|png|gif|webp|avif|hei[cf])$/.test(mimeType) || /\.hei[cf]$/i.test(name)) return 'photo';
+  if (mimeType.startsWith('video/')) return 'video';
+  return mimeType.startsWith('audio/') ? 'audio' : 'file';
+}
+
+/** Turns picked files into attachments whose bytes the upload queue holds. */
+export class Preparer {
+  /** Bounds how many photos are decoded in memory at once. */
+  private readonly inTurn = pLimit(2);
+
+  constructor(
+    private readonly device: Pick<DeviceServices, 'media' | 'locale'>,
+    private readonly uploads: Uploads,
+  ) {}
+
+  /** What it returns must be given to `start` or `discard`. The file stays the caller's to release. */
+  prepare(file: LocalFile, quality: Quality): Promise<Result<NewAttachment>> {
+    const type = typeOf(file);
+    return this.inTurn(() => {
+      if (type === 'photo') return this.photo(file, quality);
+      return type === 'video' ? this.video(file) : this.keep(file.uri, { type, name: file.name });
+    });
+  }
+
+  /** Ask the picked file: a resized one no longer says. */
+  takenAt(file: LocalFile): Promise<number | undefined> {
+    const { media, locale } = this.device;
+    const type = typeOf(file) === 'video' ? 'video' : 'photo';
+    return takenAtOf(type, (start, length) => media.read(file.uri, start, length), locale.zone());
+  }
+
+  /** Once a command that names it was accepted. */
+  start({ id, name, posterId }: NewAttachment): void {
+    if (posterId) this.uploads.start(posterId, `Preview of ${name}.jpg`);
+    this.uploads.start(id, name);
+  }
+
+  discard({ id, posterId }: Pick<NewAttachment, 'id' | 'posterId'>): void {
+    if (posterId) this.uploads.cancel(posterId);
+    this.uploads.cancel(id);
+  }
+
+  private async photo({ uri, name, mimeType }: LocalFile, quality: Quality): Promise<Result<NewAttachment>> {
+    const { media } = this.device;
+    const still = await media.shrink(uri, SHAPES[quality]).catch(() => undefined);
+    // The server can read more formats than this device, and fills in the rest.
+    if (!still) return this.keep(uri, { type: 'photo', name });
+
+    const { width, height, thumbhash, original } = still;
+    // JPEG would lose their motion or transparency.
+    const isBetterAsItIs =
+      mimeType === 'image/gif' || (/png|webp/.test(mimeType) && width === original.width);
+    const kept =
+      quality === 'original' || (quality === 'standard' && isBetterAsItIs)
+        ? this.keep(uri, { type: 'photo', name, thumbhash, ...original })
+        : this.keep(still.uri, {
+            type: 'photo',
+            name: name.replace(/(\.\w+)?$/, '.jpg'),
+            thumbhash,
+            width,
+            height,
+          });
+    return kept.finally(() => media.release(still.uri));
+  }
+
+  private async video({ uri, name }: LocalFile): Promise<Result<NewAttachment>> {
+    const { media } = this.device;
+    const video = await this.keep(uri, { type: 'video', name });
+    if (!video.ok) return video;
+    const still = await media.posterOf(uri, POSTER).catch(() => undefined);
+    if (!still) return video;
+
+    const poster = await this.uploads.keep(still.uri);
+    media.release(still.uri);
+    const { original, thumbhash, durationMs } = still;
+    const posterId = poster.ok ? poster.value.id : undefined;
+    return { ok: true, value: { ...video.value, ...original, thumbhash, durationMs, posterId } };
+  }
+
+  private async keep(uri: string, description: Description): Promise<Result<NewAttachment>> {
+    const kept = await this.uploads.keep(uri);
+    if (!kept.ok) return kept;
+    const { type, width = 0, height = 0 } = description;
+    if (type === 'photo' && (kept.value.bytes > MAX_PHOTO_BYTES || width * height > MAX_PHOTO_PIXELS)) {
+      this.discard(kept.value);
+      return { ok: false, error: 'too_large' };
+    }
+    // From the end, so that the extension stays.
+    const name = Array.from(description.name).slice(-MAX_NAME_CHARACTERS).join('');
+    return { ok: true, value: { ...description, name, ...kept.value } };
+  }
+}

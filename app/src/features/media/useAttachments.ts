@@ -1,0 +1,55 @@
+import { MAX_ATTACHMENTS } from '@friends/core/chat/commands';
+import { useEffect, useMemo } from 'react';
+import { localFileOf } from '../../device/media/browser/files';
+import type { LocalFile, PickSource } from '../../device/media/services';
+import { useDevice } from '../../session/contexts';
+import { useSignal } from '../../session/useLive';
+import { showToast } from '../../ui/toast';
+import { wordError } from '../../wording/errors';
+import { useMedia } from './MediaProvider';
+import { type Picked, Tray } from './Tray';
+import { usePick } from './usePick';
+
+export interface PickedAttachments {
+  picked: readonly Picked[];
+  pick: (source: PickSource) => void;
+  /** For what is pasted or dropped in a browser. */
+  addFiles: (files: readonly File[]) => void;
+  remove: (entry: Picked) => void;
+  isOriginal: boolean;
+  setOriginal: (isOriginal: boolean) => void;
+  isPreparing: boolean;
+  send: Tray['send'];
+}
+
+export function useAttachments(): PickedAttachments {
+  const { media } = useDevice();
+  const { preparer } = useMedia();
+  const pick = usePick();
+  const tray = useMemo(
+    () => new Tray(preparer, media, ({ name }, error) => showToast(`${name}: ${wordError(error)}`)),
+    [media, preparer],
+  );
+  useEffect(() => () => tray.clear(), [tray]);
+  const picked = useSignal(tray.picked);
+  const isOriginal = useSignal(tray.isOriginal);
+  const room = (): number => MAX_ATTACHMENTS - tray.picked.value.length;
+
+  function add(files: readonly LocalFile[]): void {
+    const tooMany = files.slice(room());
+    tray.add(files.slice(0, room()));
+    for (const { uri } of tooMany) media.release(uri);
+    if (tooMany.length > 0) showToast(`A message holds ${MAX_ATTACHMENTS} files. Send the rest in another.`);
+  }
+
+  return {
+    picked,
+    pick: (source) => void pick(source, { limit: Math.max(1, room()) }).then(add),
+    addFiles: (files) => add(files.map(localFileOf)),
+    remove: (entry) => tray.remove(entry),
+    isOriginal,
+    setOriginal: (value) => tray.setOriginal(value),
+    isPreparing: picked.some(({ attachment }) => !attachment),
+    send: (run) => tray.send(run),
+  };
+}
