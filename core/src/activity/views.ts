@@ -23,17 +23,38 @@ export const activityThread = (groupId: string): Thread => ({
   parent: '',
 });
 
-/** Undefined if its subject is gone, or if it is of a type that only a newer app knows. */
-export function storyOf(reader: Reader, { space, data }: ActivityRow, me: PersonId): Story | undefined {
-  const groupId = homeOf(space);
+const NAMES_LISTED = 3;
+
+/** "Bo", "Bo, Cleo and you" or "Bo, Cleo and 4 others". */
+function listed(names: readonly string[]): string {
+  const first = names.slice(0, Math.min(names.length, NAMES_LISTED) - 1);
+  const last = names.length > NAMES_LISTED ? `${names.length - first.length} others` : names.at(-1);
+  return [first.join(', '), last].filter(Boolean).join(' and ');
+}
+
+/**
+ * Undefined if its subject is gone, or if it is of a type that only a newer app knows. `earlier` are rows
+ * of its type to tell in the same sentence, newest first.
+ */
+export function storyOf(
+  reader: Reader,
+  row: ActivityRow,
+  me: PersonId,
+  earlier: readonly ActivityRow[] = [],
+): Story | undefined {
+  const { type, actorId, subjectId } = row.data;
+  const groupId = homeOf(row.space);
+  const run = [row, ...earlier].reverse().map(({ data }) => data);
+  const subjects = [...new Set(run.flatMap((each) => each.subjectId ?? []))];
+  subjects.sort((a, b) => Number(a === me) - Number(b === me));
   const nameOf = (id: string): string =>
     id === me ? 'you' : personIn(reader, groupId, PersonId.parse(id)).name;
-  return TELLERS[data.type]?.({
+  return TELLERS[type]?.({
     reader,
     groupId,
-    actor: data.actorId === me ? 'You' : nameOf(data.actorId),
-    subjectId: data.subjectId ?? groupId,
-    count: data.count ?? 1,
-    nameOf,
+    actor: actorId === me ? 'You' : nameOf(actorId),
+    subjectId: subjectId ?? groupId,
+    count: run.reduce((sum, { count = 1 }) => sum + count, 0),
+    nameOf: (id) => (id === subjectId ? listed(subjects.map(nameOf)) : nameOf(id)),
   });
 }

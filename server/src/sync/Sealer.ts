@@ -26,8 +26,13 @@ export class Sealer {
     memoMethod: (wrapped) => createSecretKey(decrypt(this.serverKey, Buffer.from(wrapped, 'base64'), 'key')),
   });
 
-  constructor(serverKey: Buffer) {
+  constructor(serverKey: Uint8Array) {
     this.serverKey = createSecretKey(serverKey);
+  }
+
+  /** For a worker thread to make its own sealer. */
+  exportKey(): Uint8Array {
+    return this.serverKey.export();
   }
 
   newWrappedKey(): string {

@@ -1,5 +1,9 @@
+import type { InGroup } from '@friends/core/groups/access';
 import type { Screens } from '../../navigation/routes';
+import { ActivityScreen } from './ActivityScreen';
 
-export type ActivityRoutes = {};
+export type ActivityRoutes = { Activity: InGroup };
 
-export const activityScreens: Screens<keyof ActivityRoutes> = {};
+export const activityScreens: Screens<keyof ActivityRoutes> = {
+  Activity: { path: 'groups/:groupId/activity', title: 'Activity', Screen: ActivityScreen },
+};

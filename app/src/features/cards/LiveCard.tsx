@@ -17,14 +17,10 @@ export function LiveCard(props: LiveCardProps): ReactNode {
 }
 
 function KnownCard({ groupId, type, card, onLongPress }: LiveCardProps & { type: CardType }): ReactNode {
-  const { Card, icon, tool, words } = type;
-  const { kind, id } = card;
+  const { Card, kind, icon, tool, words } = type;
   const [group] = useGroupsWith(tool, groupId);
-  const isThere = useLive(
-    ({ view }) => view.has({ space: mainSpace(groupId), kind, id }),
-    [groupId, id, kind],
-  );
-  if (!isThere) return <CardNote icon={icon} text={words.gone} />;
+  const row = useLive(({ view }) => view.get(kind, mainSpace(groupId), card.id), [card.id, groupId, kind]);
+  if (!row) return <CardNote icon={icon} text={words.gone} />;
   if (!group) return <CardNote icon={icon} text={`${words.name} hidden: its tool is switched off`} />;
   return <Card group={group} card={card} onLongPress={onLongPress} />;
 }

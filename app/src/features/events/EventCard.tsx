@@ -74,6 +74,7 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
               </Text>
             ) : (
               <ChoicePills
+                isCompact
                 label={`Your answer to ${title}`}
                 options={ANSWERS}
                 value={myAnswer}

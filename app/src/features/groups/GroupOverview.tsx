@@ -5,7 +5,9 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
+import { LatestActivity } from '../activity/LatestActivity';
 import { ChatList } from '../chat/ChatList';
+import { PinnedMessages } from '../chat/PinnedMessages';
 import { useChats } from '../chat/useChats';
 import { ComingUp } from '../events/ComingUp';
 import { JoinRequests } from '../invites/JoinRequests';
@@ -22,6 +24,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
   return (
     <>
       <JoinRequests group={group} />
+      <PinnedMessages groupId={groupId} />
       {isAlone && (
         <Card>
           <EmptyState
@@ -44,6 +47,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
           <PeopleGrid label="People" people={members} />
         </Section>
       )}
+      <LatestActivity group={group} />
     </>
   );
 }

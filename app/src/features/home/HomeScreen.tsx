@@ -6,8 +6,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { ChatList } from '../chat/ChatList';
-import { useChats } from '../chat/useChats';
 import { ComingUp } from '../events/ComingUp';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
@@ -17,8 +15,7 @@ import { useEnterInvite } from '../invites/useEnterInvite';
 import { useSearchAction } from '../search/useSearchAction';
 import { DeletedGroups } from './DeletedGroups';
 import { GroupCards } from './GroupCards';
-
-const LATEST_LIMIT = 3;
+import { Latest } from './Latest';
 
 export function HomeScreen(): ReactNode {
   const session = useSession();
@@ -52,20 +49,10 @@ export function HomeScreen(): ReactNode {
             <GroupCards groups={groups} />
           </Section>
           <ComingUp />
-          <Latest />
+          <Latest groups={groups} />
         </>
       )}
       <DeletedGroups />
     </Screen>
-  );
-}
-
-function Latest(): ReactNode {
-  const chats = useChats().filter(({ latest }) => latest);
-  if (chats.length === 0) return null;
-  return (
-    <Section title="Latest">
-      <ChatList chats={chats.slice(0, LATEST_LIMIT)} />
-    </Section>
   );
 }

@@ -1,0 +1,90 @@
+import type { Call, Session } from '@friends/client/types';
+import type { ApiError } from '@friends/core/api/endpoint';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
+import type { MessageRow } from '@friends/core/chat/rows';
+import { chatSummaries, type ChatSummary, threadOf } from '@friends/core/chat/views';
+import { myGroupsWith } from '@friends/core/groups/views';
+import { parseQuery } from '@friends/core/search/match';
+import {
+  type Bookmark,
+  type Hit,
+  type Hits,
+  HITS_AT_ONCE,
+  searchMessagesEndpoint,
+} from '@friends/core/search/messages';
+import { fromTheNewest, scanMessages } from '@friends/core/search/scan';
+import type { SearchScope } from '@friends/core/search/scope';
+import { signal } from '@preact/signals-core';
+
+export interface SearchProgress {
+  hits: readonly Hit[];
+  status: 'searching' | 'hasMore' | 'complete';
+  /** Why the server could not search. The device's own messages were searched instead. */
+  failure?: ApiError;
+}
+
+export function chatsIn(
+  { view, personId, toolsOff }: Session,
+  { groupId, chatId }: SearchScope,
+): ChatSummary[] {
+  const groups = myGroupsWith('chat', view, personId, toolsOff.value).filter(
+    ({ id }) => id === (groupId ?? id),
+  );
+  return chatSummaries(view, groups, personId).filter((chat) => !chatId || chat.chatId === chatId);
+}
+
+/** One search through history, a page at a time: on the server, or on the device's disk once that fails. */
+export class MessageSearch {
+  readonly progress = signal<SearchProgress>({ hits: [], status: 'searching' });
+  private cursor: Bookmark[] | undefined;
+  private isStopped = false;
+
+  constructor(
+    private readonly session: Session,
+    private readonly call: Call,
+    private readonly asked: SearchScope & { text: string },
+  ) {}
+
+  /** Goes on until it has another page of hits, or has searched everything. */
+  async findMore(): Promise<void> {
+    this.isStopped = false;
+    this.update({ status: 'searching' });
+    for (let wanted = HITS_AT_ONCE; this.progress.peek().status === 'searching' && !this.isStopped;) {
+      const { hits, cursor } = (await this.askServer(wanted)) ?? (await this.scanDisk(wanted));
+      this.cursor = cursor;
+      wanted -= hits.length;
+      const status = cursor.length === 0 ? 'complete' : wanted > 0 ? 'searching' : 'hasMore';
+      this.update({ hits: [...this.progress.peek().hits, ...hits], status });
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  private async askServer(limit: number): Promise<Hits | undefined> {
+    if (this.session.connection.peek() === 'offline') this.update({ failure: 'unavailable' });
+    if (this.progress.peek().failure) return undefined;
+    const answer = await this.call(searchMessagesEndpoint, { ...this.asked, cursor: this.cursor, limit });
+    if (answer.ok) return answer.value;
+    this.update({ failure: answer.error });
+    return undefined;
+  }
+
+  private scanDisk(limit: number): Promise<Hits> {
+    // A disk that can't be read holds nothing to find.
+    const read = async (chat: ChatRef, sort: number, size: number): Promise<MessageRow[]> =>
+      (await this.session.readStored(threadOf(chat), { sort, id: '' }, size).catch(() => [])) as MessageRow[];
+    return scanMessages({
+      query: parseQuery(this.asked.text),
+      cursor: this.cursor ?? fromTheNewest(chatsIn(this.session, this.asked)),
+      limit,
+      read,
+      mustPause: () => this.isStopped,
+    });
+  }
+
+  private update(changes: Partial<SearchProgress>): void {
+    this.progress.value = { ...this.progress.peek(), ...changes };
+  }
+}

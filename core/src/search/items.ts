@@ -1,0 +1,37 @@
+import { findableChats } from '../chat/search';
+import { findableEvents } from '../events/search';
+import { findableGroups } from '../groups/search';
+import { shownTools } from '../groups/views';
+import { findablePeople } from '../people/search';
+import type { Findable, Item, Looking } from './findable';
+import { fold, matches, type Query } from './match';
+
+const FINDABLES: readonly Findable[] = [findableGroups, findableChats, findablePeople, findableEvents];
+
+export interface ItemList {
+  heading: string;
+  items: (Item & { foldedTitle: string; folded: string })[];
+}
+
+/** Everything that can be found, folded once so that each key typed only has to compare. */
+export function listItems(looking: Looking, toolsOff: readonly string[]): ItemList[] {
+  return FINDABLES.map((findable) => {
+    const { heading, tool } = findable;
+    const groups = looking.groups.filter((group) => !tool || shownTools(group, toolsOff).includes(tool));
+    const items = findable.list({ ...looking, groups }).map((item) => ({
+      ...item,
+      foldedTitle: fold(item.title),
+      folded: fold([item.title, ...(item.otherTexts ?? [])].join('\n')),
+    }));
+    return { heading, items };
+  });
+}
+
+/** The lists that hold a match. Within each, those that match by their title come first. */
+export function findItems(query: Query, lists: readonly ItemList[]): ItemList[] {
+  return lists.flatMap(({ heading, items }) => {
+    const found = items.filter(({ folded }) => matches(query, folded));
+    const byTitle = found.filter(({ foldedTitle }) => matches(query, foldedTitle));
+    return found.length > 0 ? { heading, items: [...new Set([...byTitle, ...found])] } : [];
+  });
+}

@@ -1,0 +1,55 @@
+/** The words that were typed, folded. */
+export type Query = readonly string[];
+
+/** Letters that Unicode does not take apart, as people type them on a keyboard without them. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+// Not every mark: in Hindi, Thai or Japanese one makes another word.
+const ACCENT = /[\u0300-\u036f]|[\u0591-\u05bd\u05bf\u05c1\u05c2]|[\u064b-\u065f\u0670]|\u0640/g;
+const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0e|\ufe0f|\p{EMod}/gu;
+const PUNCTUATION_AROUND = /^["'¿¡]+|["',.;!?。、]+$/g;
+
+/** Without the differences that nobody searches by: case, accents, width, skin tone and the shape of quotes. */
+export function fold(text: string): string {
+  if (!/[^\n -_a-~]/.test(text)) return text.toLowerCase();
+  return text
+    .replace(/[‘’‚‛ʼʻ′`´]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENT, '')
+    .replace(UNSEEN, '')
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    // A flag is two letters. Unless each is closed, two flags side by side hold a third.
+    .replace(/\p{RI}{2}/gu, '$&\u200b')
+    .normalize('NFC');
+}
+
+export function parseQuery(typed: string): Query {
+  const words = fold(typed).split(/\s+/).filter(Boolean);
+  return [...new Set(words.map((word) => word.replace(PUNCTUATION_AROUND, '') || word))];
+}
+
+/** Every word, anywhere: within a compound too, and in scripts that have no spaces. No words match nothing. */
+export const matches = (query: Query, folded: string): boolean =>
+  query.length > 0 && query.every((word) => folded.includes(word));
+
+/** Those of an item's other texts that show why it was found. */
+export const matchingParts = (query: Query, parts: readonly string[]): string[] =>
+  parts.filter((part) => {
+    const folded = fold(part);
+    return query.some((word) => folded.includes(word));
+  });

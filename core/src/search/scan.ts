@@ -1,0 +1,68 @@
+import type { ChatRef } from '../chat/readMarkers';
+import type { MessageRow } from '../chat/rows';
+import type { Query } from './match';
+import { type Bookmark, type Hit, hitOf, type Hits } from './messages';
+
+// A chat's reads grow while it stays the newest, so that little is read ahead of the others and dropped.
+const FIRST_READ = 16;
+const LARGEST_READ = 512;
+
+export interface Scan {
+  query: Query;
+  cursor: readonly Bookmark[];
+  /** The most hits to return. */
+  limit: number;
+  /** A chat's messages below a number, newest first. Fewer than `size` means that there are no more. */
+  read: (chat: ChatRef, before: number, size: number) => Promise<MessageRow[]>;
+  /** Asked before every read but the first. */
+  mustPause: () => boolean;
+}
+
+interface OpenChat {
+  place: Bookmark;
+  /** Read but not yet looked at, oldest first. */
+  ahead: MessageRow[];
+  /** How many to read next. 0 once the chat's start is reached. */
+  size: number;
+}
+
+export const fromTheNewest = (chats: readonly ChatRef[]): Bookmark[] =>
+  chats.map(({ groupId, chatId }) => ({
+    groupId,
+    chatId,
+    before: Number.MAX_SAFE_INTEGER,
+    at: Number.MAX_SAFE_INTEGER,
+  }));
+
+const oldestFirst = ({ place: a }: OpenChat, { place: b }: OpenChat): number =>
+  a.at - b.at || Number(a.chatId > b.chatId) - Number(a.chatId < b.chatId);
+
+/** Goes back in time through several chats at once: through the server's rows, or through a device's. */
+export async function scanMessages({ query, cursor, limit, read, mustPause }: Scan): Promise<Hits> {
+  const chats = cursor.map((place): OpenChat => ({ place: { ...place }, ahead: [], size: FIRST_READ }));
+  chats.sort(oldestFirst);
+  const hits: Hit[] = [];
+  let reads = 0;
+
+  for (let chat = chats.at(-1); chat && hits.length < limit; chat = chats.at(-1)) {
+    const { place } = chat;
+    const message = chat.ahead.pop();
+    if (message) {
+      const hit = hitOf(query, message);
+      if (hit) hits.push(hit);
+      place.before = message.sort;
+    } else {
+      if (reads++ > 0 && mustPause()) break;
+      chat.ahead = (await read(place, place.before, chat.size)).reverse();
+      chat.size = chat.ahead.length < chat.size ? 0 : Math.min(2 * chat.size, LARGEST_READ);
+    }
+    place.at = chat.ahead.at(-1)?.data.at ?? place.at;
+    chats.pop();
+    if (chat.ahead.length > 0 || chat.size > 0) putInOrder(chats, chat);
+  }
+  return { hits, cursor: chats.map(({ place }) => place) };
+}
+
+function putInOrder(chats: OpenChat[], chat: OpenChat): void {
+  chats.splice(chats.findLastIndex((other) => oldestFirst(other, chat) <= 0) + 1, 0, chat);
+}

@@ -1,0 +1,54 @@
+import { DINNER } from '@friends/dev/harness/circle';
+import { expect, test } from 'vitest';
+import { feedOf } from '../src/activity/feed';
+import { addToAlbum } from '../src/albums/commands';
+import { createEvent, deleteEvent } from '../src/events/commands';
+import { switchTool } from '../src/groups/groupCommands';
+import { groupOf } from '../src/groups/rows';
+import { DAY, MINUTE } from '../src/time/durations';
+import { NOW, setTable } from './table';
+
+const feedFor = ({ reader, groupId }, me, toolsOff = []) =>
+  feedOf(reader, groupOf(reader, groupId), me, toolsOff).map(({ sentence }) => sentence);
+
+test('people who join together share a line', () => {
+  const table = setTable();
+  expect(feedFor(table, table.ana)).toEqual(['Bo and Cleo joined', 'You created the group']);
+  table.admit('Dev');
+  expect(feedFor(table, table.bo)[0]).toBe('Cleo, Dev and you joined');
+  table.admit('Eli');
+  expect(feedFor(table, table.ana)[0]).toBe('Bo, Cleo and 2 others joined');
+});
+
+test('runs of photos are added up, and what is deleted or switched off is left out', () => {
+  const table = setTable();
+  const { run, newId, groupId, ana, bo, cleo } = table;
+  const eventId = newId();
+  function add(person, count, albumId, at) {
+    const items = Array.from({ length: count }, () => ({
+      itemId: newId(),
+      file: { id: `${person}_${newId()}`, type: 'photo', name: '', bytes: 1 },
+    }));
+    run(person, addToAlbum, { albumId, items }, at);
+  }
+  run(bo, createEvent, { eventId, details: DINNER });
+  add(bo, 1, groupId, NOW);
+  add(bo, 10, groupId, NOW + DAY);
+  add(cleo, 3, groupId, NOW + DAY);
+  add(bo, 4, eventId, NOW + DAY);
+  add(bo, 2, groupId, NOW + DAY + MINUTE);
+
+  const photos = [
+    'Bo added 12 photos',
+    'Bo added 4 photos to Dinner',
+    'Cleo added 3 photos',
+    'Bo added a photo',
+  ];
+  const start = ['Bo and Cleo joined', 'You created the group'];
+  expect(feedFor(table, ana)).toEqual([...photos, 'Bo planned Dinner', ...start]);
+  expect(feedFor(table, ana, ['photos'])).toEqual(['Bo planned Dinner', ...start]);
+  run(bo, deleteEvent, { eventId });
+  expect(feedFor(table, ana)).toEqual([...photos.toSpliced(1, 1), ...start]);
+  run(ana, switchTool, { tool: 'photos', on: false });
+  expect(feedFor(table, ana)).toEqual(start);
+});
