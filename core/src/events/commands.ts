@@ -19,6 +19,8 @@ export const createEvent = defineCommand({
   input: OfEvent.extend({ details: EventDetails }),
   ...inCalendar,
   run({ groupId, eventId, details }, tx) {
+    // The group's own album goes by the group's id, and would be deleted with such an event.
+    if (eventId === groupId) return 'already_exists';
     const occurrence = dateOf(details.time.start);
     tx.create(Event, mainSpace(groupId), {
       id: eventId,
