@@ -15,7 +15,7 @@ import type { NewsType, Wording } from './wording';
 
 const NEWS_TYPES: Record<string, NewsType> = { ...chatNews, ...activityNews, ...groupNews };
 
-// At four bytes a character, both fit twice into the 4 kB that a push holds, with room for the rest.
+// At three bytes a character, both fit twice into the 4 kB that a push holds, with room for the rest.
 const MAX_TITLE = 100;
 const MAX_BODY = 240;
 

@@ -1,19 +1,42 @@
+import type { Alert } from '@friends/core/notifications/alert';
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
 import escape from 'escape-html';
 import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
+import type { AlertInbox } from '../alertInbox';
 import type { CodeInbox, SentCode } from '../codeInbox';
 import { demoPeople } from '../demo/people';
 
-export function serveDevPage(http: FastifyInstance, inbox: CodeInbox): void {
-  http.get('/dev', (_request, reply) => reply.type('text/html; charset=utf-8').send(page(inbox.codes)));
+const ALERTS_LISTED = 50;
+
+type SentAlert = Alert & { to: string };
+
+export function serveDevPage(http: FastifyInstance, inbox: CodeInbox, alerts: AlertInbox, pool: Pool): void {
+  async function latestAlerts(): Promise<SentAlert[]> {
+    const { rows } = await pool.query('select person, coalesce(email, phone) as address from accounts');
+    const addresses = new Map<string, string>(rows.map(({ person, address }) => [person, address]));
+    return alerts.sent
+      .slice(-ALERTS_LISTED)
+      .reverse()
+      .map(({ alert }) => ({ to: addresses.get(alert.personId) ?? '', ...alert }));
+  }
+
+  http.get('/dev', async (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(page(inbox.codes, await latestAlerts())),
+  );
   http.get('/dev/codes', () => inbox.codes);
+  http.get('/dev/alerts', latestAlerts);
 }
 
-function page(codes: SentCode[]): string {
+function page(codes: SentCode[], alerts: SentAlert[]): string {
   const buttons = demoPeople.map(
     ({ name, email }) => `<button value="${escape(email)}">${escape(name)}</button>`,
   );
   const rows = codes.map(({ to, code }) => `<tr><td>${escape(to)}</td><td><b>${escape(code)}</b></td></tr>`);
+  const alertRows = alerts.map(
+    ({ to, title, body }) =>
+      `<tr><td>${escape(to)}</td><td><b>${escape(title)}</b><br>${escape(body)}</td></tr>`,
+  );
   return `<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -29,6 +52,8 @@ function page(codes: SentCode[]): string {
   <p role="alert"></p>
   <h2>Codes sent</h2>
   ${rows.length > 0 ? `<table>${rows.join('')}</table>` : '<p>None yet. Ask for one in the app, then reload this page.</p>'}
+  <h2>Notifications sent</h2>
+  ${alertRows.length > 0 ? `<table>${alertRows.join('')}</table>` : '<p>None yet. Turn them on in one person’s Settings, write to them as another, then reload this page.</p>'}
 </main>
 <script type="module">${SCRIPT}</script>`;
 }

@@ -40,7 +40,7 @@ async function serve(metroHost: string): Promise<Listening> {
     notifier: alerts,
   });
   alerts.deliverThrough(server.sockets);
-  serveDevPage(server.http, inbox);
+  serveDevPage(server.http, inbox, alerts, server.pool);
   await proxyToMetro(server.http, metroHost);
   const origin = await server.listen();
 

@@ -1,5 +1,22 @@
+import { z } from 'zod';
 import type { Environment } from '../settingTypes';
 
-export type PushSettings = object;
+const Push = z
+  .object({
+    PUSH_CONTACT: z
+      .string('a mailto: or https:// address at which push services can reach you')
+      .regex(/^(mailto:\S+@|https:\/\/)\S+$/)
+      .refine((address) => URL.canParse(address), 'a valid address, such as mailto:you@example.org')
+      .optional(),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    SMTP_FROM: z.string().default(''),
+  })
+  .transform((env) => ({
+    // The sender may have a name, as in `Friends <friends@example.org>`.
+    contact: env.PUSH_CONTACT ?? `mailto:${/<([^<>]+)>$/.exec(env.SMTP_FROM)?.[1] ?? env.SMTP_FROM}`,
+    expoAccessToken: env.EXPO_ACCESS_TOKEN,
+  }));
 
-export const readPushSettings = (_environment: Environment): PushSettings => ({});
+export type PushSettings = z.infer<typeof Push>;
+
+export const readPushSettings = ({ read }: Environment): PushSettings => read(Push);
