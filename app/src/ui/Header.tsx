@@ -1,11 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Button';
 import { IconButton } from './IconButton';
+import { overPicture } from './overPicture';
 import { Heading, Text } from './Text';
-import { type Hue, size, space, themedStyles, useTheme } from './theme';
+import { type Hue, size, space, type Theme, ThemeContext, themedStyles, themes, useTheme } from './theme';
 
 interface HeaderProps {
   title: string;
@@ -52,8 +55,34 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
   );
 }
 
-/** For a page about one thing, in its hue. */
-export function HeroHeader({ title, subtitle, onBack, actions, hue }: HeaderProps & { hue: Hue }): ReactNode {
+interface HeroProps extends HeaderProps {
+  hue: Hue;
+  /** A picture that fills the header. */
+  backdrop?: ReactNode;
+}
+
+const OVER_BACKDROP: Theme = {
+  ...themes.dark,
+  tint: () => ({ fill: overPicture.shade, ink: overPicture.ink }),
+};
+
+/** For a page about one thing, in its hue or over its picture. */
+export function HeroHeader({ backdrop, ...hero }: HeroProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isUnderStatusBar = useSafeAreaInsets().top > 0;
+  if (!backdrop) return <Hero {...hero} />;
+  return (
+    <View>
+      {backdrop}
+      {isFocused && isUnderStatusBar && <StatusBar style="light" />}
+      <ThemeContext value={OVER_BACKDROP}>
+        <Hero {...hero} />
+      </ThemeContext>
+    </View>
+  );
+}
+
+function Hero({ title, subtitle, onBack, actions, hue }: HeroProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { fill, ink } = useTheme().tint(hue);

@@ -8,11 +8,13 @@ interface ScreenProps {
   /** Stays in view below the content, such as a form's button. */
   footer?: ReactNode;
   onRefresh?: () => Promise<void>;
+  /** For a virtualised list, which must do its own scrolling. */
+  holdsList?: boolean;
   children: ReactNode;
 }
 
 /** A header above a scrolling column. */
-export function Screen({ header, footer, onRefresh, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, onRefresh, holdsList, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -27,17 +29,21 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps): Re
   return (
     <View style={[styles.screen, !header && { paddingTop: top }]}>
       {header}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, !footer && clearOfHomeBar]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.muted} />
-          )
-        }
-      >
-        {children}
-      </ScrollView>
+      {holdsList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content, !footer && clearOfHomeBar]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.muted} />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer ? <View style={[styles.column, styles.footer, clearOfHomeBar]}>{footer}</View> : null}
     </View>
   );

@@ -9,8 +9,8 @@ import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { WebAddress } from '../text';
 import { DAY } from '../time/durations';
-import { AlbumItem, AlbumLink, type AlbumRef } from './rows';
-import { albumTitle, linkOf, mayRemove } from './views';
+import { AlbumItem, AlbumLink, type AlbumRef, AlbumTally } from './rows';
+import { albumTitle, itemCount, linkOf, mayRemove } from './views';
 
 /** How many items one command adds or deletes. */
 export const MAX_ITEMS_AT_ONCE = 100;
@@ -24,11 +24,18 @@ function albumMembers(input: AlbumRef, tx: Transaction): Refusal | undefined {
 
 const inAlbums = { tool: 'photos', homes: groupHome, allow: albumMembers };
 
+function recount(tx: Transaction, { groupId, albumId }: AlbumRef, change: number): void {
+  const count = itemCount(tx, { groupId, albumId }) + change;
+  if (count > 0) tx.put(AlbumTally, mainSpace(groupId), { id: albumId, parent: albumId, data: { count } });
+  else tx.removeAll(AlbumTally, mainSpace(groupId), albumId);
+}
+
 const NewItem = z.object({
   itemId: Uuid,
   file: NewAttachment.extend({ type: z.enum(['photo', 'video']) }),
   takenAt: z.int().optional(),
 });
+export type NewItem = z.infer<typeof NewItem>;
 
 export const addToAlbum = defineCommand({
   name: 'addToAlbum',
@@ -45,6 +52,7 @@ export const addToAlbum = defineCommand({
         data: { file, addedBy: tx.actor, addedAt: tx.now },
       });
     }
+    recount(tx, { groupId, albumId }, items.length);
     recordActivity(tx, groupId, { type: 'photosAdded', subjectId: albumId, count: items.length });
   },
 });
@@ -55,11 +63,12 @@ export const deleteFromAlbum = defineCommand({
   input: InAlbum.extend({ itemIds: z.array(Uuid).min(1).max(MAX_ITEMS_AT_ONCE) }),
   ...inAlbums,
   run({ groupId, albumId, itemIds }, tx) {
-    const items = itemIds
+    const items = [...new Set(itemIds)]
       .flatMap((id) => tx.get(AlbumItem, mainSpace(groupId), id) ?? [])
       .filter(({ parent }) => parent === albumId);
     if (!items.every((item) => mayRemove(tx, item, tx.actor))) return 'not_allowed';
     for (const item of items) tx.remove(AlbumItem, item);
+    if (items.length > 0) recount(tx, { groupId, albumId }, -items.length);
   },
 });
 

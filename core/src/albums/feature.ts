@@ -1,8 +1,8 @@
 import type { Feature } from '../sync/model';
 import { addToAlbum, deleteFromAlbum, linkAlbum } from './commands';
-import { AlbumItem, AlbumLink } from './rows';
+import { AlbumItem, AlbumLink, AlbumTally } from './rows';
 
 export const albums: Feature = {
-  kinds: [AlbumItem, AlbumLink],
+  kinds: [AlbumItem, AlbumLink, AlbumTally],
   commands: [addToAlbum, deleteFromAlbum, linkAlbum],
 };

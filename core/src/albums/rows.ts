@@ -19,6 +19,12 @@ export const AlbumItem = defineKind({
 });
 export type AlbumItemRow = RowOf<typeof AlbumItem>;
 
+/**
+ * How many items an album holds, so that albums can be listed without loading them. Its id and its parent
+ * are the album's, and an empty album has none.
+ */
+export const AlbumTally = defineKind({ name: 'albumTally', schema: z.object({ count: z.int() }) });
+
 /** Where an album goes on outside the app. Its id and its parent are the album's. */
 export const AlbumLink = defineKind({
   name: 'albumLink',

@@ -5,7 +5,14 @@ import type { PersonId } from '../ids';
 import type { Row, Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
-import { AlbumItem, type AlbumItemRow, AlbumLink, type AlbumLinkRow, type AlbumRef } from './rows';
+import {
+  AlbumItem,
+  type AlbumItemRow,
+  AlbumLink,
+  type AlbumLinkRow,
+  type AlbumRef,
+  AlbumTally,
+} from './rows';
 
 export function albumThread({ groupId, albumId }: AlbumRef): Thread {
   return { space: mainSpace(groupId), kind: AlbumItem.name, parent: albumId };
@@ -21,6 +28,30 @@ export function albumTitle(reader: Reader, { groupId, albumId }: AlbumRef): stri
 /** Those that the device has loaded, the latest taken first. */
 export function itemsOf(reader: Reader, { groupId, albumId }: AlbumRef): AlbumItemRow[] {
   return reader.list(AlbumItem, mainSpace(groupId), albumId).reverse();
+}
+
+/** Loaded or not. */
+export function itemCount(reader: Reader, { groupId, albumId }: AlbumRef): number {
+  return reader.get(AlbumTally, mainSpace(groupId), albumId)?.data.count ?? 0;
+}
+
+export interface EventAlbum extends AlbumRef {
+  title: string;
+  count: number;
+}
+
+/** Those that hold something, the latest event first. */
+export function eventAlbums(reader: Reader, groupId: string): EventAlbum[] {
+  return reader
+    .list(AlbumTally, mainSpace(groupId))
+    .flatMap(({ id }) => eventOf(reader, groupId, id) ?? [])
+    .sort((a, b) => b.data.time.start.localeCompare(a.data.time.start))
+    .map(({ id: albumId, data }) => ({
+      groupId,
+      albumId,
+      title: data.title,
+      count: itemCount(reader, { groupId, albumId }),
+    }));
 }
 
 export function linkOf(reader: Reader, { groupId, albumId }: AlbumRef): AlbumLinkRow | undefined {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AlbumItem, AlbumLink } from '../albums/rows';
+import { AlbumItem, AlbumLink, AlbumTally } from '../albums/rows';
 import { PersonId } from '../ids';
 import { defineKind, type RowOf } from '../sync/row';
 import { optionalText, requiredText } from '../text';
@@ -42,6 +42,6 @@ export const Event = defineKind({
     organiserId: PersonId,
     cancelled: z.boolean(),
   }),
-  children: [Rsvp, AlbumItem, AlbumLink],
+  children: [Rsvp, AlbumItem, AlbumLink, AlbumTally],
 });
 export type EventRow = RowOf<typeof Event>;

@@ -10,12 +10,14 @@ import { HeroHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { countedPeople } from '../../wording/counts';
+import { Picture } from '../media/Picture';
+import { useSearchAction } from '../search/useSearchAction';
 import { PURPOSES, TOOLS } from './emblems';
 import { GroupOverview } from './GroupOverview';
 import { TOOL_TABS } from './toolTabs';
 import { type OfGroup, useGroup, useMayInvite, useMembers, useTools } from './useGroups';
 
-const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview };
+const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview, holdsList: false };
 
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
   const go = useGo();
@@ -46,26 +48,30 @@ export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactN
   const groupId = group.id;
   const members = useMembers(groupId);
   const mayInvite = useMayInvite(groupId);
+  const search = useSearchAction({ groupId });
   const tools = useTools(group);
   const purpose = PURPOSES[group.data.purpose];
-  const toolTabs = TOOL_TABS.filter(({ tool }) => tools.includes(tool)).map(({ tool, path, Content }) => ({
+  const toolTabs = TOOL_TABS.filter(({ tool }) => tools.includes(tool)).map(({ tool, path, ...rest }) => ({
     value: path,
     label: TOOLS[tool].label,
-    Content,
+    ...rest,
   }));
   const shown = toolTabs.find(({ value }) => value === tab) ?? OVERVIEW;
 
   return (
     <Screen
+      holdsList={shown.holdsList}
       onRefresh={() => session.refresh()}
       header={
         <>
           <HeroHeader
             hue={purpose.hue}
+            backdrop={group.data.cover && <Picture attachment={group.data.cover} version="view" isQuiet />}
             title={group.data.name}
             subtitle={`${purpose.label} · ${countedPeople(members.length)}`}
             onBack={onBack}
             actions={[
+              search,
               mayInvite && {
                 label: 'Invite people',
                 icon: UserPlus,

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
+import { GroupPhotos } from '../albums/GroupPhotos';
 import { GroupChats } from '../chat/GroupChats';
 import { GroupCalendar } from '../events/GroupCalendar';
 import { TOOLS } from './emblems';
@@ -10,6 +11,7 @@ interface ToolTab {
   /** Its part of the address. */
   path: string;
   Content: ComponentType<OfGroup>;
+  holdsList?: boolean;
 }
 
 /** The group page's tabs after Overview. Each has a switch in the group's settings. */
@@ -17,7 +19,7 @@ export const TOOL_TABS: readonly ToolTab[] = [
   { tool: 'chat', path: 'chats', Content: GroupChats },
   { tool: 'calendar', path: 'calendar', Content: GroupCalendar },
   { tool: 'tasks', path: 'tasks', Content: GroupTasks },
-  { tool: 'photos', path: 'photos', Content: GroupPhotos },
+  { tool: 'photos', path: 'photos', Content: GroupPhotos, holdsList: true },
 ];
 
 function GroupTasks(): ReactNode {
@@ -26,16 +28,6 @@ function GroupTasks(): ReactNode {
       emblems={[TOOLS.tasks]}
       title="No tasks yet"
       body="This is where the group will share out what needs doing. Tasks aren’t available in this version."
-    />
-  );
-}
-
-function GroupPhotos(): ReactNode {
-  return (
-    <EmptyState
-      emblems={[TOOLS.photos]}
-      title="No photos yet"
-      body="This is where the group’s album will be. Photos aren’t available in this version."
     />
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { Badge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
-import { radius, space, themedStyles } from '../../ui/theme';
+import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { Touchable } from '../../ui/Touchable';
 import { useIsWide } from '../../ui/useIsWide';
@@ -12,6 +12,7 @@ import { countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
 import { PURPOSES } from '../groups/emblems';
 import { type OfGroup, useMembers } from '../groups/useGroups';
+import { Picture } from '../media/Picture';
 
 /** A strip to swipe on a phone. In a wide window they wrap, since a mouse can't swipe. */
 export function GroupCards({ groups }: { groups: readonly GroupRow[] }): ReactNode {
@@ -40,14 +41,20 @@ function GroupCard({ group }: OfGroup): ReactNode {
   const go = useGo();
   const unread = useUnreadCount(group.id);
   const people = countedPeople(useMembers(group.id).length);
-  const { name, purpose } = group.data;
+  const { name, purpose, cover } = group.data;
   return (
     <Touchable
       aria-label={`${name}, ${people}${unread > 0 ? `, ${unread} unread` : ''}`}
       onPress={() => go.to('Group', { groupId: group.id })}
       style={styles.card}
     >
-      <Tile emblem={PURPOSES[purpose]} />
+      {cover ? (
+        <View style={styles.cover}>
+          <Picture attachment={cover} version="thumb" isQuiet />
+        </View>
+      ) : (
+        <Tile emblem={PURPOSES[purpose]} />
+      )}
       <Text variant="row" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
@@ -75,6 +82,16 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
     outlineOffset: -2,
+  },
+  // Ends where the tile would, so that names line up across cards.
+  cover: {
+    height: space.md + size.tile,
+    marginTop: -space.md,
+    marginHorizontal: -space.md,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
+    backgroundColor: colors.sunken,
   },
   name: { marginTop: space.sm },
   badge: { position: 'absolute', top: space.md, end: space.md },

@@ -10,8 +10,8 @@ import { NOUNS } from './wording';
 
 export const SAVING_NEEDS_SERVER = 'You’re offline. Save it when you’re back online.';
 
-/** Returns a function that saves the originals to the device, one after another. */
-export function useSaveFiles(): (files: readonly Attachment[]) => void {
+/** Returns a function that saves the originals to the device, one after another, and says if it began. */
+export function useSaveFiles(): (files: readonly Attachment[]) => boolean {
   const session = useSession();
   const { media } = useDevice();
   const { chores } = useMedia();
@@ -46,7 +46,9 @@ export function useSaveFiles(): (files: readonly Attachment[]) => void {
 
   return (files) => {
     const needsServer = files.some(({ state }) => state === 'ready');
-    if (needsServer && session.connection.value === 'offline') showToast(SAVING_NEEDS_SERVER);
+    const isStuck = needsServer && session.connection.value === 'offline';
+    if (isStuck) showToast(SAVING_NEEDS_SERVER);
     else void saveAll(files);
+    return !isStuck;
   };
 }

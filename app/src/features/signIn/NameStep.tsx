@@ -1,18 +1,27 @@
-import { setName } from '@friends/core/people/commands';
-import type { ReactNode } from 'react';
+import { setAvatar, setName } from '@friends/core/people/commands';
+import { type ReactNode, useState } from 'react';
 import { useSave } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
+import { useMedia } from '../media/MediaProvider';
+import type { NewPicture } from '../media/preparePicture';
+import { AvatarField } from './AvatarField';
 import { StepTitle } from './WelcomeFrame';
 
 export function NameStep(): ReactNode {
   const save = useSave();
+  const { preparer } = useMedia();
+  const [avatar, setPicture] = useState<NewPicture>();
   const form = useForm({
     schema: setName.input,
     initial: { name: '' },
-    onSubmit: (input) => save(setName, input),
+    onSubmit(input) {
+      const failure = save(setName, input) ?? (avatar && save(setAvatar, { avatar }));
+      if (avatar && !failure) preparer.start(avatar);
+      return failure;
+    },
   });
   return (
     <>
@@ -20,6 +29,7 @@ export function NameStep(): ReactNode {
         title="What do friends call you?"
         body="People in your groups see this name, and never your e-mail address or number."
       />
+      <AvatarField name={form.field('name').value} avatar={avatar} onChange={setPicture} />
       <TextField
         label="Your name"
         {...form.field('name')}

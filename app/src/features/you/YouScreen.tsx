@@ -5,7 +5,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { TitleHeader } from '../../ui/Header';
@@ -15,17 +14,19 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { useEnterInvite } from '../invites/useEnterInvite';
-import { useChangeName, useMe } from './useMe';
+import { AvatarButton } from './AvatarButton';
+import { useChangeAvatar, useChangeName, useMe } from './useMe';
 
 export function YouScreen(): ReactNode {
   const go = useGo();
   const me = useMe();
   const changeName = useChangeName();
+  const changeAvatar = useChangeAvatar();
   const enterInvite = useEnterInvite();
   return (
     <Screen header={<TitleHeader title="You" />}>
       <View style={styles.profile}>
-        <Avatar person={me} size={88} />
+        <AvatarButton person={me} onPress={changeAvatar} />
         <Text variant="title" centered style={styles.name}>
           {me.name}
         </Text>

@@ -1,4 +1,4 @@
-import { editGroup, switchTool } from '@friends/core/groups/groupCommands';
+import { editGroup, setCover, switchTool } from '@friends/core/groups/groupCommands';
 import { GroupName } from '@friends/core/groups/rows';
 import { Purpose } from '@friends/core/groups/tools';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,6 +12,8 @@ import { Chevron, Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { Tile } from '../../../ui/Tile';
+import { Picture } from '../../media/Picture';
+import { useChangePicture } from '../../media/useChangePicture';
 import { PURPOSES, TOOLS } from '../emblems';
 import { TOOL_TABS } from '../toolTabs';
 import type { OfGroup } from '../useGroups';
@@ -21,6 +23,12 @@ export function About({ group: { id: groupId, data } }: OfGroup): ReactNode {
   const save = useSave();
   const show = useDialog();
   const current = PURPOSES[data.purpose];
+  const changeCover = useChangePicture({
+    title: 'Cover photo',
+    purpose: 'cover',
+    isFilled: Boolean(data.cover),
+    set: (cover) => run(setCover, { groupId, cover }),
+  });
 
   function rename(): void {
     show({
@@ -61,6 +69,17 @@ export function About({ group: { id: groupId, data } }: OfGroup): ReactNode {
         leading={<Tile emblem={current} />}
         trailing={<Chevron />}
         onPress={choosePurpose}
+      />
+      <Row
+        title="Cover photo"
+        detail={data.cover ? 'Shown on the group’s page and on Home' : 'None yet'}
+        leading={
+          <Tile emblem={{ icon: TOOLS.photos.icon, hue: current.hue }}>
+            {data.cover && <Picture attachment={data.cover} version="thumb" isQuiet />}
+          </Tile>
+        }
+        trailing={<Chevron />}
+        onPress={changeCover}
       />
     </Card>
   );

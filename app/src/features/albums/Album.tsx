@@ -1,0 +1,126 @@
+import type { History } from '@friends/client/types';
+import type { AlbumRef } from '@friends/core/albums/rows';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { EmptyState, Loading } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { size, space } from '../../ui/theme';
+import { TOOLS } from '../groups/emblems';
+import { AlbumGrid } from './AlbumGrid';
+import { LinkedAlbum } from './LinkedAlbum';
+import { SelectionBar } from './SelectionBar';
+import { useAddToAlbum } from './useAddToAlbum';
+import { useAlbumItems } from './useAlbum';
+import { useAlbumMenu } from './useAlbumMenu';
+import { countedItems } from './wording';
+
+/** An album's tools and grid. It scrolls by itself, with `children` above the photos. */
+export function Album({ children, ...album }: AlbumRef & { children?: ReactNode }): ReactNode {
+  const { items, count, history, loadOlder } = useAlbumItems(album);
+  const add = useAddToAlbum(album);
+  const showMenu = useAlbumMenu(album);
+  const [selected, setSelected] = useState<ReadonlySet<string>>();
+  const toggle = useCallback((itemId: string) => {
+    setSelected((before) => {
+      const after = new Set(before);
+      if (!after.delete(itemId)) after.add(itemId);
+      return after;
+    });
+  }, []);
+
+  // A list without rows never reaches its end.
+  const needsItems = items.length === 0 && history === 'hasOlder';
+  useEffect(() => {
+    if (needsItems) loadOlder();
+  }, [loadOlder, needsItems]);
+
+  return (
+    <>
+      <View style={styles.bar}>
+        {selected ? (
+          <SelectionBar
+            album={album}
+            items={items.filter(({ id }) => selected.has(id))}
+            onDone={() => setSelected(undefined)}
+          />
+        ) : (
+          <>
+            <Text color="muted" numberOfLines={1} style={styles.count}>
+              {count > 0 ? countedItems(count) : ''}
+            </Text>
+            {count > 0 && <Chip label="Select" onPress={() => setSelected(new Set())} />}
+            <IconButton label="Album options" icon={Ellipsis} onPress={showMenu} />
+            {count > 0 && (
+              <IconButton
+                label="Add photos"
+                icon={ImagePlus}
+                variant="primary"
+                onPress={() => add('library')}
+              />
+            )}
+          </>
+        )}
+      </View>
+      <AlbumGrid
+        items={items}
+        period={album.albumId === album.groupId ? 'month' : 'day'}
+        selected={selected}
+        onToggle={toggle}
+        onEndReached={() => history === 'hasOlder' && loadOlder()}
+        header={
+          <View style={styles.header}>
+            <LinkedAlbum {...album} />
+            {children}
+          </View>
+        }
+        footer={
+          count > 0 ? (
+            <Older history={history} onRetry={loadOlder} />
+          ) : (
+            <EmptyState
+              emblems={[TOOLS.photos]}
+              title="No photos yet"
+              body="Everyone’s photos and videos come together here, in the order they were taken."
+            >
+              <Button label="Add photos" icon={ImagePlus} onPress={() => add('library')} />
+            </EmptyState>
+          )
+        }
+      />
+    </>
+  );
+}
+
+function Older({ history, onRetry }: { history: History; onRetry: () => void }): ReactNode {
+  if (history === 'complete') return null;
+  if (history !== 'failed') return <Loading />;
+  return (
+    <View style={styles.failed}>
+      <Text color="muted" centered>
+        Older photos need a connection.
+      </Text>
+      <Chip label="Try again" onPress={onRetry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '100%',
+    maxWidth: size.column,
+    minHeight: size.row,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+  },
+  count: { flex: 1 },
+  header: { gap: space.md, paddingHorizontal: space.gutter },
+  failed: { alignItems: 'center', padding: space.gutter },
+});

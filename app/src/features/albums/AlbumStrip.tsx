@@ -1,0 +1,64 @@
+import type { AlbumRef } from '@friends/core/albums/rows';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { Icon } from '../../ui/Icon';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { AlbumTile } from './AlbumTile';
+import { useAddToAlbum } from './useAddToAlbum';
+import { useAlbumItems, useAlbumTitle } from './useAlbum';
+
+/** As many as fit the widest column. */
+const LATEST = 6;
+
+/** An album's latest photos, and a way to add more. Nothing while the photos tool is off. */
+export function AlbumStrip(album: AlbumRef): ReactNode {
+  const styles = useStyles();
+  const go = useGo();
+  const add = useAddToAlbum(album);
+  const { items, count } = useAlbumItems(album);
+  if (useAlbumTitle(album) === undefined) return null;
+
+  const addTile = (
+    <Touchable aria-label="Add photos" onPress={() => add('library')} style={[styles.tile, styles.add]}>
+      <Icon glyph={ImagePlus} size={24} />
+    </Touchable>
+  );
+  return (
+    <Section title="Photos" action={{ label: 'Album', onPress: () => go.to('Album', album) }}>
+      {count === 0 ? (
+        <View style={styles.empty}>
+          {addTile}
+          <Text color="muted" style={styles.invitation}>
+            Add the first photo. Everyone in the group can see it and add theirs.
+          </Text>
+        </View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.bleed}
+          contentContainerStyle={styles.strip}
+        >
+          {addTile}
+          {items.slice(0, LATEST).map((item) => (
+            <AlbumTile key={item.id} item={item} style={styles.tile} />
+          ))}
+        </ScrollView>
+      )}
+    </Section>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: { width: 84, height: 84, borderRadius: radius.tile, outlineOffset: -2 },
+  add: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.sunken },
+  empty: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  invitation: { flex: 1 },
+  bleed: { marginHorizontal: -space.gutter },
+  strip: { gap: space.sm, paddingHorizontal: space.gutter },
+}));

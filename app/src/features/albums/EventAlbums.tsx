@@ -1,0 +1,124 @@
+import { type EventAlbum, eventAlbums, itemsOf } from '@friends/core/albums/views';
+import type { InGroup } from '@friends/core/groups/access';
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Missing } from '../../navigation/Missing';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useLive } from '../../session/useLive';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Chevron, Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { radius, size, space, themedStyles } from '../../ui/theme';
+import { Tile } from '../../ui/Tile';
+import { Touchable } from '../../ui/Touchable';
+import { TOOLS } from '../groups/emblems';
+import { Picture } from '../media/Picture';
+import { useAlbumTitle } from './useAlbum';
+import { countedItems } from './wording';
+
+const ON_THE_SHELF = 3;
+
+const useEventAlbums = (groupId: string): EventAlbum[] =>
+  useLive(({ view }) => eventAlbums(view, groupId), [groupId]);
+
+/** The latest few, with a way to the rest. */
+export function EventAlbumShelf({ groupId }: InGroup): ReactNode {
+  const styles = useStyles();
+  const go = useGo();
+  const albums = useEventAlbums(groupId);
+  if (albums.length === 0) return null;
+  const toAll = { label: `All ${albums.length}`, onPress: () => go.to('EventAlbums', { groupId }) };
+  return (
+    <Section title="Event albums" action={albums.length > ON_THE_SHELF ? toAll : undefined}>
+      <View style={styles.shelf}>
+        {albums.slice(0, ON_THE_SHELF).map((album) => (
+          <Touchable
+            key={album.albumId}
+            onPress={() => go.to('Album', { groupId, albumId: album.albumId })}
+            style={styles.card}
+          >
+            <View style={styles.cover}>
+              <LatestPhoto {...album} />
+            </View>
+            <Text weight="semibold" numberOfLines={1}>
+              {album.title}
+            </Text>
+            <Text variant="detail" color="muted">
+              {countedItems(album.count)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function EventAlbumsScreen({ route }: ScreenProps<'EventAlbums'>): ReactNode {
+  const { groupId } = route.params;
+  const styles = useStyles();
+  const go = useGo();
+  const { bottom } = useSafeAreaInsets();
+  const groupName = useAlbumTitle({ groupId, albumId: groupId });
+  const albums = useEventAlbums(groupId);
+  if (!groupName) return <Missing what="album" groupId={groupId} tool="photos" />;
+  return (
+    <Screen holdsList header={<Header title="Event albums" subtitle={groupName} onBack={go.back} />}>
+      <LegendList
+        data={albums}
+        keyExtractor={({ albumId }) => albumId}
+        recycleItems
+        renderItem={({ item: album }) => (
+          <View style={styles.row}>
+            <Row
+              title={album.title}
+              detail={countedItems(album.count)}
+              maxLines={1}
+              leading={
+                <Tile emblem={TOOLS.photos} size={56}>
+                  <LatestPhoto {...album} />
+                </Tile>
+              }
+              trailing={<Chevron />}
+              onPress={() => go.to('Album', { groupId, albumId: album.albumId })}
+            />
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            emblems={[TOOLS.photos]}
+            title="No event has photos yet"
+            body="Open an event to add the first."
+          />
+        }
+        contentContainerStyle={{ paddingBottom: bottom }}
+        style={styles.list}
+      />
+    </Screen>
+  );
+}
+
+/** Reading it opens the album's thread, so draw it only for albums on the screen. */
+function LatestPhoto({ groupId, albumId }: EventAlbum): ReactNode {
+  const file = useLive(({ view }) => itemsOf(view, { groupId, albumId })[0]?.data.file, [albumId, groupId]);
+  return file && <Picture attachment={file} version="thumb" isQuiet />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  shelf: { flexDirection: 'row', marginHorizontal: -space.xs },
+  card: { width: `${100 / ON_THE_SHELF}%`, paddingHorizontal: space.xs, borderRadius: radius.tile },
+  cover: {
+    aspectRatio: 3 / 2,
+    marginBottom: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colors.sunken,
+  },
+  list: { flex: 1 },
+  row: { width: '100%', maxWidth: size.column, marginHorizontal: 'auto', paddingHorizontal: space.xs },
+}));

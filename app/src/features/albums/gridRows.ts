@@ -1,0 +1,35 @@
+import type { AlbumItemRow } from '@friends/core/albums/rows';
+import { dateOf, toInstant, toLocalTime } from '@friends/core/time/localTime';
+
+export type Period = 'day' | 'month';
+
+export type GridRow =
+  | { type: 'heading'; key: string; at: number }
+  | { type: 'tiles'; key: string; items: AlbumItemRow[] };
+
+function startOf(period: Period, at: number, zone: string): number {
+  const date = dateOf(toLocalTime(at, zone));
+  return toInstant(`${period === 'day' ? date : `${date.slice(0, 7)}-01`}T00:00`, zone);
+}
+
+/** Lays out items, the latest first, under a heading for each day or month. */
+export function gridRows(
+  items: readonly AlbumItemRow[],
+  columns: number,
+  period: Period,
+  zone: string,
+): GridRow[] {
+  const rows: GridRow[] = [];
+  // Zone arithmetic is slow, so it is done once for each heading and not for each photo.
+  let periodStart = Infinity;
+  for (const item of items) {
+    if (item.sort < periodStart) {
+      periodStart = startOf(period, item.sort, zone);
+      rows.push({ type: 'heading', key: String(periodStart), at: item.sort });
+    }
+    const last = rows.at(-1);
+    if (last?.type === 'tiles' && last.items.length < columns) last.items.push(item);
+    else rows.push({ type: 'tiles', key: item.id, items: [item] });
+  }
+  return rows;
+}

@@ -1,0 +1,58 @@
+import { addToAlbum, MAX_ITEMS_AT_ONCE, type NewItem } from '@friends/core/albums/commands';
+import type { AlbumRef } from '@friends/core/albums/rows';
+import type { LocalFile } from '../../device/media/services';
+import { useClient, useDevice } from '../../session/contexts';
+import { useRun } from '../../session/useRun';
+import { showToast } from '../../ui/toast';
+import { wordError } from '../../wording/errors';
+import { useMedia } from '../media/MediaProvider';
+import { type Quality, typeOf } from '../media/Preparer';
+import { usePick } from '../media/usePick';
+import { inBatches } from './inBatches';
+
+/** Returns a function that opens a picker and adds what is picked, also if the screen is left meanwhile. */
+export function useAddToAlbum(album: AlbumRef): (source: 'library' | 'camera', quality?: Quality) => void {
+  const { media } = useDevice();
+  const { preparer, chores } = useMedia();
+  const client = useClient();
+  const pick = usePick();
+  const run = useRun();
+
+  /** Or words for why it is left out. */
+  async function itemOf(file: LocalFile, quality: Quality): Promise<NewItem | string> {
+    const type = typeOf(file);
+    if (type !== 'photo' && type !== 'video') return `${file.name}: An album takes only photos and videos.`;
+    const prepared = await preparer.prepare(file, quality);
+    if (!prepared.ok) return `${file.name}: ${wordError(prepared.error)}`;
+    return {
+      itemId: client.newId(),
+      file: { ...prepared.value, type },
+      takenAt: await preparer.takenAt(file),
+    };
+  }
+
+  async function add(files: readonly LocalFile[], quality: Quality): Promise<void> {
+    const outcomes = await chores.run('Preparing', files.length, (step) =>
+      Promise.all(
+        files.map((file) =>
+          itemOf(file, quality).finally(() => {
+            media.release(file.uri);
+            step();
+          }),
+        ),
+      ),
+    );
+    // Together, so that the others get one alert and not one for each photo.
+    for (const items of inBatches(outcomes.filter((outcome) => typeof outcome !== 'string'))) {
+      const isAdded = run(addToAlbum, { ...album, items });
+      for (const { file } of items)
+        if (isAdded) preparer.start(file);
+        else preparer.discard(file);
+    }
+    const [reason, ...more] = outcomes.filter((outcome) => typeof outcome === 'string');
+    if (reason) showToast(more.length > 0 ? `${more.length + 1} files weren’t added. ${reason}` : reason);
+  }
+
+  return (source, quality = 'standard') =>
+    void pick(source, { limit: MAX_ITEMS_AT_ONCE }).then((files) => add(files, quality));
+}
