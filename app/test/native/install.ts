@@ -5,6 +5,7 @@ import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
 import { fileModules } from './files';
 import { imitateHermes } from './hermes';
+import { mediaModules } from './media';
 import { ExpoFetchModule, installNetwork } from './network';
 import { notificationModules } from './notifications';
 import { ExpoSecureStore } from './secureStore';
@@ -30,6 +31,7 @@ const working = {
   ExpoSecureStore,
   ExpoSQLite,
   ...fileModules,
+  ...mediaModules,
   ...notificationModules,
 };
 const core = require('expo-modules-core');

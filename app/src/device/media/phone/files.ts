@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { type Download, PermissionDenied } from '../services';
@@ -17,7 +17,7 @@ function safeName(name: string): string {
 export async function readBytes(uri: string, start: number, length: number): Promise<Uint8Array> {
   const file = new File(uri);
   if (start >= file.size) return new Uint8Array();
-  const handle = file.open();
+  const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = start;
     return handle.readBytes(Math.min(length, file.size - start));
