@@ -38,6 +38,7 @@ export default defineConfig({
         // Nothing leaves the machine. `plain.test` is loopback as a browser treats another device's address.
         '--host-resolver-rules=MAP plain.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
         '--no-proxy-server',
+        '--use-fake-device-for-media-stream',
       ],
     },
   },

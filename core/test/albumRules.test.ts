@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { Activity } from '../src/activity/rows';
 import { storyOf } from '../src/activity/views';
-import { addToAlbum, linkAlbum } from '../src/albums/commands';
-import { itemsOf } from '../src/albums/views';
+import { addToAlbum, deleteFromAlbum, linkAlbum } from '../src/albums/commands';
+import { PastedLink } from '../src/albums/pastedLink';
+import { eventAlbums, itemCount, itemsOf } from '../src/albums/views';
 import { createEvent, deleteEvent } from '../src/events/commands';
 import { model } from '../src/features';
 import { mainSpace } from '../src/sync/space';
@@ -73,4 +74,42 @@ test('activity is worded for its reader, and says nothing of an event once that 
   run(ana, deleteEvent, { eventId });
   expect(told()).toEqual(opening);
   expect(add({ late: NOW }, eventId).refusal).toBe('not_found');
+});
+
+test('an event’s album is listed with its count for as long as it holds something', () => {
+  const { run, add, reader, newId, groupId, ana, bo } = setAlbum();
+  const plan = (title, start) => {
+    const eventId = newId();
+    const time = { start, end: null, zone: 'Europe/Amsterdam' };
+    run(ana, createEvent, { eventId, details: { title, time, placeName: '', description: '' } });
+    return eventId;
+  };
+  const [walk, tacos] = [plan('Walk', '2027-08-01T10:00'), plan('Tacos', '2027-07-06T19:00')];
+  plan('No photos', '2027-09-01T10:00');
+  add({ a: NOW, b: NOW }, tacos);
+  add({ c: NOW }, walk);
+  add({ d: NOW });
+  const listed = () => eventAlbums(reader, groupId).map(({ title, count }) => `${title} ${count}`);
+  expect(listed()).toEqual(['Walk 1', 'Tacos 2']);
+
+  const [first, second] = itemsOf(reader, { groupId, albumId: tacos }).map(({ id }) => id);
+  run(bo, deleteFromAlbum, { albumId: tacos, itemIds: [first, first, newId()] });
+  expect(listed()).toEqual(['Walk 1', 'Tacos 1']);
+  run(bo, deleteFromAlbum, { albumId: tacos, itemIds: [first, second] });
+  expect(listed()).toEqual(['Walk 1']);
+  run(ana, deleteEvent, { eventId: walk });
+  expect(itemCount(reader, { groupId, albumId: walk })).toBe(0);
+});
+
+test.each([
+  ['photos.app.goo.gl/Ab3', 'https://photos.app.goo.gl/Ab3'],
+  [' \u200bwww.icloud.com/sharedalbum/#B0a \n', 'https://www.icloud.com/sharedalbum/#B0a'],
+  ['Look at Lisbon! https://photos.app.goo.gl/Ab3.', 'https://photos.app.goo.gl/Ab3'],
+  ['<https://nas.example:5001/a?k=1>', 'https://nas.example:5001/a?k=1'],
+  ['https://example.com/Lisbon_(2027)', 'https://example.com/Lisbon_(2027)'],
+  ['javascript:alert(document.cookie)', undefined],
+  ['ana@example.com', undefined],
+  ['our album', undefined],
+])('the pasted link %j is %s', (pasted, url) => {
+  expect(PastedLink.safeParse(pasted).data).toBe(url);
 });

@@ -5,6 +5,7 @@ const BARE_ADDRESS = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+(:\d+)?([/?#]|$)/u;
 
 function addressIn(pasted: string): string {
   const text = pasted.replaceAll(/\p{Cf}/gu, '').trim();
+  if (WebAddress.safeParse(text).success) return text;
   if (BARE_ADDRESS.test(text)) return `https://${text}`;
   return /https?:\/\/[^\s<>"]*[^\s<>".,!)]/i.exec(text)?.[0] ?? text;
 }
