@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { react, sendMessage } from '@friends/core/chat/commands';
+import { pinMessage } from '@friends/core/chat/pins';
 import { createEvent } from '@friends/core/events/commands';
 import { DINNER, makeGroup, say } from '@friends/dev/harness/circle';
 import axe from 'axe-core';
@@ -30,8 +32,13 @@ for (const theme of ['Light', 'Dark', 'Monochrome'])
     const groupId = await makeGroup(ana, [bo], 'Flat', 'household');
     const details = { ...DINNER, time: { ...DINNER.time, start: '2040-07-06T19:00' } };
     await bo.act(createEvent, { groupId, eventId: randomUUID(), details });
-    await say(ana, groupId, 'Who is cooking?');
-    await say(bo, groupId, 'Me');
+    const chat = { groupId, chatId: groupId };
+    const messageId = await say(ana, groupId, 'Who is cooking example.com/stew?');
+    const poll = { options: ['Rice', 'Bread'], allowsMany: true };
+    await bo.act(sendMessage, { ...chat, messageId: randomUUID(), text: 'With what?', poll });
+    await bo.act(sendMessage, { ...chat, messageId: randomUUID(), text: 'Me', replyToId: messageId });
+    await ana.act(react, { groupId, messageId, emoji: '🍲' });
+    await ana.act(pinMessage, { groupId, messageId, isPinned: true });
     const back = () => button(page, 'Back').click();
 
     await page.emulateMedia({ colorScheme: theme === 'Dark' ? 'dark' : 'light', reducedMotion: 'reduce' });

@@ -1,8 +1,22 @@
+import { messagesOf } from '@friends/core/chat/views';
 import { deleteGroup, restoreGroup } from '@friends/core/groups/groupCommands';
 import { removeMember } from '@friends/core/groups/memberCommands';
 import { makeGroup, say } from '@friends/dev/harness/circle';
 import { textsIn } from '@friends/dev/harness/contents';
-import { button, chatPath, choose, expect, field, mainTab, messages, send, shown, test } from './steps';
+import {
+  act,
+  button,
+  chatPath,
+  choose,
+  entry,
+  expect,
+  field,
+  mainTab,
+  messages,
+  send,
+  shown,
+  test,
+} from './steps';
 
 /** Ana in a browser with the chat open, and Bo, the admin, on a device without a screen. */
 async function openChat(server, openAs, options = {}) {
@@ -80,22 +94,42 @@ test('someone removed while offline finds their text under Not sent', async ({ s
   await expect(shown(page, 'Nothing is stuck')).toBeVisible();
 });
 
-test('refused messages stay in their chat, to retry or edit', async ({ server, openAs }) => {
+test('refused messages stay whole in their chat, to retry or edit', async ({ server, openAs }) => {
   const { page, bo, groupId } = await openChat(server, openAs);
   await page.context().setOffline(true);
-  for (const text of ['First', 'Secnd']) await send(page, text);
+  await send(page, 'First');
+  await act(page, 'Door code is 4711', 'Reply');
+  await button(page, 'Add to the chat').click();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), choose(page, 'File')]);
+  await chooser.setFiles({ name: 'keys.txt', mimeType: 'text/plain', buffer: Buffer.from('Under the mat') });
+  await send(page, 'Secnd');
+  await button(page, 'Add to the chat').click();
+  await choose(page, 'Poll');
+  for (const [name, text] of Object.entries({ Question: 'Thrd?', 'Option 1': 'Yes', 'Option 2': 'No' }))
+    await field(page, name).fill(text);
+  await button(page, 'Send poll').click();
+  await entry(page, 'Thrd?').waitFor();
   await bo.act(deleteGroup, { groupId });
   await page.context().setOffline(false);
-  await expect(button(page, /2 changes not sent/)).toBeVisible();
+  await expect(button(page, /3 changes not sent/)).toBeVisible();
   await bo.act(restoreGroup, { groupId });
 
   const reasons = shown(messages(page), 'Not sent. This group was deleted.');
-  const entry = (text) => messages(page).getByRole('article').filter({ hasText: text });
-  await expect(reasons).toHaveCount(2);
-  await button(entry('First'), 'Retry').click();
-  await button(entry('Secnd'), 'Edit').click();
+  await expect(reasons).toHaveCount(3);
+  await button(entry(page, 'First'), 'Retry').click();
+  await button(entry(page, 'Secnd'), 'Edit').click();
   await expect(field(page, 'Message')).toHaveValue('Secnd');
   await send(page, 'Second');
+  await button(entry(page, 'Thrd?'), 'Edit').click();
+  await field(page, 'Question').fill('Third?');
+  await button(page, 'Send poll').click();
+  await entry(page, 'Third?').waitFor();
   await expect(reasons).toHaveCount(0);
-  await expect.poll(() => textsIn(bo, groupId)).toEqual(['Door code is 4711', 'First', 'Second']);
+  await expect.poll(() => textsIn(bo, groupId)).toEqual(['Door code is 4711', 'First', 'Second', 'Third?']);
+  await expect
+    .poll(() => messagesOf(bo.view, { groupId, chatId: groupId }).slice(-2))
+    .toMatchObject([
+      { data: { replyTo: { sort: 2 }, attachments: [{ name: 'keys.txt', state: 'ready' }] } },
+      { data: { poll: { options: ['Yes', 'No'] } } },
+    ]);
 });

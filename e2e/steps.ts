@@ -21,6 +21,18 @@ export async function choose(page, ...names) {
   for (const name of names) await button(page.getByRole('dialog'), name).click();
 }
 
+export const entry = (page, text) =>
+  messages(page)
+    .getByRole('article')
+    .filter({ has: page.getByText(text, { exact: true }) })
+    .first();
+
+/** Opens a message's menu, and presses these buttons. */
+export async function act(page, text, ...names) {
+  await button(entry(page, text), 'Message options').click();
+  await choose(page, ...names);
+}
+
 export async function send(page, text) {
   await field(page, 'Message').fill(text);
   await field(page, 'Message').press('Enter');
@@ -55,7 +67,7 @@ export const test = base.extend({
       const page = await newPage(options);
       await page.goto(path);
       await signIn(page, name);
-      await title(page).waitFor();
+      await page.getByRole('main').getByRole('heading').first().waitFor();
       return page;
     }),
 });

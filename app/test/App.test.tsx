@@ -78,6 +78,29 @@ test('chats live, and what is written offline outlives a restart and is sent lat
   await tap('Send');
   await waitFor(() => expect(messagesAtBo()).toContain('I do 🔑'));
 
+  fireEvent(screen.getByText('Who has the key?'), 'longPress');
+  await tap('More emoji');
+  await type('Search emoji', 'old key');
+  await tap('old key');
+  await tap(/^1 reaction/);
+  await tap('Close');
+  await tap('Message options');
+  await tap('Reply');
+  await type('Message', 'Yours, @');
+  await tap('Mention Bo');
+  await tap('Send');
+  await tap('In reply to Bo: Who has the key?');
+  await tap('Message options');
+  fireEvent(await screen.findByText('🎉'), 'longPress');
+  await tap('Add to the chat');
+  await tap('Poll');
+  for (const [label, text] of Object.entries({ Question: 'Copy it?', 'Option 1': 'Yes', 'Option 2': 'No' }))
+    await type(label, text);
+  await tap('Send poll');
+  await tap('Yes, 0 votes', 'radio');
+  await see('1 voted');
+  await waitFor(() => expect(messagesAtBo().slice(-3)).toEqual(['Yours, @Bo', '🎉', 'Copy it?']));
+
   await server.stop();
   await type('Message', 'On my way');
   await tap('Send');

@@ -14,6 +14,6 @@ test('the demo gives its first person groups, unread messages and plans that lie
 
   const { view, personId } = await server.signIn('Ana');
   const groups = myGroups(view, personId);
-  expect(chatSummaries(view, groups, personId).map(({ unread }) => unread)).toEqual([1, 3, 0]);
+  expect(chatSummaries(view, groups, personId).map(({ unread }) => unread)).toEqual([1, 4, 1, 0]);
   expect(plansIn(view, groups).filter(({ occurrence }) => !isOver(occurrence, Date.now()))).toHaveLength(3);
 });

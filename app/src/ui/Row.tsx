@@ -1,14 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { type Color, radius, size, space } from './theme';
+import { type Color, radius, size, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
-  detail?: string;
+  detail?: ReactNode;
   /** Cuts title and detail short, for a preview of something that opens. */
   maxLines?: number;
   color?: Color;
@@ -16,6 +16,8 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   trailing?: ReactNode;
   /** Controls of their own, which can't sit inside the row's button. */
   controls?: ReactNode;
+  /** What it opens is open beside the list. */
+  isCurrent?: boolean;
   onPress?: () => void;
 }
 
@@ -27,9 +29,11 @@ export function Row({
   leading,
   trailing,
   controls,
+  isCurrent,
   onPress,
   ...access
 }: RowProps): ReactNode {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
@@ -49,7 +53,12 @@ export function Row({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable {...access} onPress={onPress} style={styles.main}>
+        <Touchable
+          {...access}
+          aria-current={isCurrent}
+          onPress={onPress}
+          style={[styles.main, isCurrent && styles.current]}
+        >
           {content}
         </Touchable>
       ) : (
@@ -64,7 +73,7 @@ export function Chevron(): ReactNode {
   return <Icon glyph={ChevronRight} color="muted" />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,
@@ -76,6 +85,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  current: { backgroundColor: colors.softAccent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   words: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.md },
-});
+}));

@@ -45,6 +45,7 @@ export function Sheet({ title, holdsInput, isAnimated, onClose, children }: Shee
             <IconButton label="Close" icon={X} onPress={onClose} />
           </View>
           <ScrollView
+            key={title}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.gutter }]}
           >

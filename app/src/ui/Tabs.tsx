@@ -5,12 +5,14 @@ import { Text } from './Text';
 import { size, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
+/** `areMany` spaces out tabs that are too many to share the width anyway. */
 export function Tabs<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  areMany,
+}: ChoiceProps<Value> & { areMany?: boolean }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
@@ -29,7 +31,7 @@ export function Tabs<Value extends string>({
                 role="tab"
                 aria-selected={isShown}
                 onPress={() => onChange(option.value)}
-                style={styles.tab}
+                style={[styles.tab, areMany && styles.spaced]}
               >
                 <View style={[styles.label, isShown && styles.shown]}>
                   <Text weight="semibold" color={isShown ? 'text' : 'muted'}>
@@ -51,6 +53,7 @@ const useStyles = themedStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs, outlineOffset: -2 },
+  spaced: { paddingHorizontal: space.sm },
   label: {
     minHeight: size.target,
     justifyContent: 'center',

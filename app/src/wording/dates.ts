@@ -6,6 +6,8 @@ import { dateOf, toLocalTime } from '@friends/core/time/localTime';
 export interface Dates {
   now: number;
   zone: string;
+  /** The same for all instants of one day. */
+  dayKey: (at: number) => string;
   isSameDay: (a: number, b: number) => boolean;
   /** "19:00" */
   time: (at: number) => string;
@@ -46,7 +48,8 @@ export function datesFor(languageTag: string, zone: string, now: number): Dates 
   const daysAhead = (at: number): number => (Date.parse(plainDate(at)) - Date.parse(today)) / DAY;
   const isThisYear = (at: number): boolean => plainDate(at).startsWith(today.slice(0, 4));
   const isInComingWeek = (days: number): boolean => days >= 0 && days < 7;
-  const isSameDay: Dates['isSameDay'] = (a, b) => format('dateWithYear', a) === format('dateWithYear', b);
+  const dayKey: Dates['dayKey'] = (at) => format('dateWithYear', at);
+  const isSameDay: Dates['isSameDay'] = (a, b) => dayKey(a) === dayKey(b);
   const time: Dates['time'] = (at) => format('time', at);
 
   function day(at: number): string {
@@ -82,5 +85,5 @@ export function datesFor(languageTag: string, zone: string, now: number): Dates 
     day: String(Number(plainDate(at).slice(-2))),
   });
 
-  return { now, zone, isSameDay, time, day, span, stamp, stretch, tile };
+  return { now, zone, dayKey, isSameDay, time, day, span, stamp, stretch, tile };
 }

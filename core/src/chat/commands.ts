@@ -7,6 +7,7 @@ import type { DataOf } from '../sync/row';
 import { chatSpace, mainSpace } from '../sync/space';
 import { Emoji, hasSomethingVisible } from '../text';
 import { chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
+import { mentionsIn } from './mentions';
 import { raiseMarker } from './readMarkers';
 import { CardRef, Mention, Message, MessageText, NewPoll, Pin } from './rows';
 
@@ -19,10 +20,6 @@ type Content = Pick<DataOf<typeof Message>, 'text' | 'attachments' | 'card'>;
 
 const saysSomething = ({ text, attachments, card }: Content): boolean =>
   hasSomethingVisible(text) || attachments !== undefined || card !== undefined;
-
-/** A mention gets past a mute, so it counts only if everyone can read it. */
-const mentionsIn = (text: string, mentions: Mention[]): Mention[] =>
-  mentions.filter(({ name }) => text.includes(`@${name}`));
 
 export const sendMessage = defineCommand({
   name: 'sendMessage',

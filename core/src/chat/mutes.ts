@@ -18,7 +18,11 @@ export const muteChat = defineCommand({
   run: (input, tx) => tx.put(Mute, mainSpace(tx.actor), { id: muteId(input), data: { until: input.until } }),
 });
 
-export function isMuted(reader: Reader, chat: ChatRef, personId: PersonId, now: number): boolean {
+/** Infinity for always, and 0 if it was never muted. */
+export function mutedUntil(reader: Reader, chat: ChatRef, personId: PersonId): number {
   const mute = reader.get(Mute, mainSpace(personId), muteId(chat));
-  return mute !== undefined && now < (mute.data.until ?? Infinity);
+  return mute ? (mute.data.until ?? Infinity) : 0;
 }
+
+export const isMuted = (reader: Reader, chat: ChatRef, personId: PersonId, now: number): boolean =>
+  now < mutedUntil(reader, chat, personId);

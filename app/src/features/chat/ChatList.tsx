@@ -1,4 +1,8 @@
+import { isMuted } from '@friends/core/chat/mutes';
 import type { ChatSummary } from '@friends/core/chat/views';
+import { type NavigationState, useNavigationState } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
@@ -6,47 +10,117 @@ import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
-import { Chevron, Row } from '../../ui/Row';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { Tile } from '../../ui/Tile';
-import { PURPOSES } from '../groups/emblems';
-import { wordMessage } from './wording';
+import { space } from '../../ui/theme';
+import { GroupTile } from '../groups/GroupTile';
+import { draftOf } from './composer/drafts';
+import { wordMessage, wordTyping } from './wording';
 
-export function ChatList({ chats }: { chats: readonly ChatSummary[] }): ReactNode {
+interface ChatListProps {
+  chats: readonly ChatSummary[];
+  /** For a list across groups, where a chat's own name is not enough. */
+  namesGroups?: boolean;
+}
+
+function openChatId({ routes, index }: NavigationState): unknown {
+  const params = routes[index]?.params;
+  return params && 'chatId' in params ? params.chatId : undefined;
+}
+
+export function ChatList({ chats, namesGroups }: ChatListProps): ReactNode {
+  const openId = useNavigationState(openChatId);
   return (
     <Card>
-      {chats.map((chat) => (
-        <ChatRow key={chat.chatId} {...chat} />
+      {chats.map((each) => (
+        <ChatRow
+          key={`${each.groupId}/${each.chatId}`}
+          summary={each}
+          title={namesGroups && each.chat.data.name ? `${each.title} · ${each.group.data.name}` : each.title}
+          isOpen={each.chatId === openId}
+        />
       ))}
     </Card>
   );
 }
 
-function ChatRow({ groupId, chatId, group, title, latest, unread }: ChatSummary): ReactNode {
+function ChatRow({
+  summary,
+  title,
+  isOpen,
+}: {
+  summary: ChatSummary;
+  title: string;
+  isOpen: boolean;
+}): ReactNode {
+  const { groupId, chatId, group } = summary;
   const go = useGo();
-  const dates = useDates();
-  const preview = useLive((session) => (latest ? wordMessage(session, latest) : 'Say hello'), [latest]);
   return (
     <Row
       title={title}
-      detail={preview}
+      detail={<Preview summary={summary} isOpen={isOpen} />}
       maxLines={1}
-      leading={<Tile emblem={PURPOSES[group.data.purpose]} />}
-      trailing={
-        latest ? (
-          <View style={styles.status}>
-            <Text variant="detail" color="muted">
-              {latest.pending ? 'Pending' : dates.stamp(latest.data.at)}
-            </Text>
-            <Badge count={unread} of="unread" />
-          </View>
-        ) : (
-          <Chevron />
-        )
-      }
+      leading={<GroupTile group={group} />}
+      trailing={<Status summary={summary} />}
+      isCurrent={isOpen}
       onPress={() => go.to('Chat', { groupId, chatId })}
     />
   );
 }
 
-const styles = StyleSheet.create({ status: { alignSelf: 'stretch', alignItems: 'flex-end', gap: 2 } });
+function Preview({ summary, isOpen }: { summary: ChatSummary; isOpen: boolean }): ReactNode {
+  const [stressed, plain] = useLive(
+    (session) => {
+      const typing = wordTyping(session, summary);
+      if (typing) return [typing, ''];
+      const draft = isOpen ? '' : draftOf(session, summary).text.trim();
+      if (draft) return ['Draft: ', draft];
+      return ['', summary.latest ? wordMessage(session, summary.latest) : 'Say hello'];
+    },
+    [isOpen, summary],
+  );
+  return (
+    <>
+      {stressed ? (
+        <Text variant="detail" weight="semibold" color="accentText">
+          {stressed}
+        </Text>
+      ) : null}
+      {plain}
+    </>
+  );
+}
+
+function Status({ summary }: { summary: ChatSummary }): ReactNode {
+  const { latest, unread, mentionsMe } = summary;
+  const { now, stamp } = useDates();
+  const isQuiet = useLive(({ view, personId }) => isMuted(view, summary, personId, now), [now, summary]);
+  return (
+    <View style={styles.status}>
+      {latest && (
+        <Text variant="detail" color="muted">
+          {latest.pending === 'new' ? 'Pending' : stamp(latest.data.at)}
+        </Text>
+      )}
+      <View style={styles.signs}>
+        {isQuiet && (
+          <View role="img" aria-label="Muted">
+            <Icon glyph={BellOff} size={16} color="muted" />
+          </View>
+        )}
+        {mentionsMe && (
+          <View role="img" aria-label="Mentions you">
+            <Icon glyph={AtSign} size={16} color="accentText" />
+          </View>
+        )}
+        <Badge count={unread} of="unread" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'stretch', alignItems: 'flex-end', gap: 2 },
+  signs: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

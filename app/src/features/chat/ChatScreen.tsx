@@ -1,82 +1,74 @@
-import { editMessage, sendMessage } from '@friends/core/chat/commands';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
-import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useMemo, useState } from 'react';
+import { threadOf } from '@friends/core/chat/views';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
-import { useGo } from '../../navigation/useGo';
-import { useClient, useSession } from '../../session/contexts';
-import { useRun } from '../../session/useRun';
-import { Header } from '../../ui/Header';
-import { countedPeople } from '../../wording/counts';
-import { useMembers } from '../groups/useGroups';
-import { Composer } from './Composer';
-import { draftsOf } from './drafts';
-import { MessageList } from './MessageList';
-import type { Entry } from './timeline';
-import { useChatTitle } from './useChats';
+import { useDevice, useSession } from '../../session/contexts';
+import { useLive, useSignal } from '../../session/useLive';
+import { AlertOffer } from '../notifications/AlertOffer';
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './composer/Composer';
+import { Bursts } from './emoji/Bursts';
+import { MessageActionsProvider } from './messages/MessageActions';
+import { PinBar } from './PinBar';
+import { MessageList } from './reading/MessageList';
+import { Presence } from './reading/Presence';
+import { Reading, ReadingContext } from './reading/Reading';
+import { summaryOf } from './useChats';
 
-export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
-  const { groupId, chatId } = route.params;
-  const go = useGo();
-  const members = useMembers(groupId);
-  const title = useChatTitle(route.params);
+const MessageNumber = z.coerce.number().pipe(z.int32().positive());
+
+export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
+  const { groupId, chatId, at } = route.params;
+  const chat = useMemo(() => ({ groupId, chatId }), [chatId, groupId]);
+  const title = useLive((session) => summaryOf(session, chat)?.title, [chat]);
+  const isOpening = useLive((session) => session.history(threadOf(chat)) === 'opening', [chat]);
+  // So that the same link leads there again, and a reload doesn't.
+  const forgetAt = useCallback(() => navigation.setParams({ at: undefined }), [navigation]);
   if (!title) return <Missing what="chat" groupId={groupId} tool="chat" />;
   return (
     <>
-      <Header
-        title={title}
-        subtitle={countedPeople(members.length)}
-        onBack={go.back}
-        actions={[{ label: 'Open the group', icon: Users, onPress: () => go.to('Group', { groupId }) }]}
-      />
-      <Conversation key={chatId} groupId={groupId} chatId={chatId} />
-    </>
-  );
-}
-
-function Conversation({ groupId, chatId }: ChatRef): ReactNode {
-  const chat = useMemo(() => ({ groupId, chatId }), [chatId, groupId]);
-  const client = useClient();
-  const session = useSession();
-  const run = useRun();
-  const [sentCount, setSentCount] = useState(0);
-  const [editing, setEditing] = useState<Entry>();
-  const drafts = draftsOf(session);
-
-  function send(text: string): boolean {
-    const isSent = run(sendMessage, { ...chat, messageId: client.newId(), text });
-    if (isSent) setSentCount(sentCount + 1);
-    return isSent;
-  }
-
-  function saveEdit({ id, text: before, notSent }: Entry, text: string): boolean {
-    const isSaved = notSent
-      ? send(text)
-      : text === before || run(editMessage, { groupId, messageId: id, text });
-    if (!isSaved) return false;
-    if (notSent) session.discard(notSent.id);
-    setEditing(undefined);
-    return true;
-  }
-
-  return (
-    <>
-      <MessageList chat={chat} sentCount={sentCount} onEdit={setEditing} />
-      {editing ? (
-        <Composer
-          key={editing.id}
-          initial={editing.text}
-          onSend={(text) => saveEdit(editing, text)}
-          onCancel={() => setEditing(undefined)}
-        />
-      ) : (
-        <Composer
-          initial={drafts.get(chatId) ?? ''}
-          onChange={(text) => drafts.set(chatId, text)}
-          onSend={send}
+      <ChatHeader chat={chat} title={title} />
+      {!isOpening && (
+        <Conversation
+          key={`${groupId}/${chatId}`}
+          chat={chat}
+          at={MessageNumber.safeParse(at).data}
+          onShown={forgetAt}
         />
       )}
     </>
   );
 }
+
+function Conversation({ chat, at, onShown }: { chat: ChatRef; at?: number; onShown: () => void }): ReactNode {
+  const session = useSession();
+  const { clock } = useDevice().ports;
+  const [reading] = useState(() => new Reading(session, clock, chat, at));
+  const hasSent = useSignal(reading.hasSent);
+  useEffect(() => reading.start(), [reading]);
+  useEffect(() => {
+    if (!at) return;
+    reading.show(at);
+    onShown();
+  }, [at, onShown, reading]);
+
+  return (
+    <ReadingContext value={reading}>
+      <Presence />
+      <PinBar />
+      <View style={styles.fill}>
+        <MessageActionsProvider>
+          <MessageList />
+        </MessageActionsProvider>
+        <Bursts />
+      </View>
+      {hasSent && <AlertOffer />}
+      <Composer chat={chat} />
+    </ReadingContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,31 +1,28 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { TOOLS } from '../groups/emblems';
 import type { OfGroup } from '../groups/useGroups';
 import { ChatList } from './ChatList';
+import { NoMessages } from './NoMessages';
 import { useChats } from './useChats';
+import { useNewChat } from './useNewChat';
 
 export function GroupChats({ group }: OfGroup): ReactNode {
   const go = useGo();
   const chats = useChats(group.id);
-  if (chats.some(({ latest }) => latest)) return <ChatList chats={chats} />;
+  const newChat = <Button variant="secondary" label="New chat" icon={Plus} onPress={useNewChat(group.id)} />;
+  if (chats.length === 1 && !chats[0]?.latest)
+    return (
+      <NoMessages>
+        <Button label="Say hello" onPress={() => go.to('Chat', { groupId: group.id, chatId: group.id })} />
+        {newChat}
+      </NoMessages>
+    );
   return (
-    <NoMessages>
-      <Button label="Say hello" onPress={() => go.to('Chat', { groupId: group.id, chatId: group.id })} />
-    </NoMessages>
-  );
-}
-
-export function NoMessages({ children }: { children?: ReactNode }): ReactNode {
-  return (
-    <EmptyState
-      emblems={[TOOLS.chat]}
-      title="No messages yet"
-      body="What you write here goes to everyone in the group."
-    >
-      {children}
-    </EmptyState>
+    <>
+      <ChatList chats={chats} />
+      {newChat}
+    </>
   );
 }

@@ -1,5 +1,10 @@
+import type { Session } from '@friends/client/types';
+import { chatOf } from '@friends/core/chat/access';
+import { isMuted } from '@friends/core/chat/mutes';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
-import { chatSummaries, type ChatSummary } from '@friends/core/chat/views';
+import { chatSummaries, chatSummary, type ChatSummary } from '@friends/core/chat/views';
+import { myGroupsWith } from '@friends/core/groups/views';
+import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useGroupsWith } from '../groups/useGroups';
 
@@ -10,20 +15,21 @@ export function useChats(groupId?: string): ChatSummary[] {
 }
 
 /** Undefined if I can't open the chat. */
-export function useChatTitle({ groupId, chatId }: ChatRef): string | undefined {
-  const groups = useGroupsWith('chat', groupId);
-  return useLive(
-    ({ view, personId }) =>
-      chatSummaries(view, groups, personId).find((chat) => chat.chatId === chatId)?.title,
-    [chatId, groups],
-  );
+export function summaryOf({ view, personId, toolsOff }: Session, ref: ChatRef): ChatSummary | undefined {
+  const group = myGroupsWith('chat', view, personId, toolsOff.value).find(({ id }) => id === ref.groupId);
+  const chat = chatOf(view, ref);
+  return group && chat && chatSummary(view, group, chat, personId);
 }
 
+/** A muted chat counts only if it mentions me. */
 export function useUnreadCount(groupId?: string): number {
   const groups = useGroupsWith('chat', groupId);
+  const { now } = useDates();
   return useLive(
     ({ view, personId }) =>
-      chatSummaries(view, groups, personId).reduce((sum, { unread }) => sum + unread, 0),
-    [groups],
+      chatSummaries(view, groups, personId)
+        .filter((chat) => chat.mentionsMe || !isMuted(view, chat, personId, now))
+        .reduce((sum, { unread }) => sum + unread, 0),
+    [groups, now],
   );
 }

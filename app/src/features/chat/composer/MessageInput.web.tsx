@@ -1,23 +1,13 @@
-import { type ReactNode, type RefObject, useEffect } from 'react';
+import { type ReactNode, type RefObject } from 'react';
 import { StyleSheet, TextInput, type TextInputKeyPressEvent, type TextInputProps, View } from 'react-native';
-import { Text } from '../../ui/Text';
+import { Text } from '../../../ui/Text';
 
 /** Grows with its text. Enter sends and Shift+Enter starts a new line. */
 export function MessageInput({
-  ref: input,
   onSubmitEditing,
-  autoFocus,
   style,
   ...props
 }: TextInputProps & { ref: RefObject<TextInput | null>; onSubmitEditing: () => void }): ReactNode {
-  // Later than the attribute would, since a closing sheet hands focus back to its button.
-  useEffect(() => {
-    const area: unknown = input.current;
-    if (!autoFocus || !(area instanceof HTMLTextAreaElement)) return;
-    area.focus();
-    area.selectionStart = area.value.length;
-  }, [autoFocus, input]);
-
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     props.onKeyPress?.(event);
     const key: unknown = event.nativeEvent;
@@ -33,7 +23,6 @@ export function MessageInput({
       <Text aria-hidden style={[style, styles.copy]}>{`${props.value}\u200b`}</Text>
       <TextInput
         {...props}
-        ref={input}
         multiline
         onKeyPress={sendOnEnter}
         style={[style, StyleSheet.absoluteFill, styles.input]}

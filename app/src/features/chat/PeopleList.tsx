@@ -1,0 +1,38 @@
+import { personIn } from '@friends/core/groups/views';
+import type { PersonId } from '@friends/core/ids';
+import type { ReactNode } from 'react';
+import { useSession } from '../../session/contexts';
+import { useLive } from '../../session/useLive';
+import { Avatar } from '../../ui/Avatar';
+import { Card } from '../../ui/Card';
+import { Row, type RowProps } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { countedPeople } from '../../wording/counts';
+
+type PersonRowProps = { groupId: string; personId: PersonId } & Partial<RowProps>;
+
+export function PersonRow({ groupId, personId, ...row }: PersonRowProps): ReactNode {
+  const isMe = useSession().personId === personId;
+  const person = useLive(({ view }) => personIn(view, groupId, personId), [groupId, personId]);
+  return <Row title={isMe ? 'You' : person.name} leading={<Avatar person={person} />} {...row} />;
+}
+
+interface PeopleListProps {
+  title: string;
+  groupId: string;
+  people: readonly PersonId[];
+}
+
+/** Nothing without anyone. */
+export function PeopleList({ title, groupId, people }: PeopleListProps): ReactNode {
+  if (people.length === 0) return null;
+  return (
+    <Section title={title} note={countedPeople(people.length)}>
+      <Card>
+        {people.map((personId) => (
+          <PersonRow key={personId} groupId={groupId} personId={personId} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

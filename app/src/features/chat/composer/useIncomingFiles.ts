@@ -1,0 +1,4 @@
+/** Files are pasted and dropped in browsers only. */
+export function useIncomingFiles(_take: ((files: File[]) => void) | undefined): boolean {
+  return false;
+}

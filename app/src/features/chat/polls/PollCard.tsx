@@ -1,0 +1,160 @@
+import { vote, votersOf } from '@friends/core/chat/polls';
+import type { MessageRow, Poll } from '@friends/core/chat/rows';
+import { homeOf } from '@friends/core/sync/space';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSession } from '../../../session/contexts';
+import { useRun } from '../../../session/useRun';
+import { useDialog } from '../../../ui/dialogs';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { radius, size, space, themedStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { counted } from '../../../wording/counts';
+import { FOR_TOUCH } from '../messages/pointer';
+import { PollVotes } from './PollVotes';
+
+interface PollCardProps {
+  message: MessageRow;
+  poll: Poll;
+  isRefused?: boolean;
+  onLongPress?: () => void;
+}
+
+export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProps): ReactNode {
+  const styles = useStyles();
+  const { personId: me } = useSession();
+  const run = useRun();
+  const show = useDialog();
+  const { options, votes, allowsMany, isClosed } = poll;
+  const question = message.data.text;
+  const mine = votes.find(({ personId }) => personId === me)?.choices ?? [];
+  const voters = votersOf(poll);
+
+  function toggle(choice: number): void {
+    const others = allowsMany ? mine.filter((each) => each !== choice) : [];
+    const choices = mine.includes(choice) ? others : [...others, choice];
+    run(vote, { groupId: homeOf(message.space), messageId: message.id, choices });
+  }
+
+  const showVotes = (): void =>
+    show({ type: 'custom', title: question, render: (close) => <PollVotes of={message} close={close} /> });
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onLongPress={onLongPress} style={styles.card}>
+      <View style={styles.line}>
+        <Icon glyph={ChartBar} size={14} color="muted" />
+        <Text variant="detail" color="muted">
+          {isClosed ? 'Poll · Closed' : allowsMany ? 'Poll · Pick any' : 'Poll · Pick one'}
+        </Text>
+      </View>
+      <Text variant="row">{question}</Text>
+      <View role={allowsMany ? 'group' : 'radiogroup'} aria-label={question}>
+        {options.map((option, choice) => {
+          const count = voters[choice]?.length ?? 0;
+          const isChosen = mine.includes(choice);
+          const tally = (
+            <Tally
+              option={option}
+              count={count}
+              of={votes.length}
+              isChosen={isChosen}
+              isSquare={allowsMany}
+            />
+          );
+          if (isClosed || isRefused) return <View key={option}>{tally}</View>;
+          return (
+            <Touchable
+              key={option}
+              role={allowsMany ? 'checkbox' : 'radio'}
+              aria-checked={isChosen}
+              aria-label={`${option}, ${counted(count, 'vote')}`}
+              onPress={() => toggle(choice)}
+              onLongPress={onLongPress}
+            >
+              {tally}
+            </Touchable>
+          );
+        })}
+      </View>
+      {!isRefused && (
+        <Touchable onPress={showVotes} style={[styles.line, styles.foot]}>
+          <Text variant="detail" color="muted">{`${votes.length} voted`}</Text>
+          <Text weight="semibold" color="accentText">
+            See votes
+          </Text>
+        </Touchable>
+      )}
+    </Pressable>
+  );
+}
+
+interface TallyProps {
+  option: string;
+  count: number;
+  of: number;
+  isChosen: boolean;
+  isSquare: boolean;
+}
+
+function Tally({ option, count, of, isChosen, isSquare }: TallyProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.option}>
+      <View style={[styles.mark, isSquare && styles.square, isChosen && styles.marked]}>
+        {isChosen && <Icon glyph={Check} size={14} color="onAccent" />}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text style={styles.words}>{option}</Text>
+          <Text variant="detail" weight="semibold" color="muted">
+            {count}
+          </Text>
+        </View>
+        <View style={styles.track}>
+          <View style={[styles.share, { width: `${(100 * count) / Math.max(of, 1)}%` }]} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    ...FOR_TOUCH,
+    width: 288,
+    flexShrink: 1,
+    gap: space.xs,
+    paddingTop: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  foot: { minHeight: size.target, justifyContent: 'space-between' },
+  option: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: 6,
+  },
+  mark: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.muted,
+  },
+  square: { borderRadius: 7 },
+  marked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  words: { flex: 1 },
+  track: { marginTop: space.xs, borderRadius: radius.pill, backgroundColor: colors.sunken },
+  share: { height: 5, borderRadius: radius.pill, backgroundColor: colors.accent },
+}));

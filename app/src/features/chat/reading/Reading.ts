@@ -1,0 +1,201 @@
+import type { Beyond, Excerpt } from '@friends/client/Excerpt';
+import type { History, Session } from '@friends/client/types';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
+import { Message, type MessageRow } from '@friends/core/chat/rows';
+import { messagesOf, threadOf } from '@friends/core/chat/views';
+import type { Clock } from '@friends/core/time/clock';
+import { SECOND } from '@friends/core/time/durations';
+import { batch, computed, effect, signal, untracked } from '@preact/signals-core';
+import { createContext } from 'react';
+import { useProvided } from '../../../session/contexts';
+import { showToast } from '../../../ui/toast';
+import { summaryOf } from '../useChats';
+
+const HIGHLIGHT_MS = 3 * SECOND;
+const BEYOND: Record<History, Beyond> = {
+  opening: 'loading',
+  loading: 'loading',
+  hasOlder: 'more',
+  failed: 'failed',
+  complete: 'nothing',
+};
+
+type Passage = Excerpt<MessageRow['data']>;
+
+/** Where the list should go: to a message, or without `sort` to the end. Each new object moves it once. */
+export interface Landing {
+  sort?: number;
+  isUnread?: boolean;
+}
+
+/** The unbroken run of messages that the list holds. */
+export interface Stretch {
+  /** Changes when it is another run altogether. */
+  key: number;
+  messages: MessageRow[];
+  older: Beyond;
+  newer: Beyond;
+  loadOlder: () => Promise<void>;
+  loadNewer?: () => Promise<void>;
+}
+
+/** Where a person is in an open chat. What the device holds stays on screen until a far message has loaded. */
+export class Reading {
+  readonly landing = signal<Landing>({});
+  readonly highlighted = signal<number | undefined>(undefined);
+  /** As it was on opening, so that the divider stays put while the person reads on. */
+  readonly unread = signal<{ from: number; count: number } | undefined>(undefined);
+  /** The ids of the messages on screen. */
+  readonly onScreen = signal<readonly string[]>([]);
+  readonly hasSent = signal(false);
+  readonly burst = signal<{ message: MessageRow; turn: number } | undefined>(undefined);
+  readonly newest = computed(() => messagesOf(this.session.view, this.chat));
+  readonly isSeeking = computed(() => this.sought.value !== undefined);
+  readonly stretch = computed(() => this.farStretch() ?? this.newestStretch());
+
+  private readonly far = signal<{ key: number; passage: Passage } | undefined>(undefined);
+  private readonly sought = signal<{ landing: Landing; passage?: Passage } | undefined>(undefined);
+  private turns = 0;
+  private cancelFade: (() => void) | undefined;
+
+  constructor(
+    private readonly session: Session,
+    private readonly clock: Clock,
+    readonly chat: ChatRef,
+    at?: number,
+  ) {
+    const { read = 0, unread = 0 } = summaryOf(session, chat) ?? {};
+    if (unread > 0) this.unread.value = { from: read + 1, count: unread };
+    if (at) this.landing.value = { sort: at };
+    else if (unread > 0) this.landing.value = { sort: read + 1, isUnread: true };
+  }
+
+  /** Returns how to stop. */
+  start(): () => void {
+    const { sort, isUnread } = this.landing.peek();
+    if (sort && isUnread && !holds(this.stretch.peek(), sort)) this.seek(sort, { sort, isUnread });
+    const stops = [effect(() => this.arrive()), this.followNewMessages()];
+    return () => {
+      for (const stop of stops) stop();
+      this.cancelFade?.();
+    };
+  }
+
+  /** Goes to the message with this number, and highlights it. */
+  show(sort: number): void {
+    const landing = { sort };
+    if (sort > (this.newest.peek().at(-1)?.sort ?? 0)) void this.catchUpTo(sort);
+    else if (holds(this.stretch.peek(), sort)) this.land(landing, this.far.peek());
+    else if (holds(this.newestStretch(), sort)) this.land(landing);
+    else this.seek(sort, landing);
+  }
+
+  showLatest(): void {
+    this.land({});
+  }
+
+  see(messageIds: readonly string[]): void {
+    this.onScreen.value = messageIds;
+  }
+
+  playBurst(message: MessageRow): void {
+    this.burst.value = { message, turn: ++this.turns };
+  }
+
+  endBurst(): void {
+    this.burst.value = undefined;
+  }
+
+  /** An alert can be tapped before its message has reached the device. */
+  private async catchUpTo(sort: number): Promise<void> {
+    const sought = { landing: { sort } };
+    this.sought.value = sought;
+    await this.session.refresh();
+    if (this.sought.peek() !== sought) return;
+    if (this.newest.peek().some((message) => message.sort >= sort)) this.show(sort);
+    else this.sought.value = undefined;
+  }
+
+  private seek(sort: number, landing: Landing): void {
+    this.sought.value = { landing, passage: this.session.excerpt(Message, threadOf(this.chat), sort) };
+  }
+
+  private arrive(): void {
+    const { landing, passage } = this.sought.value ?? {};
+    if (!landing || !passage || passage.older() === 'loading') return;
+    untracked(() => {
+      if (passage.rows()?.length) return this.land(landing, { key: ++this.turns, passage });
+      this.sought.value = undefined;
+      if (landing.isUnread) return;
+      showToast(
+        passage.older() === 'failed'
+          ? 'That message isn’t on this device. Try again when you are online.'
+          : 'That message is from before you joined.',
+      );
+    });
+  }
+
+  private land(landing: Landing, far?: { key: number; passage: Passage }): void {
+    this.cancelFade?.();
+    batch(() => {
+      this.sought.value = undefined;
+      if (far !== this.far.peek()) this.see([]);
+      this.far.value = far;
+      this.landing.value = landing;
+      this.highlighted.value = landing.isUnread ? undefined : landing.sort;
+    });
+    if (this.highlighted.peek())
+      this.cancelFade = this.clock.after(HIGHLIGHT_MS, () => void (this.highlighted.value = undefined));
+  }
+
+  /** Sending, from whichever screen or sheet, returns to the end. A burst plays once, as it comes in. */
+  private followNewMessages(): () => void {
+    const opening = this.newest.peek();
+    const from = opening.findLast(({ pending }) => pending !== 'new')?.sort ?? 0;
+    const isLater = ({ sort }: MessageRow): boolean => sort > from;
+    const met = new Set(opening.filter(isLater).map(({ id }) => id));
+    return this.newest.subscribe((messages) => {
+      for (const message of messages.filter((each) => isLater(each) && !met.has(each.id))) {
+        met.add(message.id);
+        if (message.data.burst) this.playBurst(message);
+        if (message.pending !== 'new') continue;
+        this.hasSent.value = true;
+        this.unread.value = undefined;
+        this.showLatest();
+      }
+    });
+  }
+
+  private newestStretch(): Stretch {
+    const thread = threadOf(this.chat);
+    return {
+      key: 0,
+      messages: this.newest.value,
+      older: BEYOND[this.session.history(thread)],
+      newer: 'nothing',
+      loadOlder: () => this.session.loadOlder(thread),
+    };
+  }
+
+  private farStretch(): Stretch | undefined {
+    const far = this.far.value;
+    const messages = far?.passage.rows();
+    if (!far || !messages) return undefined;
+    const { key, passage } = far;
+    return {
+      key,
+      messages,
+      older: passage.older(),
+      newer: passage.newer(),
+      loadOlder: () => passage.loadOlder(),
+      loadNewer: () => passage.loadNewer(),
+    };
+  }
+}
+
+function holds({ messages }: Stretch, sort: number): boolean {
+  return messages.some((message) => message.sort === sort);
+}
+
+export const ReadingContext = createContext<Reading | null>(null);
+export const useReading = (): Reading => useProvided(ReadingContext);
