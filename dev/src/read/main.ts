@@ -1,7 +1,8 @@
+import { readMedia } from './media';
 import { readPhones } from './phone';
 import type { Reader } from './Reader';
 
-const readers: Reader[] = [readPhones];
+const readers: Reader[] = [readMedia, readPhones];
 
 const [kind, ...args] = process.argv.slice(2);
 const reader = readers.find((known) => known.kind === kind);

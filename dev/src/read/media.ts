@@ -1,0 +1,35 @@
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { extname, join, parse, resolve } from 'node:path';
+import { errorCode } from '@friends/server/errorCode';
+import type { Reader } from './Reader';
+
+/** npm runs scripts from the project's root, wherever it was called. */
+const asTyped = (path = ''): string => resolve(process.env.INIT_CWD ?? '', path);
+
+async function read(source: string, directory: string): Promise<object> {
+  const { prepareFile } = await import('@friends/server/files/prepare/prepareFile');
+  await mkdir(directory, { recursive: true });
+  const folder = await mkdtemp(join(directory, 'preparing-'));
+  try {
+    const outcome = await prepareFile({ source, folder });
+    if ('refusal' in outcome) return { error: outcome.refusal };
+    for (const version of Object.keys(outcome.versions)) {
+      const extension = version === 'original' ? extname(source) : '.webp';
+      await rename(join(folder, version), join(directory, `${parse(source).name}.${version}${extension}`));
+    }
+    return { width: outcome.facts.width, height: outcome.facts.height, takenAt: outcome.takenAt };
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+export const readMedia: Reader = {
+  kind: 'media',
+  parameters: ['FILE', 'DIR'],
+  async *read([file, directory]) {
+    yield await read(asTyped(file), asTyped(directory)).catch((error: unknown) => {
+      if (errorCode(error) && error instanceof Error) return { error: error.message };
+      throw error;
+    });
+  },
+};

@@ -1,0 +1,76 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { FILE_VERSIONS } from '@friends/core/files/addresses';
+import type { FileId } from '@friends/core/sync/files';
+import type { Services } from '../Services';
+import { inTransaction, prepared } from '../sync/sql';
+import type { DueFile } from './FileWorker';
+import type { Prepared } from './prepare/Prepared';
+import type { PreparePool } from './prepare/PreparePool';
+import { queueSettling } from './settleRows';
+import { removeUpload, uploadPath, workFolder } from './uploadFolder';
+
+/** With the waits between them, about a day: time enough to mend a store or clear a disk. */
+export const MAX_TRIES = 150;
+
+const concludeFile = prepared(
+  'concludeFile',
+  `update files set state = $2, facts = $3, versions = $4, tries = 0 where id = $1 and state = 'arrived'`,
+);
+
+// A ready file stays due until its upload is off the disk. Any other is now to be erased.
+const releaseFile = prepared(
+  'releaseFile',
+  `update files set due_at = case when state <> 'ready' then $2::timestamptz end where id = $1`,
+);
+
+/** Takes a file that has arrived to `ready` or `failed`. */
+export async function prepareUpload(
+  services: Services,
+  threads: PreparePool,
+  { id, tries }: DueFile,
+): Promise<void> {
+  const { engine, settings, clock } = services;
+  const result = tries <= MAX_TRIES ? await prepareAndStore(services, threads, id) : undefined;
+  await inTransaction(engine.pool, 'read committed', async (connection) => {
+    await concludeFile(connection, id, result ? 'ready' : 'failed', result?.facts, result?.versions);
+    await queueSettling(connection, [id]);
+  });
+  await removeUpload(settings, id);
+  await releaseFile(engine.pool, id, new Date(clock.now()));
+}
+
+async function prepareAndStore(
+  { db, engine, settings, mediaStore }: Services,
+  threads: PreparePool,
+  id: FileId,
+): Promise<Prepared | undefined> {
+  const folder = workFolder(settings, id);
+  await mkdir(folder, { recursive: true });
+  const result = await threads.run({ source: uploadPath(settings, id), folder });
+  if ('refusal' in result) {
+    engine.log.info({ file: id, refusal: result.refusal }, 'A file was refused');
+    return undefined;
+  }
+  for (const version of FILE_VERSIONS.filter((each) => result.versions[each])) {
+    const file = await db.selectFrom('files').select('state').where('id', '=', id).executeTakeFirst();
+    if (file?.state !== 'arrived') return undefined;
+    await mediaStore.put(id, version, join(folder, version));
+  }
+  return result;
+}
+
+/** Deletes what is no longer needed of a file: its upload, and unless it is ready, its versions too. */
+export async function eraseFile(
+  { db, settings, mediaStore }: Services,
+  { id, state }: DueFile,
+): Promise<void> {
+  await removeUpload(settings, id);
+  if (state !== 'ready') await mediaStore.remove(id);
+  await db
+    .updateTable('files')
+    .set({ due_at: null })
+    .where('id', '=', id)
+    .where('state', '=', state)
+    .execute();
+}

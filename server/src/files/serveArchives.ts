@@ -1,0 +1,120 @@
+import { Readable } from 'node:stream';
+import { albumThread, albumTitle } from '@friends/core/albums/views';
+import { type PersonId, Uuid } from '@friends/core/ids';
+import type { FileId } from '@friends/core/sync/files';
+import type { Position, Thread } from '@friends/core/sync/row';
+import { makeZip } from 'client-zip';
+import { z } from 'zod';
+import { ApiFailure } from '../http/ApiFailure';
+import type { Services } from '../Services';
+import { readRows } from '../sync/readRows';
+import { prepared } from '../sync/sql';
+import { INERT, safeName, savedAs } from './downloadHeaders';
+
+const Album = z.object({ groupId: Uuid, albumId: Uuid });
+/** A zip can't say that a file is older. */
+const EARLIEST_ZIP_TIME = Date.UTC(1980, 0, 2);
+
+interface Item extends Position {
+  /** Null unless it is ready. */
+  fileId: FileId | null;
+  name: string;
+}
+
+interface Entry {
+  name: string;
+  lastModified: Date;
+  input: AsyncIterable<Uint8Array>;
+}
+
+const selectFloor = prepared<{ floor: number | null }>(
+  'selectAlbumFloor',
+  'select min(floor) as floor from readers where space = $1 and person = $2',
+);
+
+const selectItems = prepared<Item>(
+  'selectAlbumItems',
+  `select sort, id, data #>> '{file,name}' as name,
+     (select files.id from files where files.id = data #>> '{file,id}' and state = 'ready') as "fileId"
+   from rows
+   where kind_key(space, kind) = kind_key($1, $2) and parent = $3 and (sort, id) > ($4, $5)
+     and born > $6 and data is not null
+   order by sort, id limit 100`,
+);
+
+/** Streams an album's originals as a zip, with one file open at a time. */
+export function serveArchives({ http, devices, engine, mediaStore }: Services): void {
+  async function floorOf({ space }: Thread, personId: PersonId): Promise<number> {
+    const [reader] = await selectFloor(engine.pool, space, personId);
+    if (reader?.floor == null) throw new ApiFailure('not_found');
+    return reader.floor;
+  }
+
+  async function* itemsOf(thread: Thread, personId: PersonId): AsyncGenerator<Item> {
+    for (let after: Position | undefined = { sort: 0, id: '' }; after;) {
+      const floor = await floorOf(thread, personId);
+      const page: Item[] = await selectItems(
+        engine.pool,
+        thread.space,
+        thread.kind,
+        thread.parent,
+        after.sort,
+        after.id,
+        floor,
+      );
+      yield* page;
+      after = page.at(-1);
+    }
+  }
+
+  http.get(
+    '/api/albums/:groupId/:albumId/archive',
+    { compress: false, exposeHeadRoute: false },
+    async (request, reply) => {
+      const { personId } = await devices.authenticate(request);
+      const album = Album.safeParse(request.params).data;
+      if (!album) throw new ApiFailure('not_found');
+      const thread = albumThread(album);
+      await floorOf(thread, personId);
+      const title = await readRows(engine, (reader) => albumTitle(reader, album));
+      if (!title) throw new ApiFailure('not_found');
+
+      let open: Readable | undefined;
+      async function* entries(): AsyncGenerator<Entry> {
+        const nameFor = uniqueNames();
+        for await (const { fileId, name, sort } of itemsOf(thread, personId)) {
+          if (!fileId) continue;
+          open = await mediaStore.read(fileId, 'original');
+          if (zip.destroyed) return void open.destroy();
+          yield {
+            name: nameFor(name),
+            lastModified: new Date(Math.max(sort, EARLIEST_ZIP_TIME)),
+            input: open,
+          };
+        }
+      }
+      const zip: Readable = Readable.fromWeb(makeZip(entries())).on('close', () => open?.destroy());
+      return reply
+        .headers({
+          ...INERT,
+          'content-type': 'application/zip',
+          'content-disposition': savedAs(`${title}.zip`),
+        })
+        .send(zip);
+    },
+  );
+}
+
+/** Numbers names that a file system would take for the same. */
+function uniqueNames(): (name: string) => string {
+  const lastNumbers = new Map<string, number>();
+  const keyOf = (name: string): string => name.normalize().toLowerCase();
+  return (given) => {
+    const { stem, extension } = safeName(given);
+    let name = stem + extension;
+    let number = lastNumbers.get(keyOf(name)) ?? 1;
+    while (lastNumbers.has(keyOf(name))) name = `${stem} (${++number})${extension}`;
+    lastNumbers.set(keyOf(name), 1).set(keyOf(stem + extension), number);
+    return name;
+  };
+}
