@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button';
+import { type Action, Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -19,8 +19,15 @@ import { useAlbumItems } from './useAlbum';
 import { useAlbumMenu } from './useAlbumMenu';
 import { countedItems } from './wording';
 
-/** An album's tools and grid. It scrolls by itself, with `children` above the photos. */
-export function Album({ children, ...album }: AlbumRef & { children?: ReactNode }): ReactNode {
+interface AlbumProps extends AlbumRef {
+  /** Leads somewhere else, from the start of the tools. */
+  action?: Action;
+  /** Scrolls away above the photos. */
+  children?: ReactNode;
+}
+
+/** An album's tools and grid. It does its own scrolling. */
+export function Album({ action, children, ...album }: AlbumProps): ReactNode {
   const { items, count, history, loadOlder } = useAlbumItems(album);
   const add = useAddToAlbum(album);
   const showMenu = useAlbumMenu(album);
@@ -50,9 +57,7 @@ export function Album({ children, ...album }: AlbumRef & { children?: ReactNode 
           />
         ) : (
           <>
-            <Text color="muted" numberOfLines={1} style={styles.count}>
-              {count > 0 ? countedItems(count) : ''}
-            </Text>
+            <View style={styles.start}>{action && <Chip {...action} />}</View>
             {count > 0 && <Chip label="Select" onPress={() => setSelected(new Set())} />}
             <IconButton label="Album options" icon={Ellipsis} onPress={showMenu} />
             {count > 0 && (
@@ -80,7 +85,7 @@ export function Album({ children, ...album }: AlbumRef & { children?: ReactNode 
         }
         footer={
           count > 0 ? (
-            <Older history={history} onRetry={loadOlder} />
+            <AlbumEnd count={count} history={history} onRetry={loadOlder} />
           ) : (
             <EmptyState
               emblems={[TOOLS.photos]}
@@ -96,8 +101,21 @@ export function Album({ children, ...album }: AlbumRef & { children?: ReactNode 
   );
 }
 
-function Older({ history, onRetry }: { history: History; onRetry: () => void }): ReactNode {
-  if (history === 'complete') return null;
+function AlbumEnd({
+  count,
+  history,
+  onRetry,
+}: {
+  count: number;
+  history: History;
+  onRetry: () => void;
+}): ReactNode {
+  if (history === 'complete')
+    return (
+      <Text variant="detail" color="muted" centered>
+        {countedItems(count)}
+      </Text>
+    );
   if (history !== 'failed') return <Loading />;
   return (
     <View style={styles.failed}>
@@ -120,7 +138,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.gutter,
   },
-  count: { flex: 1 },
+  start: { flex: 1, flexDirection: 'row' },
   header: { gap: space.md, paddingHorizontal: space.gutter },
   failed: { alignItems: 'center', padding: space.gutter },
 });

@@ -1,6 +1,6 @@
 import type { AlbumItemRow } from '@friends/core/albums/rows';
-import { LegendList } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../session/contexts';
@@ -37,10 +37,18 @@ export function AlbumGrid({
   const { bottom } = useSafeAreaInsets();
   const { languageTag } = useDevice().locale;
   const { day, zone } = useDates();
+  const list = useRef<LegendListRef>(null);
   const [width, setWidth] = useState(Math.min(window.width, size.column));
+  const [resumeAt, setResumeAt] = useState<number>();
 
   const columns = Math.max(3, Math.round(width / TILE_SIDE));
   const rows = useMemo(() => gridRows(items, columns, period, zone), [columns, items, period, zone]);
+  const resumeIndex =
+    resumeAt &&
+    Math.max(
+      0,
+      rows.findIndex(({ at }) => at <= resumeAt),
+    );
   const months = useMemo(
     () => new Intl.DateTimeFormat(languageTag, { month: 'long', year: 'numeric', timeZone: zone }),
     [languageTag, zone],
@@ -50,6 +58,15 @@ export function AlbumGrid({
     heading: Math.ceil(typography.row.lineHeight * window.fontScale) + space.lg,
     tiles: Math.round((width + GAP) / columns),
   };
+
+  // The list starts anew at another width, as when a phone is turned, and goes on from the same photos.
+  function resize(available: number): void {
+    const top = list.current?.getState().start;
+    // A covered screen has no width in a browser.
+    if (available === 0 || available === width) return;
+    setResumeAt(top ? rows[top]?.at : undefined);
+    setWidth(available);
+  }
 
   function draw({ item: row }: { item: GridRow }): ReactNode {
     const style = [styles.column, styles[row.type], { height: heights[row.type] }];
@@ -86,14 +103,13 @@ export function AlbumGrid({
       role="group"
       aria-label="Album"
       style={styles.fill}
-      // A covered screen has no width in a browser.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setWidth(Math.min(layout.width, size.column))
-      }
+      onLayout={({ nativeEvent }) => resize(Math.min(nativeEvent.layout.width, size.column))}
     >
       <LegendList
         key={`${heights.heading} ${heights.tiles}`}
+        ref={list}
         data={rows}
+        initialScrollIndex={resumeIndex}
         extraData={selected}
         renderItem={draw}
         keyExtractor={({ key }) => key}
@@ -106,7 +122,7 @@ export function AlbumGrid({
         onEndReachedThreshold={3}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.column}
-        ListFooterComponent={footer}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
         contentContainerStyle={{ paddingBottom: bottom + space.gutter }}
         style={styles.fill}
       />
@@ -118,5 +134,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1, outlineOffset: -2 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', marginHorizontal: 'auto' },
   heading: { justifyContent: 'flex-end', paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  footer: { paddingTop: space.lg },
   tiles: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
 });

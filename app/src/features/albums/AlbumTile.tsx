@@ -58,11 +58,11 @@ export const AlbumTile = memo(function AlbumTile({
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  frame: { position: 'absolute', inset: 0, borderWidth: 10, borderColor: colors.softAccent },
+  frame: { position: 'absolute', inset: 0, borderWidth: 3, borderColor: colors.accent },
   mark: {
     position: 'absolute',
-    top: 5,
-    start: 5,
+    top: 7,
+    start: 7,
     width: 24,
     height: 24,
     alignItems: 'center',

@@ -3,9 +3,11 @@ import { dateOf, toInstant, toLocalTime } from '@friends/core/time/localTime';
 
 export type Period = 'day' | 'month';
 
-export type GridRow =
-  | { type: 'heading'; key: string; at: number }
-  | { type: 'tiles'; key: string; items: AlbumItemRow[] };
+/** `at` is when the row's first photo was taken, or the first under the heading. */
+export type GridRow = { key: string; at: number } & (
+  | { type: 'heading' }
+  | { type: 'tiles'; items: AlbumItemRow[] }
+);
 
 function startOf(period: Period, at: number, zone: string): number {
   const date = dateOf(toLocalTime(at, zone));
@@ -29,7 +31,7 @@ export function gridRows(
     }
     const last = rows.at(-1);
     if (last?.type === 'tiles' && last.items.length < columns) last.items.push(item);
-    else rows.push({ type: 'tiles', key: item.id, items: [item] });
+    else rows.push({ type: 'tiles', key: item.id, at: item.sort, items: [item] });
   }
   return rows;
 }

@@ -12,14 +12,14 @@ import { inBatches } from './inBatches';
 
 /** Returns a function that opens a picker and adds what is picked, also if the screen is left meanwhile. */
 export function useAddToAlbum(album: AlbumRef): (source: 'library' | 'camera', quality?: Quality) => void {
-  const { media } = useDevice();
+  const { media, ports } = useDevice();
   const { preparer, chores } = useMedia();
   const client = useClient();
   const pick = usePick();
   const run = useRun();
 
   /** Or words for why it is left out. */
-  async function itemOf(file: LocalFile, quality: Quality): Promise<NewItem | string> {
+  async function itemOf(file: LocalFile, quality: Quality, pickedAt: number): Promise<NewItem | string> {
     const type = typeOf(file);
     if (type !== 'photo' && type !== 'video') return `${file.name}: An album takes only photos and videos.`;
     const prepared = await preparer.prepare(file, quality);
@@ -27,15 +27,17 @@ export function useAddToAlbum(album: AlbumRef): (source: 'library' | 'camera', q
     return {
       itemId: client.newId(),
       file: { ...prepared.value, type },
-      takenAt: await preparer.takenAt(file),
+      takenAt: (await preparer.takenAt(file)) ?? pickedAt,
     };
   }
 
   async function add(files: readonly LocalFile[], quality: Quality): Promise<void> {
+    const now = ports.clock.now();
     const outcomes = await chores.run('Preparing', files.length, (step) =>
       Promise.all(
-        files.map((file) =>
-          itemOf(file, quality).finally(() => {
+        files.map((file, place) =>
+          // Those that don't say when they were taken stay in the order picked.
+          itemOf(file, quality, now + place).finally(() => {
             media.release(file.uri);
             step();
           }),

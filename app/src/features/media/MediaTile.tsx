@@ -1,8 +1,10 @@
 import type { Attachment } from '@friends/core/sync/files';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OverPicture } from './OverPicture';
@@ -43,6 +45,11 @@ export function MediaTile({
       onPress={() => (transit?.failure ? explain(attachment, transit.failure) : onPress())}
       style={[styles.tile, style]}
     >
+      {!attachment.thumbhash && (
+        <View style={styles.blank}>
+          <Icon glyph={ImageIcon} color="muted" />
+        </View>
+      )}
       <Picture attachment={attachment} version={version} />
       {type === 'video' && (
         <OverPicture
@@ -72,6 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.sunken,
   },
+  blank: { position: 'absolute', end: space.sm, bottom: space.sm },
   length: { position: 'absolute', start: space.xs, bottom: space.xs },
   progress: { position: 'absolute', start: 0, bottom: 0, height: 3, backgroundColor: colors.accent },
 }));

@@ -24,6 +24,7 @@ interface PictureProps {
 
 /** Fills its parent, which carries the label. */
 export function Picture(props: PictureProps): ReactNode {
+  if (props.isQuiet && props.attachment.state === 'failed') return null;
   return <PictureOfFile key={props.attachment.id} {...props} />;
 }
 
@@ -66,6 +67,7 @@ function PictureOfFile({ attachment, version, fit = 'cover', isQuiet }: PictureP
         allowDownscaling={fit === 'cover'}
         cachePolicy="memory-disk"
         transition={100}
+        loading="eager"
         draggable={false}
         onError={() => setFailedUri(source?.uri)}
         style={StyleSheet.absoluteFill}

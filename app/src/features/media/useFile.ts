@@ -47,7 +47,9 @@ export function useTransit({ id, state }: Attachment): Transit | undefined {
       if (state === 'failed') return { words: 'Didn’t arrive', isLost: true };
       if (!upload) return { words: 'On its way' };
       const words =
-        connection.value === 'offline' ? 'Waiting' : `Sending ${wordShare(upload.sent, upload.total)}`;
+        connection.value === 'offline' || upload.sent === 0
+          ? 'Waiting'
+          : `Sending ${wordShare(upload.sent, upload.total)}`;
       return { words, progress: upload.sent / (upload.total || 1) };
     },
     [id, state],

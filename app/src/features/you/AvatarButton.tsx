@@ -1,10 +1,11 @@
 import type { Person } from '@friends/core/people/person';
 import Camera from 'lucide-react-native/icons/camera';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
-import { radius, themedStyles } from '../../ui/theme';
+import { hueOf, radius, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export function AvatarButton({ person, onPress }: { person: Person; onPress: () => void }): ReactNode {
@@ -16,6 +17,11 @@ export function AvatarButton({ person, onPress }: { person: Person; onPress: () 
       style={styles.button}
     >
       <Avatar person={person} size={88} />
+      {!person.name && !person.avatar && (
+        <View style={styles.nobody}>
+          <Icon glyph={User} size={40} hue={hueOf(person.id)} />
+        </View>
+      )}
       <View style={styles.badge}>
         <Icon glyph={Camera} size={16} />
       </View>
@@ -25,6 +31,7 @@ export function AvatarButton({ person, onPress }: { person: Person; onPress: () 
 
 const useStyles = themedStyles(({ colors }) => ({
   button: { borderRadius: radius.pill },
+  nobody: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
     end: -2,
