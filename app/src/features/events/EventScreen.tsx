@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { DateTile, Tile } from '../../ui/Tile';
+import { AlbumStrip } from '../albums/AlbumStrip';
 import { PURPOSES } from '../groups/emblems';
 import { useGroupsWith } from '../groups/useGroups';
 import { Guests } from './Guests';
@@ -84,6 +85,7 @@ export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void })
         </Card>
       ) : null}
       <Guests guests={guests} />
+      <AlbumStrip groupId={group.id} albumId={event.id} />
     </Screen>
   );
 }
