@@ -20,12 +20,14 @@ const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 // Not every mark: in Hindi, Thai or Japanese one makes another word.
 const ACCENT = /[\u0300-\u036f]|[\u0591-\u05bd\u05bf\u05c1\u05c2]|[\u064b-\u065f\u0670]|\u0640/g;
 const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0e|\ufe0f|\p{EMod}/gu;
+const NOT_PLAIN = /[`\u0080-\uffff]+/g;
 const PUNCTUATION_AROUND = /^["'¿¡]+|["',.;!?。、]+$/g;
 
 /** Without the differences that nobody searches by: case, accents, width, skin tone and the shape of quotes. */
-export function fold(text: string): string {
-  if (!/[^\n -_a-~]/.test(text)) return text.toLowerCase();
-  return text
+export const fold = (text: string): string => text.replace(NOT_PLAIN, foldRun).toLowerCase();
+
+function foldRun(run: string): string {
+  return run
     .replace(/[‘’‚‛ʼʻ′`´]/g, "'")
     .replace(/[“”„«»]/g, '"')
     .normalize('NFKD')

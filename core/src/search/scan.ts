@@ -14,7 +14,6 @@ export interface Scan {
   limit: number;
   /** A chat's messages below a number, newest first. Fewer than `size` means that there are no more. */
   read: (chat: ChatRef, before: number, size: number) => Promise<MessageRow[]>;
-  /** Asked before every read but the first. */
   mustPause: () => boolean;
 }
 
@@ -42,9 +41,11 @@ export async function scanMessages({ query, cursor, limit, read, mustPause }: Sc
   const chats = cursor.map((place): OpenChat => ({ place: { ...place }, ahead: [], size: FIRST_READ }));
   chats.sort(oldestFirst);
   const hits: Hit[] = [];
-  let reads = 0;
+  let steps = 0;
 
   for (let chat = chats.at(-1); chat && hits.length < limit; chat = chats.at(-1)) {
+    // One step may only read again what the last call had read ahead. Two always move the cursor.
+    if (++steps > 2 && mustPause()) break;
     const { place } = chat;
     const message = chat.ahead.pop();
     if (message) {
@@ -52,7 +53,6 @@ export async function scanMessages({ query, cursor, limit, read, mustPause }: Sc
       if (hit) hits.push(hit);
       place.before = message.sort;
     } else {
-      if (reads++ > 0 && mustPause()) break;
       chat.ahead = (await read(place, place.before, chat.size)).reverse();
       chat.size = chat.ahead.length < chat.size ? 0 : Math.min(2 * chat.size, LARGEST_READ);
     }

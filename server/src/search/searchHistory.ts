@@ -6,7 +6,7 @@ import { type Hits, MAX_SEARCHED_CHATS, type MessageSearchRequest } from '@frien
 import { fromTheNewest, scanMessages } from '@friends/core/search/scan';
 import { chatSpace } from '@friends/core/sync/space';
 import type { Pool } from 'pg';
-import type { Sealer, TableRow } from '../sync/Sealer';
+import type { Sealer } from '../sync/Sealer';
 import { inTransaction, prepared } from '../sync/sql';
 import { readableChats } from './readableChats';
 
@@ -15,7 +15,7 @@ const SLICE_MS = 200;
 
 export type SearchTask = MessageSearchRequest & { personId: string };
 
-type SealedMessage = Pick<TableRow, 'id' | 'sort' | 'seq' | 'born' | 'sealed'>;
+type SealedMessage = Pick<MessageRow, 'id' | 'sort' | 'seq' | 'born'> & { sealed: Buffer };
 
 // The floor is applied after the limit, so that a newcomer's search never walks the history below it.
 const selectSealed = prepared<SealedMessage>(
@@ -48,10 +48,10 @@ export function searchHistory(pool: Pool, sealer: Sealer, task: SearchTask): Pro
         selectKey(connection, space, parent),
         selectSealed(connection, space, kind, parent, before, size, floors.get(keyOf(chat))),
       ]);
-      const wrapped = key?.wrapped ?? null;
-      return rows.map(
-        (row) => sealer.open({ space, kind, parent, wrapped, data: null, ...row }) as MessageRow,
-      );
+      return rows.map(({ id, sort, seq, born, sealed }) => {
+        const data = sealer.unseal({ space, kind, id }, sealed, key?.wrapped) as MessageRow['data'];
+        return { space, kind, parent, id, sort, seq, born, data };
+      });
     }
 
     const pauseAt = performance.now() + SLICE_MS;

@@ -44,9 +44,12 @@ export class Sealer {
   }
 
   open({ sealed, wrapped, ...row }: TableRow): StoredRow {
-    if (!sealed) return row;
+    return sealed ? { ...row, data: this.unseal(row, sealed, wrapped) } : row;
+  }
+
+  unseal(row: RowRef, sealed: Buffer, wrapped: string | null | undefined): object {
     if (!wrapped) throw new Error('A sealed row has no key');
-    return { ...row, data: JSON.parse(decrypt(this.keys.memo(wrapped), sealed, rowKey(row)).toString()) };
+    return JSON.parse(decrypt(this.keys.memo(wrapped), sealed, rowKey(row)).toString());
   }
 }
 
@@ -69,5 +72,8 @@ function decrypt(key: KeyObject, sealed: Buffer, place: string): Buffer {
   const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, IV_BYTES))
     .setAAD(Buffer.from(place))
     .setAuthTag(sealed.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]);
+  const plain = decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES));
+  // In GCM this adds no bytes. It throws unless the tag is right.
+  decipher.final();
+  return plain;
 }
