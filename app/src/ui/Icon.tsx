@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Color, type Hue, useTheme } from './theme';
 
@@ -14,11 +14,16 @@ interface IconProps {
 }
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ glyph: Drawing, size = 20, color = 'text', hue }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'text',
+  hue,
+}: IconProps): ReactNode {
   const { colors, tint } = useTheme();
   return (
     <View aria-hidden>
       <Drawing size={size} color={hue ? tint(hue).ink : colors[color]} />
     </View>
   );
-}
+});

@@ -23,6 +23,9 @@ import { useIncomingFiles } from './useIncomingFiles';
 import { useMentions } from './useMentions';
 import { useSendWhenPrepared } from './useSendWhenPrepared';
 
+// In a browser a pressed button takes the focus, and with it the keyboard.
+const LEAVES_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
+
 function problemWith(text: string): string | undefined {
   const excess = text.length - MAX_MESSAGE_LENGTH;
   if (excess > 0)
@@ -56,7 +59,7 @@ export function Composer({ chat }: { chat: ChatRef }): ReactNode {
   }, [isEditing, subjectId]);
 
   function send(): void {
-    input.current?.focus();
+    if (!input.current?.isFocused()) input.current?.focus();
     if (!hasContent || problem) return;
     if (hasFiles) sendWithFiles();
     else if (isEditing) saveEdit();
@@ -93,25 +96,22 @@ export function Composer({ chat }: { chat: ChatRef }): ReactNode {
               onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && cancel()}
               style={[styles.input, isDropping && styles.dropping]}
             />
-            {!hasContent && (
+            {/* Hidden and not removed, since drawing their icons anew would slow each send. */}
+            <View style={hasContent ? styles.hidden : styles.buttons}>
               <IconButton label="Camera" icon={Camera} onPress={() => attachments.pick('camera')} />
-            )}
-            {canRecord && !hasContent ? (
-              <IconButton
-                key="record"
-                label="Record a voice note"
-                icon={Mic}
-                onPress={() => setIsRecording(true)}
-              />
-            ) : (
+              {canRecord && (
+                <IconButton label="Record a voice note" icon={Mic} onPress={() => setIsRecording(true)} />
+              )}
+            </View>
+            <View {...LEAVES_FOCUS} style={hasContent ? styles.buttons : styles.hidden}>
               <IconButton
                 variant="primary"
                 label={isEditing ? 'Save' : 'Send'}
                 icon={isEditing ? Check : ArrowUp}
-                disabled={!hasContent || problem !== undefined}
+                disabled={problem !== undefined}
                 onPress={send}
               />
-            )}
+            </View>
           </View>
         )}
       </View>
@@ -141,5 +141,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
     color: colors.text,
   },
+  buttons: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   dropping: { backgroundColor: colors.softAccent },
 }));
