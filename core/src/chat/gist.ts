@@ -11,12 +11,14 @@ const ATTACHMENTS: Record<Attachment['type'], [sign: string, one: string, many: 
   file: ['📎', 'File', 'files'],
 };
 
+const CARDS = new Map([['event', '📅 Event']]);
+
 /** A message in one line, for a chat list, a quote, a pin or an alert. Not for a notice. */
 export function gistOf({ text, deleted, attachments = [], poll, card }: MessageRow['data']): string {
   if (deleted) return DELETED_TEXT;
   if (poll) return `📊 ${text}`;
   const [first] = attachments;
-  if (!first) return text || (card ? 'Shared a card' : '');
+  if (!first) return text || (card ? (CARDS.get(card.kind) ?? 'Shared a card') : '');
   const [sign, one, many] =
     ATTACHMENTS[attachments.every(({ type }) => type === first.type) ? first.type : 'file'];
   const single = first.type === 'file' && first.name ? first.name : one;
