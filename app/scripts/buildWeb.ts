@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { APP_DIRECTORY, runExpo } from './expo';
 
@@ -6,6 +7,14 @@ import { APP_DIRECTORY, runExpo } from './expo';
 const output = resolve(APP_DIRECTORY, process.argv[2] ?? 'dist');
 
 await runExpo(['export', '--platform', 'web', '--output-dir', output]);
+
+await build({
+  entryPoints: [resolve(APP_DIRECTORY, 'worker/index.ts')],
+  outfile: resolve(output, 'sw-app.js'),
+  bundle: true,
+  minify: true,
+  target: 'es2020',
+});
 
 const { warnings } = await generateSW({
   swDest: resolve(output, 'sw.js'),
@@ -18,7 +27,7 @@ const { warnings } = await generateSW({
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/(api|dev)([/?]|$)/],
   cacheId: `build-${Date.now()}`,
-  importScripts: ['/sw-earlier-builds.js'],
+  importScripts: ['/sw-app.js'],
   runtimeCaching: [
     {
       urlPattern: /\/api\/files\/[^/]+\/(thumb|view)(\?|$)/,

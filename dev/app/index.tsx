@@ -1,8 +1,17 @@
 import { App } from '@friends/app/src/App';
 import { createDevice } from '@friends/app/src/device/createDevice';
 import { registerRootComponent } from 'expo';
+import { AlertTray } from './AlertTray';
 import { DevLink } from './DevLink';
+import { createSocketPush } from './socketPush';
 
-const device = createDevice();
+const laptop = createDevice();
+const push = createSocketPush(laptop.ports);
+const device = { ...laptop, push };
 
-registerRootComponent(() => <App device={device} signedOutFooter={<DevLink />} />);
+registerRootComponent(() => (
+  <>
+    <App device={device} signedOutFooter={<DevLink />} />
+    <AlertTray push={push} />
+  </>
+));

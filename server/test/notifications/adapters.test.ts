@@ -77,7 +77,7 @@ vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${expoServer.address().port}`);
 const { createExpoNotifier } = await import('../../src/notifications/expoNotifier');
 const { createNotifier } = await import('../../src/notifications/createNotifier');
 beforeEach(() => void (expo.requests = []));
-afterAll(() => void expoServer.close().closeAllConnections());
+afterAll(() => expoServer.close().closeAllConnections());
 
 /** A browser's push service on loopback. An endpoint's path is the status that it answers. */
 async function startWebPush() {

@@ -1,5 +1,6 @@
 import type { Call } from '@friends/client/types';
 import type { PushTarget } from '@friends/core/notifications/endpoints';
+import type { ButtonPorts } from './pressButton';
 
 /** `needsInstall`: an iPhone's browser offers notifications only to an app on the Home Screen. */
 export type PushPermission = 'granted' | 'unasked' | 'blocked' | 'needsInstall';
@@ -14,6 +15,8 @@ export interface PushListener {
 }
 
 export interface PushServices {
+  /** Starts showing alerts and running their buttons. In a browser the service worker does that. */
+  receive?(ports: ButtonPorts): void;
   permission(): Promise<PushPermission>;
   /** Shows the system's question. Browsers allow that only straight from a tap. */
   ask(): Promise<PushPermission>;

@@ -1,4 +1,6 @@
+import { effect } from '@preact/signals-core';
 import { createContext, type ReactNode, useEffect, useMemo } from 'react';
+import { WAITING_TAG } from '../../device/push/shownAlert';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useDevice, useProvided, useSession } from '../../session/contexts';
 import { DeviceAlerts } from './DeviceAlerts';
@@ -35,6 +37,17 @@ export function AlertsProvider({ children }: { children: ReactNode }): ReactNode
       }),
     [alerts, go, push, session],
   );
+
+  useEffect(() => {
+    let mayBeShown = true;
+    return effect(() => {
+      if (session.connection.value !== 'online') mayBeShown = true;
+      else if (session.pendingCount.value === 0 && mayBeShown) {
+        mayBeShown = false;
+        void push?.clear(WAITING_TAG);
+      }
+    });
+  }, [push, session]);
 
   return <DeviceAlertsContext value={alerts}>{children}</DeviceAlertsContext>;
 }
