@@ -16,7 +16,7 @@ export type Sent = Composed & Ticket;
 const serviceOf = (target: PushTarget): string =>
   target.service === 'web' ? new URL(target.endpoint).origin : target.service;
 
-const failed = (delivery: Composed): Sent => ({ ...delivery, status: 'failed' });
+const failed = (delivery: Composed): Sent => ({ ...delivery, status: 'failed', reason: 'not tried' });
 
 /** Sends alerts in order, from a line for each push service. A dead one holds up no job and no other service. */
 export class Dispatcher {
@@ -55,10 +55,10 @@ export class Dispatcher {
   /** Returns those that there was no room for. */
   private lineUp(service: string, deliveries: Composed[]): Composed[] {
     const line = getOrCreate(this.lines, service, () => []);
-    const room = MAX_WAITING - line.length;
-    line.push(...deliveries.slice(0, room));
+    if (line.length >= MAX_WAITING) return deliveries;
+    for (const delivery of deliveries) line.push(delivery);
     if (!this.draining.has(service)) this.draining.set(service, this.drain(service, line));
-    return deliveries.slice(room);
+    return [];
   }
 
   private async drain(service: string, line: Composed[]): Promise<void> {
@@ -68,7 +68,11 @@ export class Dispatcher {
         this.engine.log.error({ err }, 'A notifier threw');
         return [];
       });
-      const sent = deliveries.map((delivery, index) => ({ ...failed(delivery), ...tickets[index] }));
+      const sent = deliveries.map((delivery, index) => ({
+        ...delivery,
+        status: 'failed' as const,
+        ...tickets[index],
+      }));
       const oldest = this.isClosed ? Infinity : this.engine.clock.now() - MAX_WAIT_MS;
       const unsent = line
         .splice(0, line.findLastIndex(({ composedAt }) => composedAt < oldest) + 1)

@@ -12,12 +12,16 @@ const selectOutcome = prepared<Outcome>(
   'select command as id, refusal from outcomes where person = $1 and command = $2',
 );
 
-export function serveNotifications({ http, db, devices, committer, engine, settings }: Services): void {
+export function serveNotifications(
+  { http, db, devices, committer, engine, settings }: Services,
+  onTargetChanged: () => void,
+): void {
   const key = deriveVapidKeys(settings.secret).publicKey;
   serve(http, webPushKeyEndpoint, async () => ({ key }));
 
   serve(http, pushTargetEndpoint, async ({ target }, request) => {
     await setTarget(db, await devices.authenticate(request), target);
+    onTargetChanged();
     return null;
   });
 

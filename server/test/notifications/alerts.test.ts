@@ -54,6 +54,15 @@ test('an open chat is silent on that device alone and until it is locked, also t
   await say(ana, groupId, 'needs no job');
   expect(await lastJobNumber(server)).toBe(before + 1);
 
+  const cleo = await world.signIn('Cleo');
+  const atCleo = await register(cleo);
+  await say(ana, groupId, 'before Cleo');
+  await join(cleo, await invite(ana, groupId));
+  await say(ana, groupId, 'welcome');
+  await expect.poll(() => bodiesAt(atCleo, server, second)).toEqual(['Ana: welcome']);
+  await register(cleo, null);
+  await say(ana, groupId, 'before the laptop');
+
   const atLaptop = await register(bo);
   await say(ana, groupId, 'while open');
   await ana.act(sendMessage, { ...side, messageId: randomUUID(), text: 'elsewhere' });
@@ -62,10 +71,10 @@ test('an open chat is silent on that device alone and until it is locked, also t
   await say(ana, groupId, 'while locked');
   await jobsDone(server);
   expect(new Set(bodiesAt(atPhone, server, second))).toEqual(
-    new Set(['Ana: elsewhere', 'Ana: while locked']),
+    new Set(['Cleo joined', 'Ana: elsewhere', 'Ana: while locked']),
   );
   expect(bodiesAt(atLaptop, server, second)).toHaveLength(3);
-  expect(bodiesAt(atAna, server, second)).toEqual([]);
+  expect(bodiesAt(atAna, server, second)).toEqual(['Cleo joined']);
 });
 
 test('events alert the members and requests the admins, each with its address', async () => {
