@@ -9,17 +9,23 @@ import { targetOf, type WorkerNote } from '../src/device/push/webTarget';
 
 declare const self: ServiceWorkerGlobalScope;
 
-// Not in every browser, and so not in the language's types. The others ignore them.
+// Not in every browser, and so not in the language's types.
 declare global {
   interface NotificationOptions {
     actions?: { action: string; title: string; type: 'text' | 'button'; placeholder?: string }[];
     renotify?: boolean;
     timestamp?: number;
   }
+  interface StorageManager {
+    persist(): Promise<boolean>;
+  }
   interface NotificationEvent {
     reply?: string | null;
   }
 }
+
+// The store asks to be kept for good, which only a page can do.
+navigator.storage.persist = () => navigator.storage.persisted();
 
 const ports = {
   store: createIndexedDbStore('friends'),

@@ -1,5 +1,10 @@
 // The native halves of expo-notifications and expo-task-manager, with the shapes that their sources send.
 
+import { jest } from '@jest/globals';
+
+// jest-expo plays Expo Go, which has no push.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
 const moduleWith = (members = {}) =>
   Object.assign(new expo.NativeModule(), { __expo_module_name__: 'StandIn' }, members);
 const isAndroid = () => require('react-native').Platform.OS === 'android';
@@ -75,6 +80,7 @@ export const notificationModules = {
   ExpoPushTokenManager: tokens,
   ExpoNotificationsHandlerModule: moduleWith(),
   ExpoTopicSubscriptionModule: {},
+  ExpoNotificationChannelGroupManager: {},
   ExpoBackgroundNotificationTasksModule: { registerTaskAsync: async (name) => (system.task = name) },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: async (id) => system.channels.add(id) },
   ExpoNotificationCategoriesModule: {
