@@ -1,3 +1,4 @@
+import { eventAlbums, itemsOf } from '@friends/core/albums/views';
 import { chatSummaries } from '@friends/core/chat/views';
 import { isOver, plansIn } from '@friends/core/events/views';
 import { myGroups } from '@friends/core/groups/views';
@@ -5,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { isDemoSeeded, seedDemo } from '../src/demo/seedDemo';
 import { startTestServer } from '../src/harness/testServer';
 
-test('the demo gives its first person groups, unread messages and plans that lie ahead', async () => {
+test('the demo gives its first person groups, unread messages, photos and plans that lie ahead', async () => {
   const server = await startTestServer();
   onTestFinished(() => server.dispose());
   expect(await isDemoSeeded(server.pool)).toBe(false);
@@ -16,4 +17,9 @@ test('the demo gives its first person groups, unread messages and plans that lie
   const groups = myGroups(view, personId);
   expect(chatSummaries(view, groups, personId).map(({ unread }) => unread)).toEqual([1, 4, 1, 0]);
   expect(plansIn(view, groups).filter(({ occurrence }) => !isOver(occurrence, Date.now()))).toHaveLength(3);
+
+  const groupId = groups.find(({ data }) => data.name === 'Old friends').id;
+  const states = () => itemsOf(view, { groupId, albumId: groupId }).map(({ data }) => data.file.state);
+  await expect.poll(states, { timeout: 20_000 }).toEqual(Array(9).fill('ready'));
+  expect(eventAlbums(view, groupId)).toMatchObject([{ title: 'Taco night', count: 2 }]);
 });

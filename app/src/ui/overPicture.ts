@@ -1,2 +1,2 @@
 /** The same in every theme. `ink` on `shade` keeps a contrast of 4.5 even over a white photo. */
-export const overPicture = { ink: '#FFFFFF', shade: '#00000094', stage: '#000000' } as const;
+export const overPicture = { ink: '#FFFFFF', shade: '#0000008C', stage: '#000000' } as const;

@@ -3,7 +3,6 @@ import 'react-native-gesture-handler/jestSetup';
 import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
-import { fileModules } from './files';
 import { imitateHermes } from './hermes';
 import { mediaModules } from './media';
 import { ExpoFetchModule, installNetwork } from './network';
@@ -30,7 +29,6 @@ const working = {
   ExpoNetwork: new expo.NativeModule(),
   ExpoSecureStore,
   ExpoSQLite,
-  ...fileModules,
   ...mediaModules,
   ...notificationModules,
 };

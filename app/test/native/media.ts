@@ -8,6 +8,7 @@ const fileSystem = () => require('expo-file-system');
 export function cacheFile(extension: string, bytes: Uint8Array) {
   const { File, Paths } = fileSystem();
   const file = new File(Paths.cache, `${randomUUID()}.${extension}`);
+  file.create({ intermediates: true });
   file.write(new Uint8Array(bytes));
   return file.uri;
 }

@@ -5,6 +5,7 @@ import { seedChat } from './chat';
 import { seedEvents } from './events';
 import { seedGroups } from './groups';
 import { demoPeople } from './people';
+import { seedPhotos } from './photos';
 
 export async function isDemoSeeded(pool: Pool): Promise<boolean> {
   const { rows } = await pool.query('select from accounts where email = $1', [demoPeople[0]?.email]);
@@ -21,6 +22,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
   await seedEvents(circle);
+  await seedPhotos(circle);
   await seedChat(circle);
   await Promise.all(devices.map((device) => device.client.signOut()));
 }

@@ -120,8 +120,7 @@ export function AlbumGrid({
         maintainVisibleContentPosition={false}
         onEndReached={onEndReached}
         onEndReachedThreshold={3}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.column}
+        ListHeaderComponent={<View style={styles.column}>{header}</View>}
         ListFooterComponent={<View style={styles.footer}>{footer}</View>}
         contentContainerStyle={{ paddingBottom: bottom + space.gutter }}
         style={styles.fill}

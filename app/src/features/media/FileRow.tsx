@@ -17,6 +17,8 @@ export function FileRow({ attachment, ink, onLongPress }: AttachmentRowProps): R
   const transit = useTransit(attachment);
   const { explain } = useStuckUpload();
   const save = useSaveFiles();
+  // A long name is cut short, in a browser at its end.
+  const format = /\.(\w{1,5})$/.exec(attachment.name)?.[1]?.toUpperCase();
   return (
     <Touchable
       accessibilityHint={transit ? undefined : 'Saves the file'}
@@ -30,7 +32,7 @@ export function FileRow({ attachment, ink, onLongPress }: AttachmentRowProps): R
           {attachment.name || 'File'}
         </Text>
         <Text variant="detail" color={ink} numberOfLines={1}>
-          {[wordBytes(attachment.bytes), transit?.words].filter(Boolean).join(' · ')}
+          {[format, wordBytes(attachment.bytes), transit?.words].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {(!transit || transit.failure) && <Icon glyph={transit ? RotateCw : Download} size={18} color={ink} />}
