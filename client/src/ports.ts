@@ -56,6 +56,8 @@ export interface TokenVault {
 export interface Transfer {
   id: FileId;
   headers: Record<string, string>;
+  /** No attempt has been made, so there is no need to ask the server how far it came. */
+  isFirst: boolean;
   onProgress(sent: number): void;
   /** Without an error, the server has the whole file. */
   onEnd(error?: ApiError): void;

@@ -30,6 +30,8 @@ interface SenderListener {
 /** Decides which started files are being sent, and when to try one again. */
 export class Sender {
   readonly failures = signal<ReadonlyMap<FileId, ApiError>>(new Map());
+  /** Files that this tab kept and has not tried to send. */
+  readonly untried = new Set<FileId>();
   private readonly progress = new Map<FileId, Signal<number>>();
   private readonly attempts = new Map<FileId, Attempt>();
   private readonly setbacks = new Map<FileId, number>();
@@ -116,7 +118,7 @@ export class Sender {
         this.setbacks.delete(id);
         this.sent(id).value = sent;
       };
-      const stop = files.send({ id, headers, onProgress, onEnd: end });
+      const stop = files.send({ id, headers, isFirst: this.untried.delete(id), onProgress, onEnd: end });
       attempt.stop = giveUp;
 
       function end(error?: ApiError): void {

@@ -19,6 +19,8 @@ export class UploadQueue implements Uploads {
   readonly count = computed(() => this.parts.records.at('started').length);
   private readonly sender: Sender;
   private readonly uris = new Map<FileId, Signal<string | undefined>>();
+  /** Kept by this tab and not started: they are still in its composer, however long ago that was. */
+  private readonly picked = new Map<FileId, UploadRecord>();
   private readonly stopFollowing: (() => void)[];
   private cancelLinger: (() => void) | undefined;
   private reviewing = Promise.resolve();
@@ -34,9 +36,10 @@ export class UploadQueue implements Uploads {
     const earliestArrived = computed(() => parts.records.at('arrived')[0]);
     this.stopFollowing = [
       parts.connection.subscribe((connection) => this.sender.turn(connection === 'online')),
-      // A command may have deleted what a failed upload was for.
+      // A command may have deleted what a failed upload was for, or named one that is abandoned.
       parts.outbox.waiting.subscribe((waiting) => {
-        if (waiting.length === 0 && this.sender.failures.peek().size > 0) this.review();
+        if (waiting.length > 0) return;
+        if (this.sender.failures.peek().size + parts.records.at('abandoned').length > 0) this.review();
       }),
       earliestArrived.subscribe((record) => {
         this.cancelLinger?.();
@@ -59,24 +62,29 @@ export class UploadQueue implements Uploads {
       await this.drop(id);
       return kept.ok ? { ok: false, error: 'signed_out' } : kept;
     }
-    void records.set(id, { ...record, bytes: kept.value });
+    const sized = { ...record, bytes: kept.value };
+    void records.set(id, sized);
+    this.picked.set(id, sized);
+    this.sender.untried.add(id);
     this.uris.set(id, signal(await this.findUri(id)));
     return { ok: true, value: { id, bytes: kept.value } };
   }
 
   start(id: FileId, name: string): void {
-    const record = this.parts.records.get(id);
+    // If another tab has dropped the copy meanwhile, the person sees the upload fail.
+    const record = this.picked.get(id) ?? this.parts.records.get(id);
     if (record?.stage !== 'kept' && record?.stage !== 'started') return;
-    this.lastStart = Math.max(this.parts.clock.now(), this.lastStart + 1);
-    this.move(id, 'started', { name, since: this.lastStart });
-    // Not at once, so that files started together go in the order in which they were last asked for.
-    void Promise.resolve().then(() => this.sender.advance());
+    this.picked.delete(id);
+    const since = (this.lastStart = Math.max(this.parts.clock.now(), this.lastStart + 1));
+    void this.parts.records.set(id, { ...record, name, stage: 'started', since });
+    // Once for files that are started together, which then go in the order in which they were last asked for.
+    void Promise.resolve().then(() => since === this.lastStart && this.sender.advance());
   }
 
   /** Before the command is stored, so that the disk never holds it without its files being started. */
   startNamedIn(input: unknown): void {
-    const kept = untracked(() => this.parts.records.at('kept'));
-    for (const { id, name } of namedIn(input, kept)) this.start(id, name);
+    const kept = new Set([...untracked(() => this.parts.records.at('kept')), ...this.picked.values()]);
+    for (const { id, name } of namedIn(input, [...kept])) this.start(id, name);
   }
 
   /** Their command was discarded. They go, unless the review finds that something else names them. */
@@ -90,6 +98,7 @@ export class UploadQueue implements Uploads {
   }
 
   cancel(id: FileId): void {
+    this.picked.delete(id);
     if (this.parts.records.get(id)?.stage === 'kept') void this.drop(id);
     else this.abandon(id);
   }
@@ -132,9 +141,10 @@ export class UploadQueue implements Uploads {
       for (const [record, verdict] of verdicts) {
         if (this.isClosed || this.parts.records.get(record.id) !== record) continue;
         if (verdict === 'start') this.start(record.id, record.name);
-        else if (verdict === 'abandon') this.abandon(record.id);
-        else await this.drop(record.id);
+        else if (verdict === 'drop') await this.drop(record.id);
+        else if (!this.picked.has(record.id)) this.abandon(record.id);
       }
+      this.sender.advance();
     });
   }
 

@@ -23,7 +23,12 @@ export function namedIn(input: unknown, records: UploadRecord[]): UploadRecord[]
  */
 export async function reviewUploads({ records, outbox, call, clock }: UploadParts): Promise<Verdict[]> {
   await records.reread();
-  const abandoned = records.at('abandoned').slice(0, MAX_FILES_REVIEWED);
+  // The server can only fail a file that it has heard of, so its command goes first.
+  const unheardOf = namedIn(outbox.all(), records.at('abandoned'));
+  const abandoned = records
+    .at('abandoned')
+    .filter((record) => !unheardOf.includes(record))
+    .slice(0, MAX_FILES_REVIEWED);
   const asked = [...records.at('kept'), ...records.at('started')].slice(0, MAX_FILES_REVIEWED);
   if (abandoned.length + asked.length === 0) return [];
   const inOutbox = idsOf(namedIn(outbox.all(), asked));

@@ -16,7 +16,7 @@ export interface Pieces {
 /** The `send` of every `FilePort`. It makes one attempt: the queue decides on the next. */
 export function sendByTus(
   serverUrl: string,
-  { id, headers, onProgress, onEnd }: Transfer,
+  { id, headers, isFirst, onProgress, onEnd }: Transfer,
   open: () => Promise<Pieces | undefined>,
   httpStack?: HttpStack,
 ): () => void {
@@ -31,7 +31,7 @@ export function sendByTus(
     if (!pieces) return end('file_unreadable');
     upload = new tus.Upload(pieces as never, {
       endpoint: serverUrl + UPLOADS_PATH,
-      uploadUrl: `${serverUrl}${UPLOADS_PATH}/${id}`,
+      uploadUrl: isFirst ? null : `${serverUrl}${UPLOADS_PATH}/${id}`,
       metadata: { id },
       headers,
       chunkSize: PIECE_BYTES,

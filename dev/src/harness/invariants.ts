@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { groupBy } from '@friends/core/collections';
 import { activeMembers, groupOf } from '@friends/core/groups/rows';
+import { fileIdsIn } from '@friends/core/sync/files';
 import { Layer } from '@friends/core/sync/layer';
 import type { Grant, Model } from '@friends/core/sync/model';
-import type { StoredRow } from '@friends/core/sync/row';
+import { rowKey, type RowRef, type StoredRow } from '@friends/core/sync/row';
 import { Reader, type Source } from '@friends/core/sync/source';
 import { homeOf } from '@friends/core/sync/space';
 import type { Pool } from 'pg';
@@ -17,18 +19,26 @@ export async function checkInvariants(pool: Pool, model: Model): Promise<void> {
     rows: (StoredRow & { sealed: string | null })[];
     readers: (Grant & { via: string })[];
     heads: { id: StoredRow['space']; head: number }[];
+    refs: (RowRef & { file: string })[];
   }>(`select to_json(array(select r from rows r)) as rows, to_json(array(select r from readers r)) as readers,
-        to_json(array(select s from spaces s)) as heads`);
+        to_json(array(select s from spaces s)) as heads, to_json(array(select f from file_refs f)) as refs`);
   assert(tables);
   const stored = new Layer(NO_ROWS);
   for (const row of tables.rows) stored.put(row);
   const reader = new Reader(stored);
+  const refs = groupBy(tables.refs, rowKey);
 
   for (const row of tables.rows) {
     const kind = model.kinds.get(row.kind);
     assert(kind, `${row.kind} is a known kind`);
     assert.equal(kind.sealed ? row.data : row.sealed, null, `${row.kind} is sealed as declared`);
     if (row.data) kind.schema.parse(row.data);
+    if (!row.sealed)
+      assert.deepEqual(
+        new Set(refs.get(rowKey(row))?.map(({ file }) => file)),
+        new Set(fileIdsIn(kind, row.data)),
+        'A row has a reference to each file that it names, and to no other',
+      );
     if (row.data || row.sealed) continue;
     for (const child of kind.children?.filter(({ paged }) => !paged) ?? [])
       assert.deepEqual(reader.list(child, row.space, row.id), [], 'A removed row has no children');

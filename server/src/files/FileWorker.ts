@@ -15,6 +15,7 @@ export interface DueFile {
   state: FileState;
   /** This one included. */
   tries: number;
+  crashes: number;
 }
 
 /** Each must clear or move the file's `due_at`. One that throws is tried again later. */
@@ -29,10 +30,10 @@ const lane = (name: string, chore: keyof Chores, condition: string): Lane => ({
   chore,
   claim: prepared(
     name,
-    `update files set due_at = $2, tries = tries + 1 where id = (
+    `update files set due_at = $2, tries = tries + 1, crashes = crashes + 1 where id = (
        select id from files where due_at <= $1 and ${condition} and id <> all($3)
        order by due_at limit 1 for update skip locked
-     ) returning id, state, tries`,
+     ) returning id, state, tries, crashes - 1 as crashes`,
   ),
 });
 
@@ -44,10 +45,11 @@ const LANES = [
 
 export const PREPARED_AT_ONCE = LANES.filter(({ chore }) => chore === 'prepare').length;
 
-const postpone = prepared(
-  'postponeFiles',
+const renewLease = prepared(
+  'renewFileLease',
   'update files set due_at = $2 where id = $1 and due_at is not null',
 );
+const postpone = prepared('postponeFile', 'update files set due_at = $2, crashes = 0 where id = $1');
 
 /**
  * Works through the files that are due. Apart from the job queue, whose few slots a long video or a store
@@ -83,7 +85,7 @@ export class FileWorker {
   private tick(): void {
     this.cancelTick = this.engine.clock.after(TICK_MS, () => this.tick());
     // The lanes report a database that is away.
-    for (const id of this.inHand) postpone(this.engine.pool, id, this.inFuture(LEASE_MS)).catch(() => {});
+    for (const id of this.inHand) renewLease(this.engine.pool, id, this.inFuture(LEASE_MS)).catch(() => {});
     this.wake();
   }
 

@@ -12,6 +12,8 @@ import { removeUpload, uploadPath, workFolder } from './uploadFolder';
 
 /** With the waits between them, about a day: time enough to mend a store or clear a disk. */
 export const MAX_TRIES = 150;
+/** A file that takes the whole process down must not do so at every start. */
+const MAX_CRASHES = 3;
 
 const concludeFile = prepared(
   'concludeFile',
@@ -28,10 +30,11 @@ const releaseFile = prepared(
 export async function prepareUpload(
   services: Services,
   threads: PreparePool,
-  { id, tries }: DueFile,
+  { id, tries, crashes }: DueFile,
 ): Promise<void> {
   const { engine, settings, clock } = services;
-  const result = tries <= MAX_TRIES ? await prepareAndStore(services, threads, id) : undefined;
+  const result =
+    tries <= MAX_TRIES && crashes < MAX_CRASHES ? await prepareAndStore(services, threads, id) : undefined;
   await inTransaction(engine.pool, 'read committed', async (connection) => {
     await concludeFile(connection, id, result ? 'ready' : 'failed', result?.facts, result?.versions);
     await queueSettling(connection, [id]);

@@ -22,6 +22,8 @@ export interface FileTables {
     /** When it is next to be prepared or erased. Whoever is at work on it keeps this in the future. */
     due_at: Date | null;
     tries: Generated<number>;
+    /** Tries in a row that began and never ended. */
+    crashes: Generated<number>;
   };
   /** The rows that name each file. */
   file_refs: {

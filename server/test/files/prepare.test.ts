@@ -58,7 +58,7 @@ test.each(['jpeg', 'png', 'webp', 'avif', 'tiff'])(
     const given = await photo(format);
     expect(given.includes(PLACE)).toBe(true);
     const { original, takenAt, leaks } = await prepare(
-      Buffer.concat([given, await recording(new media.Mp4OutputFormat(), 0)]),
+      Buffer.concat([given, Buffer.from('\0\0\0\0mpvd'), await recording(new media.Mp4OutputFormat(), 0)]),
     );
     expect(leaks).toEqual([]);
     expect((await pixelsOf(original)).equals(await pixelsOf(given))).toBe(true);

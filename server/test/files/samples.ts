@@ -77,7 +77,7 @@ export async function animatedGif() {
 }
 
 /** Two seconds of sound and, with `rotation`, picture. Only the container is real: nothing decodes it. */
-export async function recording(format, rotation = undefined) {
+export async function recording(format, rotation) {
   const output = new media.Output({ format, target: new media.BufferTarget() });
   const codec = format instanceof media.WavOutputFormat ? 'pcm-s16' : 'opus';
   const [sound, picture] = [

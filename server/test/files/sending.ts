@@ -52,7 +52,7 @@ export function holdUpload(device, pieces = 0) {
 }
 
 /** A tus request by hand. */
-export function tus(device, method, id, headers = {}, body = undefined) {
+export function tus(device, method, id, headers, body) {
   const source = device.session.sourceOf(method === 'POST' ? '/api/uploads' : `/api/uploads/${id}`);
   const own = method === 'POST' ? { 'upload-metadata': `id ${btoa(id)}` } : {};
   const content = body && { 'content-type': 'application/offset+octet-stream' };

@@ -162,11 +162,14 @@ test('deleting, cancelling, discarding and signing out leave nothing of an unfin
 
   const cancelled = await halfSent(bo);
   bo.network.become('offline');
-  bo.session.uploads.cancel(cancelled.id);
+  const unsent = await attach(bo, groupId, documentOf(600));
+  for (const { id } of [cancelled, unsent]) bo.session.uploads.cancel(id);
   await bo.restart();
   await reconnect(bo);
-  expect((await settled(ana, groupId, cancelled.id)).state).toBe('failed');
-  await gone(bo, cancelled.id);
+  for (const { id } of [cancelled, unsent]) {
+    expect((await settled(ana, groupId, id)).state).toBe('failed');
+    await gone(bo, id);
+  }
 
   bo.network.become('offline');
   await bo.session.refresh();

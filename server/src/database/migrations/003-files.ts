@@ -12,7 +12,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       versions jsonb,
       touched_at timestamptz not null,
       due_at timestamptz,
-      tries integer not null default 0
+      tries integer not null default 0,
+      crashes integer not null default 0
     );
     create index files_by_uploader on files (uploader) where state in ('uploading', 'arrived', 'ready');
     create index files_by_due on files (due_at) where due_at is not null;

@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND } from '@friends/core/time/durations';
 import * as media from 'mediabunny';
@@ -31,11 +32,14 @@ export async function prepareRecording({ source, folder }: Task): Promise<Findin
     const [video, audio] = await Promise.all([input.getPrimaryVideoTrack(), input.getPrimaryAudioTrack()]);
     if (!video && !audio) throw new Unusable('damaged');
     const takenAt = takenAtOf(await input.getMetadataTags());
-    const tracks = await copyTracks(
-      input,
-      new media.Output({ format, target: new media.FilePathTarget(join(folder, 'original')) }),
-      takenAt,
-    );
+    const target = new media.FilePathTarget(join(folder, 'original'));
+    let bytes = 0;
+    target.on('write', ({ end }) => (bytes = Math.max(bytes, end)));
+    const tracks = await copyTracks(input, new media.Output({ format, target }), takenAt);
+    // The target overlooks a last write that a full disk cuts short.
+    if ((await stat(join(folder, 'original'))).size < bytes)
+      throw Object.assign(new Error('The disk is full'), { code: 'ENOSPC', syscall: 'write' });
+
     const seconds =
       (await input.computeDuration(tracks)) - Math.max(await input.getFirstTimestamp(tracks), 0);
     const type = video ? 'video' : 'audio';

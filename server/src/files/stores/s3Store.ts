@@ -15,6 +15,8 @@ async function connect({ endpoint, region, credentials }: S3Settings): Promise<S
     endpoint,
     region,
     credentials,
+    // Without one it writes to the console, between the log's lines of JSON.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     forcePathStyle: endpoint !== undefined,
     // Several compatible services refuse the checksum trailers that the SDK adds by default.
     requestChecksumCalculation: 'WHEN_REQUIRED',

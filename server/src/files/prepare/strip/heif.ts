@@ -13,9 +13,7 @@ const EMPTY_XMP = '<x:xmpmeta xmlns:x="adobe:ns:meta/"/>';
  * a file of zeros.
  */
 export function stripHeif(file: Buffer, exif: Buffer): Buffer {
-  const boxes = boxesIn(file, 0, file.length);
-  const appendedVideo = boxes.filter(({ type }) => type === 'ftyp')[1];
-  const top = boxes.filter(({ start }) => start < (appendedVideo?.start ?? Infinity));
+  const top = boxesIn(file, 0, file.length);
   if (top.some(({ type }) => type === 'moov')) throw new Unusable('unsupported_format');
   const metaBox = boxOf(top, 'meta');
   const meta = boxesIn(file, metaBox.body + 4, metaBox.end);
