@@ -1,4 +1,4 @@
-// The native halves of Expo's fetch and React Native's WebSocket, on Node's.
+// The native halves of Expo's fetch and React Native's XMLHttpRequest and WebSocket, on Node's.
 
 /** Sets the globals as React Native and Expo do at start-up. */
 export function installNetwork() {
@@ -9,6 +9,18 @@ export function installNetwork() {
   require('expo/src/winter/AbortSignal').installAbortSignalPatch(AbortSignal);
   const { Headers, Request, Response } = require('whatwg-fetch');
   Object.assign(globalThis, { fetch: expoFetch, Headers, Request, Response });
+
+  let lastRequestId = 0;
+  NativeModules.Networking.sendRequest = (...given) => {
+    if (given.length > 2) {
+      const [method, url, id, headers, data] = given;
+      return void answerRequest(id, { method, url, headers, data });
+    }
+    // On iOS, the native side numbers the requests.
+    const [request, onId] = given;
+    onId(++lastRequestId);
+    void answerRequest(lastRequestId, request);
+  };
 
   const sockets = new Map();
   Object.assign(NativeModules.WebSocketModule, {
@@ -24,6 +36,21 @@ export function installNetwork() {
     send: (text, id) => sockets.get(id).send(text),
     close: (code, reason, id) => sockets.get(id).close(code, reason),
   });
+}
+
+async function answerRequest(id, { method, url, headers, data }) {
+  const { DeviceEventEmitter } = require('react-native');
+  const emit = (event, ...details) => DeviceEventEmitter.emit(event, [id, ...details]);
+  try {
+    const body = data.base64 && Buffer.from(data.base64, 'base64');
+    const answer = await host.fetch(url, { method, headers, body });
+    if (body) emit('didSendNetworkData', body.length, body.length);
+    emit('didReceiveNetworkResponse', answer.status, Object.fromEntries(answer.headers), url);
+    emit('didReceiveNetworkData', await answer.text());
+    emit('didCompleteNetworkResponse', null, false);
+  } catch (error) {
+    emit('didCompleteNetworkResponse', String(error), false);
+  }
 }
 
 class NativeResponse extends expo.SharedObject {

@@ -1,8 +1,11 @@
+import { getOrCreate } from '@friends/core/collections';
 import { UPLOADS_PATH } from '@friends/core/files/uploads';
+import type { PersonId } from '@friends/core/ids';
 import { FileId, uploaderOf } from '@friends/core/sync/files';
 import { FileStore } from '@tus/file-store';
 import { Metadata, Server, TUS_RESUMABLE } from '@tus/server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { z } from 'zod';
 import { ApiFailure } from '../http/ApiFailure';
 import type { Services } from '../Services';
@@ -48,8 +51,9 @@ export async function serveUploads(services: Services, onArrived: () => void): P
       return { status_code: 503, body: JSON.stringify({ error: 'unavailable' }) };
     },
   });
-  /** Creating an upload empties its file, so two must never overlap. */
-  const creating = new Set<FileId>();
+  // One at a time for each person: creating an upload empties its file, and those that waited in the
+  // database would each hold a connection.
+  const creating = new Map<PersonId, LimitFunction>();
 
   async function finish(id: FileId): Promise<void> {
     await flushToDisk(uploadPath(settings, id));
@@ -84,18 +88,15 @@ export async function serveUploads(services: Services, onArrived: () => void): P
     const { id } = await ownUpload(request, metadataOf(request));
     const bytes = Length.safeParse(request.headers['upload-length']).data;
     if (bytes === undefined) throw new ApiFailure('invalid');
-    if (creating.has(id)) throw new ApiFailure('already_exists');
-    creating.add(id);
-    try {
+    const inTurn = getOrCreate(creating, uploaderOf(id), () => pLimit(1));
+    await inTurn(async () => {
       // A client that could not ask how far it had come tries to begin again.
       if (await datastore.getUpload(id).catch(() => undefined)) throw new ApiFailure('already_exists');
       await beginUpload(services, id, bytes);
       await handOver(request, reply);
       // It may have been removed, and erased, just before its file was made.
       if (isGone(await lookUp(id))) await removeUpload(settings, id);
-    } finally {
-      creating.delete(id);
-    }
+    });
   }
 
   async function tellOffset(request: FastifyRequest, reply: FastifyReply): Promise<void> {
