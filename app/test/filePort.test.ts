@@ -14,7 +14,6 @@ test('a phone keeps its own copy of a file, and after a restart sends only the p
     const id = fileIdFor(ana.personId, randomUUID());
     const bytes = Buffer.concat([Buffer.alloc(PIECE_BYTES, 'x'), randomBytes(1000)]);
     const picked = new File(Paths.cache, 'notes.bin');
-    picked.create({ intermediates: true });
     picked.write(Uint8Array.from(bytes));
 
     const before = createFilePort(server.origin);

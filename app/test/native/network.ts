@@ -1,14 +1,20 @@
+import { jest } from '@jest/globals';
+
+// Metro follows the package's `browser` field on phones too, and Jest does not.
+jest.mock('tus-js-client', () => require('tus-js-client/lib.es5/browser'));
+
 // The native halves of Expo's fetch and React Native's XMLHttpRequest and WebSocket, on Node's.
 
 /** Sets the globals as React Native and Expo do at start-up. */
 export function installNetwork() {
   const { DeviceEventEmitter, NativeModules } = require('react-native');
   const expoFetch = require('expo/fetch').fetch;
+  const { URL, URLSearchParams } = require('expo/src/winter/url');
   NativeModules.FileReaderModule = {};
   require('react-native/Libraries/Core/setUpXHR');
   require('expo/src/winter/AbortSignal').installAbortSignalPatch(AbortSignal);
   const { Headers, Request, Response } = require('whatwg-fetch');
-  Object.assign(globalThis, { fetch: expoFetch, Headers, Request, Response });
+  Object.assign(globalThis, { fetch: expoFetch, Headers, Request, Response, URL, URLSearchParams });
 
   let lastRequestId = 0;
   NativeModules.Networking.sendRequest = (...given) => {
