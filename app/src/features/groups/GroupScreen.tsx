@@ -12,6 +12,7 @@ import { Tabs } from '../../ui/Tabs';
 import { countedPeople } from '../../wording/counts';
 import { Picture } from '../media/Picture';
 import { useSearchAction } from '../search/useSearchAction';
+import { coverOf } from './coverOf';
 import { PURPOSES, TOOLS } from './emblems';
 import { GroupOverview } from './GroupOverview';
 import { TOOL_TABS } from './toolTabs';
@@ -50,6 +51,7 @@ export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactN
   const mayInvite = useMayInvite(groupId);
   const search = useSearchAction({ groupId });
   const tools = useTools(group);
+  const cover = coverOf(group);
   const purpose = PURPOSES[group.data.purpose];
   const toolTabs = TOOL_TABS.filter(({ tool }) => tools.includes(tool)).map(({ tool, path, ...rest }) => ({
     value: path,
@@ -66,7 +68,7 @@ export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactN
         <>
           <HeroHeader
             hue={purpose.hue}
-            backdrop={group.data.cover && <Picture attachment={group.data.cover} version="view" isQuiet />}
+            backdrop={cover && <Picture attachment={cover} version="view" isQuiet />}
             title={group.data.name}
             subtitle={`${purpose.label} · ${countedPeople(members.length)}`}
             onBack={onBack}

@@ -10,6 +10,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useIsWide } from '../../ui/useIsWide';
 import { countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
+import { coverOf } from '../groups/coverOf';
 import { PURPOSES } from '../groups/emblems';
 import { type OfGroup, useMembers } from '../groups/useGroups';
 import { Picture } from '../media/Picture';
@@ -41,7 +42,8 @@ function GroupCard({ group }: OfGroup): ReactNode {
   const go = useGo();
   const unread = useUnreadCount(group.id);
   const people = countedPeople(useMembers(group.id).length);
-  const { name, purpose, cover } = group.data;
+  const { name, purpose } = group.data;
+  const cover = coverOf(group);
   return (
     <Touchable
       aria-label={`${name}, ${people}${unread > 0 ? `, ${unread} unread` : ''}`}

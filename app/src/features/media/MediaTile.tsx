@@ -50,7 +50,7 @@ export function MediaTile({
           <Icon glyph={ImageIcon} color="muted" />
         </View>
       )}
-      <Picture attachment={attachment} version={version} />
+      <Picture attachment={attachment} version={version} isQuiet={type === 'video'} />
       {type === 'video' && (
         <OverPicture
           icon={Play}
