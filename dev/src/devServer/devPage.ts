@@ -65,7 +65,8 @@ const STYLE = `
   a { color: light-dark(#b23412, #ff9b7c) }
   button { height: 48px; margin: 4px 4px 4px 0; padding: 0 24px; border: 0; border-radius: 24px; cursor: pointer;
     font: 600 1rem system-ui; background: light-dark(#c93c17, #ff8660); color: light-dark(#fff, #25100a) }
-  td { padding: 6px 24px 6px 0; overflow-wrap: anywhere }
+  td { padding: 6px 24px 6px 0; overflow-wrap: anywhere; vertical-align: top }
+  td:first-child { min-width: 11rem }
 `;
 
 const SCRIPT = `

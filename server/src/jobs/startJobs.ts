@@ -1,12 +1,48 @@
+import { SECOND } from '@friends/core/time/durations';
 import { Logger, run, type Runner } from 'graphile-worker';
 import type { Duties } from '../Services';
 import type { Engine } from '../sync/Engine';
 
-export function startJobs({ pool, log }: Engine, duties: readonly Duties[]): Promise<Runner> {
+const RESTART_MS = 5 * SECOND;
+
+/** A runner stops itself when the database fails as a job ends, so this keeps starting another. */
+export async function startJobs(
+  engine: Engine,
+  duties: readonly Duties[],
+): Promise<{ stop(): Promise<void> }> {
+  let running: Runner | undefined;
+  let cancelRestart: (() => void) | undefined;
+  let isStopped = false;
+
+  async function follow(runner: Runner): Promise<void> {
+    running = runner;
+    runner.events.once('stop', () => (running = undefined));
+    await (isStopped ? runner.stop() : runner.promise);
+  }
+
+  async function live(starting: Promise<Runner>): Promise<void> {
+    await starting.then(follow).catch((err: unknown) => engine.log.error({ err }, 'Jobs did not start'));
+    if (!isStopped)
+      cancelRestart = engine.clock.after(RESTART_MS, () => void (life = live(startRunner(engine, duties))));
+  }
+
+  let life = live(Promise.resolve(await startRunner(engine, duties)));
+  return {
+    async stop() {
+      isStopped = true;
+      cancelRestart?.();
+      await Promise.all([running?.stop(), life]);
+    },
+  };
+}
+
+function startRunner({ pool, log }: Engine, duties: readonly Duties[]): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency: 4,
     noHandleSignals: true,
+    // Without these nothing awaits the write of a job's result, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // Its own messages quote errors, which can quote people's data.
     logger: new Logger(({ taskIdentifier }) => (level, _message, meta) => {
       if (level === 'error') log.error({ job: taskIdentifier, err: meta?.error }, 'A job failed');
