@@ -113,7 +113,7 @@ test('a chat opens at its first unread message, and only what was shown counts a
   server,
   openAs,
 }) => {
-  const { groupId, readByAna } = await chatOf(server, 200, 40);
+  const { bo, groupId, readByAna } = await chatOf(server, 200, 40);
   const page = await openAs('Ana', chatPath(groupId));
   await expect(shown(page, '160 unread messages')).toBeInViewport();
   await expect(entry(page, 'Message 41')).toContainText('160 unread messages');
@@ -125,6 +125,15 @@ test('a chat opens at its first unread message, and only what was shown counts a
   await button(page, /^Latest, \d+ unread/).click();
   await expect(shown(page, 'Message 200')).toBeInViewport();
   await expect.poll(readByAna).toBe(200);
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status')).toContainText('Offline');
+  for (let number = 201; number <= 240; number++) write(bo, groupId, `Message ${number}`);
+  await bo.sent();
+  await page.context().setOffline(false);
+  await expect(entry(page, 'Message 201')).toContainText('40 unread messages');
+  await expect.poll(readByAna).toBeGreaterThan(205);
+  expect(readByAna()).toBeLessThan(220);
 });
 
 test('a quote or an address leads far back, but not offline or to before one joined', async ({

@@ -18,7 +18,7 @@ const Mentions = z.array(Mention).max(MAX_MEMBERS).optional();
 
 type Content = Pick<DataOf<typeof Message>, 'text' | 'attachments' | 'card'>;
 
-const saysSomething = ({ text, attachments, card }: Content): boolean =>
+export const saysSomething = ({ text, attachments, card }: Content): boolean =>
   hasSomethingVisible(text) || attachments !== undefined || card !== undefined;
 
 export const sendMessage = defineCommand({

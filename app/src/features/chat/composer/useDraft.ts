@@ -1,4 +1,4 @@
-import { editMessage } from '@friends/core/chat/commands';
+import { editMessage, saysSomething } from '@friends/core/chat/commands';
 import { mentionsIn } from '@friends/core/chat/mentions';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { type Mention, Message } from '@friends/core/chat/rows';
@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useSession } from '../../../session/contexts';
 import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
+import { showToast } from '../../../ui/toast';
 import { useCloseGuard } from '../../../ui/useCloseGuard';
 import { refusedIn } from '../refused';
 import { type Content, useSend } from '../useSend';
@@ -54,8 +55,12 @@ export function useDraft(chat: ChatRef): DraftControls {
   function save({ of, notSentId, ...edited }: Edit): boolean {
     const words = wordsOf(edited);
     if (!notSentId) {
-      const isUnchanged =
-        session.view.get(Message, threadOf(chat).space, of.id)?.data.text === words.text.trim();
+      const before = session.view.get(Message, threadOf(chat).space, of.id)?.data;
+      if (before?.text === words.text.trim()) return true;
+      if (saysSomething({ ...before, ...words }))
+        return run(editMessage, { groupId: chat.groupId, messageId: of.id, ...words });
+      showToast('A message can’t be empty. To remove it, delete it from its options.');
+      return false;
       return isUnchanged || run(editMessage, { groupId: chat.groupId, messageId: of.id, ...words });
     }
     const refused = refusedIn(session, chat).find(({ notSent }) => notSent.id === notSentId);

@@ -35,11 +35,13 @@ function Entries({ entries }: { entries: Entry[] }): ReactNode {
   const reading = useReading();
   const { older, newer } = useSignal(reading.stretch);
   const isSeeking = useSignal(reading.isSeeking);
-  const { listRef, opening, isAtEnd, onLoad, onScroll, onResize } = useScrolling(
-    useSignal(reading.landing),
-    entries,
-  );
+  const landing = useSignal(reading.landing);
   const hasNewest = newer === 'nothing';
+  const { listRef, opening, isAtEnd, mayFollowEnd, onLoad, onScroll, onResize } = useScrolling(
+    landing,
+    entries,
+    hasNewest,
+  );
   const loadOlder = useCallback(() => void reading.stretch.peek().loadOlder(), [reading]);
   const loadNewer = useCallback(() => void reading.stretch.peek().loadNewer?.(), [reading]);
   const see = useCallback(
@@ -62,7 +64,7 @@ function Entries({ entries }: { entries: Entry[] }): ReactNode {
         alignItemsAtEnd
         initialScrollAtEnd={!opening}
         initialScrollIndex={opening}
-        maintainScrollAtEnd={hasNewest}
+        maintainScrollAtEnd={mayFollowEnd}
         maintainVisibleContentPosition
         onStartReached={loadOlder}
         onStartReachedThreshold={1}

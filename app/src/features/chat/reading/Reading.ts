@@ -12,6 +12,8 @@ import { showToast } from '../../../ui/toast';
 import { summaryOf } from '../useChats';
 
 const HIGHLIGHT_MS = 3 * SECOND;
+/** Up to this many new messages are simply added at the end, where they fit on the screen. */
+const FEW = 3;
 const BEYOND: Record<History, Beyond> = {
   opening: 'loading',
   loading: 'loading',
@@ -45,17 +47,21 @@ export class Reading {
   readonly highlighted = signal<number | undefined>(undefined);
   /** As it was on opening, so that the divider stays put while the person reads on. */
   readonly unread = signal<{ from: number; count: number } | undefined>(undefined);
-  /** The ids of the messages on screen. */
-  readonly onScreen = signal<readonly string[]>([]);
   readonly hasSent = signal(false);
   readonly burst = signal<{ message: MessageRow; turn: number } | undefined>(undefined);
   readonly newest = computed(() => messagesOf(this.session.view, this.chat));
   readonly isSeeking = computed(() => this.sought.value !== undefined);
   readonly stretch = computed(() => this.farStretch() ?? this.newestStretch());
+  /** Not while seeking, when the list shows messages that nobody asked for. */
+  readonly seenUpTo = computed(() => (this.isSeen.value && !this.isSeeking.value ? this.lastOnScreen() : 0));
 
+  private readonly isSeen = signal(false);
+  private readonly idsOnScreen = signal<readonly string[]>([]);
+  private readonly newestKey = signal(0);
   private readonly far = signal<{ key: number; passage: Passage } | undefined>(undefined);
   private readonly sought = signal<{ landing: Landing; passage?: Passage } | undefined>(undefined);
   private turns = 0;
+  private leftAtEnd = false;
   private cancelFade: (() => void) | undefined;
 
   constructor(
@@ -64,16 +70,13 @@ export class Reading {
     readonly chat: ChatRef,
     at?: number,
   ) {
-    const { read = 0, unread = 0 } = summaryOf(session, chat) ?? {};
-    if (unread > 0) this.unread.value = { from: read + 1, count: unread };
-    if (at) this.landing.value = { sort: at };
-    else if (unread > 0) this.landing.value = { sort: read + 1, isUnread: true };
+    const firstUnread = this.markUnread();
+    this.landing.value = at ? { sort: at } : firstUnread;
   }
 
   /** Returns how to stop. */
   start(): () => void {
-    const { sort, isUnread } = this.landing.peek();
-    if (sort && isUnread && !holds(this.stretch.peek(), sort)) this.seek(sort, { sort, isUnread });
+    this.seekUnread();
     const stops = [effect(() => this.arrive()), this.followNewMessages()];
     return () => {
       for (const stop of stops) stop();
@@ -95,7 +98,16 @@ export class Reading {
   }
 
   see(messageIds: readonly string[]): void {
-    this.onScreen.value = messageIds;
+    this.idsOnScreen.value = messageIds;
+  }
+
+  /** Whether the chat is on top, with the app in front. */
+  setSeen(isSeen: boolean): void {
+    batch(() => {
+      if (isSeen && this.leftAtEnd) this.reopenIfBehind();
+      this.leftAtEnd = !isSeen && this.hasReached(this.newest.peek().at(-1));
+      this.isSeen.value = isSeen;
+    });
   }
 
   playBurst(message: MessageRow): void {
@@ -104,6 +116,40 @@ export class Reading {
 
   endBurst(): void {
     this.burst.value = undefined;
+  }
+
+  private lastOnScreen(): number {
+    const { space } = threadOf(this.chat);
+    const shown = this.idsOnScreen.value.flatMap((id) => this.session.view.get(Message, space, id) ?? []);
+    return Math.max(0, ...shown.map(({ sort, pending }) => (pending === 'new' ? 0 : sort)));
+  }
+
+  /** Until the list is laid out, this goes by where it is about to land. */
+  private hasReached(last: MessageRow | undefined): boolean {
+    const ids = this.idsOnScreen.peek();
+    return last && ids.length > 0 ? ids.includes(last.id) : !this.landing.peek().sort;
+  }
+
+  /** Places the divider, and returns the way there. */
+  private markUnread(): Landing {
+    const { read = 0, unread = 0 } = summaryOf(this.session, this.chat) ?? {};
+    if (unread === 0) return {};
+    this.unread.value = { from: read + 1, count: unread };
+    return { sort: read + 1, isUnread: true };
+  }
+
+  private seekUnread(): void {
+    const { sort, isUnread } = this.landing.peek();
+    if (sort && isUnread && !holds(this.stretch.peek(), sort)) this.seek(sort, { sort, isUnread });
+  }
+
+  /** After time away or offline, following the end would skip what was missed and mark it as read. */
+  private reopenIfBehind(): void {
+    if (this.isSeeking.peek() || (summaryOf(this.session, this.chat)?.unread ?? 0) <= FEW) return;
+    this.see([]);
+    this.newestKey.value = ++this.turns;
+    this.land(this.markUnread());
+    this.seekUnread();
   }
 
   /** An alert can be tapped before its message has reached the device. */
@@ -154,22 +200,27 @@ export class Reading {
     const from = opening.findLast(({ pending }) => pending !== 'new')?.sort ?? 0;
     const isLater = ({ sort }: MessageRow): boolean => sort > from;
     const met = new Set(opening.filter(isLater).map(({ id }) => id));
+    let last = opening.at(-1);
     return this.newest.subscribe((messages) => {
-      for (const message of messages.filter((each) => isLater(each) && !met.has(each.id))) {
-        met.add(message.id);
-        if (message.data.burst) this.playBurst(message);
-        if (message.pending !== 'new') continue;
+      const added = messages.filter((each) => isLater(each) && !met.has(each.id));
+      for (const { id } of added) met.add(id);
+      const burst = added.findLast(({ data }) => data.burst);
+      if (burst && this.isSeen.peek() && added.length <= FEW) this.playBurst(burst);
+      if (added.some(({ pending }) => pending === 'new')) {
         this.hasSent.value = true;
         this.unread.value = undefined;
         this.showLatest();
+      } else if (added.length > FEW && this.isSeen.peek() && this.hasReached(last)) {
+        this.reopenIfBehind();
       }
+      last = messages.at(-1);
     });
   }
 
   private newestStretch(): Stretch {
     const thread = threadOf(this.chat);
     return {
-      key: 0,
+      key: this.newestKey.value,
       messages: this.newest.value,
       older: BEYOND[this.session.history(thread)],
       newer: 'nothing',

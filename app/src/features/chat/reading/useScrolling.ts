@@ -18,6 +18,8 @@ interface Scrolling {
   opening: Place | undefined;
   /** Undefined until the list is laid out. */
   isAtEnd: boolean | undefined;
+  /** Not before the real end was reached, or the last page to load would pull the list past what it brought. */
+  mayFollowEnd: boolean;
   onLoad: () => void;
   onScroll: (event: { nativeEvent: NativeScrollEvent }) => void;
   /** For when the keyboard or the composer takes or frees room, which the list can mistake for scrolling. */
@@ -30,11 +32,18 @@ function placeOf({ sort, isUnread }: Landing, entries: readonly Entry[]): Place 
 }
 
 /** Takes the list to each new landing, once its message is in the list. */
-export function useScrolling(landing: Landing, entries: readonly Entry[]): Scrolling {
+export function useScrolling(landing: Landing, entries: readonly Entry[], hasNewest: boolean): Scrolling {
   const listRef = useRef<LegendListRef>(null);
   const [first] = useState(() => ({ landing, place: placeOf(landing, entries) }));
   const [isAtEnd, setIsAtEnd] = useState(first.place ? undefined : true);
+  const [mayFollowEnd, setMayFollowEnd] = useState(!first.place);
   const goToEnd = (): void => void listRef.current?.scrollToEnd({ animated: false });
+
+  function measure(distanceFromEnd: number): void {
+    const isNear = hasNewest && distanceFromEnd < NEAR_END;
+    setIsAtEnd(isNear);
+    if (isNear) setMayFollowEnd(true);
+  }
 
   const land = useEffectEvent(() => {
     const place = placeOf(landing, entries);
@@ -51,9 +60,10 @@ export function useScrolling(landing: Landing, entries: readonly Entry[]): Scrol
     listRef,
     opening: first.place,
     isAtEnd,
-    onLoad: () => setIsAtEnd((listRef.current?.getState().distanceFromEnd ?? 0) < NEAR_END),
+    mayFollowEnd,
+    onLoad: () => measure(listRef.current?.getState().distanceFromEnd ?? 0),
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
-      setIsAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END),
+      measure(contentSize.height - contentOffset.y - layoutMeasurement.height),
     onResize: () => isAtEnd && goToEnd(),
   };
 }
