@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { Linking, NativeModules, Platform, Share } from 'react-native';
 import { keychain } from './native/secureStore';
-import { launch, layOut, see, server, signUp, tap, type } from './phone';
+import { giveRowsHeight, launch, layOut, see, server, signUp, tap, type } from './phone';
 
 /** The app is opened by Bo's invite link, and Ana signs up into his group. */
 async function joinFlat() {
@@ -70,6 +70,7 @@ test('signs up, makes a group, looks through its tabs and settings, and shares a
 test('chats live, and what is written offline outlives a restart and is sent later', async () => {
   const { groupId, boSays, messagesAtBo } = await joinFlat();
   await tap('Chats', 'tab');
+  giveRowsHeight(40);
   await tap(/Say hello|joined/);
   await boSays('Who has the key?');
   await layOut('Messages');

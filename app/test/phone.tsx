@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { cleanup, configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { App } from '../src/App';
 import { createDevice } from '../src/device/createDevice';
 import { keychain } from './native/secureStore';
@@ -13,6 +13,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 export let server;
 let logError;
+const { measure } = View.prototype;
 
 beforeEach(async () => {
   // The server's answers come when they come, never inside `act`.
@@ -20,6 +21,7 @@ beforeEach(async () => {
   logError = jest.spyOn(console, 'error');
   server = await (await host.import('@friends/dev/harness/testServer')).startTestServer();
   Constants.expoConfig.extra.serverUrl = server.origin;
+  View.prototype.measure = measure;
   keychain.clear();
   eraseDatabases();
 });
@@ -62,6 +64,11 @@ export async function layOut(label: string) {
   const list = await screen.findByLabelText(label);
   for (const view of list.findAll((node) => node.type === 'RCTScrollView'))
     fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } } });
+}
+
+/** A long list takes no taps until its rows have a height. */
+export function giveRowsHeight(height: number) {
+  View.prototype.measure = (report) => report(0, 0, 390, height);
 }
 
 export async function signUp(name: string) {

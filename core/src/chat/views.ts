@@ -32,6 +32,8 @@ export function messagesOf(reader: Reader, { groupId, chatId }: ChatRef): Messag
 export const isMentioned = ({ data }: MessageRow, me: PersonId): boolean =>
   data.mentions?.some(({ personId }) => personId === me) ?? false;
 
+export const chatTitle = (group: GroupRow, chat: ChatRow): string => chat.data.name ?? group.data.name;
+
 export function chatSummary(reader: Reader, group: GroupRow, chat: ChatRow, me: PersonId): ChatSummary {
   const ref = { groupId: group.id, chatId: chat.id };
   const messages = messagesOf(reader, ref);
@@ -45,7 +47,7 @@ export function chatSummary(reader: Reader, group: GroupRow, chat: ChatRow, me: 
     ...ref,
     group,
     chat,
-    title: chat.data.name ?? group.data.name,
+    title: chatTitle(group, chat),
     latest,
     read,
     unread: Math.max(0, (latest?.sort ?? 0) - read - ownNotices.length),

@@ -12,13 +12,13 @@ import { countedPeople } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
 import { useSearchAction } from '../search/useSearchAction';
 import { useChatMenu } from './useChatMenu';
-import { summaryOf } from './useChats';
+import { openChatOf } from './useChats';
 import { wordTyping } from './wording';
 
 function describe(session: Session, chat: ChatRef, { now, isSameDay, time, span }: Dates): string {
-  const summary = summaryOf(session, chat);
+  const open = openChatOf(session, chat);
   const until = mutedUntil(session.view, chat, session.personId);
-  const parts = summary?.chat.data.name ? [summary.group.data.name] : [];
+  const parts = open?.chat.data.name ? [open.group.data.name] : [];
   if (until <= now) parts.push(countedPeople(activeMembers(session.view, chat.groupId).length));
   else if (until === Infinity) parts.push('Muted');
   else parts.push(`Muted until ${isSameDay(until, now) ? time(until) : span(until)}`);

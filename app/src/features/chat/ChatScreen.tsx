@@ -16,14 +16,14 @@ import { PinBar } from './PinBar';
 import { MessageList } from './reading/MessageList';
 import { Presence } from './reading/Presence';
 import { Reading, ReadingContext } from './reading/Reading';
-import { summaryOf } from './useChats';
+import { openChatOf } from './useChats';
 
 const MessageNumber = z.coerce.number().pipe(z.int32().positive());
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
   const { groupId, chatId, at } = route.params;
   const chat = useMemo(() => ({ groupId, chatId }), [chatId, groupId]);
-  const title = useLive((session) => summaryOf(session, chat)?.title, [chat]);
+  const title = useLive((session) => openChatOf(session, chat)?.title, [chat]);
   const isOpening = useLive((session) => session.history(threadOf(chat)) === 'opening', [chat]);
   // So that the same link leads there again, and a reload doesn't.
   const forgetAt = useCallback(() => navigation.setParams({ at: undefined }), [navigation]);

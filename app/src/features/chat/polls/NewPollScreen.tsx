@@ -20,7 +20,7 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
 import { useForm } from '../../../ui/useForm';
 import { refusedIn } from '../refused';
-import { summaryOf } from '../useChats';
+import { openChatOf } from '../useChats';
 
 /** Fields left empty are no options. */
 const Entered = NewPoll.extend({
@@ -33,7 +33,7 @@ const Entered = NewPoll.extend({
 
 export function NewPollScreen({ route }: ScreenProps<'NewPoll'>): ReactNode {
   const { groupId, chatId, notSentId } = route.params;
-  const title = useLive((session) => summaryOf(session, { groupId, chatId })?.title, [chatId, groupId]);
+  const title = useLive((session) => openChatOf(session, { groupId, chatId })?.title, [chatId, groupId]);
   if (!title) return <Missing what="chat" groupId={groupId} tool="chat" />;
   return <PollForm chat={{ groupId, chatId }} chatTitle={title} notSentId={notSentId} />;
 }

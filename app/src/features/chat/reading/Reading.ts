@@ -1,5 +1,4 @@
-import type { Beyond, Excerpt } from '@friends/client/Excerpt';
-import type { History, Session } from '@friends/client/types';
+import type { Session } from '@friends/client/types';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { Message, type MessageRow } from '@friends/core/chat/rows';
 import { messagesOf, threadOf } from '@friends/core/chat/views';
@@ -10,35 +9,16 @@ import { createContext } from 'react';
 import { useProvided } from '../../../session/contexts';
 import { showToast } from '../../../ui/toast';
 import { summaryOf } from '../useChats';
+import { type Far, farStretch, holds, newestStretch, type Passage } from './stretch';
 
 const HIGHLIGHT_MS = 3 * SECOND;
 /** Up to this many new messages are simply added at the end, where they fit on the screen. */
 const FEW = 3;
-const BEYOND: Record<History, Beyond> = {
-  opening: 'loading',
-  loading: 'loading',
-  hasOlder: 'more',
-  failed: 'failed',
-  complete: 'nothing',
-};
-
-type Passage = Excerpt<MessageRow['data']>;
 
 /** Where the list should go: to a message, or without `sort` to the end. Each new object moves it once. */
 export interface Landing {
   sort?: number;
   isUnread?: boolean;
-}
-
-/** The unbroken run of messages that the list holds. */
-export interface Stretch {
-  /** Changes when it is another run altogether. */
-  key: number;
-  messages: MessageRow[];
-  older: Beyond;
-  newer: Beyond;
-  loadOlder: () => Promise<void>;
-  loadNewer?: () => Promise<void>;
 }
 
 /** Where a person is in an open chat. What the device holds stays on screen until a far message has loaded. */
@@ -51,14 +31,17 @@ export class Reading {
   readonly burst = signal<{ message: MessageRow; turn: number } | undefined>(undefined);
   readonly newest = computed(() => messagesOf(this.session.view, this.chat));
   readonly isSeeking = computed(() => this.sought.value !== undefined);
-  readonly stretch = computed(() => this.farStretch() ?? this.newestStretch());
+  readonly stretch = computed(() => farStretch(this.far.value) ?? this.latest.value);
   /** Not while seeking, when the list shows messages that nobody asked for. */
   readonly seenUpTo = computed(() => (this.isSeen.value && !this.isSeeking.value ? this.lastOnScreen() : 0));
 
   private readonly isSeen = signal(false);
   private readonly idsOnScreen = signal<readonly string[]>([]);
   private readonly newestKey = signal(0);
-  private readonly far = signal<{ key: number; passage: Passage } | undefined>(undefined);
+  private readonly latest = computed(() =>
+    newestStretch(this.session, this.chat, this.newest.value, this.newestKey.value),
+  );
+  private readonly far = signal<Far | undefined>(undefined);
   private readonly sought = signal<{ landing: Landing; passage?: Passage } | undefined>(undefined);
   private turns = 0;
   private leftAtEnd = false;
@@ -89,7 +72,7 @@ export class Reading {
     const landing = { sort };
     if (sort > (this.newest.peek().at(-1)?.sort ?? 0)) void this.catchUpTo(sort);
     else if (holds(this.stretch.peek(), sort)) this.land(landing, this.far.peek());
-    else if (holds(this.newestStretch(), sort)) this.land(landing);
+    else if (holds(this.latest.peek(), sort)) this.land(landing);
     else this.seek(sort, landing);
   }
 
@@ -181,7 +164,7 @@ export class Reading {
     });
   }
 
-  private land(landing: Landing, far?: { key: number; passage: Passage }): void {
+  private land(landing: Landing, far?: Far): void {
     this.cancelFade?.();
     batch(() => {
       this.sought.value = undefined;
@@ -216,36 +199,6 @@ export class Reading {
       last = messages.at(-1);
     });
   }
-
-  private newestStretch(): Stretch {
-    const thread = threadOf(this.chat);
-    return {
-      key: this.newestKey.value,
-      messages: this.newest.value,
-      older: BEYOND[this.session.history(thread)],
-      newer: 'nothing',
-      loadOlder: () => this.session.loadOlder(thread),
-    };
-  }
-
-  private farStretch(): Stretch | undefined {
-    const far = this.far.value;
-    const messages = far?.passage.rows();
-    if (!far || !messages) return undefined;
-    const { key, passage } = far;
-    return {
-      key,
-      messages,
-      older: passage.older(),
-      newer: passage.newer(),
-      loadOlder: () => passage.loadOlder(),
-      loadNewer: () => passage.loadNewer(),
-    };
-  }
-}
-
-function holds({ messages }: Stretch, sort: number): boolean {
-  return messages.some((message) => message.sort === sort);
 }
 
 export const ReadingContext = createContext<Reading | null>(null);
