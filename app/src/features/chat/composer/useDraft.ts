@@ -61,7 +61,6 @@ export function useDraft(chat: ChatRef): DraftControls {
         return run(editMessage, { groupId: chat.groupId, messageId: of.id, ...words });
       showToast('A message can’t be empty. To remove it, delete it from its options.');
       return false;
-      return isUnchanged || run(editMessage, { groupId: chat.groupId, messageId: of.id, ...words });
     }
     const refused = refusedIn(session, chat).find(({ notSent }) => notSent.id === notSentId);
     if (!send({ ...refused?.input, ...words })) return false;
