@@ -1,4 +1,6 @@
-import { feedOf } from '@friends/core/activity/feed';
+import type { Session } from '@friends/client/types';
+import { type FeedLine, feedOf } from '@friends/core/activity/feed';
+import { activityThread } from '@friends/core/activity/views';
 import type { GroupRow } from '@friends/core/groups/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,18 +15,21 @@ import { useChats } from '../chat/useChats';
 
 const LIMIT = 3;
 
+/** Undefined until every group's page is read from disk, so that Home is drawn again once and not for each. */
+function doneByOthers(session: Session, groups: readonly GroupRow[]): FeedLine[] | undefined {
+  const { view, personId, toolsOff } = session;
+  if (groups.map(({ id }) => session.history(activityThread(id))).includes('opening')) return undefined;
+  return groups
+    .flatMap((group) => feedOf(view, group, personId, toolsOff.value))
+    .filter(({ tool, person }) => tool && person.id !== personId)
+    .sort((a, b) => b.at - a.at);
+}
+
 /** The chats that were last written in, and what others did with their groups' tools. */
 export function Latest({ groups }: { groups: readonly GroupRow[] }): ReactNode {
   const dates = useDates();
   const chats = useChats().filter(({ latest }) => latest);
-  const lines = useLive(
-    ({ view, personId, toolsOff }) =>
-      groups
-        .flatMap((group) => feedOf(view, group, personId, toolsOff.value))
-        .filter(({ tool, person }) => tool && person.id !== personId)
-        .sort((a, b) => b.at - a.at),
-    [groups],
-  );
+  const lines = useLive((session) => doneByOthers(session, groups), [groups]) ?? [];
   if (chats.length + lines.length === 0) return null;
   return (
     <Section title="Latest">
