@@ -30,7 +30,8 @@ function startFlat(now = 1000) {
   run(bo, 'sendMessage', { messageId: earlierId, text: 'Dinner?' });
   return {
     run,
-    alertOf: (news, person, toolsOff = []) => alertFor(new Reader(rows), news, person, { now, toolsOff }),
+    alertOf: (news, person, toolsOff = [], late = 0) =>
+      alertFor(new Reader(rows), news, person, { now: now + late, toolsOff }),
   };
 }
 
@@ -121,4 +122,12 @@ test('a reaction alerts only the author, unless it is their own or was taken bac
   const own = run(bo, 'react', { messageId: earlierId, emoji: '🎉' });
   run(ana, 'react', { messageId: earlierId, emoji: null });
   expect([alertOf(own, bo), alertOf(own, ana), alertOf(news, bo)]).toEqual([undefined, undefined, undefined]);
+});
+
+test('an alert that is late is left out once its message has been read', () => {
+  const { run, alertOf } = startFlat();
+  const news = run(ana, 'sendMessage', { messageId, text: 'Up?' });
+  expect(alertOf(news, bo, [], 60_000).body).toBe('Ana: Up?');
+  run(bo, 'markRead', { upTo: 99 });
+  expect(alertOf(news, bo, [], 60_000)).toBeUndefined();
 });
