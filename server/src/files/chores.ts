@@ -7,7 +7,7 @@ import { inTransaction, prepared } from '../sync/sql';
 import type { DueFile } from './FileWorker';
 import type { Prepared } from './prepare/Prepared';
 import type { PreparePool } from './prepare/PreparePool';
-import { queueSettling } from './settleRows';
+import { queueSettling, SETTLING_PRIORITY } from './settleRows';
 import { removeUpload, uploadPath, workFolder } from './uploadFolder';
 
 /** With the waits between them, about a day: time enough to mend a store or clear a disk. */
@@ -37,7 +37,7 @@ export async function prepareUpload(
     tries <= MAX_TRIES && crashes < MAX_CRASHES ? await prepareAndStore(services, threads, id) : undefined;
   await inTransaction(engine.pool, 'read committed', async (connection) => {
     await concludeFile(connection, id, result ? 'ready' : 'failed', result?.facts, result?.versions);
-    await queueSettling(connection, [id]);
+    await queueSettling(connection, [id], SETTLING_PRIORITY.ended);
   });
   await removeUpload(settings, id);
   await releaseFile(engine.pool, id, new Date(clock.now()));

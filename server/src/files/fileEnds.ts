@@ -2,7 +2,7 @@ import type { FileId } from '@friends/core/sync/files';
 import { DAY } from '@friends/core/time/durations';
 import type { Engine } from '../sync/Engine';
 import { inTransaction, prepared } from '../sync/sql';
-import { queueSettling } from './settleRows';
+import { queueSettling, SETTLING_PRIORITY } from './settleRows';
 import type { FileState } from './tables';
 
 /** How long an upload may stand still, and how long a file may wait for a row to name it. */
@@ -33,7 +33,7 @@ export function giveUp({ pool, clock }: Engine, ids: FileId[]): Promise<void> {
     await lockFiles(connection, ids);
     await removeUnnamed(connection, ids, now);
     await failUnfinished(connection, ids, now);
-    await queueSettling(connection, ids);
+    await queueSettling(connection, ids, SETTLING_PRIORITY.ended);
   });
 }
 

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { CommitHook, Engine } from '../sync/Engine';
 import { inTransaction, prepared } from '../sync/sql';
 import { lockFiles, removeUnnamed } from './fileEnds';
-import { queueSettling } from './settleRows';
+import { queueSettling, SETTLING_PRIORITY } from './settleRows';
 
 const Erased = z.object({ home: Uuid, thread: ThreadAddress.optional() });
 
@@ -63,7 +63,7 @@ export function keepRefs({ clock }: Engine): CommitHook {
     await Promise.all([
       expectFiles(connection, ids, now),
       changeRefs(connection, JSON.stringify(changes), ids),
-      named.length > 0 ? queueSettling(connection, named) : Promise.resolve(),
+      named.length > 0 ? queueSettling(connection, named, SETTLING_PRIORITY.named) : Promise.resolve(),
     ]);
     if (unnamed.length > 0)
       await Promise.all([

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 import { albumThread, albumTitle } from '@friends/core/albums/views';
 import { type PersonId, Uuid } from '@friends/core/ids';
 import type { FileId } from '@friends/core/sync/files';
@@ -93,7 +94,9 @@ export function serveArchives({ http, devices, engine, mediaStore }: Services): 
           };
         }
       }
-      const zip: Readable = Readable.fromWeb(makeZip(entries())).on('close', () => open?.destroy());
+      const zip: Readable = Readable.fromWeb(makeZip(entries()) as ReadableStream).on('close', () =>
+        open?.destroy(),
+      );
       return reply
         .headers({
           ...INERT,

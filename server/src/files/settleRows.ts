@@ -10,41 +10,58 @@ import { prepared } from '../sync/sql';
 
 export const settleRowsJob = defineJob({ name: 'settleFileRows', payload: z.object({ fileId: FileId }) });
 
+/** Both give way to other jobs, such as alerts. Naming files again and again holds up nobody's new photo. */
+export const SETTLING_PRIORITY = { ended: 1, named: 2 };
+
 /**
  * For both the commit that names a file and the one that ends its journey. Each holds the file's lock, so
- * whichever comes second sees the other. It gives way to other jobs, such as alerts.
+ * whichever comes second sees the other.
  */
 export const queueSettling = prepared(
   'queueSettling',
-  `select graphile_worker.add_job('${settleRowsJob.name}', json_build_object('fileId', id), priority => 1)
+  `select graphile_worker.add_job('${settleRowsJob.name}', json_build_object('fileId', id), priority => $2)
    from files where id = any($1) and state in ('ready', 'failed', 'removed')`,
 );
 
 /** Tells the rows that wait for a file what has become of it. */
-export async function settleRows({ db, engine, committer }: Services, fileId: FileId): Promise<void> {
-  const uploader = uploaderOf(fileId);
+export async function settleRows(services: Services, fileId: FileId): Promise<void> {
+  const { db } = services;
   const refs = await db
     .selectFrom('file_refs as ref')
     .innerJoin('files', 'files.id', 'ref.file')
     .select(['ref.space', 'ref.kind', 'ref.id', 'files.facts'])
     .where('ref.file', '=', fileId)
+    .where('ref.is_settled', '=', false)
     // A profile first, or its avatar could be copied, still waiting, over a membership's that is settled.
-    .orderBy((column) => column('ref.home', '=', uploader), 'desc')
+    .orderBy((column) => column('ref.home', '=', uploaderOf(fileId)), 'desc')
     .execute();
 
   for (const { facts, ...row } of refs) {
-    const claimed = await readRows(engine, (reader) => waitingIn(reader, engine.model, row, fileId));
-    if (!claimed) continue;
-    const found: FileFacts = facts ?? { state: 'failed' };
-    // Nothing in a recording says that it is a voice note.
-    const type = claimed.type === 'voice' && found.type === 'audio' ? 'voice' : (found.type ?? claimed.type);
-    const refusal = await committer.run(uploader, engine.model.settleFile, {
-      ...row,
-      fileId,
-      facts: { ...found, type },
-    });
-    if (refusal && refusal !== 'not_found') throw new Error(`A row would not take its file: ${refusal}`);
+    await settleRow(services, row, fileId, facts ?? { state: 'failed' });
+    await db
+      .updateTable('file_refs')
+      .set({ is_settled: true })
+      .where((columns) => columns.and({ ...row, file: fileId }))
+      .execute();
   }
+}
+
+async function settleRow(
+  { engine, committer }: Services,
+  row: RowRef,
+  fileId: FileId,
+  found: FileFacts,
+): Promise<void> {
+  const claimed = await readRows(engine, (reader) => waitingIn(reader, engine.model, row, fileId));
+  if (!claimed) return;
+  // Nothing in a recording says that it is a voice note.
+  const type = claimed.type === 'voice' && found.type === 'audio' ? 'voice' : (found.type ?? claimed.type);
+  const refusal = await committer.run(uploaderOf(fileId), engine.model.settleFile, {
+    ...row,
+    fileId,
+    facts: { ...found, type },
+  });
+  if (refusal && refusal !== 'not_found') throw new Error(`A row would not take its file: ${refusal}`);
 }
 
 function waitingIn(reader: Reader, model: Model, ref: RowRef, fileId: FileId): Attachment | undefined {

@@ -34,5 +34,7 @@ export interface FileTables {
     id: string;
     parent: string;
     born: number;
+    /** The row has been told what became of the file. */
+    is_settled: Generated<boolean>;
   };
 }

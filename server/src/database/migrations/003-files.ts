@@ -26,6 +26,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       kind text collate "C" not null,
       id text collate "C" not null,
       parent text collate "C" not null,
+      is_settled boolean not null default false,
       primary key (file, space, kind, id)
     );
     create index file_refs_by_parent on file_refs (home, parent);
