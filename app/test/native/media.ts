@@ -8,7 +8,6 @@ const fileSystem = () => require('expo-file-system');
 export function cacheFile(extension: string, bytes: Uint8Array) {
   const { File, Paths } = fileSystem();
   const file = new File(Paths.cache, `${randomUUID()}.${extension}`);
-  file.create({ intermediates: true });
   file.write(new Uint8Array(bytes));
   return file.uri;
 }
@@ -61,8 +60,16 @@ class Player extends expo.SharedObject {
   release() {}
 }
 
-/** What the next recording will hold. */
-export const microphone = { hears: new Uint8Array(), isOn: false };
+export const microphone = { isOn: false };
+
+/** A second of WAV: 8,000 samples of 8 bits in one channel. */
+const SILENCE = Buffer.concat([
+  Buffer.from(
+    '52494646641f000057415645666d74201000000001000100401f0000401f00000100080064617461401f0000',
+    'hex',
+  ),
+  Buffer.alloc(8000, 128),
+]);
 
 class AudioRecorder extends expo.SharedObject {
   async prepareToRecordAsync() {}
@@ -74,7 +81,7 @@ class AudioRecorder extends expo.SharedObject {
   }
   async stop() {
     microphone.isOn = false;
-    this.uri = cacheFile('m4a', microphone.hears);
+    this.uri = cacheFile('m4a', SILENCE);
   }
   release() {}
 }
