@@ -1,5 +1,6 @@
+import { digestOf } from '@friends/core/sync/digest';
 import type { SpaceId } from '@friends/core/sync/space';
-import type { Cursor, Frame, Outcome, Pulled, PulledSpace } from '@friends/core/sync/wire';
+import type { Cursor, Frame, Heartbeat, Outcome, Pulled, PulledSpace } from '@friends/core/sync/wire';
 import { batch, type Signal, signal } from '@preact/signals-core';
 import type { Optimistic } from './Optimistic';
 import type { Entry, Outbox } from './Outbox';
@@ -31,14 +32,12 @@ export class Intake {
   }
 
   /** Whether a heartbeat shows that a pull is needed. It may be older than the frames already taken. */
-  isBehind(heads: readonly Cursor[], toolsOff: readonly string[]): boolean {
+  isBehind({ digest, cursors, toolsOff }: Heartbeat): boolean {
     const { replica } = this.parts;
     if (this.missedAWrite || this.behindOnDisk.size > 0) return true;
-    if (heads.length !== replica.spaces.size || toolsOff.join() !== this.parts.toolsOff.peek()?.join())
-      return true;
-    return heads.some(
-      (head) => replica.cursor(head.space)?.floor !== head.floor || replica.head(head.space) < head.seq,
-    );
+    const own = digestOf(replica.cursors());
+    if (own.access !== digest.access || toolsOff.join() !== this.parts.toolsOff.peek()?.join()) return true;
+    return own.changes < digest.changes || cursors.some(({ space, seq }) => replica.head(space) < seq);
   }
 
   /** Returns false, and takes nothing, if the frame does not join on to what is held. */

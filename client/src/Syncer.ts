@@ -85,10 +85,7 @@ export class Syncer {
     const { intake, outbox } = this.parts;
     if (message.type === 'frame') return intake.takeFrame(message);
     if (message.type === 'heartbeat')
-      return (
-        !intake.isBehind(message.cursors, message.toolsOff) &&
-        !this.inFlight.hasOverdue(outbox.waiting.peek())
-      );
+      return !intake.isBehind(message) && !this.inFlight.hasOverdue(outbox.waiting.peek());
     return message.type !== 'pull';
   }
 

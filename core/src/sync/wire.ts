@@ -3,6 +3,7 @@ import { defineEndpoint } from '../api/endpoint';
 import { type PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import { SECOND } from '../time/durations';
+import type { Digest } from './digest';
 import type { Position, StoredRow, Thread } from './row';
 import type { SpaceId } from './space';
 
@@ -77,10 +78,19 @@ export interface Frame {
   outcomes: Outcome[];
 }
 
+/** Where the readable spaces stand, so that a lost frame is noticed. */
+export interface Heartbeat {
+  type: 'heartbeat';
+  /** Of all of them, since someone with many friends reads hundreds. */
+  digest: Digest;
+  /** Of those that another process has just changed. */
+  cursors: Cursor[];
+  toolsOff: string[];
+}
+
 export type ServerMessage =
   | Frame
-  /** Where every readable space stands, so that a lost frame is noticed. */
-  | { type: 'heartbeat'; cursors: Cursor[]; toolsOff: string[] }
+  | Heartbeat
   /** What the person may read has changed. */
   | { type: 'pull' }
   | { type: 'typing'; thread: Thread; person: PersonId };

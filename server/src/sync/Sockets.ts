@@ -1,3 +1,5 @@
+import { digestOf } from '@friends/core/sync/digest';
+import { homeOf } from '@friends/core/sync/space';
 import type { ServerMessage } from '@friends/core/sync/wire';
 import type { WebSocket } from 'ws';
 import type { Commit } from './commitBatch';
@@ -60,7 +62,7 @@ export class Sockets {
   }
 
   /** Tells these people where their spaces stand, and cuts devices that were revoked unnoticed. */
-  async heartbeat(people: string[]): Promise<void> {
+  async heartbeat(people: string[], changedHomes: readonly string[] = []): Promise<void> {
     if (people.length === 0) return;
     // Taken first: a device that signs in during the queries would look revoked.
     const open = people.map((person) => ({ person, sockets: this.of(person) }));
@@ -68,9 +70,11 @@ export class Sockets {
     const cursorsOf = await readableSpaces(this.engine.pool, people);
     const signedIn = new Set(standing?.devices);
     for (const { person, sockets } of open) {
+      const cursors = cursorsOf(person);
       const beat: ServerMessage = {
         type: 'heartbeat',
-        cursors: cursorsOf(person),
+        digest: digestOf(cursors),
+        cursors: cursors.filter(({ space }) => changedHomes.includes(homeOf(space))),
         toolsOff: standing?.toolsOff ?? [],
       };
       for (const { deviceId, socket } of sockets) {

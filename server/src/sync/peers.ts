@@ -62,6 +62,9 @@ export class PeerListener {
     const ids = payload.split(' ').slice(1);
     this.sockets.cut(new Set(ids));
     const concerned = await selectConcerned(this.engine.pool, this.sockets.people(), ids);
-    await this.sockets.heartbeat(concerned.map(({ person }) => person));
+    await this.sockets.heartbeat(
+      concerned.map(({ person }) => person),
+      ids,
+    );
   }
 }
