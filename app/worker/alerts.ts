@@ -16,16 +16,10 @@ declare global {
     renotify?: boolean;
     timestamp?: number;
   }
-  interface StorageManager {
-    persist(): Promise<boolean>;
-  }
   interface NotificationEvent {
     reply?: string | null;
   }
 }
-
-// The store asks to be kept for good, which only a page can do.
-navigator.storage.persist = () => navigator.storage.persisted();
 
 const ports = {
   store: createIndexedDbStore('friends'),

@@ -12,9 +12,16 @@ import { onWake } from './wake';
 
 export function createDevice(): DeviceServices {
   const serverUrl = location.origin;
+  let persistence: Promise<boolean> | undefined;
+
+  // Only once there is something to keep, since Firefox asks the person. Plain HTTP has no `storage`.
+  function askToPersist(): void {
+    if (isSecureContext) persistence ??= navigator.storage.persist();
+  }
+
   return {
     ports: {
-      store: createIndexedDbStore('friends'),
+      store: createIndexedDbStore('friends', askToPersist),
       network: createNetwork(serverUrl, (url) => new WebSocket(url)),
       files: createFilePort(serverUrl),
       clock: systemClock,

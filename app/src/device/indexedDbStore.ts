@@ -6,21 +6,15 @@ interface Schema extends DBSchema {
   entries: { key: string; value: string };
 }
 
-export function createIndexedDbStore(name: string): DeviceStore {
+export function createIndexedDbStore(name: string, onPut: () => void = () => {}): DeviceStore {
   // The browser orders transactions between tabs, but would let this tab start several at once.
   const inTurn = pLimit(1);
   let database: IDBPDatabase<Schema> | undefined;
-  let persistence: Promise<boolean> | undefined;
 
   // The browser dropped the connection, or another tab needs it gone. The next transaction reopens it.
   function release(): void {
     database?.close();
     database = undefined;
-  }
-
-  // Only once there is something to keep, since Firefox asks the person. Plain HTTP has no `storage`.
-  function askToPersist(): void {
-    if (isSecureContext) persistence ??= navigator.storage.persist();
   }
 
   return {
@@ -35,7 +29,7 @@ export function createIndexedDbStore(name: string): DeviceStore {
         const [value] = await Promise.all([
           (async () => {
             try {
-              return await work(transactionOn(transaction.store, askToPersist));
+              return await work(transactionOn(transaction.store, onPut));
             } catch (error) {
               // A failed request has aborted the transaction by itself.
               if (!transaction.error) transaction.abort();
