@@ -42,7 +42,9 @@ function Start({ signedOutFooter }: Pick<AppProps, 'signedOutFooter'>): ReactNod
   const [started, setStarted] = useState<{ client: Client; link: string | null } | Error>();
 
   useEffect(() => {
-    const opening = openClient(ports);
+    const opening = openClient(ports, async (...parts) =>
+      (await import('./signedIn')).openProductSession(...parts),
+    );
     Promise.all([opening, Linking.getInitialURL(), loadFonts()]).then(
       // As a transition, so that no spinner flashes while the screens' code loads.
       ([client, link]) => startTransition(() => setStarted({ client, link })),

@@ -1,16 +1,21 @@
-import { model as productModel } from '@friends/core/features';
 import { PersonId } from '@friends/core/ids';
 import { signInStateEndpoint, signOutEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
-import type { Model } from '@friends/core/sync/model';
 import { signal } from '@preact/signals-core';
 import { createCall, type Credentials } from './call';
-import { type OpenSession, openSession } from './openSession';
+import type { OpenSession } from './openSession';
 import type { ClientPorts } from './ports';
 import { SIGNED_IN_KEY, StoreKeys, under } from './storeKeys';
-import type { Client } from './types';
+import type { Call, Client } from './types';
+
+/** Handed in, so that someone who is not signed in loads neither the sync engine nor the features. */
+export type SessionOpener = (
+  ports: ClientPorts,
+  credentials: Credentials,
+  call: Call,
+) => Promise<OpenSession>;
 
 /** Keeps track of who is signed in on this device. Resolves without waiting for the network. */
-export async function openClient(ports: ClientPorts, model: Model = productModel): Promise<Client> {
+export async function openClient(ports: ClientPorts, openSession: SessionOpener): Promise<Client> {
   const { store, vault, network } = ports;
   const session = signal<OpenSession | null>(null);
   const signedOutCall = createCall(network, null);
@@ -22,7 +27,7 @@ export async function openClient(ports: ClientPorts, model: Model = productModel
       if (call === signedInCall) void end().then(followCookie, () => {});
     });
     call = signedInCall;
-    const opened = await openSession(ports, model, credentials, signedInCall);
+    const opened = await openSession(ports, credentials, signedInCall);
     if (isClosed || call !== signedInCall) return opened.close();
     session.peek()?.close();
     session.value = opened;

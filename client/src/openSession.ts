@@ -28,8 +28,8 @@ export interface OpenSession extends Session {
 
 /** Opens from the disk alone; syncing starts in the background. */
 export async function openSession(
-  ports: ClientPorts,
   model: Model,
+  ports: ClientPorts,
   credentials: Credentials,
   call: Call,
 ): Promise<OpenSession> {

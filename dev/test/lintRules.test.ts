@@ -27,7 +27,7 @@ const CASES = [
   refused('server/src/sync/b.ts', '@friends/core/groups/rows'),
   refused('server/src/c.ts', '@friends/core/features'),
   allowed('core/src/sync/c.ts', '../time/clock'),
-  allowed('client/src/openClient.ts', '@friends/core/features'),
+  allowed('app/src/signedIn.ts', '@friends/core/features'),
   allowed('server/src/createServer.ts', '@friends/core/features'),
 
   refused('app/src/c.ts', 'lucide-react-native'),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { openClient } from '@friends/client/openClient';
+import { openSession } from '@friends/client/openSession';
 import type { ClientPorts, DeviceStore, TokenVault } from '@friends/client/ports';
 import type { Client, Session } from '@friends/client/types';
 import type { Result } from '@friends/core/api/endpoint';
+import { model as productModel } from '@friends/core/features';
 import type { PersonId } from '@friends/core/ids';
 import { setName } from '@friends/core/people/commands';
 import { profileOf } from '@friends/core/people/rows';
@@ -36,6 +38,9 @@ export function valueOf<Value>(result: Result<Value>): Value {
   return result.value;
 }
 
+const clientOn = (ports: Ports, model = productModel): Promise<Client> =>
+  openClient(ports, (...parts) => openSession(model, ...parts));
+
 /** The real client without a screen, for tests, the demo and benchmarks. */
 export class Device {
   private constructor(
@@ -58,7 +63,7 @@ export class Device {
       newId: randomUUID,
       deviceName: 'Node',
     };
-    return new Device(origin, options.model, ports, await openClient(ports, options.model));
+    return new Device(origin, options.model, ports, await clientOn(ports, options.model));
   }
 
   /** Signs in with a code from the inbox, and gives the name if the account is new. */
@@ -119,7 +124,7 @@ export class Device {
   /** As after the app was killed: only the disk remains. */
   async restart(): Promise<void> {
     await this.client.close();
-    this.client = await openClient(this.ports, this.model);
+    this.client = await clientOn(this.ports, this.model);
   }
 
   /** Another browser tab: the same disk and sign-in, with its own connection. */

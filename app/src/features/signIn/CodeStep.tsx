@@ -1,5 +1,5 @@
 import { type Address, Code, CODE_LENGTH, requestCodeEndpoint } from '@friends/core/signIn/endpoints';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useClient } from '../../session/contexts';
@@ -12,6 +12,8 @@ import { useForm } from '../../ui/useForm';
 import { wordSignInError } from '../../wording/errors';
 import { StepTitle } from './WelcomeFrame';
 
+const fetchRestOfApp = (): Promise<boolean> => import('../../signedIn').then(Boolean, () => false);
+
 export function CodeStep({ address, onBack }: { address: Address; onBack: () => void }): ReactNode {
   const client = useClient();
   const [resendNote, setResendNote] = useState<string>();
@@ -19,11 +21,14 @@ export function CodeStep({ address, onBack }: { address: Address; onBack: () => 
     schema: z.object({ code: Code }),
     initial: { code: '' },
     async onSubmit({ code }) {
+      // A code works once, so it is not used until the app that it opens is here.
+      if (!(await fetchRestOfApp())) return wordSignInError('unavailable');
       const result = await client.signIn({ ...address, code });
       return result.ok ? undefined : wordSignInError(result.error);
     },
   });
   useAndroidBack(onBack);
+  useEffect(() => void fetchRestOfApp(), []);
 
   async function resend(): Promise<void> {
     form.reset();

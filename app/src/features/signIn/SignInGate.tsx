@@ -14,7 +14,7 @@ import { SignInSteps } from './SignInSteps';
 import { WelcomeFrame } from './WelcomeFrame';
 
 // Someone who opens an invite link downloads none of the screens behind sign-in.
-const Navigation = lazy(async () => ({ default: (await import('../../navigation/Navigation')).Navigation }));
+const Navigation = lazy(async () => ({ default: (await import('../../signedIn')).Navigation }));
 
 interface SignInGateProps {
   openingLink: string | null;

@@ -1,0 +1,9 @@
+import type { SessionOpener } from '@friends/client/openClient';
+import { openSession } from '@friends/client/openSession';
+import { model } from '@friends/core/features';
+
+// All that lies behind sign-in, as one download. Code that two downloads share would be loaded up front.
+
+export { Navigation } from './navigation/Navigation';
+
+export const openProductSession: SessionOpener = (...parts) => openSession(model, ...parts);
