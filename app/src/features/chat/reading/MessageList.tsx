@@ -28,6 +28,7 @@ export function MessageList(): ReactNode {
   const dates = useDates();
   const entries = useLive((session) => timelineOf(session, reading, dates), [dates, reading]);
   const { key } = useSignal(reading.stretch);
+  if (useSignal(reading.isOpeningFar)) return <Loading />;
   return entries.length > 0 ? <Entries key={key} entries={entries} /> : <NoMessages />;
 }
 

@@ -12,6 +12,7 @@ import { summaryOf } from '../useChats';
 import { type Far, farStretch, holds, newestStretch, type Passage } from './stretch';
 
 const HIGHLIGHT_MS = 3 * SECOND;
+const OPENING_WAIT_MS = 1.5 * SECOND;
 /** Up to this many new messages are simply added at the end, where they fit on the screen. */
 const FEW = 3;
 
@@ -27,6 +28,8 @@ export class Reading {
   readonly highlighted = signal<number | undefined>(undefined);
   /** As it was on opening, so that the divider stays put while the person reads on. */
   readonly unread = signal<{ from: number; count: number } | undefined>(undefined);
+  /** Opened at a far message. The newest are drawn only if it is slow to come, as they would delay it. */
+  readonly isOpeningFar = signal(false);
   readonly hasSent = signal(false);
   readonly burst = signal<{ message: MessageRow; turn: number } | undefined>(undefined);
   readonly newest = computed(() => messagesOf(this.session.view, this.chat));
@@ -55,12 +58,17 @@ export class Reading {
   ) {
     const firstUnread = this.markUnread();
     this.landing.value = at ? { sort: at } : firstUnread;
+    this.isOpeningFar.value = at !== undefined && !holds(this.stretch.peek(), at);
   }
 
   /** Returns how to stop. */
   start(): () => void {
     this.seekUnread();
-    const stops = [effect(() => this.arrive()), this.followNewMessages()];
+    const stops = [
+      effect(() => this.arrive()),
+      this.followNewMessages(),
+      this.clock.after(OPENING_WAIT_MS, () => void (this.isOpeningFar.value = false)),
+    ];
     return () => {
       for (const stop of stops) stop();
       this.cancelFade?.();
@@ -155,6 +163,7 @@ export class Reading {
     untracked(() => {
       if (passage.rows()?.length) return this.land(landing, { key: ++this.turns, passage });
       this.sought.value = undefined;
+      this.isOpeningFar.value = false;
       if (landing.isUnread) return;
       showToast(
         passage.older() === 'failed'
@@ -169,6 +178,7 @@ export class Reading {
     batch(() => {
       this.sought.value = undefined;
       if (far !== this.far.peek()) this.see([]);
+      this.isOpeningFar.value = false;
       this.far.value = far;
       this.landing.value = landing;
       this.highlighted.value = landing.isUnread ? undefined : landing.sort;
