@@ -1,12 +1,24 @@
 import { activity } from './activity/feature';
 import { albums } from './albums/feature';
 import { chat } from './chat/feature';
+import { children } from './children/feature';
 import { events } from './events/feature';
+import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 
-export const features: readonly Feature[] = [people, groups, chat, events, albums, activity, notifications];
+export const features: readonly Feature[] = [
+  people,
+  friends,
+  children,
+  groups,
+  chat,
+  events,
+  albums,
+  activity,
+  notifications,
+];
 
 export const model: Model = defineModel(features);

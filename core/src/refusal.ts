@@ -16,4 +16,10 @@ export type Refusal =
   | 'event_cancelled'
   | 'too_many_chats'
   | 'too_many_pins'
-  | 'poll_closed';
+  | 'poll_closed'
+  | 'not_friends'
+  | 'blocked_by_you'
+  | 'too_many_friends'
+  | 'too_young'
+  | 'last_guardian'
+  | 'own_link';

@@ -12,6 +12,8 @@ export const ActivityType = z.enum([
   'groupDeleted',
   'groupRestored',
   'joined',
+  'personAdded',
+  'personClaimed',
   'left',
   'removed',
   'chatCreated',

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
+import { pairOf } from '../friends/rows';
 import { groupHome, InGroup, isAdmin, members } from '../groups/access';
 import { chatFloorOf, memberOf } from '../groups/rows';
+import { isPairHome } from '../homes';
 import { type PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import type { Reader } from '../sync/source';
@@ -16,12 +18,20 @@ export function chatOf(reader: Reader, { groupId, chatId }: ChatRef): ChatRow | 
   return reader.get(Chat, mainSpace(groupId), chatId);
 }
 
-export function chatMembers(input: ChatRef, tx: Transaction): Refusal | undefined {
-  const chat = chatOf(tx, input);
-  return members(input, tx) ?? (chat ? undefined : 'not_found');
+/** Who may write in a home's chats: a group's members, or two people while they are friends. */
+export function participants(input: InGroup, tx: Transaction): Refusal | undefined {
+  if (!isPairHome(input.groupId)) return members(input, tx);
+  const isOpen = pairOf(tx, input.groupId)?.data.isOpen;
+  if (memberOf(tx, input.groupId, tx.actor)?.data.status !== 'active') return 'not_found';
+  return isOpen ? undefined : 'not_friends';
 }
 
-export const inChats = { tool: 'chat', homes: groupHome, allow: members };
+export function chatMembers(input: ChatRef, tx: Transaction): Refusal | undefined {
+  const chat = chatOf(tx, input);
+  return participants(input, tx) ?? (chat ? undefined : 'not_found');
+}
+
+export const inChats = { tool: 'chat', homes: groupHome, allow: participants };
 
 /**
  * A message that the actor can see and that someone wrote. On the server a command could also read those

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { Uuid } from '../ids';
+import { isPairHome } from '../homes';
+import { type PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import type { Grant } from '../sync/model';
 import type { Reader } from '../sync/source';
@@ -15,6 +16,7 @@ export const groupHome = ({ groupId }: InGroup): string[] => [groupId];
 
 /** Members, even while the group is deleted. */
 export function membersOfAnyState({ groupId }: InGroup, tx: Transaction): Refusal | undefined {
+  if (isPairHome(groupId)) return 'not_found';
   const status = memberOf(tx, groupId, tx.actor)?.data.status;
   if (status === 'active') return undefined;
   return status === 'left' || status === 'removed' ? 'no_longer_member' : 'not_found';
@@ -34,6 +36,14 @@ export function isAdmin(reader: Reader, groupId: string, personId: string): bool
   return member?.status === 'active' && member.role === 'admin';
 }
 
+/** A member acts for themselves, for their children in the group, and for any placeholder. */
+export function mayActFor(reader: Reader, groupId: string, actor: PersonId, personId: PersonId): boolean {
+  const { status, type, guardians = [] } = memberOf(reader, groupId, personId)?.data ?? {};
+  return (
+    personId === actor || (status === 'managed' && (type === 'placeholder' || guardians.includes(actor)))
+  );
+}
+
 export function mayInvite(reader: Reader, groupId: string, personId: string, withHistory = false): boolean {
   const group = groupOf(reader, groupId)?.data;
   const member = memberOf(reader, groupId, personId)?.data;
@@ -43,6 +53,7 @@ export function mayInvite(reader: Reader, groupId: string, personId: string, wit
 
 /** A link works only while its maker could still make it. */
 export function isInviteOpen(reader: Reader, groupId: string, { data }: InviteRow, now: number): boolean {
+  if (data.claims && memberOf(reader, groupId, data.claims)?.data.status !== 'managed') return false;
   return now < data.expiresAt && mayInvite(reader, groupId, data.createdBy, data.withHistory);
 }
 

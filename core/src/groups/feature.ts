@@ -10,7 +10,15 @@ import {
   switchTool,
 } from './groupCommands';
 import { dismissApplication, joinGroup, openInvite, revokeInvite } from './inviteCommands';
-import { answerJoinRequest, leaveGroup, refreshMembership, removeMember, setRole } from './memberCommands';
+import {
+  answerJoinRequest,
+  forgetMember,
+  leaveGroup,
+  refreshMembership,
+  removeMember,
+  setRole,
+} from './memberCommands';
+import { addPlaceholder, removeManaged, renamePlaceholder } from './placeholders';
 import { Application, Group, Invite, Member } from './rows';
 
 export const groups: Feature = {
@@ -28,6 +36,10 @@ export const groups: Feature = {
     leaveGroup,
     answerJoinRequest,
     refreshMembership,
+    forgetMember,
+    addPlaceholder,
+    renamePlaceholder,
+    removeManaged,
     openInvite,
     revokeInvite,
     joinGroup,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { NOBODY, recordActivity } from '../activity/rows';
 import { announce } from '../chat/notices';
+import { isFreeHome } from '../homes';
 import { PersonId } from '../ids';
 import { profileOf } from '../people/rows';
 import { anyone, defineCommand } from '../sync/command';
@@ -29,8 +30,7 @@ export const createGroup = defineCommand({
     const space = mainSpace(groupId);
     const profile = profileOf(tx, tx.actor);
     if (!profile) return 'name_needed';
-    // Any home in use counts: a group made under a person's id would open their private space.
-    if (tx.head(space) > 0) return 'already_exists';
+    if (!isFreeHome(tx, groupId)) return 'already_exists';
     tx.create(Group, space, {
       id: groupId,
       data: {

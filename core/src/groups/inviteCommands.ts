@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { Uuid } from '../ids';
-import { profileOf } from '../people/rows';
+import { PersonId, Uuid } from '../ids';
+import { atHome } from '../people/commands';
 import { anyone, defineCommand } from '../sync/command';
-import type { DataOf } from '../sync/row';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
 import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayInvite, members } from './access';
-import { admit } from './membership';
-import { activeMembers, Application, applicationOf, groupOf, Invite, Member, memberOf } from './rows';
+import { apply, claim } from './membership';
+import { Application, applicationOf, groupOf, Invite, memberOf } from './rows';
 
 export const INVITE_LIFETIME_MS = 7 * DAY;
 
@@ -17,18 +16,22 @@ export type OfInvite = z.infer<typeof OfInvite>;
 /** Makes the invite if it is new. Unless this is refused, the server hands the actor its link. */
 export const openInvite = defineCommand({
   name: 'openInvite',
-  input: OfInvite.extend({ withHistory: z.boolean() }),
+  input: OfInvite.extend({ withHistory: z.boolean(), claims: PersonId.optional() }),
   serverOnly: true,
   homes: groupHome,
   allow: members,
-  run({ groupId, inviteId, withHistory }, tx) {
+  run({ groupId, inviteId, withHistory, claims }, tx) {
     if (!mayInvite(tx, groupId, tx.actor, withHistory)) return 'not_allowed';
+    if (claims && memberOf(tx, groupId, claims)?.data.type !== 'placeholder') return 'not_found';
+    const wanted = { createdBy: tx.actor, expiresAt: tx.now + INVITE_LIFETIME_MS, withHistory, claims };
+    if (!tx.get(Invite, mainSpace(groupId), inviteId))
+      tx.create(Invite, mainSpace(groupId), { id: inviteId, data: wanted });
     const invite = tx.get(Invite, mainSpace(groupId), inviteId);
-    if (!invite) {
-      const data = { createdBy: tx.actor, expiresAt: tx.now + INVITE_LIFETIME_MS, withHistory };
-      return tx.create(Invite, mainSpace(groupId), { id: inviteId, data });
-    }
-    if (invite.data.createdBy !== tx.actor || invite.data.withHistory !== withHistory) return 'not_allowed';
+    const isAsWanted =
+      invite?.data.createdBy === tx.actor &&
+      invite.data.withHistory === withHistory &&
+      invite.data.claims === claims;
+    if (!isAsWanted) return 'not_allowed';
     if (!isInviteOpen(tx, groupId, invite, tx.now)) return 'invite_ended';
   },
 });
@@ -56,32 +59,17 @@ export const joinGroup = defineCommand({
   run({ groupId, inviteId }, tx) {
     const before = memberOf(tx, groupId, tx.actor);
     const invite = tx.get(Invite, mainSpace(groupId), inviteId);
-    const profile = profileOf(tx, tx.actor);
-    if (before?.data.status === 'active') return;
+    const isMember = before?.data.status === 'active';
+    if (isMember && !invite?.data.claims) return;
     if (!invite || !isInviteOpen(tx, groupId, invite, tx.now)) return 'invite_ended';
     if (before && isBarredFrom(invite, before)) return 'invite_ended';
-    if (!profile) return 'name_needed';
 
-    const applicant: DataOf<typeof Member> = {
-      personId: tx.actor,
-      name: profile.data.name,
-      role: 'member',
-      status: 'requested',
-      joinedSeq: 0,
-      chatFloor: 0,
-      withHistory: invite.data.withHistory,
-    };
-    const group = groupOf(tx, groupId)?.data;
-    if (!group?.needsApproval) return admit(tx, groupId, applicant);
-    tx.put(Member, mainSpace(groupId), { id: tx.actor, data: applicant });
-    const admins = activeMembers(tx, groupId).flatMap(({ data }) =>
-      data.role === 'admin' ? data.personId : [],
-    );
-    tx.tell('joinRequest', Member, mainSpace(groupId), tx.actor, admins);
-    tx.put(Application, mainSpace(tx.actor), {
-      id: groupId,
-      data: { groupName: group.name, declined: false },
-    });
+    const { createdBy, withHistory, claims } = invite.data;
+    // Trying out a link that one has just made must not use it up.
+    if (claims && createdBy === tx.actor) return 'own_link';
+    if (claims && isMember) return claim(tx, groupId, claims, tx.actor);
+    const needsApproval = groupOf(tx, groupId)?.data.needsApproval ?? true;
+    return apply(tx, groupId, { withHistory, claims, needsApproval });
   },
 });
 
@@ -89,8 +77,7 @@ export const joinGroup = defineCommand({
 export const dismissApplication = defineCommand({
   name: 'dismissApplication',
   input: InGroup,
-  homes: (_, actor) => [actor],
-  allow: anyone,
+  ...atHome,
   run({ groupId }, tx) {
     const application = applicationOf(tx, groupId, tx.actor);
     if (application) tx.remove(Application, application);

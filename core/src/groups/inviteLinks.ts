@@ -4,7 +4,7 @@ import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { isInviteOpen } from './access';
 import { type OfInvite, openInvite } from './inviteCommands';
-import { activeMembers, groupOf, Invite } from './rows';
+import { everyoneIn, groupOf, Invite } from './rows';
 import type { Purpose } from './tools';
 import { personIn } from './views';
 
@@ -17,6 +17,8 @@ export interface InvitePreview {
   invitedBy: string;
   memberCount: number;
   needsApproval: boolean;
+  /** The name of the placeholder that a personal link is for. */
+  meantFor?: string;
 }
 
 /** All that someone who holds the link learns before joining. */
@@ -33,7 +35,8 @@ export function previewInvite(
     groupName: group.name,
     purpose: group.purpose,
     invitedBy: personIn(reader, groupId, invite.data.createdBy).name,
-    memberCount: activeMembers(reader, groupId).length,
+    meantFor: invite.data.claims && personIn(reader, groupId, invite.data.claims).name,
+    memberCount: everyoneIn(reader, groupId).length,
     needsApproval: group.needsApproval,
   };
 }

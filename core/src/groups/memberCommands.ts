@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { participants } from '../chat/access';
+import { isPairHome } from '../homes';
 import { PersonId } from '../ids';
 import { profileOf } from '../people/rows';
-import { defineCommand } from '../sync/command';
+import { anyone, defineCommand } from '../sync/command';
 import { admins, groupHome, InGroup, membersOfAnyState } from './access';
 import { admit, endMembership } from './membership';
-import { activeMembers, Application, applicationOf, Member, memberOf, Role } from './rows';
+import { activeMembers, Application, applicationOf, isPresent, Member, memberOf, Role } from './rows';
 
 const OfMember = InGroup.extend({ personId: PersonId });
 
@@ -64,12 +66,39 @@ export const answerJoinRequest = defineCommand({
   },
 });
 
+export const DELETED_NAME = 'Deleted person';
+
+/** For an account or a child that is deleted. What they wrote or owe stays, without their name. */
+export const forgetMember = defineCommand({
+  name: 'forgetMember',
+  input: OfMember,
+  serverOnly: true,
+  homes: groupHome,
+  allow: anyone,
+  run({ groupId, personId }, tx) {
+    const member = memberOf(tx, groupId, personId);
+    if (!member || member.data.type === 'placeholder' || member.data.sameAs) return 'not_found';
+    if (isPresent(member) && !isPairHome(groupId))
+      endMembership(tx, groupId, member, personId === tx.actor ? 'left' : 'removed');
+    tx.update(Member, member, {
+      name: DELETED_NAME,
+      type: 'deleted',
+      status: 'left',
+      avatar: null,
+      guardians: [],
+    });
+    for (const formerSelf of tx.list(Member, member.space).filter(({ data }) => data.sameAs === personId))
+      tx.update(Member, formerSelf, { name: DELETED_NAME });
+    if (isPairHome(groupId) && activeMembers(tx, groupId).length === 0) tx.eraseHome(groupId);
+  },
+});
+
 export const refreshMembership = defineCommand({
   name: 'refreshMembership',
   input: InGroup,
   serverOnly: true,
   homes: ({ groupId }, actor) => [groupId, actor],
-  allow: membersOfAnyState,
+  allow: (input, tx) => (isPairHome(input.groupId) ? participants : membersOfAnyState)(input, tx),
   run({ groupId }, tx) {
     const member = memberOf(tx, groupId, tx.actor);
     const { name, avatar } = profileOf(tx, tx.actor)?.data ?? {};

@@ -1,32 +1,89 @@
+import { NOBODY, recordActivity } from '../activity/rows';
 import { announce } from '../chat/notices';
 import { markEverythingRead } from '../chat/readMarkers';
+import type { PersonId } from '../ids';
 import { spreadProfileJob } from '../people/commands';
+import { profileOf } from '../people/rows';
 import type { Refusal } from '../refusal';
 import type { DataOf } from '../sync/row';
 import { chatSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { activeMembers, Application, applicationOf, Invite, Member, type MemberRow } from './rows';
+import {
+  activeMembers,
+  Application,
+  applicationOf,
+  everyoneIn,
+  groupOf,
+  Invite,
+  Member,
+  memberOf,
+  type MemberRow,
+} from './rows';
 
 export const MAX_MEMBERS = 250;
 
-export function admit(tx: Transaction, groupId: string, applicant: DataOf<typeof Member>): Refusal | void {
-  if (activeMembers(tx, groupId).length >= MAX_MEMBERS) return 'group_full';
-  const space = mainSpace(groupId);
-  tx.put(Member, space, {
-    id: applicant.personId,
-    data: {
-      ...applicant,
-      status: 'active',
-      joinedSeq: tx.head(space),
-      chatFloor: tx.head(chatSpace(groupId)),
-    },
-  });
+type MemberData = DataOf<typeof Member>;
+
+const NEWCOMER = { role: 'member', joinedSeq: 0, chatFloor: 0, withHistory: false } as const;
+
+/** Lets the actor in, or has them wait for an admin. */
+export function apply(
+  tx: Transaction,
+  groupId: string,
+  { needsApproval, ...terms }: Pick<MemberData, 'withHistory' | 'claims'> & { needsApproval: boolean },
+): Refusal | void {
+  const [name, groupName] = [profileOf(tx, tx.actor)?.data.name, groupOf(tx, groupId)?.data.name];
+  if (!name) return 'name_needed';
+  if (!groupName) return 'not_found';
+  const applicant: MemberData = { ...NEWCOMER, ...terms, personId: tx.actor, name, status: 'requested' };
+  if (!needsApproval) return admit(tx, groupId, applicant);
+  tx.put(Member, mainSpace(groupId), { id: tx.actor, data: applicant });
+  tx.put(Application, mainSpace(tx.actor), { id: groupId, data: { groupName, declined: false } });
+  const admins = activeMembers(tx, groupId).flatMap(({ data }) =>
+    data.role === 'admin' ? data.personId : [],
+  );
+  tx.tell('joinRequest', Member, mainSpace(groupId), tx.actor, admins);
+}
+
+export function admit(
+  tx: Transaction,
+  groupId: string,
+  { claims, ...applicant }: MemberData,
+): Refusal | void {
+  if (claims) claim(tx, groupId, claims, applicant.personId);
+  const chatFloor = tx.head(chatSpace(groupId));
+  const refusal = seat(tx, groupId, { ...applicant, status: 'active', chatFloor });
+  if (refusal) return refusal;
   const application = applicationOf(tx, groupId, applicant.personId);
   if (application) tx.remove(Application, application);
   announce(tx, groupId, 'joined', applicant.personId);
   markEverythingRead(tx, groupId, applicant.personId);
   // For their picture, which only they can attach, and a name that changed while they waited.
   tx.enqueue(spreadProfileJob, { personId: applicant.personId });
+}
+
+/** Adds a child or a placeholder. */
+export function addManaged(
+  tx: Transaction,
+  groupId: string,
+  person: Pick<MemberData, 'personId' | 'name' | 'type' | 'guardians' | 'addedBy'>,
+): Refusal | void {
+  recordActivity(tx, groupId, { type: 'personAdded', subjectId: person.personId }, NOBODY);
+  return seat(tx, groupId, { ...NEWCOMER, ...person, status: 'managed' });
+}
+
+function seat(tx: Transaction, groupId: string, member: MemberData): Refusal | void {
+  if (everyoneIn(tx, groupId).length >= MAX_MEMBERS) return 'group_full';
+  const space = mainSpace(groupId);
+  tx.put(Member, space, { id: member.personId, data: { ...member, joinedSeq: tx.head(space) } });
+}
+
+/** From now on, all that names a child or placeholder counts for this account. Nothing if that is taken. */
+export function claim(tx: Transaction, groupId: string, claimedId: PersonId, sameAs: PersonId): void {
+  const claimed = memberOf(tx, groupId, claimedId);
+  if (claimed?.data.status !== 'managed') return;
+  tx.update(Member, claimed, { status: 'claimed', sameAs, avatar: null, guardians: [] });
+  recordActivity(tx, groupId, { type: 'personClaimed', subjectId: claimedId }, NOBODY);
 }
 
 export function endMembership(
@@ -41,8 +98,9 @@ export function endMembership(
   if (!longestStanding) return tx.eraseHome(groupId);
 
   for (const invite of tx.list(Invite, mainSpace(groupId)))
-    if (invite.data.createdBy === member.id) tx.remove(Invite, invite);
-  announce(tx, groupId, how, member.data.personId);
+    if (invite.data.createdBy === member.id || invite.data.claims === member.id) tx.remove(Invite, invite);
+  if (member.data.status === 'active') announce(tx, groupId, how, member.data.personId);
+  else recordActivity(tx, groupId, { type: 'removed', subjectId: member.id }, NOBODY);
   if (!remaining.some((each) => each.data.role === 'admin'))
     tx.update(Member, longestStanding, { role: 'admin' });
 }

@@ -43,7 +43,18 @@ export const Member = defineKind({
     /** Only while they are a member: nothing would take it away later. */
     avatar: Attachment.nullish(),
     role: Role,
-    status: z.enum(['requested', 'declined', 'active', 'left', 'removed']),
+    /** Only `active` reads and acts. A child or placeholder in the group is `managed`, until `claimed`. */
+    status: z.enum(['requested', 'declined', 'active', 'managed', 'claimed', 'left', 'removed']),
+    /** Absent for someone with an account. */
+    type: z.enum(['child', 'placeholder', 'deleted']).optional(),
+    /** A child's, whether or not they are in this group. */
+    guardians: z.array(PersonId).optional(),
+    /** Who made a placeholder. */
+    addedBy: PersonId.optional(),
+    /** Who a claimed child or placeholder is now. Nothing that names them is rewritten. */
+    sameAs: PersonId.optional(),
+    /** The child or placeholder that an applicant becomes once let in. */
+    claims: PersonId.optional(),
     /** The main space's counter on joining, which orders members by standing. */
     joinedSeq: z.int(),
     /** The chat space's counter on joining. */
@@ -61,7 +72,13 @@ export const chatFloorOf = ({ data }: MemberRow): number => (data.withHistory ? 
 /** Holds no secret: the link is this row's address, signed by the server. */
 export const Invite = defineKind({
   name: 'invite',
-  schema: z.object({ createdBy: PersonId, expiresAt: z.int(), withHistory: z.boolean() }),
+  schema: z.object({
+    createdBy: PersonId,
+    expiresAt: z.int(),
+    withHistory: z.boolean(),
+    /** A personal link: whoever follows it becomes this placeholder. */
+    claims: PersonId.optional(),
+  }),
 });
 export type InviteRow = RowOf<typeof Invite>;
 
@@ -88,10 +105,23 @@ export function memberOf(reader: Reader, groupId: string, personId: string): Mem
   return reader.get(Member, mainSpace(groupId), personId);
 }
 
-/** Longest-standing first. */
-export function activeMembers(reader: Reader, groupId: string): MemberRow[] {
+export const isPresent = (member: MemberRow | undefined): member is MemberRow =>
+  member?.data.status === 'active' || member?.data.status === 'managed';
+
+/** All who can be a guest or owe money, children and placeholders too. Longest-standing first. */
+export function everyoneIn(reader: Reader, groupId: string): MemberRow[] {
   return reader
     .list(Member, mainSpace(groupId))
-    .filter((member) => member.data.status === 'active')
+    .filter(isPresent)
     .sort((a, b) => a.data.joinedSeq - b.data.joinedSeq);
+}
+
+/** Those of them who have an account. */
+export function activeMembers(reader: Reader, groupId: string): MemberRow[] {
+  return everyoneIn(reader, groupId).filter((member) => member.data.status === 'active');
+}
+
+/** Who an id in a group's rows stands for today. Every rule that compares or counts people goes through this. */
+export function currentId(reader: Reader, groupId: string, personId: PersonId): PersonId {
+  return memberOf(reader, groupId, personId)?.data.sameAs ?? personId;
 }

@@ -32,8 +32,8 @@ export function shownTools(group: GroupRow, toolsOff: readonly string[]): Tool[]
 
 /** The one way from an id in a group's rows to someone to show, former members included. */
 export function personIn(reader: Reader, groupId: string, personId: PersonId): Person {
-  const { name = 'Someone', avatar } = memberOf(reader, groupId, personId)?.data ?? {};
-  return { id: personId, name, avatar };
+  const { name = 'Someone', avatar, type, sameAs } = memberOf(reader, groupId, personId)?.data ?? {};
+  return sameAs ? personIn(reader, groupId, sameAs) : { id: personId, name, avatar, type };
 }
 
 export function joinRequests(reader: Reader, groupId: string): MemberRow[] {
@@ -54,7 +54,7 @@ export function myGroupsWith(tool: Tool, view: View, me: PersonId, toolsOff: rea
 export function reusableInvite(
   reader: Reader,
   groupId: string,
-  like: Pick<InviteRow['data'], 'createdBy' | 'withHistory'>,
+  like: Pick<InviteRow['data'], 'createdBy' | 'withHistory' | 'claims'>,
   now: number,
 ): InviteRow | undefined {
   const everyone = reader.list(Member, mainSpace(groupId));
@@ -62,6 +62,7 @@ export function reusableInvite(
     (invite) =>
       invite.data.createdBy === like.createdBy &&
       invite.data.withHistory === like.withHistory &&
+      invite.data.claims === like.claims &&
       !everyone.some((member) => isBarredFrom(invite, member)),
   );
 }

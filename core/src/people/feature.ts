@@ -1,11 +1,20 @@
 import type { Feature } from '../sync/model';
-import { mainSpace } from '../sync/space';
-import { setAvatar, setName } from './commands';
-import { Profile, profileOf } from './rows';
+import {
+  editAbout,
+  eraseOwnHome,
+  replacePersonalLink,
+  setAvatar,
+  setDiscovery,
+  setName,
+  setStatus,
+} from './commands';
+import { About, Audience, Profile, profileOf, spaceFor, Status } from './rows';
 
 export const people: Feature = {
-  kinds: [Profile],
-  commands: [setName, setAvatar],
+  kinds: [Profile, About, Status],
+  commands: [setName, setAvatar, editAbout, setStatus, setDiscovery, replacePersonalLink, eraseOwnHome],
   grants: (reader, home) =>
-    profileOf(reader, home) ? [{ space: mainSpace(home), person: home, floor: 0 }] : [],
+    profileOf(reader, home)
+      ? Audience.options.map((audience) => ({ space: spaceFor(audience, home), person: home, floor: 0 }))
+      : [],
 };

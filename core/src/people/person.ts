@@ -6,4 +6,6 @@ export interface Person {
   id: PersonId;
   name: string;
   avatar?: Attachment | null;
+  /** Absent for someone with an account. */
+  type?: 'child' | 'placeholder' | 'deleted';
 }

@@ -7,4 +7,8 @@ export const mainSpace = (home: string): SpaceId => `${home}/main`;
 /** All of a home's messages. Apart from the rest, since a newcomer reads it only from joining on. */
 export const chatSpace = (home: string): SpaceId => `${home}/chat`;
 
+/** What a person shows their friends, and their close friends. */
+export const friendsSpace = (personId: string): SpaceId => `${personId}/friends`;
+export const closeSpace = (personId: string): SpaceId => `${personId}/close`;
+
 export const homeOf = (space: SpaceId): string => space.slice(0, space.indexOf('/'));

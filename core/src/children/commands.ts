@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { blockOf, friendOf } from '../friends/rows';
+import { InGroup, members } from '../groups/access';
+import { addManaged } from '../groups/membership';
+import { isPresent, Member, memberOf } from '../groups/rows';
+import { isFreeHome } from '../homes';
+import { PersonId, Uuid } from '../ids';
+import { profileOf } from '../people/rows';
+import type { Refusal } from '../refusal';
+import { anyone, defineCommand } from '../sync/command';
+import { NewPhoto, uploaderOf } from '../sync/files';
+import { defineJob } from '../sync/job';
+import type { DataOf } from '../sync/row';
+import { mainSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { Child, ChildDetails, childOf } from './rows';
+
+export const OfChild = z.object({ childId: PersonId });
+export type OfChild = z.infer<typeof OfChild>;
+
+/** Runs `refreshChildMembership` in each of the child's groups. */
+export const spreadChildJob = defineJob({ name: 'spreadChild', payload: OfChild });
+
+/** Runs `forgetMember` in each of the child's groups, and then `eraseChild`. */
+export const forgetChildJob = defineJob({
+  name: 'forgetChild',
+  payload: OfChild.extend({ actor: PersonId }),
+});
+
+export function guardians({ childId }: OfChild, tx: Transaction): Refusal | undefined {
+  return childOf(tx, childId)?.data.guardians.includes(tx.actor) ? undefined : 'not_found';
+}
+
+export const forGuardians = { homes: ({ childId }: OfChild) => [childId], allow: guardians };
+
+export function changeChild(
+  tx: Transaction,
+  childId: PersonId,
+  changes: Partial<DataOf<typeof Child>>,
+): void {
+  const child = childOf(tx, childId);
+  if (child) tx.update(Child, child, changes);
+  tx.enqueue(spreadChildJob, { childId });
+}
+
+export const addChild = defineCommand({
+  name: 'addChild',
+  input: OfChild.extend(ChildDetails.shape),
+  homes: ({ childId }, actor) => [childId, actor],
+  allow: (_, tx) => (profileOf(tx, tx.actor) ? undefined : 'name_needed'),
+  run({ childId, name, birthday }, tx) {
+    if (!isFreeHome(tx, childId)) return 'already_exists';
+    const data = { personId: childId, name, birthday, avatar: null, guardians: [tx.actor], link: null };
+    tx.create(Child, mainSpace(childId), { id: childId, data });
+  },
+});
+
+export const editChild = defineCommand({
+  name: 'editChild',
+  input: OfChild.extend({ changes: ChildDetails.extend({ avatar: NewPhoto.nullable() }).partial() }),
+  ...forGuardians,
+  run: ({ childId, changes }, tx) => changeChild(tx, childId, changes),
+});
+
+/** A friend, or with `groupId` another member of that group. */
+export const addGuardian = defineCommand({
+  name: 'addGuardian',
+  input: OfChild.extend({ personId: PersonId, groupId: Uuid.optional() }),
+  homes: ({ childId, personId, groupId }, actor) => [childId, actor, personId, groupId ?? actor],
+  allow: guardians,
+  run({ childId, personId, groupId }, tx) {
+    const isKnown = groupId
+      ? !members({ groupId }, tx) && memberOf(tx, groupId, personId)?.data.status === 'active'
+      : friendOf(tx, tx.actor, personId)?.data.status === 'friends';
+    if (!isKnown || blockOf(tx, personId, tx.actor)) return 'not_found';
+    const before = childOf(tx, childId)?.data.guardians ?? [];
+    changeChild(tx, childId, { guardians: [...new Set([...before, personId])] });
+  },
+});
+
+export const removeGuardian = defineCommand({
+  name: 'removeGuardian',
+  input: OfChild.extend({ personId: PersonId }),
+  ...forGuardians,
+  run({ childId, personId }, tx) {
+    const others = childOf(tx, childId)?.data.guardians.filter((id) => id !== personId) ?? [];
+    return others.length > 0 ? changeChild(tx, childId, { guardians: others }) : 'last_guardian';
+  },
+});
+
+export const addChildToGroup = defineCommand({
+  name: 'addChildToGroup',
+  input: InGroup.extend(OfChild.shape),
+  homes: ({ groupId, childId }) => [groupId, childId],
+  allow: (input, tx) => members(input, tx) ?? guardians(input, tx),
+  run({ groupId, childId }, tx) {
+    const [child, before] = [childOf(tx, childId)?.data, memberOf(tx, groupId, childId)];
+    if (!child) return 'not_found';
+    if (before && before.data.type !== 'child') return 'already_exists';
+    if (isPresent(before)) return;
+    tx.enqueue(spreadChildJob, { childId });
+    return addManaged(tx, groupId, {
+      personId: childId,
+      name: child.name,
+      type: 'child',
+      guardians: child.guardians,
+    });
+  },
+});
+
+/** For good, and for every guardian. */
+export const deleteChild = defineCommand({
+  name: 'deleteChild',
+  input: OfChild,
+  ...forGuardians,
+  run({ childId }, tx) {
+    changeChild(tx, childId, { guardians: [], link: null });
+    tx.enqueue(forgetChildJob, { childId, actor: tx.actor });
+  },
+});
+
+/** Run as whoever uploaded the child's picture, since only they can attach it. */
+export const refreshChildMembership = defineCommand({
+  name: 'refreshChildMembership',
+  input: InGroup.extend(OfChild.shape),
+  serverOnly: true,
+  homes: ({ groupId, childId }) => [groupId, childId],
+  allow: anyone,
+  run({ groupId, childId }, tx) {
+    const [child, member] = [childOf(tx, childId)?.data, memberOf(tx, groupId, childId)];
+    if (!child || member?.data.type !== 'child' || member.data.status !== 'managed') return 'not_found';
+    const mayAttach = !child.avatar || uploaderOf(child.avatar.id) === tx.actor;
+    tx.update(Member, member, {
+      name: child.name,
+      guardians: child.guardians,
+      avatar: mayAttach ? child.avatar : undefined,
+    });
+  },
+});
+
+export const eraseChild = defineCommand({
+  name: 'eraseChild',
+  input: OfChild,
+  serverOnly: true,
+  homes: forGuardians.homes,
+  allow: ({ childId }, tx) => (childOf(tx, childId)?.data.guardians.length === 0 ? undefined : 'not_found'),
+  run: ({ childId }, tx) => tx.eraseHome(childId),
+});

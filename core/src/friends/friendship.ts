@@ -1,0 +1,51 @@
+import type { PersonId } from '../ids';
+import { updateAbout } from '../people/about';
+import { profileOf } from '../people/rows';
+import type { Refusal } from '../refusal';
+import type { DataOf } from '../sync/row';
+import { mainSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { setPairOpen } from './pairs';
+import { blockOf, Friend, friendOf } from './rows';
+
+/** Friends and sent requests together. Received requests have the same limit, counted apart. */
+export const MAX_FRIENDS = 500;
+
+type Side = Pick<DataOf<typeof Friend>, 'personId' | 'name' | 'status'>;
+
+function putSide(tx: Transaction, owner: PersonId, side: Side): void {
+  tx.put(Friend, mainSpace(owner), { id: side.personId, data: { ...side, isClose: false, since: tx.now } });
+}
+
+function isFull(tx: Transaction, owner: PersonId, ofReceived: boolean): boolean {
+  const sides = tx.list(Friend, mainSpace(owner));
+  return sides.filter(({ data }) => (data.status === 'askedMe') === ofReceived).length >= MAX_FRIENDS;
+}
+
+/** The actor wants to be friends: a request, or the answer to one. `name` is the other's as the actor knows it. */
+export function offerFriendship(tx: Transaction, personId: PersonId, name: string): Refusal | void {
+  const myName = profileOf(tx, tx.actor)?.data.name;
+  const [mine, theirs] = [friendOf(tx, tx.actor, personId), friendOf(tx, personId, tx.actor)];
+  const isUnwanted = blockOf(tx, personId, tx.actor) !== undefined;
+  if (!myName) return 'name_needed';
+  if (personId === tx.actor) return 'own_link';
+  if (blockOf(tx, tx.actor, personId)) return 'blocked_by_you';
+  if (mine && mine.data.status !== 'askedMe') return;
+  if (isFull(tx, tx.actor, false)) return 'too_many_friends';
+  updateAbout(tx);
+
+  const isMutual = !isUnwanted && (mine !== undefined || theirs?.data.status === 'asked');
+  putSide(tx, tx.actor, { personId, name, status: isMutual ? 'friends' : 'asked' });
+  if (isUnwanted || (!isMutual && isFull(tx, personId, true))) return;
+  putSide(tx, personId, { personId: tx.actor, name: myName, status: isMutual ? 'friends' : 'askedMe' });
+  tx.tell('friend', Friend, mainSpace(personId), tx.actor);
+  if (isMutual) setPairOpen(tx, personId, true);
+}
+
+/** Ends a friendship or the actor's request on both sides, but the other's request only on the actor's. */
+export function endFriendship(tx: Transaction, personId: PersonId): void {
+  const [mine, theirs] = [friendOf(tx, tx.actor, personId), friendOf(tx, personId, tx.actor)];
+  if (mine) tx.remove(Friend, mine);
+  if (theirs && theirs.data.status !== 'asked') tx.remove(Friend, theirs);
+  setPairOpen(tx, personId, false);
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { raiseMarker } from '../chat/readMarkers';
+import { Chat } from '../chat/rows';
+import { groupHome, InGroup } from '../groups/access';
+import { Member, memberOf } from '../groups/rows';
+import { pairHome } from '../homes';
+import { PersonId } from '../ids';
+import { spreadProfileJob } from '../people/commands';
+import { aboutOf } from '../people/rows';
+import { anyone, defineCommand } from '../sync/command';
+import { chatSpace, mainSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { friendOf, Pair, pairOf } from './rows';
+
+export const WithPerson = z.object({ personId: PersonId });
+export type WithPerson = z.infer<typeof WithPerson>;
+
+export const homesOfBoth = ({ personId }: WithPerson, actor: PersonId): string[] => [
+  pairHome(actor, personId),
+  actor,
+  personId,
+];
+
+/** Makes the chat of two friends, unless they have one. */
+export const startPairChat = defineCommand({
+  name: 'startPairChat',
+  input: WithPerson,
+  tool: 'chat',
+  homes: homesOfBoth,
+  allow: ({ personId }, tx) =>
+    friendOf(tx, tx.actor, personId)?.data.status === 'friends' ? undefined : 'not_friends',
+  run({ personId }, tx) {
+    const home = pairHome(tx.actor, personId);
+    if (pairOf(tx, home)) return;
+    const data = { people: [tx.actor, personId], isOpen: false, createdAt: tx.now };
+    tx.create(Pair, mainSpace(home), { id: home, data });
+    tx.create(Chat, mainSpace(home), { id: home, data: { name: null } });
+    setPairOpen(tx, personId, true);
+  },
+});
+
+/** Takes a former friend's chat off the actor's devices for good. The other keeps theirs. */
+export const leavePairChat = defineCommand({
+  name: 'leavePairChat',
+  input: InGroup,
+  homes: groupHome,
+  allow: anyone,
+  run({ groupId }, tx) {
+    const [pair, member] = [pairOf(tx, groupId), memberOf(tx, groupId, tx.actor)];
+    if (!pair || member?.data.status !== 'active') return 'not_found';
+    if (pair.data.isOpen) return 'not_allowed';
+    tx.update(Member, member, { status: 'left' });
+    if (pair.data.people.some((id) => memberOf(tx, groupId, id)?.data.type === 'deleted'))
+      tx.eraseHome(groupId);
+  },
+});
+
+/** Does nothing if the two have no chat. */
+export function setPairOpen(tx: Transaction, other: PersonId, isOpen: boolean): void {
+  const home = pairHome(tx.actor, other);
+  const pair = pairOf(tx, home);
+  if (!pair || pair.data.isOpen === isOpen) return;
+  tx.update(Pair, pair, { isOpen });
+  for (const personId of pair.data.people) {
+    const member = memberOf(tx, home, personId);
+    if (isOpen) tx.enqueue(spreadProfileJob, { personId });
+    if (isOpen && member?.data.status !== 'active') seat(tx, home, personId);
+    if (!isOpen && member?.data.avatar) tx.update(Member, member, { avatar: null });
+  }
+}
+
+function seat(tx: Transaction, home: string, personId: PersonId): void {
+  const name = aboutOf(tx, personId)?.data.name ?? friendOf(tx, tx.actor, personId)?.data.name ?? 'Someone';
+  const chatFloor = tx.head(chatSpace(home));
+  tx.put(Member, mainSpace(home), {
+    id: personId,
+    data: { personId, name, role: 'member', status: 'active', joinedSeq: 0, chatFloor, withHistory: false },
+  });
+  raiseMarker(tx, { groupId: home, chatId: home }, personId, Infinity);
+}

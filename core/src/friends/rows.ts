@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { PersonId } from '../ids';
+import { PersonName } from '../people/rows';
+import { defineKind, type RowOf } from '../sync/row';
+import type { Reader } from '../sync/source';
+import { mainSpace } from '../sync/space';
+
+/**
+ * One person's side of a friendship, in their own main space under the other's id. The sides can differ:
+ * a request that was declined, or sent to someone who blocks its sender, stays `asked` on the sender's.
+ */
+export const Friend = defineKind({
+  name: 'friend',
+  schema: z.object({
+    personId: PersonId,
+    /** As it was when asked. A friend's current one is in their `About`. */
+    name: PersonName,
+    status: z.enum(['asked', 'askedMe', 'friends']),
+    isClose: z.boolean(),
+    since: z.int(),
+  }),
+  grantsAccess: true,
+});
+export type FriendRow = RowOf<typeof Friend>;
+
+/** In the blocker's own main space, under the other's id. */
+export const Block = defineKind({
+  name: 'block',
+  schema: z.object({ personId: PersonId, name: PersonName }),
+});
+export type BlockRow = RowOf<typeof Block>;
+
+/**
+ * Stands where a `Group` would in the home of two people's own chat, which has members and a chat as a
+ * group's does. While they are not friends it can be read, but not written to.
+ */
+export const Pair = defineKind({
+  name: 'pair',
+  schema: z.object({ people: z.array(PersonId).length(2), isOpen: z.boolean(), createdAt: z.int() }),
+});
+export type PairRow = RowOf<typeof Pair>;
+
+export function friendOf(reader: Reader, owner: string, other: string): FriendRow | undefined {
+  return reader.get(Friend, mainSpace(owner), other);
+}
+
+export function blockOf(reader: Reader, owner: string, other: string): BlockRow | undefined {
+  return reader.get(Block, mainSpace(owner), other);
+}
+
+export function pairOf(reader: Reader, home: string): PairRow | undefined {
+  return reader.get(Pair, mainSpace(home), home);
+}
