@@ -3,8 +3,11 @@ import { model as productModel } from '@friends/core/features';
 import type { Model } from '@friends/core/sync/model';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
+import { startAccount } from './account/startAccount';
+import { startChildren } from './children/startChildren';
 import { checkSecret } from './database/checkSecret';
 import { connectDatabase } from './database/connect';
+import { startDiscovery } from './discovery/startDiscovery';
 import { startFiles } from './files/startFiles';
 import { groupJobs } from './groups/jobs';
 import { serveInvites } from './groups/routes';
@@ -13,6 +16,7 @@ import { startJobs } from './jobs/startJobs';
 import { deriveKey } from './keys';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
+import { startReports } from './reports/startReports';
 import { startSearch } from './search/startSearch';
 import type { Duties, Ports, Services } from './Services';
 import type { Settings } from './settings';
@@ -47,6 +51,10 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     { prune: () => pruneSignIn(db, clock.now()) },
     { jobs: peopleJobs(services) },
     { jobs: groupJobs(services) },
+    startChildren(services),
+    startDiscovery(services),
+    startAccount(services),
+    startReports(services),
     await startFiles(services),
     await startNotifications(services),
     await startSearch(services),

@@ -1,7 +1,9 @@
 import type { ApiError } from '@friends/core/api/endpoint';
 import { MAX_CHATS } from '@friends/core/chat/chatCommands';
 import { MAX_PINS } from '@friends/core/chat/pins';
+import { MAX_FRIENDS } from '@friends/core/friends/friendship';
 import { MAX_MEMBERS } from '@friends/core/groups/membership';
+import { YOUNGEST_AGE } from '@friends/core/people/birthday';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -20,6 +22,12 @@ const WORDS: Record<ApiError, string> = {
   event_cancelled: 'This event was cancelled.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
+  not_friends: 'You need to be friends for this.',
+  blocked_by_you: 'You have blocked this person. Unblock them first.',
+  too_many_friends: `You can have ${MAX_FRIENDS} friends and open requests. Remove one first.`,
+  too_young: `An account is for people of ${YOUNGEST_AGE} and over. A guardian can run a child’s profile.`,
+  last_guardian: 'A child needs a guardian. Add another first.',
+  own_link: 'This is your own link. Send it to the person that it is for.',
   poll_closed: 'This poll is closed.',
   unavailable: 'Can’t reach the server. Check your connection and try again.',
   signed_out: 'You were signed out. Sign in again.',

@@ -3,6 +3,9 @@ import * as accounts from './001-accounts';
 import * as sync from './002-sync';
 import * as files from './003-files';
 import * as notifications from './004-notifications';
+import * as people from './005-people';
+import * as discovery from './006-discovery';
+import * as reports from './007-reports';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +13,7 @@ export const migrations: Record<string, Migration> = {
   '002-sync': sync,
   '003-files': files,
   '004-notifications': notifications,
+  '005-people': people,
+  '006-discovery': discovery,
+  '007-reports': reports,
 };

@@ -1,0 +1,3 @@
+import type { Duties, Services } from '../Services';
+
+export const startAccount = (_services: Services): Duties => ({});
