@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createChat } from '@friends/core/chat/chatCommands';
 import { sendMessage } from '@friends/core/chat/commands';
-import { answerEvent, cancelEvent, deleteEvent } from '@friends/core/events/commands';
+import { cancelEvent, deleteEvent } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
 import { plansIn } from '@friends/core/events/views';
 import { switchTool } from '@friends/core/groups/groupCommands';
 import { groupOf } from '@friends/core/groups/rows';

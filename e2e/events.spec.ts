@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent, editEvent } from '@friends/core/events/commands';
-import { eventOf } from '@friends/core/events/views';
+import { eventOf } from '@friends/core/events/rows';
 import { switchTool } from '@friends/core/groups/groupCommands';
 import { makeGroup } from '@friends/dev/harness/circle';
 import { button, choose, expect, field, shown, test, title } from './steps';

@@ -7,6 +7,7 @@ import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
+import { reminders } from './reminders/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 
 export const features: readonly Feature[] = [
@@ -19,6 +20,7 @@ export const features: readonly Feature[] = [
   albums,
   activity,
   notifications,
+  reminders,
 ];
 
 export const model: Model = defineModel(features);

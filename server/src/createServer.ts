@@ -17,6 +17,7 @@ import { deriveKey } from './keys';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
 import { startReports } from './reports/startReports';
+import { reminderJobs } from './reminders/jobs';
 import { startSearch } from './search/startSearch';
 import type { Duties, Ports, Services } from './Services';
 import type { Settings } from './settings';
@@ -55,6 +56,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     startDiscovery(services),
     startAccount(services),
     startReports(services),
+    { jobs: reminderJobs(services) },
     await startFiles(services),
     await startNotifications(services),
     await startSearch(services),

@@ -1,9 +1,5 @@
 import type { ApiError } from '@friends/core/api/endpoint';
-import { MAX_CHATS } from '@friends/core/chat/chatCommands';
-import { MAX_PINS } from '@friends/core/chat/pins';
-import { MAX_FRIENDS } from '@friends/core/friends/friendship';
-import { MAX_MEMBERS } from '@friends/core/groups/membership';
-import { YOUNGEST_AGE } from '@friends/core/people/birthday';
+import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -20,6 +16,9 @@ const WORDS: Record<ApiError, string> = {
   last_admin: 'A group needs an admin. Make someone else admin first.',
   invite_ended: 'This invite has ended. Ask for a new link.',
   event_cancelled: 'This event was cancelled.',
+  event_full: 'There aren’t that many places left.',
+  no_plus_ones: 'This event doesn’t take plus-ones.',
+  nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
   not_friends: 'You need to be friends for this.',

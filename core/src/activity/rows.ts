@@ -29,6 +29,8 @@ const Happening = z.object({
   type: ActivityType,
   /** The person, chat, event or album that it is about. Never its name, which is gone once that is deleted. */
   subjectId: Name.optional(),
+  /** Narrows the subject, as to one occurrence. */
+  part: Name.optional(),
   count: z.int().optional(),
 });
 

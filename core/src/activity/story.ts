@@ -17,6 +17,7 @@ export interface Telling {
   /** "You" or a name. */
   actor: string;
   subjectId: string;
+  part?: string;
   count: number;
   /** "you" or a name. */
   nameOf(personId: string): string;

@@ -54,6 +54,7 @@ export function storyOf(
     groupId,
     actor: actorId === me ? 'You' : nameOf(actorId),
     subjectId: subjectId ?? groupId,
+    part: row.data.part,
     count: run.reduce((sum, { count = 1 }) => sum + count, 0),
     nameOf: (id) => (id === subjectId ? listed(subjects.map(nameOf)) : nameOf(id)),
   });

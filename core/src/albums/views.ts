@@ -1,4 +1,4 @@
-import { eventOf } from '../events/views';
+import { eventOf } from '../events/rows';
 import { isAdmin } from '../groups/access';
 import { groupOf } from '../groups/rows';
 import type { PersonId } from '../ids';

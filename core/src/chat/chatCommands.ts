@@ -1,4 +1,6 @@
 import { recordActivity } from '../activity/rows';
+import { eventOf } from '../events/rows';
+import { members } from '../groups/access';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import { chatSpace, mainSpace } from '../sync/space';
@@ -6,15 +8,16 @@ import type { Transaction } from '../sync/transaction';
 import { chatOf, InChat, inChats, mayChangeChat } from './access';
 import type { ChatRef } from './readMarkers';
 import { Chat, ChatName, type ChatRow, Message, Pin } from './rows';
-
-export const MAX_CHATS = 50;
+import { MAX_CHATS } from '../limits';
 
 export const createChat = defineCommand({
   name: 'createChat',
   input: InChat.extend({ name: ChatName }),
   ...inChats,
+  allow: members,
   run({ groupId, chatId, name }, tx) {
     const space = mainSpace(groupId);
+    if (eventOf(tx, groupId, chatId)) return 'already_exists';
     if (tx.list(Chat, space, '').length >= MAX_CHATS) return 'too_many_chats';
     tx.create(Chat, space, { id: chatId, data: { name, createdBy: tx.actor, createdAt: tx.now } });
     recordActivity(tx, groupId, { type: 'chatCreated', subjectId: chatId });
@@ -33,12 +36,15 @@ export const deleteChat = defineCommand({
   name: 'deleteChat',
   input: InChat,
   ...inChats,
-  run: (input, tx) =>
-    changeChat(tx, input, (chat) => {
-      for (const kind of [Pin, Message]) tx.removeAll(kind, chatSpace(input.groupId), chat.id);
-      tx.remove(Chat, chat);
-    }),
+  run: (input, tx) => changeChat(tx, input, () => eraseChat(tx, input)),
 });
+
+export function eraseChat(tx: Transaction, ref: ChatRef, parent = ''): void {
+  const chat = chatOf(tx, ref);
+  if (chat?.parent !== parent) return;
+  for (const kind of [Pin, Message]) tx.removeAll(kind, chatSpace(ref.groupId), chat.id);
+  tx.remove(Chat, chat);
+}
 
 function changeChat(tx: Transaction, ref: ChatRef, change: (chat: ChatRow) => void): Refusal | void {
   const chat = chatOf(tx, ref);

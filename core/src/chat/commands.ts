@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { groupHome } from '../groups/access';
-import { MAX_MEMBERS } from '../groups/membership';
+import { MAX_MEMBERS } from '../limits';
 import { defineCommand } from '../sync/command';
 import { NewAttachment } from '../sync/files';
 import type { DataOf } from '../sync/row';

@@ -5,8 +5,7 @@ import type { Reader } from '../sync/source';
 import { chatSpace } from '../sync/space';
 import { inChats, messageFor, OfMessage } from './access';
 import { Pin, type PinRow } from './rows';
-
-export const MAX_PINS = 20;
+import { MAX_PINS } from '../limits';
 
 export const pinMessage = defineCommand({
   name: 'pinMessage',

@@ -1,106 +1,149 @@
 import type { z } from 'zod';
-import { recordActivity } from '../activity/rows';
-import { groupHome, InGroup, members } from '../groups/access';
-import { Uuid } from '../ids';
+import { type ActivityType, recordActivity } from '../activity/rows';
+import { eraseChat } from '../chat/chatCommands';
+import { currentId } from '../groups/rows';
 import type { Refusal } from '../refusal';
+import { setAlarm } from '../reminders/alarms';
 import { defineCommand } from '../sync/command';
-import { mainSpace } from '../sync/space';
+import { homeOf, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { dateOf, PlainDate } from '../time/localTime';
-import { mayChangeEvent } from './access';
-import { occurrencesOf } from './occurrences';
-import { Answer, Event, EventDetails, type EventRow, Rsvp, rsvpId } from './rows';
+import { inAnyCalendar, mayChangeEvent, OfEvent } from './access';
+import { answerEvent, gatheringOf, tellNewlySeated } from './answers';
+import { changeSeries, ontoRepeat, putChange, type Reach } from './changeSeries';
+import { guestsOf, speakersFor } from './guests';
+import { eventReminder } from './reminder';
+import { Event, EventDetails, eventOf, Rsvp, Scope } from './rows';
+import { type Occurrence, Series } from './Series';
+import { type EventTime, whenIn } from './time';
+import { isOver } from './views';
 
-const OfEvent = InGroup.extend({ eventId: Uuid });
-const inCalendar = { tool: 'calendar', homes: groupHome, allow: members };
+/** Without the last two, all of the event. */
+const OfPart = OfEvent.extend({ occurrence: PlainDate.optional(), scope: Scope.optional() });
 
 export const createEvent = defineCommand({
   name: 'createEvent',
   input: OfEvent.extend({ details: EventDetails }),
-  ...inCalendar,
-  run({ groupId, eventId, details }, tx) {
+  ...inAnyCalendar,
+  run({ groupId, eventId, details }, tx): Refusal | void {
+    const time = ontoRepeat(details.time);
+    if (!time) return 'invalid';
     // The group's own album goes by the group's id, and would be deleted with such an event.
     if (eventId === groupId) return 'already_exists';
-    const occurrence = dateOf(details.time.start);
-    tx.create(Event, mainSpace(groupId), {
+    const [space, occurrence] = [mainSpace(groupId), dateOf(time.start)];
+    tx.create(Event, space, {
       id: eventId,
-      data: { ...details, firstOccurrence: occurrence, organiserId: tx.actor, cancelled: false },
+      data: { ...details, time, firstOccurrence: occurrence, organiserId: tx.actor, cancelled: false },
     });
+    setAlarm(tx, eventReminder, { space, id: eventId });
+    if (groupId === tx.actor) return;
     recordActivity(tx, groupId, { type: 'eventCreated', subjectId: eventId });
     return answerEvent.run({ groupId, eventId, occurrence, answer: 'going' }, tx);
   },
 });
 
+/** A time in `changes` is that of the named occurrence. */
 export const editEvent = defineCommand({
   name: 'editEvent',
-  input: OfEvent.extend({ changes: EventDetails.partial() }),
-  ...inCalendar,
+  input: OfPart.extend({ changes: EventDetails.partial() }),
+  ...inAnyCalendar,
   run: ({ changes, ...input }, tx) =>
-    changeEvent(tx, input, (event) => {
-      tx.update(Event, event, changes);
-      const { time = event.data.time, placeName = event.data.placeName } = changes;
-      const isMoved = time.start !== event.data.time.start || time.zone !== event.data.time.zone;
-      if (isMoved || placeName !== event.data.placeName)
-        recordActivity(tx, input.groupId, { type: 'eventChanged', subjectId: event.id });
+    changeEvent(tx, input, (series, reach, was) => {
+      const time = changes.time && reach.scope !== 'one' ? ontoRepeat(changes.time) : changes.time;
+      if (changes.time && !time) return 'invalid';
+      const guests = guestsOf(tx, { event: series.event, occurrence: was });
+      const isMoved =
+        moment(time ?? was.time) !== moment(was.time) ||
+        (changes.placeName ?? was.placeName) !== was.placeName;
+      if (isMoved) tellThoseComing(tx, 'eventChanged', series, reach);
+      changeSeries(tx, series, reach, { ...changes, time });
+      const changed = gatheringOf(tx, { ...input, occurrence: reach.occurrence });
+      if (changed) tellNewlySeated(tx, changed, guests);
     }),
 });
 
 export const cancelEvent = defineCommand({
   name: 'cancelEvent',
-  input: OfEvent,
-  ...inCalendar,
-  run: (input, tx) => setCancelled(tx, input, true),
+  input: OfPart,
+  ...inAnyCalendar,
+  run: (input, tx) =>
+    changeEvent(tx, input, (series, reach, { cancelled }) => {
+      if (cancelled?.scope !== reach.scope) setCancelled(tx, series, reach, true);
+    }),
 });
 
+/** Undoes whichever cancellation covers the occurrence. */
 export const restoreEvent = defineCommand({
   name: 'restoreEvent',
-  input: OfEvent,
-  ...inCalendar,
-  run: (input, tx) => setCancelled(tx, input, false),
+  input: OfPart.omit({ scope: true }),
+  ...inAnyCalendar,
+  run: (input, tx) =>
+    changeEvent(
+      tx,
+      input,
+      (series, _, { cancelled }) => cancelled && setCancelled(tx, series, cancelled, false),
+    ),
 });
 
-/** For good, with its answers and its album. */
+/** For good, with all its occurrences, its answers, its chat and its album. */
 export const deleteEvent = defineCommand({
   name: 'deleteEvent',
   input: OfEvent,
-  ...inCalendar,
-  run: (input, tx) => changeEvent(tx, input, (event) => tx.remove(Event, event)),
-});
-
-export const answerEvent = defineCommand({
-  name: 'answerEvent',
-  input: OfEvent.extend({ occurrence: PlainDate, answer: Answer }),
-  ...inCalendar,
-  run({ groupId, eventId, occurrence, answer }, tx) {
-    const event = tx.get(Event, mainSpace(groupId), eventId);
-    if (!event || !occurrencesOf(event).some(({ key }) => key === occurrence)) return 'not_found';
-    if (event.data.cancelled) return 'event_cancelled';
-    tx.put(Rsvp, event.space, {
-      id: rsvpId(eventId, occurrence, tx.actor),
-      parent: eventId,
-      data: { occurrence, personId: tx.actor, answer },
-    });
+  ...inAnyCalendar,
+  run({ groupId, eventId }, tx) {
+    const event = eventOf(tx, groupId, eventId);
+    if (!event) return 'not_found';
+    if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
+    eraseChat(tx, { groupId, chatId: eventId }, eventId);
+    tx.remove(Event, event);
   },
 });
 
-function setCancelled(tx: Transaction, input: z.infer<typeof OfEvent>, cancelled: boolean): Refusal | void {
-  return changeEvent(tx, input, (event) => {
-    if (event.data.cancelled === cancelled) return;
-    tx.update(Event, event, { cancelled });
-    recordActivity(tx, input.groupId, {
-      type: cancelled ? 'eventCancelled' : 'eventRestored',
-      subjectId: event.id,
-    });
+const moment = ({ start, end, zone, repeat }: EventTime): string =>
+  JSON.stringify([start, end, zone, Object.entries(repeat ?? {}).sort(([a], [b]) => a.localeCompare(b))]);
+
+function setCancelled(tx: Transaction, series: Series, reach: Reach, cancelled: boolean): void {
+  const { scope, occurrence } = reach;
+  if (scope === 'all') tx.update(Event, series.event, { cancelled, cancelledOn: occurrence });
+  else putChange(tx, series.event, { scope, occurrence }, { cancelled });
+  tellThoseComing(tx, cancelled ? 'eventCancelled' : 'eventRestored', series, reach);
+}
+
+/** Everyone who said going or maybe to an occurrence in reach that is not over. */
+function tellThoseComing(tx: Transaction, type: ActivityType, series: Series, reach: Reach): void {
+  const { space, id } = series.event;
+  const groupId = homeOf(space);
+  if (groupId === tx.actor) return;
+  const answers = tx.list(Rsvp, space, id).filter(({ data }) => data.answer !== 'no');
+  const keys = [...new Set(answers.map(({ data }) => data.occurrence))].filter((key) => {
+    if (key === reach.occurrence) return true;
+    const occurrence =
+      reach.scope === 'all' || (reach.scope === 'following' && key > reach.occurrence)
+        ? series.at(key)
+        : undefined;
+    return occurrence && !isOver(whenIn(occurrence.time.zone, occurrence.time), tx.now);
   });
+  const coming = answers.flatMap(({ data }) =>
+    keys.includes(data.occurrence) ? currentId(tx, groupId, data.personId) : [],
+  );
+  recordActivity(
+    tx,
+    groupId,
+    { type, subjectId: id, part: reach.occurrence },
+    speakersFor(tx, groupId, coming),
+  );
 }
 
 function changeEvent(
   tx: Transaction,
-  { groupId, eventId }: z.infer<typeof OfEvent>,
-  change: (event: EventRow) => void,
+  { groupId, eventId, occurrence, scope = 'all' }: z.infer<typeof OfPart>,
+  change: (series: Series, reach: Reach, named: Occurrence) => Refusal | void,
 ): Refusal | void {
-  const event = tx.get(Event, mainSpace(groupId), eventId);
-  if (!event) return 'not_found';
+  const event = eventOf(tx, groupId, eventId);
+  const series = event && new Series(tx, event);
+  const named = series?.at(occurrence ?? series.event.data.firstOccurrence);
+  if (!series || !named) return 'not_found';
   if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
-  change(event);
+  const reach = { occurrence: named.key, scope: series.repeats() ? scope : 'all' } as const;
+  return change(series, reach, named) ?? setAlarm(tx, eventReminder, event);
 }

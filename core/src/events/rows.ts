@@ -2,23 +2,29 @@ import { z } from 'zod';
 import { AlbumItem, AlbumLink, AlbumTally } from '../albums/rows';
 import { PersonId } from '../ids';
 import { defineKind, type RowOf } from '../sync/row';
+import type { Reader } from '../sync/source';
+import { mainSpace } from '../sync/space';
 import { optionalText, requiredText } from '../text';
-import { LocalTime, PlainDate, Zone } from '../time/localTime';
+import { PlainDate } from '../time/localTime';
+import { EventTime } from './time';
 
-/** One field, so that two people's edits can't combine into an end before the start. */
-export const EventTime = z
-  .object({ start: LocalTime, end: LocalTime.nullable(), zone: Zone })
-  .refine(({ start, end }) => end === null || end > start, {
-    path: ['end'],
-    error: 'The end must be after the start.',
-  });
-export type EventTime = z.infer<typeof EventTime>;
+export const MAX_PLUS_ONES = 10;
+export const MAX_REMINDERS = 5;
+const FOUR_WEEKS_IN_MINUTES = 4 * 7 * 24 * 60;
 
-export const EventDetails = z.object({
+export const EventWords = z.object({
   title: requiredText(100, 'Give the event a title.'),
-  time: EventTime,
   placeName: optionalText(200),
   description: optionalText(4000),
+});
+
+export const EventDetails = EventWords.extend({
+  time: EventTime,
+  /** The limit on guests, plus-ones included. */
+  seats: z.int().min(1, 'Allow at least one guest.').max(9999).nullish(),
+  allowsPlusOnes: z.boolean().optional(),
+  /** Minutes before the start, or for whole days before the first one's morning. */
+  reminders: z.array(z.int().min(0).max(FOUR_WEEKS_IN_MINUTES)).max(MAX_REMINDERS).optional(),
 });
 export type EventDetails = z.infer<typeof EventDetails>;
 
@@ -28,20 +34,54 @@ export type Answer = z.infer<typeof Answer>;
 /** One person's answer to one occurrence, under its event. */
 export const Rsvp = defineKind({
   name: 'rsvp',
-  schema: z.object({ occurrence: PlainDate, personId: PersonId, answer: Answer }),
+  schema: z.object({
+    occurrence: PlainDate,
+    personId: PersonId,
+    answer: Answer,
+    plusOnes: z.int().optional(),
+    /** Orders those who are going, for the seats. The row's `born` if absent. */
+    turn: z.int().optional(),
+  }),
 });
+export type RsvpRow = RowOf<typeof Rsvp>;
 
 export const rsvpId = (eventId: string, occurrence: string, personId: PersonId): string =>
   `${eventId}/${occurrence}/${personId}`;
 
+export const Scope = z.enum(['one', 'following', 'all']);
+export type Scope = z.infer<typeof Scope>;
+
+/** How one occurrence, or all from it on, differs from those before. Under its event. */
+export const EventChange = defineKind({
+  name: 'eventChange',
+  schema: z.object({
+    occurrence: PlainDate,
+    scope: Scope.exclude(['all']),
+    details: EventDetails.partial(),
+    cancelled: z.boolean(),
+  }),
+});
+export type EventChangeRow = RowOf<typeof EventChange>;
+
+export const changeId = (eventId: string, occurrence: string, scope: Scope): string =>
+  `${eventId}/${occurrence}/${scope}`;
+
+/** In a group's main space, or for a personal one in the person's. A whole series is one event. */
 export const Event = defineKind({
   name: 'event',
   schema: EventDetails.extend({
-    /** An occurrence is named by the date it was first planned for, so moving it keeps its answers. */
+    /** The key that the date of `time.start` has. */
     firstOccurrence: PlainDate,
     organiserId: PersonId,
     cancelled: z.boolean(),
+    /** The occurrence from which the whole series was cancelled. */
+    cancelledOn: PlainDate.optional(),
+    nudgedAt: z.int().optional(),
   }),
-  children: [Rsvp, AlbumItem, AlbumLink, AlbumTally],
+  children: [Rsvp, EventChange, AlbumItem, AlbumLink, AlbumTally],
 });
 export type EventRow = RowOf<typeof Event>;
+
+export function eventOf(reader: Reader, home: string, eventId: string): EventRow | undefined {
+  return reader.get(Event, mainSpace(home), eventId);
+}

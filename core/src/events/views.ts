@@ -1,67 +1,86 @@
-import { activeMembers, type GroupRow } from '../groups/rows';
-import { personIn } from '../groups/views';
-import type { Person } from '../people/person';
+import { groupOf, type GroupRow } from '../groups/rows';
+import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
-import { mainSpace } from '../sync/space';
+import { homeOf, mainSpace } from '../sync/space';
+import type { Days } from '../time/days';
 import { HOUR } from '../time/durations';
-import { type Occurrence, occurrencesOf } from './occurrences';
-import { Answer, Event, type EventRow, Rsvp, rsvpId } from './rows';
+import { dateOf } from '../time/localTime';
+import { type Gathering, guestsOf } from './guests';
+import { type Answer, Event, eventOf, type EventRow } from './rows';
+import { type Occurrence, Series } from './Series';
+import { type When, whenIn } from './time';
 
-/** How long an event without an end counts as still going on. */
+/** How long an event without an end counts as still going on, and as keeping a person busy. */
 const OPEN_ENDED_MS = 3 * HOUR;
+const OPEN_ENDED_BUSY_MS = HOUR;
 
-export interface Plan {
-  group: GroupRow;
-  event: EventRow;
-  occurrence: Occurrence;
+/** One occurrence, as someone in one zone sees it. */
+export interface Plan extends Gathering {
+  /** The person's own id for a personal event, which has no `group`. */
+  groupId: string;
+  group: GroupRow | undefined;
+  when: When;
 }
 
-export interface Guest {
-  person: Person;
-  /** Null until they answer. */
-  answer: Answer | null;
+function planFor(reader: Reader, event: EventRow, occurrence: Occurrence, zone: string): Plan {
+  const groupId = homeOf(event.space);
+  return { groupId, group: groupOf(reader, groupId), event, occurrence, when: whenIn(zone, occurrence.time) };
 }
 
-/** Every occurrence in these groups, cancelled ones too, earliest first. */
-export function plansIn(reader: Reader, groups: readonly GroupRow[]): Plan[] {
-  return groups
-    .flatMap((group) =>
-      reader
-        .list(Event, mainSpace(group.id))
-        .flatMap((event) => occurrencesOf(event).map((occurrence) => ({ group, event, occurrence }))),
-    )
-    .sort((a, b) => a.occurrence.startsAt - b.occurrence.startsAt);
+const eventsIn = (reader: Reader, homes: readonly string[]): EventRow[] =>
+  homes.flatMap((home) => reader.list(Event, mainSpace(home)));
+
+const earliestFirst = (plans: Plan[]): Plan[] => plans.sort((a, b) => a.when.startsAt - b.when.startsAt);
+
+/** Of a cancelled series, only the occurrence at which that was done is listed, so that it can be undone. */
+const isListed = ({ key, cancelled }: Occurrence): boolean => (cancelled?.occurrence ?? key) === key;
+
+/** The occurrences in these groups' or people's calendars that touch these days. Earliest first. */
+export function plansOn(reader: Reader, homes: readonly string[], days: Days, zone: string): Plan[] {
+  const plans = eventsIn(reader, homes).flatMap((event) =>
+    new Series(reader, event)
+      .around(days)
+      .filter(isListed)
+      .map((occurrence) => planFor(reader, event, occurrence, zone)),
+  );
+  return earliestFirst(plans.filter(({ when }) => when.firstDay <= days.to && when.lastDay >= days.from));
 }
 
-export function isOver({ startsAt, endsAt }: Occurrence, now: number): boolean {
+export function isOver({ startsAt, endsAt }: When, now: number): boolean {
   return (endsAt ?? startsAt + OPEN_ENDED_MS) <= now;
 }
 
-/** Every member, in the order going, maybe, no, unanswered. */
-export function guestsOf(reader: Reader, { group, event, occurrence }: Plan): Guest[] {
-  const rank = ({ answer }: Guest): number =>
-    answer ? Answer.options.indexOf(answer) : Answer.options.length;
-  return activeMembers(reader, group.id)
-    .map(({ data: { personId } }) => ({
-      person: personIn(reader, group.id, personId),
-      answer: reader.get(Rsvp, event.space, rsvpId(event.id, occurrence.key, personId))?.data.answer ?? null,
-    }))
-    .sort((a, b) => rank(a) - rank(b));
+/** An event's first occurrence that is neither over nor cancelled. */
+export function nextPlan(reader: Reader, event: EventRow, now: number, zone: string): Plan | undefined {
+  const ahead = new Series(reader, event).ahead(dateOf(new Date(now).toISOString()));
+  const plans = ahead.filter(({ cancelled }) => !cancelled).map((each) => planFor(reader, event, each, zone));
+  return earliestFirst(plans).find(({ when }) => !isOver(when, now));
 }
 
-/** Not over and not cancelled, earliest first. */
-export function upcomingPlans(reader: Reader, groups: readonly GroupRow[], now: number): Plan[] {
-  return plansIn(reader, groups).filter(
-    (plan) => !plan.event.data.cancelled && !isOver(plan.occurrence, now),
-  );
+/** The next occurrence of each event, earliest first. */
+export function upcomingPlans(reader: Reader, homes: readonly string[], now: number, zone: string): Plan[] {
+  return earliestFirst(eventsIn(reader, homes).flatMap((event) => nextPlan(reader, event, now, zone) ?? []));
 }
 
-export function eventOf(reader: Reader, groupId: string, eventId: string): EventRow | undefined {
-  return reader.get(Event, mainSpace(groupId), eventId);
+export function planOf(
+  reader: Reader,
+  { groupId, eventId, occurrence: key }: { groupId: string; eventId: string; occurrence: string },
+  zone: string,
+): Plan | undefined {
+  const event = eventOf(reader, groupId, eventId);
+  const occurrence = event && new Series(reader, event).at(key);
+  return occurrence && planFor(reader, event, occurrence, zone);
 }
 
-export function planOf(reader: Reader, group: GroupRow, eventId: string, key: string): Plan | undefined {
-  const event = eventOf(reader, group.id, eventId);
-  const occurrence = event && occurrencesOf(event).find((each) => each.key === key);
-  return event && occurrence && { group, event, occurrence };
+/** I am going to my personal events without being asked. */
+export function myAnswer(reader: Reader, plan: Plan, me: PersonId): Answer | null {
+  return plan.group
+    ? (guestsOf(reader, plan).find(({ person }) => person.id === me)?.answer ?? null)
+    : 'going';
+}
+
+/** Whole days clash with nothing: a holiday leaves room for a dinner. */
+export function clash(a: When, b: When): boolean {
+  const endOf = ({ startsAt, endsAt }: When): number => endsAt ?? startsAt + OPEN_ENDED_BUSY_MS;
+  return !a.isAllDay && !b.isAllDay && a.startsAt < endOf(b) && b.startsAt < endOf(a);
 }

@@ -7,9 +7,7 @@ import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { setPairOpen } from './pairs';
 import { blockOf, Friend, friendOf } from './rows';
-
-/** Friends and sent requests together. Received requests have the same limit, counted apart. */
-export const MAX_FRIENDS = 500;
+import { MAX_FRIENDS } from '../limits';
 
 type Side = Pick<DataOf<typeof Friend>, 'personId' | 'name' | 'status'>;
 

@@ -19,8 +19,7 @@ import {
   memberOf,
   type MemberRow,
 } from './rows';
-
-export const MAX_MEMBERS = 250;
+import { MAX_MEMBERS } from '../limits';
 
 type MemberData = DataOf<typeof Member>;
 

@@ -1,8 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
+import { YOUNGEST_AGE } from '../limits';
 
-/** Under this age there are only child profiles. */
-export const YOUNGEST_AGE = 13;
 const A_LEAP_YEAR = 2000;
 
 export const Birthday = z

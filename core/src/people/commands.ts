@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
+import { setAlarm } from '../reminders/alarms';
 import { anyone, defineCommand } from '../sync/command';
 import { NewPhoto } from '../sync/files';
 import { defineJob } from '../sync/job';
 import type { DataOf } from '../sync/row';
-import { mainSpace } from '../sync/space';
+import { friendsSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
+import { Zone } from '../time/localTime';
 import { updateAbout } from './about';
 import { isTooYoung } from './birthday';
+import { birthdayReminder } from './birthdayReminder';
 import {
   AboutDetails,
   Audience,
@@ -58,11 +61,19 @@ export const setAvatar = defineCommand({
   run: (changes, tx) => changeLooks(tx, changes),
 });
 
+/** `zone` is the device's, for the morning on which friends hear of a birthday. */
 export const editAbout = defineCommand({
   name: 'editAbout',
-  input: z.object({ changes: AboutDetails.extend({ cover: NewPhoto.nullable() }).partial() }),
+  input: z.object({
+    changes: AboutDetails.extend({ cover: NewPhoto.nullable() }).partial(),
+    zone: Zone.optional(),
+  }),
   ...atHome,
-  run: ({ changes }, tx) => (isTooYoung(changes.birthday, tx.now) ? 'too_young' : updateAbout(tx, changes)),
+  run({ changes, zone }, tx) {
+    if (isTooYoung(changes.birthday, tx.now)) return 'too_young';
+    const about = { space: friendsSpace(tx.actor), id: tx.actor };
+    return changeProfile(tx, { zone }) ?? updateAbout(tx, changes) ?? setAlarm(tx, birthdayReminder, about);
+  },
 });
 
 /** An empty text clears it. */

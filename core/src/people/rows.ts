@@ -4,6 +4,7 @@ import { defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { closeSpace, friendsSpace, mainSpace, type SpaceId } from '../sync/space';
 import { optionalText, requiredText } from '../text';
+import { Zone } from '../time/localTime';
 import { Birthday } from './birthday';
 
 export const PersonName = requiredText(60, 'Enter your name.');
@@ -20,6 +21,8 @@ export const Profile = defineKind({
     avatar: Attachment.nullish(),
     /** Absent until they have chosen, which counts as `contacts`. */
     discoverableBy: Discovery.optional(),
+    /** Where they were when they gave their birthday. */
+    zone: Zone.optional(),
     /** How often they have replaced their personal link. */
     linkNumber: z.int().optional(),
   }),

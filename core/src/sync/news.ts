@@ -7,6 +7,8 @@ export interface News extends RowRef, Thread {
   actor: PersonId;
   /** The row's: only those who see the row hear of it. */
   born: number;
+  /** Narrows the row, as to one occurrence. */
+  part?: string;
   /** Of those, only these people. */
   to?: readonly PersonId[];
 }

@@ -11,4 +11,7 @@ export const chatSpace = (home: string): SpaceId => `${home}/chat`;
 export const friendsSpace = (personId: string): SpaceId => `${personId}/friends`;
 export const closeSpace = (personId: string): SpaceId => `${personId}/close`;
 
+/** For rows that only commands on the server use. Nobody is granted it. */
+export const serverSpace = (home: string): SpaceId => `${home}/server`;
+
 export const homeOf = (space: SpaceId): string => space.slice(0, space.indexOf('/'));

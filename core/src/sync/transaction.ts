@@ -103,7 +103,7 @@ export class Transaction extends Reader implements Circumstances {
   }
 
   /** Offers an alert to everyone but the actor who sees this row, or to those of them in `to`. */
-  tell(type: string, kind: Kind, space: SpaceId, id: string, to?: readonly PersonId[]): void {
+  tell(type: string, kind: Kind, space: SpaceId, id: string, to?: readonly PersonId[], part?: string): void {
     const row = this.get(kind, space, id);
     if (row)
       this.news.push({
@@ -115,6 +115,7 @@ export class Transaction extends Reader implements Circumstances {
         parent: row.parent,
         born: row.born,
         to,
+        part,
       });
   }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { answerEvent, createEvent } from '@friends/core/events/commands';
+import { createEvent } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
 import type { Answer } from '@friends/core/events/rows';
 import { Temporal } from 'temporal-polyfill';
 import type { Device } from '../harness/Device';

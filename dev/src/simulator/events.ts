@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
-  answerEvent,
   cancelEvent,
   createEvent,
   deleteEvent,
   editEvent,
   restoreEvent,
 } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
 import { Answer, Event } from '@friends/core/events/rows';
 import { mainSpace } from '@friends/core/sync/space';
 import { DINNER, DINNER_DATE } from '../harness/circle';

@@ -1,4 +1,9 @@
-import { eraseChild, forgetChildJob, refreshChildMembership, spreadChildJob } from '@friends/core/children/commands';
+import {
+  eraseChild,
+  forgetChildJob,
+  refreshChildMembership,
+  spreadChildJob,
+} from '@friends/core/children/commands';
 import { handOverChildJob, takeOverMembership } from '@friends/core/children/handOver';
 import { childOf } from '@friends/core/children/rows';
 import { forgetMember } from '@friends/core/groups/memberCommands';
@@ -19,16 +24,22 @@ export function childJobs({ engine, committer }: Services): TaskList {
     ...handle(spreadChildJob, async ({ childId }) => {
       const avatar = await readRows(engine, (reader) => childOf(reader, childId)?.data.avatar);
       const actor = avatar ? uploaderOf(avatar.id) : childId;
-      await inEachGroup(childId, (groupId) => committer.run(actor, refreshChildMembership, { groupId, childId }));
+      await inEachGroup(childId, (groupId) =>
+        committer.run(actor, refreshChildMembership, { groupId, childId }),
+      );
     }),
 
     ...handle(forgetChildJob, async ({ childId, actor }) => {
-      await inEachGroup(childId, (groupId) => committer.run(actor, forgetMember, { groupId, personId: childId }));
+      await inEachGroup(childId, (groupId) =>
+        committer.run(actor, forgetMember, { groupId, personId: childId }),
+      );
       await committer.run(actor, eraseChild, { childId });
     }),
 
     ...handle(handOverChildJob, async ({ childId, accountId, guardianId }) => {
-      await inEachGroup(childId, (groupId) => committer.run(accountId, takeOverMembership, { groupId, childId, guardianId }));
+      await inEachGroup(childId, (groupId) =>
+        committer.run(accountId, takeOverMembership, { groupId, childId, guardianId }),
+      );
       await committer.run(accountId, eraseChild, { childId });
     }),
   };

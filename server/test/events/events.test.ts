@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import {
-  answerEvent,
-  cancelEvent,
-  createEvent,
-  editEvent,
-  restoreEvent,
-} from '@friends/core/events/commands';
-import { guestsOf, plansIn } from '@friends/core/events/views';
+import { cancelEvent, createEvent, editEvent, restoreEvent } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
+import { plansIn } from '@friends/core/events/views';
+import { guestsOf } from '@friends/core/events/guests';
 import { editGroup } from '@friends/core/groups/groupCommands';
 import { myGroups } from '@friends/core/groups/views';
 import { DINNER, DINNER_DATE } from '@friends/dev/harness/circle';

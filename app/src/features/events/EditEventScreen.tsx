@@ -1,6 +1,6 @@
 import { editEvent } from '@friends/core/events/commands';
 import type { EventDetails, EventRow } from '@friends/core/events/rows';
-import { eventOf } from '@friends/core/events/views';
+import { eventOf } from '@friends/core/events/rows';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,4 +1,5 @@
-import { type Guest, isOver, type Plan, planOf } from '@friends/core/events/views';
+import { isOver, type Plan, planOf } from '@friends/core/events/views';
+import { type Guest } from '@friends/core/events/guests';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';

@@ -1,4 +1,4 @@
-import type { Guest } from '@friends/core/events/views';
+import type { Guest } from '@friends/core/events/guests';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '../../ui/Section';

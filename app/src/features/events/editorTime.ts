@@ -1,4 +1,4 @@
-import type { EventTime } from '@friends/core/events/rows';
+import type { EventTime } from '@friends/core/events/time';
 import { DAY, HOUR } from '@friends/core/time/durations';
 import { dateOf, LocalTime, toInstant, toLocalTime } from '@friends/core/time/localTime';
 

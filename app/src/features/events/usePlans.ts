@@ -1,7 +1,8 @@
 import type { CardRef } from '@friends/core/chat/rows';
-import { answerEvent } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
 import { type Answer, Event } from '@friends/core/events/rows';
-import { type Guest, guestsOf, type Plan, upcomingPlans } from '@friends/core/events/views';
+import { type Plan, upcomingPlans } from '@friends/core/events/views';
+import { type Guest, guestsOf } from '@friends/core/events/guests';
 import type { Person } from '@friends/core/people/person';
 import type { Routes } from '../../navigation/routes';
 import { useSession } from '../../session/contexts';

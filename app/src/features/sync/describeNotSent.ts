@@ -6,13 +6,13 @@ import { muteChat } from '@friends/core/chat/mutes';
 import { pinMessage } from '@friends/core/chat/pins';
 import { closePoll, vote } from '@friends/core/chat/polls';
 import {
-  answerEvent,
   cancelEvent,
   createEvent,
   deleteEvent,
   editEvent,
   restoreEvent,
 } from '@friends/core/events/commands';
+import { answerEvent } from '@friends/core/events/answers';
 import {
   createGroup,
   deleteGroup,

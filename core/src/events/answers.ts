@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { mayActFor } from '../groups/access';
+import { PersonId } from '../ids';
+import type { Refusal } from '../refusal';
+import { defineCommand } from '../sync/command';
+import type { Reader } from '../sync/source';
+import { homeOf } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { HOUR } from '../time/durations';
+import { inGroupCalendar, mayChangeEvent, OfOccurrence } from './access';
+import { type Gathering, type Guest, guestsOf, idsOf, isGoing, speakersFor, turnOf } from './guests';
+import { Answer, Event, eventOf, MAX_PLUS_ONES, Rsvp, rsvpId } from './rows';
+import { Series } from './Series';
+
+export const NUDGE_PAUSE_MS = 12 * HOUR;
+
+export function gatheringOf(reader: Reader, input: z.infer<typeof OfOccurrence>): Gathering | undefined {
+  const event = eventOf(reader, input.groupId, input.eventId);
+  const occurrence = event && new Series(reader, event).at(input.occurrence);
+  return occurrence && { event, occurrence };
+}
+
+/** For the actor unless `personId` is given. A null answer takes it back; plus-ones stay unless given. */
+export const answerEvent = defineCommand({
+  name: 'answerEvent',
+  input: OfOccurrence.extend({
+    answer: Answer.nullable(),
+    personId: PersonId.optional(),
+    plusOnes: z.int().min(0).max(MAX_PLUS_ONES).optional(),
+  }),
+  ...inGroupCalendar,
+  run(input, tx): Refusal | void {
+    const { groupId, eventId, answer, personId = tx.actor } = input;
+    const gathering = gatheringOf(tx, input);
+    if (!gathering) return 'not_found';
+    const { event, occurrence } = gathering;
+    if (!mayActFor(tx, groupId, tx.actor, personId)) return 'not_allowed';
+    if (occurrence.cancelled) return 'event_cancelled';
+    if (input.plusOnes && !occurrence.allowsPlusOnes) return 'no_plus_ones';
+
+    const before = guestsOf(tx, gathering);
+    const own = before.find(({ person }) => person.id === personId);
+    const plusOnes = answer === 'no' ? 0 : (input.plusOnes ?? own?.plusOnes ?? 0);
+    if (answer === 'going' && 1 + plusOnes > (occurrence.seats ?? Infinity)) return 'event_full';
+    const turn = own?.answer === answer ? turnOf(own) : tx.head(event.space) + 1;
+    const id = rsvpId(eventId, occurrence.key, personId);
+    if (answer)
+      tx.put(Rsvp, event.space, {
+        id,
+        parent: eventId,
+        data: { occurrence: occurrence.key, personId, answer, plusOnes, turn },
+      });
+    else if (own?.rsvp) tx.remove(Rsvp, own.rsvp);
+
+    const waiting = idsOf(guestsOf(tx, gathering).filter(({ isWaiting }) => isWaiting));
+    // A plus-one never takes the seat of someone who has one.
+    if (idsOf(before.filter(isGoing)).some((seated) => waiting.includes(seated))) return 'event_full';
+    tellNewlySeated(tx, gathering, before);
+  },
+});
+
+export function tellNewlySeated(tx: Transaction, gathering: Gathering, before: readonly Guest[]): void {
+  const waited = idsOf(before.filter(({ isWaiting }) => isWaiting));
+  const seated = guestsOf(tx, gathering).filter(
+    (guest) => isGoing(guest) && waited.includes(guest.person.id),
+  );
+  tellGuests(tx, 'seated', gathering, seated);
+}
+
+export function tellGuests(
+  tx: Transaction,
+  type: string,
+  { event, occurrence }: Gathering,
+  guests: readonly Guest[],
+): void {
+  const to = speakersFor(tx, homeOf(event.space), idsOf(guests));
+  if (to.length > 0) tx.tell(type, Event, event.space, event.id, to, occurrence.key);
+}
+
+/** Asks those who have not answered. */
+export const nudgeGuests = defineCommand({
+  name: 'nudgeGuests',
+  input: OfOccurrence,
+  ...inGroupCalendar,
+  run(input, tx) {
+    const gathering = gatheringOf(tx, input);
+    if (!gathering) return 'not_found';
+    const { event, occurrence } = gathering;
+    if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
+    if (occurrence.cancelled) return 'event_cancelled';
+    if (tx.now < (event.data.nudgedAt ?? -Infinity) + NUDGE_PAUSE_MS) return 'nudged_lately';
+    tx.update(Event, event, { nudgedAt: tx.now });
+    tellGuests(
+      tx,
+      'nudge',
+      gathering,
+      guestsOf(tx, gathering).filter(({ answer }) => !answer),
+    );
+  },
+});

@@ -1,0 +1,163 @@
+import { Temporal } from 'temporal-polyfill';
+import { groupBy } from '../collections';
+import { nextDates } from '../repeats/engine';
+import type { DataOf } from '../sync/row';
+import type { Transaction } from '../sync/transaction';
+import { addDays, daysBetween } from '../time/days';
+import { dateOf } from '../time/localTime';
+import {
+  changeId,
+  Event,
+  EventChange,
+  type EventDetails,
+  type EventRow,
+  Rsvp,
+  rsvpId,
+  type Scope,
+} from './rows';
+import { Series } from './Series';
+import { type EventTime, movedBy } from './time';
+
+/** How far an answer follows its occurrence when the repeat changes. */
+const FOLLOWED_DAYS = 15;
+
+/** Which occurrences a change is for. */
+export interface Reach {
+  scope: Scope;
+  occurrence: string;
+}
+
+/** Moves a start that its own repeat would not pick to the first date that it does. */
+export function ontoRepeat(time: EventTime): EventTime | undefined {
+  const date = dateOf(time.start);
+  const [first] = time.repeat ? nextDates(time.repeat, date, date) : [date];
+  return first === undefined ? undefined : movedBy(time, daysBetween(date, first));
+}
+
+export function putChange(
+  tx: Transaction,
+  { space, id: eventId }: EventRow,
+  { scope, occurrence }: Pick<DataOf<typeof EventChange>, 'scope' | 'occurrence'>,
+  changes: { details?: Partial<EventDetails>; cancelled?: boolean },
+): void {
+  const id = changeId(eventId, occurrence, scope);
+  const before = tx.get(EventChange, space, id)?.data;
+  const details = { ...before?.details, ...changes.details };
+  const cancelled = changes.cancelled ?? before?.cancelled ?? false;
+  tx.put(EventChange, space, { id, parent: eventId, data: { occurrence, scope, details, cancelled } });
+}
+
+/** `details.time` is the named occurrence's new time, and the others in reach follow it. */
+export function changeSeries(
+  tx: Transaction,
+  series: Series,
+  reach: Reach,
+  given: Partial<EventDetails>,
+): void {
+  const { event } = series;
+  const { scope, occurrence } = reach;
+  const details: Partial<EventDetails> = Object.fromEntries(
+    Object.entries(given).filter(([, value]) => value !== undefined),
+  );
+  const stretch = series.stretchOf(occurrence);
+  if (details.time && scope === 'one') details.time = { ...details.time, repeat: stretch?.time.repeat };
+  if (scope === 'one') return putChange(tx, event, { scope, occurrence }, { details });
+
+  if (details.time && stretch)
+    details.time = withEndMoved(
+      details.time,
+      stretch.time,
+      daysBetween(addDays(occurrence, stretch.shift), details.time.start),
+    );
+  overrule(tx, series, reach, details);
+  if (scope === 'following') putChange(tx, event, { scope, occurrence }, { details });
+  else
+    tx.update(Event, event, {
+      ...details,
+      ...(details.time && fromTheStart(event, occurrence, details.time)),
+    });
+  if (details.time) carryOver(tx, series, reach);
+}
+
+/** A last date that was left as it was moves with the occurrences, or the last of them would be lost. */
+function withEndMoved(time: EventTime, before: EventTime, days: number): EventTime {
+  const { repeat } = time;
+  return repeat?.until && repeat.until === before.repeat?.until
+    ? { ...time, repeat: { ...repeat, until: addDays(repeat.until, days) } }
+    : time;
+}
+
+/** Takes these fields out of the earlier changes in reach. Another occurrence that was moved stays put. */
+function overrule(tx: Transaction, { changes }: Series, reach: Reach, details: Partial<EventDetails>): void {
+  for (const change of changes) {
+    const { occurrence, scope } = change.data;
+    if (reach.scope === 'following' && occurrence < reach.occurrence) continue;
+    const keepsTime = scope === 'one' && occurrence !== reach.occurrence;
+    const fields = Object.entries(change.data.details);
+    const kept = fields.filter(([field]) => !(field in details) || (field === 'time' && keepsTime));
+    if (kept.length < fields.length) tx.update(EventChange, change, { details: Object.fromEntries(kept) });
+  }
+}
+
+/** The start of a series in which the occurrence with this key has this time. */
+function fromTheStart(
+  { data }: EventRow,
+  key: string,
+  time: EventTime,
+): Pick<EventRow['data'], 'time' | 'firstOccurrence'> {
+  const { repeat } = time;
+  const date = dateOf(time.start);
+  let first = repeat ? addDays(date, daysBetween(key, data.firstOccurrence)) : date;
+  // "Every other week" counts from the start, which must be in step with this occurrence.
+  while (repeat && first < date && nextDates(repeat, first, date)[0] !== date)
+    first = Temporal.PlainDate.from(first)
+      .add({ [`${repeat.unit}s`]: 1 })
+      .toString();
+  const days = Math.min(0, daysBetween(date, first));
+  return { time: movedBy(time, days), firstOccurrence: addDays(key, days) };
+}
+
+/**
+ * When Thursdays become Fridays, or the second Tuesday the second Wednesday, keys change. Answers and changes
+ * then go to the nearest new occurrence. Without one they stay, and count again if their date comes back.
+ */
+function carryOver(tx: Transaction, before: Series, reach: Reach): void {
+  const { space, id } = before.event;
+  const after = new Series(tx, tx.get(Event, space, id) ?? before.event);
+  const answers = groupBy(tx.list(Rsvp, space, id), ({ data }) => data.occurrence);
+  const singles = after.changes.filter(({ data }) => data.scope === 'one');
+  const used = new Set([...answers.keys(), ...singles.map(({ data }) => data.occurrence)]);
+
+  for (const key of [...used].sort()) {
+    if ((reach.scope === 'following' && key < reach.occurrence) || after.at(key) || !before.at(key)) continue;
+    const heir = nearestNewKey(before, after, reach, key, used);
+    if (!heir) continue;
+    used.add(heir);
+    for (const answer of answers.get(key) ?? []) {
+      const data = { turn: answer.born, ...answer.data, occurrence: heir };
+      tx.put(Rsvp, space, { id: rsvpId(id, heir, data.personId), parent: id, data });
+      tx.remove(Rsvp, answer);
+    }
+    for (const single of singles.filter(({ data }) => data.occurrence === key)) {
+      putChange(tx, before.event, { scope: 'one', occurrence: heir }, single.data);
+      tx.remove(EventChange, single);
+    }
+  }
+}
+
+function nearestNewKey(
+  before: Series,
+  after: Series,
+  reach: Reach,
+  key: string,
+  used: Set<string>,
+): string | undefined {
+  const date = addDays(key, after.stretchOf(reach.occurrence)?.shift ?? 0);
+  const distance = (other: string): number => Math.abs(daysBetween(key, other));
+  return after
+    .around({ from: addDays(date, -FOLLOWED_DAYS), to: addDays(date, FOLLOWED_DAYS) })
+    .map((occurrence) => occurrence.key)
+    .filter((other) => distance(other) <= FOLLOWED_DAYS && !used.has(other))
+    .sort((a, b) => distance(a) - distance(b))
+    .find((other) => !before.at(other));
+}

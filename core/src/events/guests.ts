@@ -1,0 +1,66 @@
+import { isPresent, Member, memberOf } from '../groups/rows';
+import { personIn } from '../groups/views';
+import type { PersonId } from '../ids';
+import type { Person } from '../people/person';
+import type { Reader } from '../sync/source';
+import { homeOf } from '../sync/space';
+import { Answer, type EventRow, Rsvp, rsvpId, type RsvpRow } from './rows';
+import type { Occurrence } from './Series';
+
+export interface Guest {
+  person: Person;
+  /** Null until they answer. */
+  answer: Answer | null;
+  plusOnes: number;
+  /** They said that they are going, and there is no seat for them yet. */
+  isWaiting: boolean;
+  rsvp?: RsvpRow;
+}
+
+export interface Gathering {
+  event: EventRow;
+  occurrence: Occurrence;
+}
+
+export const isGoing = ({ answer, isWaiting }: Guest): boolean => answer === 'going' && !isWaiting;
+
+/** Those who are going, with their plus-ones. */
+export const headCount = (guests: readonly Guest[]): number =>
+  guests.filter(isGoing).reduce((sum, { plusOnes }) => sum + 1 + plusOnes, 0);
+
+export const turnOf = ({ rsvp }: Pick<Guest, 'rsvp'>): number => rsvp?.data.turn ?? rsvp?.born ?? 0;
+
+/**
+ * Everyone in the group, in the order going, waiting, maybe, no, unanswered. Seats are not stored: they go
+ * in the order of saying "going", so one that comes free, however it does, is the next person's at once.
+ */
+export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Guest[] {
+  const members = reader.list(Member, event.space);
+  const claimed = members.filter(({ data }) => data.sameAs);
+  const rank = ({ answer }: Guest): number =>
+    answer ? Answer.options.indexOf(answer) : Answer.options.length;
+  const guests = members
+    .filter(isPresent)
+    .map(({ data: { personId } }): Guest => {
+      const formerIds = claimed.flatMap(({ data }) => (data.sameAs === personId ? data.personId : []));
+      const [rsvp] = [personId, ...formerIds].flatMap(
+        (id) => reader.get(Rsvp, event.space, rsvpId(event.id, occurrence.key, id)) ?? [],
+      );
+      const plusOnes = occurrence.allowsPlusOnes ? (rsvp?.data.plusOnes ?? 0) : 0;
+      const person = personIn(reader, homeOf(event.space), personId);
+      return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, rsvp };
+    })
+    .sort((a, b) => rank(a) - rank(b) || turnOf(a) - turnOf(b));
+
+  let wanted = 0;
+  for (const guest of guests.filter(({ answer }) => answer === 'going'))
+    guest.isWaiting = (wanted += 1 + guest.plusOnes) > (occurrence.seats ?? Infinity);
+  return guests;
+}
+
+/** Whom to alert about these people: themselves, and for a child its guardians. */
+export function speakersFor(reader: Reader, groupId: string, people: readonly PersonId[]): PersonId[] {
+  return [...new Set(people.flatMap((id) => memberOf(reader, groupId, id)?.data.guardians ?? id))];
+}
+
+export const idsOf = (guests: readonly Guest[]): PersonId[] => guests.map(({ person }) => person.id);

@@ -1,0 +1,56 @@
+import { groupOf } from '../groups/rows';
+import type { Due, Reminder } from '../reminders/alarms';
+import { homeOf } from '../sync/space';
+import { HOUR, MINUTE } from '../time/durations';
+import { dateOf, MORNING, toInstant } from '../time/localTime';
+import { gatheringOf, tellGuests } from './answers';
+import { guestsOf } from './guests';
+import { Event } from './rows';
+import { Series } from './Series';
+import { type EventTime, isAllDay, whenIn } from './time';
+
+/** How long after its start an event is still worth a reminder that was held up. */
+const LATE_MS = HOUR / 4;
+
+const anchorOf = (time: EventTime): number =>
+  isAllDay(time) ? toInstant(`${time.start}T${MORNING}`, time.zone) : whenIn(time.zone, time).startsAt;
+
+/** Goes to everyone who has not said no, but not to those waiting for a seat. */
+export const eventReminder: Reminder = {
+  type: 'event',
+
+  next(reader, { space, id }, after) {
+    const event = reader.get(Event, space, id);
+    if (!event) return undefined;
+    const series = new Series(reader, event);
+    const leads = new Set(
+      [event.data, ...series.changes.map(({ data }) => data.details)].flatMap((each) => each.reminders ?? []),
+    );
+    const laterStarts = series.changes.flatMap(({ data }) =>
+      data.details.reminders ? (series.at(data.occurrence) ?? []) : [],
+    );
+    return [...leads]
+      .flatMap((minutes) =>
+        [...series.ahead(dateOf(new Date(after + minutes * MINUTE).toISOString())), ...laterStarts]
+          .filter(({ cancelled, reminders }) => !cancelled && reminders?.includes(minutes))
+          .map(({ key, time }): Due => {
+            const anchor = anchorOf(time);
+            return { at: anchor - minutes * MINUTE, lapsesAt: anchor + LATE_MS, part: key };
+          }),
+      )
+      .filter(({ at }) => at > after)
+      .sort((a, b) => a.at - b.at || a.lapsesAt - b.lapsesAt)[0];
+  },
+
+  ring(tx, { space, id }, { part = '' }) {
+    const groupId = homeOf(space);
+    const [group, gathering] = [
+      groupOf(tx, groupId),
+      gatheringOf(tx, { groupId, eventId: id, occurrence: part }),
+    ];
+    if (!gathering || group?.data.deleted) return;
+    if (!group) return tx.tell('eventReminder', Event, space, id, undefined, part);
+    const guests = guestsOf(tx, gathering).filter(({ answer, isWaiting }) => answer !== 'no' && !isWaiting);
+    tellGuests(tx, 'eventReminder', gathering, guests);
+  },
+};

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { getOrCreate } from '../collections';
+import { Repeat } from '../repeats/repeat';
+import { addDays, daysBetween } from '../time/days';
+import { dateOf, LocalTime, PlainDate, toInstant, toLocalTime, Zone } from '../time/localTime';
+
+const LONGEST_REPEATED_DAYS = 366;
+const Moment = z.union([LocalTime, PlainDate], 'Pick a date and a time.');
+
+/**
+ * Local times in a zone, or for whole days plain dates, of which `end` is the last. One field with its
+ * repeat, so that two people's edits can't combine into an end before the start.
+ */
+export const EventTime = z
+  .object({ start: Moment, end: Moment.nullable(), zone: Zone, repeat: Repeat.optional() })
+  .refine(({ start, end }) => end === null || (end > start && end.length === start.length), {
+    path: ['end'],
+    error: 'The end must be after the start.',
+  })
+  .refine(({ start, repeat }) => dateOf(start) <= (repeat?.until ?? start), {
+    path: ['repeat'],
+    error: 'The repeat ends before the event starts.',
+  })
+  .refine(({ start, end, repeat }) => !repeat || daysBetween(start, end ?? start) <= LONGEST_REPEATED_DAYS, {
+    path: ['repeat'],
+    error: 'An event that lasts over a year can’t repeat.',
+  });
+export type EventTime = z.infer<typeof EventTime>;
+
+export const isAllDay = ({ start }: EventTime): boolean => !start.includes('T');
+
+export function movedBy(time: EventTime, days: number): EventTime {
+  return days === 0
+    ? time
+    : { ...time, start: addDays(time.start, days), end: time.end && addDays(time.end, days) };
+}
+
+/** A time as someone in one zone sees it. */
+export interface When {
+  isAllDay: boolean;
+  startsAt: number;
+  endsAt: number | null;
+  firstDay: string;
+  lastDay: string;
+}
+
+// Zone arithmetic is slow, and a time never changes in place.
+const known = new WeakMap<EventTime, Map<string, When>>();
+
+export function whenIn(zone: string, time: EventTime): When {
+  const byZone = known.get(time) ?? new Map<string, When>();
+  known.set(time, byZone);
+  return getOrCreate(byZone, zone, () => (isAllDay(time) ? wholeDays(zone, time) : timed(zone, time)));
+}
+
+function wholeDays(zone: string, { start, end }: EventTime): When {
+  const lastDay = end ?? start;
+  const endsAt = toInstant(addDays(lastDay, 1), zone);
+  return { isAllDay: true, startsAt: toInstant(start, zone), endsAt, firstDay: start, lastDay };
+}
+
+function timed(zone: string, time: EventTime): When {
+  const startsAt = toInstant(time.start, time.zone);
+  const endsAt = time.end === null ? null : toInstant(time.end, time.zone);
+  const firstDay = dateOf(zone === time.zone ? time.start : toLocalTime(startsAt, zone));
+  // What ends at midnight does not touch the next day.
+  const lastDay = endsAt === null ? firstDay : dateOf(toLocalTime(Math.max(startsAt, endsAt - 1), zone));
+  return { isAllDay: false, startsAt, endsAt, firstDay, lastDay };
+}

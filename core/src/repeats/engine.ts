@@ -1,0 +1,37 @@
+import { RRuleTemporal } from 'rrule-temporal';
+import { Temporal } from 'temporal-polyfill';
+import { addDays, type Days } from '../time/days';
+import type { Repeat } from './repeat';
+import { ruleOf } from './rule';
+
+/** An RRULE from a local start in a zone, by the letter of RFC 5545. Throws if the rule can't be read. */
+export function recurrence(rule: string, start: string, zone: string): RRuleTemporal {
+  const dtstart = Temporal.PlainDateTime.from(start).toZonedDateTime(zone);
+  return new RRuleTemporal({ rruleString: rule, dtstart });
+}
+
+// In UTC, where every day exists: by the RFC, a time that the clocks skip would lose its date too.
+const onPlainDates = (repeat: Repeat, first: string): RRuleTemporal =>
+  recurrence(ruleOf(repeat), first, 'UTC');
+const dateAt = ({ epochMilliseconds }: { epochMilliseconds: number }): string =>
+  new Date(epochMilliseconds).toISOString().slice(0, 10);
+
+/** The dates within `days` of a repeat that counts from `first`. */
+export function datesOf(repeat: Repeat, first: string, { from, to }: Days): string[] {
+  if (to < first || from > (repeat.until ?? to)) return [];
+  return onPlainDates(repeat, first).between(new Date(from), new Date(to), true).map(dateAt);
+}
+
+/** Its first dates from `from` on, that day included. Fewer if it ends. */
+export function nextDates(repeat: Repeat, first: string, from: string, count = 1): string[] {
+  const dates: string[] = [];
+  if (from > (repeat.until ?? from)) return dates;
+  const rule = onPlainDates(repeat, first);
+  for (let day = from; dates.length < count;) {
+    const next = rule.next(new Date(day), true);
+    if (!next) break;
+    dates.push(dateAt(next));
+    day = addDays(dateAt(next), 1);
+  }
+  return dates;
+}

@@ -1,0 +1,36 @@
+import type { Repeat } from './repeat';
+
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const MONTHS = 'January February March April May June July August September October November December'.split(
+  ' ',
+);
+const NTH = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' };
+
+/** Such as "Every other Tuesday". `wordDate` words its last date. */
+export function describeRepeat(repeat: Repeat, wordDate: (date: string) => string): string {
+  return rhythmOf(repeat) + (repeat.until ? `, until ${wordDate(repeat.until)}` : '');
+}
+
+function rhythmOf(repeat: Repeat): string {
+  const { every, unit } = repeat;
+  const each = (what: string): string =>
+    ['', `Every ${what}`, `Every other ${what}`][every] ?? `Every ${every} ${what}s`;
+  if (repeat.unit === 'day') return each(unit);
+  if (repeat.unit === 'year') return `${each(unit)} on ${repeat.day} ${MONTHS[repeat.month - 1]}`;
+  if (repeat.unit === 'month') {
+    const { on } = repeat;
+    return `${each(unit)} on the ${typeof on === 'number' ? dayOfMonth(on) : `${NTH[on.nth]} ${WEEKDAYS[on.weekday - 1]}`}`;
+  }
+  const names = WEEKDAYS.filter((_, index) => repeat.weekdays.includes(index + 1));
+  const isWorkingWeek = names.join() === WEEKDAYS.slice(0, 5).join();
+  const days = names.join(', ').replace(/, (?=\w+$)/, ' and ');
+  if (every === 1) return each(names.length === 7 ? 'day' : isWorkingWeek ? 'weekday' : days);
+  return every === 2 && names.length === 1
+    ? each(days)
+    : `${each(unit)} on ${isWorkingWeek ? 'weekdays' : days}`;
+}
+
+function dayOfMonth(day: number): string {
+  if (day === 31) return 'last day';
+  return `${day}${['th', 'st', 'nd', 'rd'][day % 20] ?? 'th'}`;
+}

@@ -1,0 +1,21 @@
+import { DAY } from './durations';
+
+// Arithmetic on plain dates. An agenda does it thousands of times, which Temporal's polyfill is too slow for.
+
+/** From one plain date to another, both included. */
+export interface Days {
+  from: string;
+  to: string;
+}
+
+const midnightOf = (date: string): number => Date.parse(date.slice(0, 10));
+
+/** A local time keeps its time of day. */
+export function addDays(dateOrTime: string, days: number): string {
+  return new Date(midnightOf(dateOrTime) + days * DAY).toISOString().slice(0, 10) + dateOrTime.slice(10);
+}
+
+export const daysBetween = (from: string, to: string): number => (midnightOf(to) - midnightOf(from)) / DAY;
+
+/** Monday is 1 and Sunday 7. */
+export const weekdayOf = (date: string): number => new Date(midnightOf(date)).getUTCDay() || 7;

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { addChild, addChildToGroup } from '../src/children/commands';
+import { nudgeGuests } from '../src/events/answers';
+import { sendQuickReply } from '../src/events/eventChat';
+import { joinGroup, openInvite } from '../src/groups/inviteCommands';
+import { leaveGroup } from '../src/groups/memberCommands';
+import { addPlaceholder } from '../src/groups/placeholders';
+import { setCalendar, timeOf } from './calendar';
+
+const DAY = '2027-01-12';
+const setDinner = (details) => setCalendar(timeOf(`${DAY}T19:00`), details);
+
+test('a seat that comes free goes to whoever has waited longest, who is told', () => {
+  const { run, answer, edit, lines, newId, admit, ana, bo, cleo } = setDinner({ seats: 2 });
+  const [dev, eli] = [admit('Dev'), admit('Eli')];
+  for (const person of [bo, dev, cleo, eli, dev]) answer(person, DAY);
+  expect(lines()).toEqual(['01-12T19:00 Ana Bo Dev… Cleo… Eli…']);
+  const { news } = run(ana, sendQuickReply, { occurrence: DAY, messageId: newId(), reply: 'cantMakeIt' });
+  expect(news.find(({ type }) => type === 'seated')).toMatchObject({ to: [dev], part: DAY });
+  run(bo, leaveGroup);
+  answer(ana, DAY);
+  expect(lines()).toEqual(['01-12T19:00 Dev Cleo Eli… Ana…']);
+  expect(edit(DAY, 'all', { seats: 3 }).news).toMatchObject([{ type: 'seated', to: [eli] }]);
+});
+
+test('plus-ones need seats of their own, and never take someone else’s', () => {
+  const { answer, lines, ana, bo, cleo } = setDinner({ seats: 3, allowsPlusOnes: true });
+  expect(answer(bo, DAY, 'going', { plusOnes: 3 }).refusal).toBe('event_full');
+  answer(bo, DAY, 'going', { plusOnes: 1 });
+  expect(answer(ana, DAY, 'going', { plusOnes: 1 }).refusal).toBe('event_full');
+  answer(cleo, DAY);
+  expect(lines()).toEqual(['01-12T19:00 Ana Bo Cleo…']);
+});
+
+test('a guardian answers for a child and is nudged for it, once in a while', () => {
+  const { run, answer, lines, newId, ana, bo, cleo } = setDinner();
+  const childId = newId();
+  run(bo, addChild, { childId, name: 'Kim', birthday: null });
+  run(bo, addChildToGroup, { childId });
+  answer(bo, DAY, 'no');
+  expect(run(ana, nudgeGuests, { occurrence: DAY }).news).toMatchObject([{ to: [cleo, bo] }]);
+  expect(run(ana, nudgeGuests, { occurrence: DAY }).refusal).toBe('nudged_lately');
+  expect([ana, bo].map((person) => answer(person, DAY, 'going', { personId: childId }).refusal)).toEqual([
+    'not_allowed',
+    undefined,
+  ]);
+  expect(lines()).toEqual(['01-12T19:00 Ana Kim']);
+});
+
+test('whoever claims a placeholder keeps its answer and its seat, until they answer otherwise', () => {
+  const { run, answer, lines, newId, signUp, ana, bo } = setDinner({ seats: 2 });
+  const [personId, inviteId, samira] = [newId(), newId(), signUp('Samira')];
+  run(bo, addPlaceholder, { personId, name: 'Sam' });
+  answer(bo, DAY, 'going', { personId });
+  answer(bo, DAY);
+  run(ana, openInvite, { inviteId, withHistory: false, claims: personId });
+  run(samira, joinGroup, { inviteId });
+  answer(samira, DAY);
+  expect(lines()).toEqual(['01-12T19:00 Ana Samira Bo…']);
+  answer(samira, DAY, 'no');
+  expect(lines()).toEqual(['01-12T19:00 Ana Bo']);
+});
