@@ -4,6 +4,12 @@ import type { ComponentType } from 'react';
 import type { ActivityRoutes } from '../features/activity/screens';
 import type { AlbumRoutes } from '../features/albums/screens';
 import type { ChatRoutes } from '../features/chat/screens';
+import type { FriendRoutes } from '../features/friends/screens';
+import type { DiscoveryRoutes } from '../features/discovery/screens';
+import type { AccountRoutes } from '../features/account/screens';
+import type { ChildRoutes } from '../features/children/screens';
+import type { AgendaRoutes } from '../features/agenda/screens';
+import type { DatePollRoutes } from '../features/datePolls/screens';
 import type { EventRoutes } from '../features/events/screens';
 import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
@@ -25,6 +31,12 @@ export type Routes = {
   InviteRoutes &
   ChatRoutes &
   EventRoutes &
+  DatePollRoutes &
+  AgendaRoutes &
+  ChildRoutes &
+  AccountRoutes &
+  DiscoveryRoutes &
+  FriendRoutes &
   AlbumRoutes &
   MediaRoutes &
   ActivityRoutes &

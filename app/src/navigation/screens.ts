@@ -1,6 +1,12 @@
 import { activityScreens } from '../features/activity/screens';
 import { albumScreens } from '../features/albums/screens';
 import { chatScreens } from '../features/chat/screens';
+import { friendScreens } from '../features/friends/screens';
+import { discoveryScreens } from '../features/discovery/screens';
+import { accountScreens } from '../features/account/screens';
+import { childScreens } from '../features/children/screens';
+import { agendaScreens } from '../features/agenda/screens';
+import { datePollScreens } from '../features/datePolls/screens';
 import { eventScreens } from '../features/events/screens';
 import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
@@ -17,6 +23,12 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...inviteScreens,
   ...chatScreens,
   ...eventScreens,
+  ...datePollScreens,
+  ...agendaScreens,
+  ...childScreens,
+  ...accountScreens,
+  ...discoveryScreens,
+  ...friendScreens,
   ...albumScreens,
   ...mediaScreens,
   ...activityScreens,

@@ -62,6 +62,18 @@ export function upcomingPlans(reader: Reader, homes: readonly string[], now: num
   return earliestFirst(eventsIn(reader, homes).flatMap((event) => nextPlan(reader, event, now, zone) ?? []));
 }
 
+/** One occurrence of each event: its next, or else its first. Earliest first. */
+export function nearestPlans(reader: Reader, homes: readonly string[], now: number, zone: string): Plan[] {
+  const firstOf = (event: EventRow): Plan[] =>
+    new Series(reader, event)
+      .ahead(dateOf(event.data.time.start))
+      .slice(0, 1)
+      .map((each) => planFor(reader, event, each, zone));
+  return earliestFirst(
+    eventsIn(reader, homes).flatMap((event) => nextPlan(reader, event, now, zone) ?? firstOf(event)),
+  );
+}
+
 export function planOf(
   reader: Reader,
   { groupId, eventId, occurrence: key }: { groupId: string; eventId: string; occurrence: string },

@@ -5,5 +5,7 @@ import { handle } from '../jobs/handle';
 import type { Services } from '../Services';
 
 export function reminderJobs({ committer }: Services): TaskList {
-  return handle(ringAlarmJob, async (ringing) => void (await committer.run(NO_ONE, ringAlarm, ringing)));
+  return handle(ringAlarmJob, async (ringing) => {
+    await committer.run(NO_ONE, ringAlarm, ringing);
+  });
 }

@@ -11,7 +11,7 @@ export function Agenda({ plans, showsGroup }: PlanListProps): ReactNode {
   return (
     <ShowMore items={plans}>
       {(shown) =>
-        [...groupBy(shown, ({ occurrence }) => dates.stretch(occurrence.startsAt))].map(([title, within]) => (
+        [...groupBy(shown, ({ when }) => dates.stretch(when.startsAt))].map(([title, within]) => (
           <Section key={title} title={title}>
             <PlanList plans={within} showsGroup={showsGroup} />
           </Section>

@@ -18,7 +18,11 @@ import { TOOLS } from '../groups/emblems';
 import { ANSWERS, refOf, useRsvp } from './usePlans';
 
 export function EventCard({ group, card: { id, part = '' }, onLongPress }: CardProps): ReactNode {
-  const plan = useLive(({ view }) => planOf(view, group, id, part), [group, id, part]);
+  const { zone } = useDates();
+  const plan = useLive(
+    ({ view }) => planOf(view, { groupId: group.id, eventId: id, occurrence: part }, zone),
+    [group, id, part, zone],
+  );
   if (!plan) return <CardNote icon={TOOLS.calendar.icon} text="This date is no longer planned" />;
   return <PlanCard plan={plan} onLongPress={onLongPress} />;
 }
@@ -31,7 +35,7 @@ function wordTurnout(guests: readonly Guest[]): string {
 
 function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan: Plan }): ReactNode {
   const { title, placeName, cancelled } = plan.event.data;
-  const { startsAt, endsAt } = plan.occurrence;
+  const { startsAt, endsAt } = plan.when;
   const go = useGo();
   const dates = useDates();
   const { guests, going, myAnswer, answer } = useRsvp(plan);
@@ -69,7 +73,7 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
                 {wordTurnout(guests)}
               </Text>
             </View>
-            {isOver(plan.occurrence, dates.now) ? (
+            {isOver(plan.when, dates.now) ? (
               <Text variant="detail" weight="semibold" color="muted">
                 This event is over
               </Text>

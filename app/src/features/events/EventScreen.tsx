@@ -26,10 +26,11 @@ import { ANSWERS, useRsvp } from './usePlans';
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const { groupId, eventId, occurrence } = route.params;
   const go = useGo();
+  const { zone } = useDates();
   const [group] = useGroupsWith('calendar', groupId);
   const plan = useLive(
-    ({ view }) => group && planOf(view, group, eventId, occurrence),
-    [eventId, group, occurrence],
+    ({ view }) => group && planOf(view, { groupId: group.id, eventId, occurrence }, zone),
+    [eventId, group, occurrence, zone],
   );
   return plan ? (
     <EventPage plan={plan} onBack={go.back} />
@@ -39,23 +40,23 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
 }
 
 export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void }): ReactNode {
-  const { group, event, occurrence } = plan;
+  const { groupId, group, event, when } = plan;
   const { title, placeName, description, cancelled, organiserId } = event.data;
   const dates = useDates();
   const showMenu = useEventMenu(plan, onBack);
   const { guests, myAnswer, answer } = useRsvp(plan);
   const organiser = useLive(
-    ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, group.id, organiserId).name),
-    [group.id, organiserId],
+    ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
+    [groupId, organiserId],
   );
 
   return (
     <Screen
       header={
         <HeroHeader
-          hue={PURPOSES[group.data.purpose].hue}
+          hue={PURPOSES[group?.data.purpose ?? 'other'].hue}
           title={title}
-          subtitle={`${group.data.name} · by ${organiser}${event.pending ? ' · Pending' : ''}`}
+          subtitle={`${group?.data.name} · by ${organiser}${event.pending ? ' · Pending' : ''}`}
           onBack={onBack}
           actions={showMenu && [{ label: 'Event options', icon: Ellipsis, onPress: showMenu }]}
         />
@@ -71,9 +72,9 @@ export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void })
           />
         )}
         <Row
-          title={dates.span(occurrence.startsAt, occurrence.endsAt)}
-          detail={isOver(occurrence, dates.now) ? 'This event is over' : undefined}
-          leading={<DateTile {...dates.tile(occurrence.startsAt)} />}
+          title={dates.span(when.startsAt, when.endsAt)}
+          detail={isOver(when, dates.now) ? 'This event is over' : undefined}
+          leading={<DateTile {...dates.tile(when.startsAt)} />}
         />
         {placeName ? (
           <Row title={placeName} leading={<Tile emblem={{ icon: MapPin, hue: 'blue' }} />} />
@@ -85,7 +86,7 @@ export function EventPage({ plan, onBack }: { plan: Plan; onBack?: () => void })
         </Card>
       ) : null}
       <Guests guests={guests} />
-      <AlbumStrip groupId={group.id} albumId={event.id} />
+      <AlbumStrip groupId={groupId} albumId={event.id} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isOver, plansIn } from '@friends/core/events/views';
+import { isOver, nearestPlans } from '@friends/core/events/views';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
@@ -15,9 +15,9 @@ import { PlanList } from './PlanList';
 
 export function GroupCalendar({ group }: OfGroup): ReactNode {
   const go = useGo();
-  const { now } = useDates();
-  const plans = useLive(({ view }) => plansIn(view, [group]), [group]);
-  const past = plans.filter(({ occurrence }) => isOver(occurrence, now)).reverse();
+  const { now, zone } = useDates();
+  const plans = useLive(({ view }) => nearestPlans(view, [group.id], now, zone), [group, now, zone]);
+  const past = plans.filter(({ when }) => isOver(when, now)).reverse();
   const planButton = (
     <Button label="Plan an event" icon={Plus} onPress={() => go.to('NewEvent', { groupId: group.id })} />
   );
@@ -35,7 +35,7 @@ export function GroupCalendar({ group }: OfGroup): ReactNode {
   return (
     <>
       {planButton}
-      <Agenda plans={plans.filter(({ occurrence }) => !isOver(occurrence, now))} />
+      <Agenda plans={plans.filter(({ when }) => !isOver(when, now))} />
       {past.length > 0 && (
         <Section title="Past">
           <ShowMore items={past}>{(shown) => <PlanList plans={shown} />}</ShowMore>

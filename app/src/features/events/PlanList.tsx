@@ -27,18 +27,18 @@ export function PlanList({ plans, showsGroup }: PlanListProps): ReactNode {
 }
 
 function PlanRow({ plan, showsGroup }: { plan: Plan; showsGroup?: boolean }): ReactNode {
-  const { group, event, occurrence } = plan;
+  const { group, event, when } = plan;
   const { title, placeName, cancelled } = event.data;
   const go = useGo();
   const show = useDialog();
   const dates = useDates();
   const { going, myAnswer, answer } = useRsvp(plan);
-  const needsAnswer = !myAnswer && !cancelled && !isOver(occurrence, dates.now);
+  const needsAnswer = !myAnswer && !cancelled && !isOver(when, dates.now);
   const details = [
     cancelled && 'Cancelled',
     event.pending && 'Pending',
-    dates.span(occurrence.startsAt),
-    showsGroup ? group.data.name : placeName,
+    dates.span(when.startsAt),
+    showsGroup ? group?.data.name : placeName,
   ];
 
   function askForAnswer(): void {
@@ -55,7 +55,7 @@ function PlanRow({ plan, showsGroup }: { plan: Plan; showsGroup?: boolean }): Re
       detail={details.filter(Boolean).join(' · ')}
       maxLines={2}
       color={cancelled ? 'muted' : 'text'}
-      leading={<DateTile {...dates.tile(occurrence.startsAt)} />}
+      leading={<DateTile {...dates.tile(when.startsAt)} />}
       trailing={!needsAnswer && !cancelled && <AvatarStack people={going} label={`${going.length} going`} />}
       controls={needsAnswer && <Chip label="Going?" about={title} onPress={askForAnswer} />}
       onPress={() => go.to('Event', refOf(plan))}

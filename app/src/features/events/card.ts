@@ -12,8 +12,8 @@ export const eventCard: CardType = {
   words: { name: 'Event', create: 'New event', fromMessage: 'Make an event', gone: 'This event was deleted' },
   Card: EventCard,
   choices: (reader, group, dates) =>
-    upcomingPlans(reader, [group], dates.now).map((plan) => ({
-      label: `${plan.event.data.title} · ${dates.day(plan.occurrence.startsAt)}`,
+    upcomingPlans(reader, [group.id], dates.now, dates.zone).map((plan) => ({
+      label: `${plan.event.data.title} · ${dates.day(plan.when.startsAt)}`,
       card: cardOf(refOf(plan)),
     })),
   openForm: (go, origin) => go.to('NewEvent', origin),

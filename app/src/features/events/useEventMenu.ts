@@ -15,13 +15,13 @@ import { cardOf, refOf } from './usePlans';
 
 /** Returns a function that shows what this person can do with the event, if there is anything. */
 export function useEventMenu(plan: Plan, onDeleted?: () => void): (() => void) | undefined {
-  const { group, event } = plan;
+  const { groupId, event } = plan;
   const go = useGo();
   const run = useRun();
   const show = useDialog();
-  const showInChat = useShowInChat(group.id, cardOf(refOf(plan)));
+  const showInChat = useShowInChat(groupId, cardOf(refOf(plan)));
   const mayChange = useLive(({ view, personId }) => mayChangeEvent(view, event, personId), [event]);
-  const ref = { groupId: group.id, eventId: event.id };
+  const ref = { groupId, eventId: event.id };
   const restore = (): boolean => run(restoreEvent, ref);
 
   function cancelWithUndo(): void {

@@ -19,8 +19,8 @@ export const ANSWERS: readonly Option<Answer>[] = [
 ];
 
 /** Names a plan, both in an address and in a command. */
-export const refOf = ({ group, event, occurrence }: Plan): Routes['Event'] => ({
-  groupId: group.id,
+export const refOf = ({ groupId, event, occurrence }: Plan): Routes['Event'] => ({
+  groupId,
   eventId: event.id,
   occurrence: occurrence.key,
 });
@@ -33,9 +33,18 @@ export const cardOf = ({ eventId, occurrence }: Routes['Event']): CardRef => ({
 
 /** In one group, or in all of mine. */
 export function useUpcomingPlans(groupId?: string): Plan[] {
-  const { now } = useDates();
+  const { now, zone } = useDates();
   const groups = useGroupsWith('calendar', groupId);
-  return useLive(({ view }) => upcomingPlans(view, groups, now), [groups, now]);
+  return useLive(
+    ({ view }) =>
+      upcomingPlans(
+        view,
+        groups.map(({ id }) => id),
+        now,
+        zone,
+      ),
+    [groups, now, zone],
+  );
 }
 
 interface Rsvp {

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes';
+
+export type AccountRoutes = {};
+
+export const accountScreens: Screens<keyof AccountRoutes> = {};

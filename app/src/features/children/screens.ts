@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes';
+
+export type ChildRoutes = {};
+
+export const childScreens: Screens<keyof ChildRoutes> = {};

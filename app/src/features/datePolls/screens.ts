@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes';
+
+export type DatePollRoutes = {};
+
+export const datePollScreens: Screens<keyof DatePollRoutes> = {};
