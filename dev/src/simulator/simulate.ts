@@ -15,10 +15,12 @@ import { chatMoves } from './chat';
 import { eventMoves } from './events';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
+import { peopleMoves } from './people';
 import { notificationMoves } from './notifications';
 
 const MOVES = [
   ...groupMoves,
+  ...peopleMoves,
   ...chatMoves,
   ...eventMoves,
   ...albumMoves,

@@ -1,0 +1,174 @@
+import { DINNER, DINNER_DATE as occurrence } from '@friends/dev/harness/circle';
+import { NO_ROWS } from '@friends/dev/harness/invariants';
+import { model } from '../src/features';
+import { pairHome } from '../src/homes';
+import { runCommand } from '../src/sync/command';
+import { Layer } from '../src/sync/layer';
+import { NOW } from './table';
+
+let count = 0;
+const newId = () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`;
+const newIds = () => Array.from({ length: 12 }, newId);
+
+export const [groupId, ana, bo, cleo, former, applicant, stranger, strangersGroup] = newIds();
+const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
+  newIds();
+
+const photo = (actor) => ({ id: `${actor}_${itemId}`, type: 'photo', name: '', bytes: 1 });
+const step = (name, needs, input = {}, actor = ana) => ({ name, needs, input, actor });
+const server = (name, input, actor) => step(name, 'server', input, actor);
+
+/**
+ * Every command at least once, in an order in which each is accepted. Ana is the admin and runs it unless
+ * another is named; Bo is a plain member. `needs` is who else may: any `member` of the group, `nobody`, anyone
+ * on their `own` things, or only the `server`.
+ */
+export const TOUR = [
+  ...Object.entries({ ana, bo, cleo, former, applicant, stranger, teen, guest }).map(([name, id]) =>
+    step('setName', 'own', { name }, id),
+  ),
+  step('createGroup', 'own', { name: 'Flat', purpose: 'friends' }),
+  step('createGroup', 'own', { groupId: strangersGroup, name: 'Other', purpose: 'household' }, stranger),
+  server('openInvite', { inviteId, withHistory: false }),
+  ...[bo, cleo, former].map((id) => server('joinGroup', { inviteId }, id)),
+  step('removeMember', 'nobody', { personId: former }),
+  step('editGroup', 'nobody', { changes: { needsApproval: true } }),
+  ...[applicant, guest].map((id) => server('joinGroup', { inviteId }, id)),
+  step('dismissApplication', 'own', {}, guest),
+  step('answerJoinRequest', 'nobody', { personId: guest, approve: true }),
+  step('revokeInvite', 'nobody', { inviteId }),
+  step('switchTool', 'nobody', { tool: 'menu', on: true }),
+  step('setRole', 'nobody', { personId: cleo, role: 'admin' }),
+  step('setCover', 'nobody', (actor) => ({ cover: photo(actor) })),
+  server('settleFile', {
+    space: `${groupId}/main`,
+    kind: 'group',
+    id: groupId,
+    fileId: photo(ana).id,
+    facts: { state: 'ready' },
+  }),
+
+  step('setAvatar', 'own', (actor) => ({ avatar: photo(actor) })),
+  server('refreshMembership'),
+  step('editAbout', 'own', {
+    changes: { birthday: { month: 3, day: 28, year: 1990 } },
+    zone: 'Europe/Amsterdam',
+  }),
+  server('ringAlarm', {
+    type: 'birthday',
+    space: `${ana}/friends`,
+    id: ana,
+    at: Date.parse('2027-03-28T07:00Z'),
+  }),
+  step('setStatus', 'own', { text: 'Chess', audience: 'closeFriends' }),
+  step('setDiscovery', 'own', { discoverableBy: 'everyone' }),
+  server('replacePersonalLink'),
+  step('editAlertSettings', 'own', { quietFrom: '23:00' }),
+  step('switchAlertKind', 'own', { kind: 'photos', isOn: false }),
+  step('setGroupAlerts', 'member', { level: 'mentions' }),
+
+  step('createChat', 'member', { chatId, name: 'Side' }),
+  step('sendMessage', 'member', { chatId, messageId, text: 'Hello' }),
+  step('sendMessage', 'member', {
+    chatId,
+    messageId: pollId,
+    text: 'Pizza?',
+    poll: { options: ['Yes', 'No'], allowsMany: false },
+  }),
+  step('markRead', 'member', { chatId, upTo: 1 }),
+  step('react', 'member', { messageId, emoji: '🎉' }),
+  step('pinMessage', 'member', { messageId, isPinned: true }),
+  step('vote', 'member', { messageId: pollId, choices: [0] }),
+  step('closePoll', 'nobody', { messageId: pollId, isClosed: true }),
+  step('editMessage', 'nobody', { messageId, text: 'Hi' }),
+  step('deleteMessage', 'nobody', { messageId }),
+  step('muteChat', 'member', { chatId, until: null }),
+  step('renameChat', 'nobody', { chatId, name: 'Aside' }),
+  step('deleteChat', 'nobody', { chatId }),
+
+  step('createEvent', 'member', {
+    eventId,
+    details: { ...DINNER, reminders: [60], time: { ...DINNER.time, repeat: { unit: 'day', every: 2 } } },
+  }),
+  step('answerEvent', 'member', { eventId, occurrence, answer: 'maybe' }),
+  step('answerEvent', 'nobody', { eventId, occurrence, answer: 'going', personId: ana }),
+  step('nudgeGuests', 'nobody', { eventId, occurrence }),
+  step('startEventChat', 'member', { eventId }),
+  step('sendQuickReply', 'member', { eventId, occurrence, messageId: newId(), reply: 'cantMakeIt' }),
+  step('editEvent', 'nobody', {
+    eventId,
+    occurrence,
+    scope: 'following',
+    changes: { time: { ...DINNER.time, start: '2027-10-31T02:30' } },
+  }),
+  step('cancelEvent', 'nobody', { eventId }),
+  step('restoreEvent', 'nobody', { eventId }),
+  step('addToAlbum', 'member', (actor) => ({ albumId: eventId, items: [{ itemId, file: photo(actor) }] })),
+  step('linkAlbum', 'member', { albumId: eventId, url: 'https://photos.example/a' }),
+  step('linkAlbum', 'nobody', { albumId: eventId, url: null }),
+  step('deleteFromAlbum', 'nobody', { albumId: eventId, itemIds: [itemId] }),
+  step('deleteEvent', 'nobody', { eventId }),
+
+  step('askFriend', 'member', { personId: cleo }),
+  step('acceptFriend', 'nobody', { personId: ana }, cleo),
+  step('setCloseFriend', 'nobody', { personId: cleo, isClose: true }),
+  step('startPairChat', 'nobody', { personId: cleo }),
+  step('sendMessage', 'nobody', {
+    groupId: pairHome(ana, cleo),
+    chatId: pairHome(ana, cleo),
+    messageId,
+    text: 'Psst',
+  }),
+  step('unfriend', 'own', { personId: cleo }),
+  step('leavePairChat', 'nobody', { groupId: pairHome(ana, cleo) }),
+  step('blockPerson', 'own', { personId: cleo, name: 'Cleo' }),
+  step('unblockPerson', 'own', { personId: cleo }),
+  server('askFoundFriend', { personId: guest }),
+
+  step('addPlaceholder', 'member', { personId: sam, name: 'Sam' }),
+  step('renamePlaceholder', 'nobody', { personId: sam, name: 'Samira' }),
+  step('removeManaged', 'nobody', { personId: sam }),
+  ...[childId, twinId].map((id) => step('addChild', 'own', { childId: id, name: 'Kim', birthday: null })),
+  step('editChild', 'nobody', { childId, changes: { name: 'Kimi' } }),
+  step('addGuardian', 'nobody', { childId, personId: cleo }),
+  step('removeGuardian', 'nobody', { childId, personId: cleo }),
+  step('addChildToGroup', 'nobody', { childId }),
+  server('refreshChildMembership', { childId }),
+  step('revokeChildLink', 'nobody', { childId }),
+  server('openChildLink', { childId, linkId }),
+  server('claimChild', { childId, linkId }, teen),
+  server('takeOverMembership', { childId, guardianId: ana }, teen),
+  server('eraseChild', { childId }),
+  step('deleteChild', 'nobody', { childId: twinId }),
+
+  server('eraseOwnHome', {}, guest),
+  server('forgetFriend', { personId: ana }, guest),
+  server('forgetMember', { personId: guest }, guest),
+  step('leaveGroup', 'member', {}, cleo),
+  step('deleteGroup', 'nobody'),
+  step('restoreGroup', 'nobody'),
+  step('deleteGroup', 'nobody'),
+  server('purgeGroup', { deletedAt: NOW }),
+];
+
+/** Runs a step on these rows without keeping what it writes. */
+export function attempt(rows, { name, input, actor }, number, changes = {}) {
+  const command = model.commands.get(name);
+  const given = { groupId, ...(typeof input === 'function' ? input(actor) : input), ...changes };
+  const commandId = `00000000-0000-4000-9000-${String(number).padStart(12, '0')}`;
+  return runCommand(command, command.input.parse(given), rows, { commandId, actor, at: NOW, now: NOW });
+}
+
+/** `before` gets the rows ahead of each step. Returns what each step did. */
+export function play(steps, before = () => {}) {
+  const rows = new Layer(NO_ROWS);
+  const done = [];
+  for (const [number, each] of steps.entries()) {
+    before(rows, each, number);
+    const tx = attempt(rows, each, number);
+    done.push({ name: each.name, refusal: tx.refusal, rows: tx.written(), jobs: tx.jobs, news: tx.news });
+    if (!tx.refusal && tx.erasedHomes.includes(groupId)) break;
+    if (!tx.refusal) for (const row of tx.written()) rows.put(row);
+  }
+  return done;
+}
