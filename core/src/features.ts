@@ -2,6 +2,7 @@ import { activity } from './activity/feature';
 import { albums } from './albums/feature';
 import { chat } from './chat/feature';
 import { children } from './children/feature';
+import { datePolls } from './datePolls/feature';
 import { events } from './events/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
@@ -17,6 +18,7 @@ export const features: readonly Feature[] = [
   groups,
   chat,
   events,
+  datePolls,
   albums,
   activity,
   notifications,

@@ -11,3 +11,8 @@ export const eventPath = (groupId: string, eventId: string, occurrence: string):
 
 export const albumPath = (groupId: string, albumId: string): string =>
   `${groupPath(groupId)}/albums/${albumId}`;
+
+export const datePollPath = (groupId: string, pollId: string): string =>
+  `${groupPath(groupId)}/date-polls/${pollId}`;
+
+export const personPath = (personId: string): string => `/people/${personId}`;

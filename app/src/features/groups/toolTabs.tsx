@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupPhotos } from '../albums/GroupPhotos';
 import { GroupChats } from '../chat/GroupChats';
-import { GroupCalendar } from '../events/GroupCalendar';
+import { GroupCalendar } from '../agenda/GroupCalendar';
 import { TOOLS } from './emblems';
 import type { OfGroup } from './useGroups';
 

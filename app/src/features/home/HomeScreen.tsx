@@ -6,7 +6,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { ComingUp } from '../events/ComingUp';
+import { ComingUp } from '../agenda/ComingUp';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { Agenda } from '../events/Agenda';
+import { Agenda } from '../agenda/Agenda';
 import { EventPage } from '../events/EventScreen';
 import { useNewEvent } from '../events/useNewEvent';
 import { useUpcomingPlans } from '../events/usePlans';

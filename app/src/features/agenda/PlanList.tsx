@@ -8,7 +8,7 @@ import { Chip } from '../../ui/Chip';
 import { useDialog } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { DateTile } from '../../ui/Tile';
-import { ANSWERS, refOf, useRsvp } from './usePlans';
+import { ANSWERS, refOf, useRsvp } from '../events/usePlans';
 
 export interface PlanListProps {
   plans: readonly Plan[];
