@@ -1,8 +1,10 @@
+import type { CodePurpose } from '@friends/server/signIn/codeMessage';
 import type { CodeSender } from '@friends/server/signIn/CodeSender';
 
 export interface SentCode {
   to: string;
   code: string;
+  purpose: CodePurpose;
 }
 
 export interface CodeInbox extends CodeSender {
@@ -17,8 +19,8 @@ export function createCodeInbox(onCode?: (sent: SentCode) => void): CodeInbox {
     codes,
     sendsToPhones: true,
     canReach: () => true,
-    send({ address }, code) {
-      const sent = { to: address, code };
+    send({ address }, code, purpose) {
+      const sent = { to: address, code, purpose };
       codes.unshift(sent);
       onCode?.(sent);
       return Promise.resolve();

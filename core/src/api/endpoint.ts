@@ -19,7 +19,11 @@ export type ApiError =
   | 'phone_not_supported'
   | 'code_not_sent'
   /** Wrong, used, expired or tried too often: they look alike. */
-  | 'wrong_code';
+  | 'wrong_code'
+  /** The permit for a change to the account is too old, or was for something else. */
+  | 'confirm_again'
+  | 'same_address'
+  | 'address_taken';
 
 export type Result<Value> = { ok: true; value: Value } | { ok: false; error: ApiError };
 

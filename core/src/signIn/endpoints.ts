@@ -5,9 +5,12 @@ import { optionalText, requiredText } from '../text';
 
 export const CODE_LENGTH = 6;
 
+export const Channel = z.enum(['email', 'phone']);
+export type Channel = z.infer<typeof Channel>;
+
 /** As typed; the server normalises it. `region` (such as `NL`) reads a number without a country code. */
 export const Address = z.object({
-  channel: z.enum(['email', 'phone']),
+  channel: Channel,
   address: requiredText(254, 'Fill this in to get your code.'),
   region: z.string().length(2).optional(),
 });

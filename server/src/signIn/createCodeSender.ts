@@ -15,8 +15,8 @@ export function createCodeSender({ mail, sms }: Settings): CodeSender {
   return {
     sendsToPhones: sms !== undefined,
     canReach: (to) => senders[to.channel]?.canReach(to) ?? false,
-    async send(to, code) {
-      await senders[to.channel]?.send(to, code);
+    async send(to, code, purpose) {
+      await senders[to.channel]?.send(to, code, purpose);
     },
   };
 }

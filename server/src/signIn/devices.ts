@@ -25,6 +25,8 @@ export interface Devices {
   authenticate(request: FastifyRequest): Promise<Caller>;
   markSeen(deviceId: string): Promise<void>;
   revoke(deviceId: string): Promise<void>;
+  /** Closes the sockets of a device whose row was just deleted. */
+  cutOff(deviceId: string): void;
   /** Hears of the devices that this process revokes. */
   onRevoked(listener: (deviceId: string) => void): void;
 }
@@ -65,8 +67,13 @@ export function createDevices({
       .executeTakeFirst();
   }
 
+  function cutOff(deviceId: string): void {
+    for (const listener of listeners) listener(deviceId);
+  }
+
   return {
     identify,
+    cutOff,
 
     async authenticate(request) {
       const caller = await identify(request);
@@ -94,7 +101,7 @@ export function createDevices({
 
     async revoke(deviceId) {
       await db.deleteFrom('devices').where('id', '=', deviceId).execute();
-      for (const listener of listeners) listener(deviceId);
+      cutOff(deviceId);
     },
 
     onRevoked(listener) {

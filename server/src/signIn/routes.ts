@@ -1,4 +1,5 @@
 import {
+  type Address,
   requestCodeEndpoint,
   signInStateEndpoint,
   signOutEndpoint,
@@ -14,7 +15,8 @@ import { createRateLimits } from '../http/rateLimits';
 import { serve } from '../http/serve';
 import type { Settings } from '../settings';
 import { findOrCreateAccount } from './accounts';
-import { createCodes } from './codes';
+import { browserName } from './browserName';
+import { type CodeUse, createCodes } from './codes';
 import type { CodeSender } from './CodeSender';
 import { clearDeviceCookie, readDeviceCookie, setDeviceCookie } from './deviceCookie';
 import type { Devices } from './devices';
@@ -28,6 +30,8 @@ interface Parts {
   clock: Clock;
   codeSender: CodeSender;
 }
+
+const forSigningIn = (typed: Address): CodeUse => ({ ...readRecipient(typed), purpose: 'signIn' });
 
 export function serveSignIn(
   http: FastifyInstance,
@@ -47,16 +51,17 @@ export function serveSignIn(
   });
 
   serve(http, requestCodeEndpoint, async (input, request) => {
-    await sendCode({ settings, codes, rateLimits, codeSender }, readRecipient(input), callerNetwork(request));
+    await sendCode({ settings, codes, rateLimits, codeSender }, forSigningIn(input), callerNetwork(request));
     return null;
   });
 
-  serve(http, verifyCodeEndpoint, async (input, _request, reply) => {
-    const recipient = readRecipient(input);
-    if (!(await codes.redeem(recipient.address, input.code))) throw new ApiFailure('wrong_code');
+  serve(http, verifyCodeEndpoint, async (input, request, reply) => {
+    const recipient = forSigningIn(input);
+    if (!(await codes.redeem(recipient, input.code))) throw new ApiFailure('wrong_code');
 
     const personId = await findOrCreateAccount(db, recipient, clock.now());
-    const token = await devices.register(personId, input.deviceName);
+    const browser = input.keepIn === 'cookie' ? browserName(request.headers['user-agent']) : undefined;
+    const token = await devices.register(personId, browser ?? input.deviceName);
     if (input.keepIn === 'vault') return { personId, token };
     setDeviceCookie(reply, token);
     return { personId, token: null };

@@ -2,9 +2,8 @@ import { DAY, HOUR } from '@friends/core/time/durations';
 import { ApiFailure } from '../http/ApiFailure';
 import type { Limit, RateLimits } from '../http/rateLimits';
 import type { Settings } from '../settings';
-import { randomCode, type Codes } from './codes';
+import { randomCode, type Codes, type CodeUse } from './codes';
 import type { CodeSender } from './CodeSender';
-import type { Recipient } from './recipient';
 
 /** Each code brings new guesses, so someone who asks all day gets only this many hours' worth. */
 const FULL_HOURS_PER_DAY = 4;
@@ -19,7 +18,7 @@ interface Parts {
 /** Never looks at the accounts, so neither its answer nor its timing tells who has one. */
 export async function sendCode(
   { settings, codes, rateLimits, codeSender }: Parts,
-  to: Recipient,
+  to: CodeUse,
   network: string,
 ): Promise<void> {
   const isText = to.channel === 'phone';
@@ -38,12 +37,12 @@ export async function sendCode(
 
   const code = randomCode();
   try {
-    await codeSender.send(to, code);
+    await codeSender.send(to, code, to.purpose);
   } catch (cause) {
     // Retrying during an outage must not lock a person out once it is over.
     await rateLimits.refund(addressLimits);
     throw cause instanceof ApiFailure ? cause : new ApiFailure('code_not_sent', { cause });
   }
   // Saved last, so that a failed send neither cancels the code before it nor grants new guesses.
-  await codes.save(to.address, code);
+  await codes.save(to, code);
 }

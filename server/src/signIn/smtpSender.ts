@@ -4,7 +4,7 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { ApiFailure } from '../http/ApiFailure';
 import type { MailSettings } from '../settings';
-import { codeMessage } from './codeMessage';
+import { codeHeadline, codeMessage, type CodePurpose } from './codeMessage';
 import type { CodeSender } from './CodeSender';
 
 /** Someone is waiting, and nodemailer's own limits are minutes. */
@@ -30,13 +30,13 @@ export function createSmtpSender({ host, port, tls, user, password, from }: Mail
     socketTimeout: TIMEOUT,
   });
 
-  async function sendOnce(address: string, code: string): Promise<void> {
+  async function sendOnce(address: string, code: string, purpose: CodePurpose): Promise<void> {
     try {
       await transport.sendMail({
         from,
         to: { name: '', address },
-        subject: `${code} is your Friend Group Social code`,
-        text: codeMessage(code),
+        subject: codeHeadline(code, purpose),
+        text: codeMessage(code, purpose),
       });
     } catch (error) {
       throw NoSuchMailbox.safeParse(error).success ? new ApiFailure('bad_email') : error;
@@ -46,13 +46,13 @@ export function createSmtpSender({ host, port, tls, user, password, from }: Mail
   return {
     sendsToPhones: false,
     canReach: ({ channel }) => channel === 'email',
-    async send({ address }, code) {
+    async send({ address }, code, purpose) {
       try {
-        await sendOnce(address, code);
+        await sendOnce(address, code, purpose);
       } catch (error) {
         if (!TryLater.safeParse(error).success) throw error;
         await sleep(SECOND);
-        await sendOnce(address, code);
+        await sendOnce(address, code, purpose);
       }
     },
   };

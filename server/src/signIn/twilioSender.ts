@@ -30,14 +30,14 @@ export function createTwilioSender({
     canReach: ({ channel, address }) =>
       channel === 'phone' && countries.includes(parsePhoneNumberFromString(address)?.country ?? ''),
 
-    async send({ address }, code) {
+    async send({ address }, code, purpose) {
       const response = await fetch(new URL(`/2010-04-01/Accounts/${accountSid}/Messages.json`, baseUrl), {
         method: 'POST',
         headers: { authorization: `Basic ${btoa(`${accountSid}:${authToken}`)}` },
         body: new URLSearchParams({
           To: address,
           [/^MG[\da-f]{32}$/i.test(from) ? 'MessagingServiceSid' : 'From']: from,
-          Body: codeMessage(code),
+          Body: codeMessage(code, purpose),
           ValidityPeriod: String(CODE_LIFETIME / SECOND),
         }),
         signal: AbortSignal.timeout(TIMEOUT),

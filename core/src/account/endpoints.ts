@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../api/endpoint';
+import { Uuid } from '../ids';
+import { Address, Channel, Code } from '../signIn/endpoints';
+
+export interface Account {
+  email: string | null;
+  phone: string | null;
+  /** False on a server without an SMS gateway. */
+  sendsToPhones: boolean;
+}
+
+export const accountEndpoint = defineEndpoint('/api/account', z.object({})).answers<Account>();
+
+/** What being signed in is not enough for, since a device can be borrowed. */
+export const AccountChange = z.enum(['setEmail', 'setPhone', 'removeEmail', 'removePhone', 'deleteAccount']);
+export type AccountChange = z.infer<typeof AccountChange>;
+
+export const SETTING = { email: 'setEmail', phone: 'setPhone' } as const;
+export const REMOVING = { email: 'removeEmail', phone: 'removePhone' } as const;
+
+/** `via` is which of the account's own addresses gets the code. */
+const Confirmation = z.object({ change: AccountChange, via: Channel });
+
+export const requestConfirmationEndpoint = defineEndpoint(
+  '/api/account/request-confirmation',
+  Confirmation,
+).answers<null>();
+
+/** The permit allows that one change, from this device, for a short while. */
+export const confirmEndpoint = defineEndpoint(
+  '/api/account/confirm',
+  Confirmation.extend({ code: Code }),
+).answers<{ permit: string }>();
+
+const Permitted = z.object({ permit: z.string().max(500) });
+
+export const requestAddressCodeEndpoint = defineEndpoint(
+  '/api/account/request-address-code',
+  Permitted.extend(Address.shape),
+).answers<null>();
+
+export const setAddressEndpoint = defineEndpoint(
+  '/api/account/set-address',
+  Permitted.extend({ ...Address.shape, code: Code }),
+).answers<null>();
+
+export const removeAddressEndpoint = defineEndpoint(
+  '/api/account/remove-address',
+  Permitted.extend({ channel: Channel }),
+).answers<null>();
+
+export const deleteAccountEndpoint = defineEndpoint('/api/account/delete', Permitted).answers<null>();
+
+export interface SignedInDevice {
+  id: string;
+  name: string;
+  signedInAt: number;
+  lastSeenAt: number;
+  isThisOne: boolean;
+}
+
+/** This one first, then the most recently seen. */
+export const devicesEndpoint = defineEndpoint('/api/account/devices', z.object({})).answers<
+  SignedInDevice[]
+>();
+
+/** Without `deviceId`, every device but the caller. */
+export const signOutOthersEndpoint = defineEndpoint(
+  '/api/account/sign-out-others',
+  z.object({ deviceId: Uuid.optional() }),
+).answers<null>();
+
+/** Counts against the limit, so that a refusal can be shown before a download starts. */
+export const prepareExportEndpoint = defineEndpoint('/api/account/prepare-export', z.object({})).answers<{
+  path: string;
+  fileName: string;
+}>();

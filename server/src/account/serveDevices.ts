@@ -1,0 +1,35 @@
+import { devicesEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
+import { serve } from '../http/serve';
+import type { Services } from '../Services';
+
+export function serveDevices({ http, db, devices }: Services): void {
+  serve(http, devicesEndpoint, async (_input, request) => {
+    const { personId, deviceId } = await devices.authenticate(request);
+    const rows = await db
+      .selectFrom('devices')
+      .selectAll()
+      .where('person', '=', personId)
+      .orderBy((row) => row('id', '=', deviceId), 'desc')
+      .orderBy('last_seen_at', 'desc')
+      .execute();
+    return rows.map(({ id, name, created_at, last_seen_at }) => ({
+      id,
+      name,
+      signedInAt: created_at.getTime(),
+      lastSeenAt: last_seen_at.getTime(),
+      isThisOne: id === deviceId,
+    }));
+  });
+
+  serve(http, signOutOthersEndpoint, async ({ deviceId }, request) => {
+    const caller = await devices.authenticate(request);
+    const others = db
+      .deleteFrom('devices')
+      .where('person', '=', caller.personId)
+      .where('id', '<>', caller.deviceId)
+      .returning('id');
+    const revoked = await (deviceId ? others.where('id', '=', deviceId) : others).execute();
+    for (const { id } of revoked) devices.cutOff(id);
+    return null;
+  });
+}
