@@ -2,6 +2,7 @@ import type { Session } from '@friends/client/types';
 import { groupOf } from '@friends/core/groups/rows';
 import type { Tool } from '@friends/core/groups/tools';
 import { shownTools } from '@friends/core/groups/views';
+import { isPairHome } from '@friends/core/homes';
 import Compass from 'lucide-react-native/icons/compass';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useSession } from '../session/contexts';
@@ -12,24 +13,34 @@ import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { useGo } from './useGo';
 
-function whyMissing({ view, toolsOff, isLoaded, connection }: Session, groupId: string, tool?: Tool): string {
-  const group = groupOf(view, groupId);
+interface Sought {
+  /** The home that it would be in. */
+  groupId?: string;
+  tool?: Tool;
+  /** The likely reason, for what is in no group. */
+  why?: string;
+}
+
+function whyMissing(session: Session, { groupId, tool, why = 'It may have been deleted.' }: Sought): string {
+  const { view, personId, toolsOff, isLoaded, connection } = session;
+  const isOfGroup = groupId !== undefined && groupId !== personId && !isPairHome(groupId);
+  const group = isOfGroup ? groupOf(view, groupId) : undefined;
   if (group?.data.deleted) return `${group.data.name} was deleted. An admin can restore it from Home.`;
   if (group && tool && !shownTools(group, toolsOff.value).includes(tool))
     return `This tool is switched off for ${group.data.name}. Nothing in it was deleted.`;
   if (!isLoaded.value || connection.value === 'offline')
     return 'It isn’t on this device. If it is new, it will open when you are back online.';
-  return group
-    ? 'It may have been deleted.'
-    : 'You aren’t in this group, or no longer. Ask one of its admins for an invite.';
+  return isOfGroup && !group
+    ? 'You aren’t in this group, or no longer. Ask one of its admins for an invite.'
+    : why;
 }
 
 /** In place of a screen whose row is not on the device. It catches up first, as the row may be new. */
-export function Missing({ what, groupId, tool }: { what: string; groupId: string; tool?: Tool }): ReactNode {
+export function Missing({ what, groupId, tool, why }: Sought & { what: string }): ReactNode {
   const session = useSession();
   const go = useGo();
   const [hasRefreshed, setHasRefreshed] = useState(false);
-  const reason = useLive((live) => whyMissing(live, groupId, tool), [groupId, tool]);
+  const reason = useLive((live) => whyMissing(live, { groupId, tool, why }), [groupId, tool, why]);
   useEffect(() => {
     void session.refresh().then(() => setHasRefreshed(true));
   }, [session]);

@@ -7,6 +7,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../features/chat/useChats';
+import { useFriendCount } from '../features/friends/useFriends';
 import { Badge } from '../ui/Badge';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -52,19 +53,23 @@ function TabButtons({ isRail }: { isRail?: boolean }): ReactNode {
   const styles = useStyles();
   const go = useGo();
   const current = use(CurrentTabContext);
-  const unread = useUnreadCount();
+  const requests = useFriendCount('askedMe');
+  const badges: Partial<Record<TabName, { count: number; of: string }>> = {
+    Chats: { count: useUnreadCount(), of: 'unread' },
+    You: { count: requests, of: requests === 1 ? 'friend request' : 'friend requests' },
+  };
   return (
     <View role="tablist" aria-label="Main" style={isRail ? styles.down : styles.across}>
       {TAB_NAMES.map((name) => {
         const { label, icon } = TABS[name];
         const isCurrent = name === current;
         const color = isCurrent ? 'accentText' : 'muted';
-        const count = name === 'Chats' ? unread : 0;
+        const badge = badges[name];
         return (
           <Touchable
             key={name}
             role="tab"
-            aria-label={count > 0 ? `${label}, ${count} unread` : label}
+            aria-label={badge?.count ? `${label}, ${badge.count} ${badge.of}` : label}
             aria-selected={isCurrent}
             onPress={() => go.toTab(name)}
             style={[styles.tab, !isRail && styles.share]}
@@ -75,9 +80,7 @@ function TabButtons({ isRail }: { isRail?: boolean }): ReactNode {
             <Text variant="tab" color={color} maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
-            <View style={styles.badge}>
-              <Badge count={count} of="unread" />
-            </View>
+            <View style={styles.badge}>{badge && <Badge {...badge} />}</View>
           </Touchable>
         );
       })}

@@ -11,7 +11,10 @@ const ATTACHMENTS: Record<Attachment['type'], [sign: string, one: string, many: 
   file: ['📎', 'File', 'files'],
 };
 
-const CARDS = new Map([['event', '📅 Event']]);
+const CARDS = new Map([
+  ['event', '📅 Event'],
+  ['datePoll', '📅 Date poll'],
+]);
 
 /** A message in one line, for a chat list, a quote, a pin or an alert. Not for a notice. */
 export function gistOf({ text, deleted, attachments = [], poll, card }: MessageRow['data']): string {

@@ -1,5 +1,4 @@
 import type { Feature } from '../sync/model';
-import { closeSpace, friendsSpace, mainSpace } from '../sync/space';
 import {
   acceptFriend,
   askFoundFriend,
@@ -10,11 +9,12 @@ import {
   unblockPerson,
   unfriend,
 } from './commands';
+import { friendGrants } from './grants';
 import { leavePairChat, startPairChat } from './pairs';
-import { Block, Friend, Pair } from './rows';
+import { Block, Friend, Knock, Pair } from './rows';
 
 export const friends: Feature = {
-  kinds: [Friend, Block, Pair],
+  kinds: [Friend, Block, Knock, Pair],
   commands: [
     askFriend,
     askFoundFriend,
@@ -27,15 +27,5 @@ export const friends: Feature = {
     startPairChat,
     leavePairChat,
   ],
-  grants: (reader, home) =>
-    reader
-      .list(Friend, mainSpace(home))
-      .filter(({ data }) => data.status === 'friends')
-      .flatMap(({ id: person, data }) =>
-        [friendsSpace(home), ...(data.isClose ? [closeSpace(home)] : [])].map((space) => ({
-          space,
-          person,
-          floor: 0,
-        })),
-      ),
+  grants: friendGrants,
 };

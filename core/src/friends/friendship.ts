@@ -1,13 +1,14 @@
 import type { PersonId } from '../ids';
+import { MAX_FRIENDS } from '../limits';
 import { updateAbout } from '../people/about';
 import { profileOf } from '../people/rows';
 import type { Refusal } from '../refusal';
 import type { DataOf } from '../sync/row';
-import { mainSpace } from '../sync/space';
+import { mainSpace, serverSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
+import { DAY } from '../time/durations';
 import { setPairOpen } from './pairs';
-import { blockOf, Friend, friendOf } from './rows';
-import { MAX_FRIENDS } from '../limits';
+import { blockOf, Friend, friendOf, Knock } from './rows';
 
 type Side = Pick<DataOf<typeof Friend>, 'personId' | 'name' | 'status'>;
 
@@ -18,6 +19,14 @@ function putSide(tx: Transaction, owner: PersonId, side: Side): void {
 function isFull(tx: Transaction, owner: PersonId, ofReceived: boolean): boolean {
   const sides = tx.list(Friend, mainSpace(owner));
   return sides.filter(({ data }) => (data.status === 'askedMe') === ofReceived).length >= MAX_FRIENDS;
+}
+
+/** Once a day at most, or asking and taking it back would ring someone's phone without end. */
+function knock(tx: Transaction, personId: PersonId): void {
+  const last = tx.get(Knock, serverSpace(tx.actor), personId);
+  if (last && tx.now < last.data.at + DAY) return;
+  tx.put(Knock, serverSpace(tx.actor), { id: personId, data: { at: tx.now } });
+  tx.tell('friendRequest', Friend, mainSpace(personId), tx.actor);
 }
 
 /** The actor wants to be friends: a request, or the answer to one. `name` is the other's as the actor knows it. */
@@ -36,8 +45,9 @@ export function offerFriendship(tx: Transaction, personId: PersonId, name: strin
   putSide(tx, tx.actor, { personId, name, status: isMutual ? 'friends' : 'asked' });
   if (isUnwanted || (!isMutual && isFull(tx, personId, true))) return;
   putSide(tx, personId, { personId: tx.actor, name: myName, status: isMutual ? 'friends' : 'askedMe' });
-  tx.tell('friend', Friend, mainSpace(personId), tx.actor);
-  if (isMutual) setPairOpen(tx, personId, true);
+  if (!isMutual) return knock(tx, personId);
+  tx.tell('friendAccepted', Friend, mainSpace(personId), tx.actor);
+  setPairOpen(tx, personId, true);
 }
 
 /** Ends a friendship or the actor's request on both sides, but the other's request only on the actor's. */

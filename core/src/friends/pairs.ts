@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { raiseMarker } from '../chat/readMarkers';
+import { eraseChat } from '../chat/chatCommands';
+import { markEverythingRead } from '../chat/readMarkers';
 import { Chat } from '../chat/rows';
 import { groupHome, InGroup } from '../groups/access';
-import { Member, memberOf } from '../groups/rows';
+import { activeMembers, Member, memberOf } from '../groups/rows';
 import { pairHome } from '../homes';
 import { PersonId } from '../ids';
 import { spreadProfileJob } from '../people/commands';
@@ -10,7 +11,7 @@ import { aboutOf } from '../people/rows';
 import { anyone, defineCommand } from '../sync/command';
 import { chatSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { friendOf, Pair, pairOf } from './rows';
+import { friendOf, Pair, pairChatOf, pairOf } from './rows';
 
 export const WithPerson = z.object({ personId: PersonId });
 export type WithPerson = z.infer<typeof WithPerson>;
@@ -39,7 +40,7 @@ export const startPairChat = defineCommand({
   },
 });
 
-/** Takes a former friend's chat off the actor's devices for good. The other keeps theirs. */
+/** Takes a former friend's chat off the actor's devices for good. It is erased once neither has it. */
 export const leavePairChat = defineCommand({
   name: 'leavePairChat',
   input: InGroup,
@@ -51,7 +52,10 @@ export const leavePairChat = defineCommand({
     if (pair.data.isOpen) return 'not_allowed';
     tx.update(Member, member, { status: 'left' });
     if (pair.data.people.some((id) => memberOf(tx, groupId, id)?.data.type === 'deleted'))
-      tx.eraseHome(groupId);
+      return tx.eraseHome(groupId);
+    // Not the home, whose id the two need again should they make up.
+    const chat = pairChatOf(tx, groupId);
+    if (chat && activeMembers(tx, groupId).length === 0) eraseChat(tx, chat);
   },
 });
 
@@ -61,6 +65,8 @@ export function setPairOpen(tx: Transaction, other: PersonId, isOpen: boolean): 
   const pair = pairOf(tx, home);
   if (!pair || pair.data.isOpen === isOpen) return;
   tx.update(Pair, pair, { isOpen });
+  if (isOpen && !pairChatOf(tx, home))
+    tx.create(Chat, mainSpace(home), { id: tx.commandId, data: { name: null } });
   for (const personId of pair.data.people) {
     const member = memberOf(tx, home, personId);
     if (isOpen) tx.enqueue(spreadProfileJob, { personId });
@@ -76,5 +82,5 @@ function seat(tx: Transaction, home: string, personId: PersonId): void {
     id: personId,
     data: { personId, name, role: 'member', status: 'active', joinedSeq: 0, chatFloor, withHistory: false },
   });
-  raiseMarker(tx, { groupId: home, chatId: home }, personId, Infinity);
+  markEverythingRead(tx, home, personId);
 }

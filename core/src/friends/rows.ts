@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { ChatRef } from '../chat/readMarkers';
+import { Chat } from '../chat/rows';
 import { PersonId } from '../ids';
 import { PersonName } from '../people/rows';
 import { defineKind, type RowOf } from '../sync/row';
@@ -22,6 +24,10 @@ export const Friend = defineKind({
   grantsAccess: true,
 });
 export type FriendRow = RowOf<typeof Friend>;
+export type FriendStatus = FriendRow['data']['status'];
+
+/** When a person's request last rang someone's phone. In the asker's server space, under the other's id. */
+export const Knock = defineKind({ name: 'knock', schema: z.object({ at: z.int() }) });
 
 /** In the blocker's own main space, under the other's id. */
 export const Block = defineKind({
@@ -44,10 +50,20 @@ export function friendOf(reader: Reader, owner: string, other: string): FriendRo
   return reader.get(Friend, mainSpace(owner), other);
 }
 
+export function sidesOf(reader: Reader, owner: string, status: FriendStatus): FriendRow[] {
+  return reader.list(Friend, mainSpace(owner)).filter(({ data }) => data.status === status);
+}
+
 export function blockOf(reader: Reader, owner: string, other: string): BlockRow | undefined {
   return reader.get(Block, mainSpace(owner), other);
 }
 
 export function pairOf(reader: Reader, home: string): PairRow | undefined {
   return reader.get(Pair, mainSpace(home), home);
+}
+
+/** Its id is its home's, unless both people once deleted it. */
+export function pairChatOf(reader: Reader, home: string): ChatRef | undefined {
+  const [chat] = reader.list(Chat, mainSpace(home));
+  return chat && { groupId: home, chatId: chat.id };
 }

@@ -2,17 +2,20 @@ import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import { YOUNGEST_AGE } from '../limits';
 
-const A_LEAP_YEAR = 2000;
+export const A_LEAP_YEAR = 2000;
+
+const NO_SUCH_DAY = 'That month has no such day.';
+const NO_SUCH_YEAR = 'Give the whole year, such as 1994, or leave it out.';
 
 export const Birthday = z
   .object({
-    month: z.int().min(1).max(12),
-    day: z.int().min(1).max(31),
-    year: z.int().min(1900).max(2200).nullable(),
+    month: z.int().min(1, 'Pick the month.').max(12),
+    day: z.int().min(1, 'Enter the day.').max(31, NO_SUCH_DAY),
+    year: z.int().min(1900, NO_SUCH_YEAR).max(2200, NO_SUCH_YEAR).nullable(),
   })
   .refine(({ month, day, year }) => day <= new Date(Date.UTC(year ?? A_LEAP_YEAR, month, 0)).getUTCDate(), {
     path: ['day'],
-    error: 'That month has no such day.',
+    error: NO_SUCH_DAY,
   });
 export type Birthday = z.infer<typeof Birthday>;
 

@@ -8,6 +8,7 @@ import { defineJob } from '../sync/job';
 import type { DataOf } from '../sync/row';
 import { friendsSpace, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
+import { hasSomethingVisible } from '../text';
 import { Zone } from '../time/localTime';
 import { updateAbout } from './about';
 import { isTooYoung } from './birthday';
@@ -85,9 +86,11 @@ export const setStatus = defineCommand({
     for (const each of Audience.options) {
       const space = spaceFor(each, tx.actor);
       const status = tx.get(Status, space, tx.actor);
-      if (text && each === audience) tx.put(Status, space, { id: tx.actor, data: { text, at: tx.at } });
+      if (hasSomethingVisible(text) && each === audience)
+        tx.put(Status, space, { id: tx.actor, data: { text, at: tx.at } });
       else if (status) tx.remove(Status, status);
     }
+    return changeProfile(tx, { statusAudience: audience });
   },
 });
 

@@ -9,6 +9,9 @@ import { Birthday } from './birthday';
 
 export const PersonName = requiredText(60, 'Enter your name.');
 
+export const Audience = z.enum(['friends', 'closeFriends', 'nobody']);
+export type Audience = z.infer<typeof Audience>;
+
 /** Who finds a person by their exact number. */
 export const Discovery = z.enum(['everyone', 'contacts']);
 export type Discovery = z.infer<typeof Discovery>;
@@ -21,8 +24,10 @@ export const Profile = defineKind({
     avatar: Attachment.nullish(),
     /** Absent until they have chosen, which counts as `contacts`. */
     discoverableBy: Discovery.optional(),
-    /** Where they were when they gave their birthday. */
+    /** Where they were when they last edited their profile, for the morning of their birthday. */
     zone: Zone.optional(),
+    /** Whom their last status was for. The next one starts from it. */
+    statusAudience: Audience.optional(),
     /** How often they have replaced their personal link. */
     linkNumber: z.int().optional(),
   }),
@@ -62,9 +67,6 @@ export type AboutRow = RowOf<typeof About>;
 export function aboutOf(reader: Reader, personId: string): AboutRow | undefined {
   return reader.get(About, friendsSpace(personId), personId);
 }
-
-export const Audience = z.enum(['friends', 'closeFriends', 'nobody']);
-export type Audience = z.infer<typeof Audience>;
 
 const SPACES = { friends: friendsSpace, closeFriends: closeSpace, nobody: mainSpace };
 

@@ -1,4 +1,5 @@
 import { findableChats } from '../chat/search';
+import { findableDatePolls } from '../datePolls/search';
 import { findableEvents } from '../events/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
@@ -6,7 +7,13 @@ import { findablePeople } from '../people/search';
 import type { Findable, Item, Looking } from './findable';
 import { fold, matches, type Query } from './match';
 
-const FINDABLES: readonly Findable[] = [findableGroups, findableChats, findablePeople, findableEvents];
+const FINDABLES: readonly Findable[] = [
+  findableGroups,
+  findableChats,
+  findablePeople,
+  findableEvents,
+  findableDatePolls,
+];
 
 export interface ItemList {
   heading: string;

@@ -1,5 +1,19 @@
 import type { Screens } from '../../navigation/routes';
+import { EditProfileScreen } from '../you/EditProfileScreen';
+import { BlockedScreen } from './BlockedScreen';
+import { FriendsScreen } from './FriendsScreen';
+import { PersonScreen } from './PersonScreen';
 
-export type FriendRoutes = {};
+export type FriendRoutes = {
+  Person: { personId: string };
+  Friends: undefined;
+  Blocked: undefined;
+  EditProfile: undefined;
+};
 
-export const friendScreens: Screens<keyof FriendRoutes> = {};
+export const friendScreens: Screens<keyof FriendRoutes> = {
+  Person: { path: 'people/:personId', title: 'Profile', Screen: PersonScreen },
+  Friends: { path: 'friends', title: 'Friends', Screen: FriendsScreen },
+  Blocked: { path: 'blocked', title: 'Blocked people', Screen: BlockedScreen },
+  EditProfile: { path: 'you/edit', title: 'Edit profile', Screen: EditProfileScreen },
+};

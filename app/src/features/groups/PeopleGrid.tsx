@@ -1,23 +1,32 @@
 import type { Person } from '@friends/core/people/person';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 export function PeopleGrid({ label, people }: { label: string; people: readonly Person[] }): ReactNode {
   const { personId } = useSession();
+  const go = useGo();
   return (
     <View role="list" aria-label={label} style={styles.grid}>
       {people.map((person) => {
         const name = person.id === personId ? 'You' : person.name;
         return (
-          <View key={person.id} accessible role="listitem" aria-label={name} style={styles.person}>
-            <Avatar person={person} size={52} />
-            <Text variant="detail" centered numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
+          <View key={person.id} role="listitem" aria-label={name}>
+            <Touchable
+              aria-label={name}
+              onPress={() => go.to('Person', { personId: person.id })}
+              style={styles.person}
+            >
+              <Avatar person={person} size={52} />
+              <Text variant="detail" centered numberOfLines={2} style={styles.name}>
+                {name}
+              </Text>
+            </Touchable>
           </View>
         );
       })}
@@ -33,6 +42,6 @@ const styles = StyleSheet.create({
     columnGap: 2,
     marginHorizontal: -space.sm,
   },
-  person: { width: 68, alignItems: 'center', gap: space.xs },
+  person: { width: 68, alignItems: 'center', gap: space.xs, borderRadius: radius.tile },
   name: { alignSelf: 'stretch' },
 });

@@ -1,37 +1,49 @@
 import Link from 'lucide-react-native/icons/link';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
+import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
 import { TitleHeader } from '../../ui/Header';
 import { Chevron, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
+import { countedPeople } from '../../wording/counts';
+import { FRIENDS } from '../friends/emblems';
+import { useFriendCount } from '../friends/useFriends';
 import { useEnterInvite } from '../invites/useEnterInvite';
-import { AvatarButton } from './AvatarButton';
-import { useChangeAvatar, useChangeName, useMe } from './useMe';
+import { MyProfile } from './MyProfile';
 
 export function YouScreen(): ReactNode {
   const go = useGo();
-  const me = useMe();
-  const changeName = useChangeName();
-  const changeAvatar = useChangeAvatar();
+  const friends = useFriendCount('friends');
+  const requests = useFriendCount('askedMe');
   const enterInvite = useEnterInvite();
   return (
     <Screen header={<TitleHeader title="You" />}>
-      <View style={styles.profile}>
-        <AvatarButton person={me} onPress={changeAvatar} />
-        <Text variant="title" centered style={styles.name}>
-          {me.name}
-        </Text>
-        <Chip label="Change name" icon={Pencil} onPress={changeName} />
-      </View>
+      <MyProfile />
+      <Card>
+        <Row
+          title="Friends"
+          detail={friends > 0 ? countedPeople(friends) : 'Add your first'}
+          leading={<Tile emblem={FRIENDS} />}
+          trailing={
+            <>
+              <Badge count={requests} of="waiting for an answer" />
+              <Chevron />
+            </>
+          }
+          onPress={() => go.to('Friends')}
+        />
+        <Row
+          title="Settings"
+          detail="Theme and account"
+          leading={<Tile emblem={{ icon: Settings, hue: 'blue' }} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('Settings')}
+        />
+      </Card>
       <Card>
         <Row
           title="Create a group"
@@ -46,20 +58,6 @@ export function YouScreen(): ReactNode {
           onPress={enterInvite}
         />
       </Card>
-      <Card>
-        <Row
-          title="Settings"
-          detail="Theme and account"
-          leading={<Tile emblem={{ icon: Settings, hue: 'blue' }} />}
-          trailing={<Chevron />}
-          onPress={() => go.to('Settings')}
-        />
-      </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  profile: { alignItems: 'center', gap: space.sm },
-  name: { alignSelf: 'stretch' },
-});

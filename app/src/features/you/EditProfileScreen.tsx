@@ -1,0 +1,87 @@
+import { editAbout, setName } from '@friends/core/people/commands';
+import { interestsIn, TypedInterests } from '@friends/core/people/interests';
+import { AboutDetails, aboutOf, PersonName } from '@friends/core/people/rows';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useSave } from '../../session/useRun';
+import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/Field';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { hueOf, space } from '../../ui/theme';
+import { changedFields, useForm } from '../../ui/useForm';
+import { BirthdayField, birthdayField } from '../friends/BirthdayField';
+import { Interests } from '../friends/Interests';
+import { useMe } from './useMe';
+
+const Entered = AboutDetails.extend({ name: PersonName, interests: TypedInterests });
+
+export function EditProfileScreen(): ReactNode {
+  const { view } = useSession();
+  const { zone } = useDates();
+  const go = useGo();
+  const save = useSave();
+  const me = useMe();
+  const [before] = useState(() => {
+    const { bio = '', interests = [], birthday = null } = aboutOf(view, me.id)?.data ?? {};
+    return { name: me.name, bio, interests, birthday: AboutDetails.shape.birthday.parse(birthday) };
+  });
+  const form = useForm({
+    schema: Entered,
+    initial: { ...before, interests: before.interests.join(', ') },
+    onSubmit: saveChanges,
+  });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+
+  function saveChanges(entered: z.output<typeof Entered>): string | void {
+    const { name, ...changes } = changedFields(before, entered);
+    const failure =
+      (Object.keys(changes).length > 0 ? save(editAbout, { changes, zone }) : undefined) ??
+      (name ? save(setName, { name }) : undefined);
+    if (failure) return failure;
+    allowLeaving();
+    go.back();
+  }
+
+  return (
+    <Screen
+      header={<Header title="Edit profile" onBack={go.back} />}
+      footer={
+        <>
+          <ErrorText error={form.failure} />
+          <Button label="Save" onPress={form.submit} />
+        </>
+      }
+    >
+      <Section title="Seen by friends and your groups">
+        <TextField label="Your name" autoCapitalize="words" autoComplete="name" {...form.field('name')} />
+      </Section>
+      <Section title="Seen only by friends">
+        <View style={styles.fields}>
+          <TextField label="Bio" placeholder="A line or two about you" multiline {...form.field('bio')} />
+          <TextField
+            label="Interests, with commas between them"
+            placeholder="Bouldering, jazz, baking"
+            {...form.field('interests')}
+          />
+          <Interests interests={interestsIn(form.values.interests)} hue={hueOf(me.id)} />
+          <BirthdayField {...birthdayField(form)} />
+        </View>
+      </Section>
+      <Text variant="detail" color="muted">
+        Friends get a reminder on your birthday. Leave the year out to keep your age to yourself. Nobody is
+        shown your e-mail address or number.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.gutter } });
