@@ -1,7 +1,7 @@
 import { type ApiError, PERSON_PARAMETER } from '@friends/core/api/endpoint';
 import type { PersonId } from '@friends/core/ids';
 import type { Network } from './ports';
-import type { Call } from './types';
+import type { Call, Ending } from './types';
 
 export interface Credentials {
   personId: PersonId;
@@ -18,7 +18,7 @@ export const headersFor = (token: string | null): Record<string, string> =>
 export function createCall(
   network: Network,
   credentials: Credentials | null,
-  onSignedOut?: () => void,
+  onSignedOut?: (ending: Ending) => void,
 ): Call {
   return async (endpoint, input) => {
     const path = credentials ? pathAs(endpoint.path, credentials) : endpoint.path;
@@ -26,7 +26,8 @@ export function createCall(
     if (response?.status === 200)
       return { ok: true, value: response.body as NonNullable<typeof endpoint.answer> };
     const error = (response?.body as { error?: ApiError } | null | undefined)?.error ?? 'unavailable';
-    if (error === 'signed_out') onSignedOut?.();
+    if (error === 'signed_out') onSignedOut?.('revoked');
+    if (error === 'account_deleted') onSignedOut?.('deleted');
     return { ok: false, error };
   };
 }

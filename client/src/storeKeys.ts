@@ -8,6 +8,8 @@ export const under = (prefix: string): KeyRange => ({ from: `${prefix}|`, to: `$
 /** Holds the id of whoever is signed in. */
 export const SIGNED_IN_KEY = 'signedIn';
 
+export const UNTOLD_SIGN_OUT_KEY = 'untoldSignOut';
+
 /** Where one person's data lies in the device store. Changing the outbox's layout needs a migration. */
 export class StoreKeys {
   readonly replica: string;

@@ -111,14 +111,19 @@ export interface Session {
   refresh(): Promise<void>;
 }
 
+/** `revoked`: the server no longer takes this device, as after it was signed out from another. */
+export type Ending = 'signedOut' | 'revoked' | 'deleted';
+
 export interface Client {
   /** Null while signed out. Known from the device's own storage, without waiting for the network. */
   readonly session: ReadonlySignal<Session | null>;
+  /** How the last session ended, if one has since the app started. */
+  readonly ending: ReadonlySignal<Ending | undefined>;
   readonly call: Call;
   newId(): string;
   /** Ask for the code first, through `call(requestCodeEndpoint, …)`. */
   signIn(attempt: Address & { code: string }): Promise<Result<null>>;
-  /** Needs the server. Wipes all of the person's data from the device, unsent commands too. */
-  signOut(): Promise<Result<null>>;
+  /** Wipes all of the person's data at once, unsent commands too. The server hears when it can be reached. */
+  signOut(ending?: Exclude<Ending, 'revoked'>): Promise<void>;
   close(): Promise<void>;
 }

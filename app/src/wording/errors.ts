@@ -30,6 +30,7 @@ const WORDS: Record<ApiError, string> = {
   poll_closed: 'This poll is closed.',
   unavailable: 'Can’t reach the server. Check your connection and try again.',
   signed_out: 'You were signed out. Sign in again.',
+  account_deleted: 'This account was deleted.',
   too_many_requests: 'Too many tries. Wait a few minutes and try again.',
   too_large: 'This is too large to send.',
   storage_full: 'Your storage is full. Delete some of your photos, videos or files and try again.',

@@ -1,7 +1,7 @@
 import type { Result } from '@friends/core/api/endpoint';
 import { getOrCreate } from '@friends/core/collections';
 import { MAX_FILE_BYTES } from '@friends/core/files/limits';
-import { MAX_FILES_REVIEWED, reviewUploadsEndpoint } from '@friends/core/files/uploads';
+import { MAX_FILES_REVIEWED } from '@friends/core/files/uploads';
 import type { FileId } from '@friends/core/sync/files';
 import { MINUTE } from '@friends/core/time/durations';
 import { computed, type Signal, signal, untracked } from '@preact/signals-core';
@@ -148,12 +148,12 @@ export class UploadQueue implements Uploads {
     });
   }
 
-  /** Before signing out, so that nobody is left waiting for a file that will never come. */
-  async abandonAll(): Promise<void> {
-    const { records, call } = this.parts;
-    const unfinished = [...records.at('started'), ...records.at('abandoned')].slice(0, MAX_FILES_REVIEWED);
-    if (unfinished.length > 0)
-      await call(reviewUploadsEndpoint, { abandoned: unfinished.map(({ id }) => id), asked: [] });
+  /** The files that others may be waiting for. */
+  unfinished(): FileId[] {
+    const { records } = this.parts;
+    return [...records.at('started'), ...records.at('abandoned')]
+      .slice(0, MAX_FILES_REVIEWED)
+      .map(({ id }) => id);
   }
 
   async wipe(): Promise<void> {

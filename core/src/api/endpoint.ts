@@ -7,6 +7,8 @@ export type ApiError =
   /** The server, or something it needs, did not answer. Trying again may help. */
   | 'unavailable'
   | 'signed_out'
+  /** Told only to a device that was signed in to that account. */
+  | 'account_deleted'
   | 'too_many_requests'
   | 'too_large'
   /** The person's files take up all the room that the server gives them. */

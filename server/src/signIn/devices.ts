@@ -21,7 +21,7 @@ export interface Devices {
   register(personId: PersonId, name: string): Promise<string>;
   /** Who is calling, if anyone. */
   identify(request: FastifyRequest): Promise<Caller | undefined>;
-  /** Who is calling. Throws `signed_out` if nobody is. */
+  /** Who is calling. Throws `signed_out` or `account_deleted` if nobody is. */
   authenticate(request: FastifyRequest): Promise<Caller>;
   markSeen(deviceId: string): Promise<void>;
   revoke(deviceId: string): Promise<void>;
@@ -51,20 +51,30 @@ export function createDevices({
       /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? readDeviceCookie(request);
     if (!token) return undefined;
     const verified = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => undefined);
-    return Claims.safeParse(verified?.payload).data;
+    const claims = Claims.safeParse(verified?.payload).data;
+    const expectedPerson = Query.parse(request.query)[PERSON_PARAMETER] ?? claims?.sub;
+    return expectedPerson === claims?.sub ? claims : undefined;
   }
 
   async function identify(request: FastifyRequest): Promise<Caller | undefined> {
     const claims = await readClaims(request);
     if (!claims) return undefined;
-    const expectedPerson = Query.parse(request.query)[PERSON_PARAMETER] ?? claims.sub;
-    if (expectedPerson !== claims.sub) return undefined;
     return db
       .selectFrom('devices')
       .select(['person as personId', 'id as deviceId'])
       .where('id', '=', claims.jti)
       .where('person', '=', claims.sub)
       .executeTakeFirst();
+  }
+
+  async function isOfDeletedAccount(request: FastifyRequest): Promise<boolean> {
+    const claims = await readClaims(request);
+    if (!claims) return false;
+    return !(await db
+      .selectFrom('accounts')
+      .select('person')
+      .where('person', '=', claims.sub)
+      .executeTakeFirst());
   }
 
   function cutOff(deviceId: string): void {
@@ -77,7 +87,8 @@ export function createDevices({
 
     async authenticate(request) {
       const caller = await identify(request);
-      if (!caller) throw new ApiFailure('signed_out');
+      if (!caller)
+        throw new ApiFailure((await isOfDeletedAccount(request)) ? 'account_deleted' : 'signed_out');
       return caller;
     },
 

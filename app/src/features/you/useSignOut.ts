@@ -1,23 +1,16 @@
-import { useGo } from '../../navigation/useGo';
-import { useClient, useSession } from '../../session/contexts';
+import { useClient, useDevice, useSession } from '../../session/contexts';
 import { useDialog } from '../../ui/dialogs';
-import { showToast } from '../../ui/toast';
 import { counted } from '../../wording/counts';
-import { wordError } from '../../wording/errors';
 
 /** Returns a function that asks, and then signs out. */
 export function useSignOut(): () => void {
   const client = useClient();
   const { pendingCount, notSent, uploads } = useSession();
-  const go = useGo();
+  const { push } = useDevice();
   const show = useDialog();
 
-  async function signOut(): Promise<void> {
-    // So that the next person to sign in starts at Home.
-    go.toTab('Home');
-    const result = await client.signOut();
-    if (!result.ok) showToast(`You are still signed in. ${wordError(result.error)}`);
-  }
+  // Until the server has heard, it would go on sending this device the person's notifications.
+  const signOut = (): Promise<unknown> => Promise.allSettled([client.signOut(), push?.unsubscribe?.()]);
 
   return () => {
     const changes = pendingCount.value + notSent.value.length;

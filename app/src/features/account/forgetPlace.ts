@@ -1,0 +1,2 @@
+/** On a phone, the open screen goes with the navigator. */
+export function forgetPlace(): void {}
