@@ -23,7 +23,7 @@ const addIfAwaited = prepared<{ listeners: [space: string, Listener[]][] }>(
        run_at => clock_timestamp(), ${JOB_OPTIONS}
      ) is null
      from json_to_recordset($1) as n (
-       type text, space text, kind text, parent text, id text, born bigint,
+       type text, space text, kind text, parent text, id text, part text, born bigint,
        actor uuid, "reachesActor" boolean, "to" uuid[], watching uuid[])
      where exists (
        select from readers r join push_targets t using (person)

@@ -39,7 +39,7 @@ export async function composeAlerts(engine: Engine, bulletin: Bulletin): Promise
   const bySpace = groupBy(listeners, ({ space }) => space);
   const candidates = bulletin.news.flatMap((news) => {
     const id = createHash('sha256')
-      .update([bulletin.id, news.type, news.id, news.actor].join())
+      .update([bulletin.id, news.type, news.id, news.part, news.actor].join())
       .digest('base64url');
     return (bySpace.get(news.space) ?? [])
       .filter(

@@ -9,6 +9,7 @@ const QueuedNews = ThreadAddress.extend({
   id: Name,
   actor: PersonId,
   born: z.int(),
+  part: Name.nullish().transform((part) => part ?? undefined),
   to: z
     .array(PersonId)
     .nullish()
