@@ -1,12 +1,12 @@
 import type { Attachment } from '@friends/core/sync/files';
 import { SECOND } from '@friends/core/time/durations';
-import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice, useSession } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
+import { Bitmap } from './Bitmap';
 import { OverPicture } from './OverPicture';
 import { serverSource, useIsOffline } from './useFile';
 
@@ -42,7 +42,6 @@ function PictureOfFile({ attachment, version, fit = 'cover', isQuiet }: PictureP
     if (id && state === 'ready') return serverSource(session, id, version);
     return localUri ? { uri: localUri } : undefined;
   }, [id, localUri, session, state, version]);
-  const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
   const hasFailed = source !== undefined && source.uri === failedUri;
   const isMissing = hasFailed && state === 'ready';
 
@@ -56,21 +55,12 @@ function PictureOfFile({ attachment, version, fit = 'cover', isQuiet }: PictureP
 
   return (
     <View style={styles.picture}>
-      <Image
-        aria-hidden
-        accessibilityLabel=""
+      <Bitmap
         source={hasFailed ? undefined : source}
-        placeholder={placeholder}
-        contentFit={fit}
-        placeholderContentFit={fit}
-        // A zoomed picture needs all its pixels.
-        allowDownscaling={fit === 'cover'}
-        cachePolicy="memory-disk"
-        transition={100}
-        loading="eager"
-        draggable={false}
+        thumbhash={thumbhash}
+        isSmall={version === 'thumb'}
+        fit={fit}
         onError={() => setFailedUri(source?.uri)}
-        style={StyleSheet.absoluteFill}
       />
       {isMissing && !isQuiet && (
         <OverPicture icon={isOffline ? CloudOff : ImageOff} words={isOffline ? 'Offline' : 'Can’t load'} />
