@@ -15,14 +15,16 @@ const FORMATS = {
   time: { timeZone: ZONE, hour: 'numeric', minute: '2-digit' },
 } as const;
 
-/** Picks a `LocalTime` with the system's own pickers. */
+/** Picks a `LocalTime`, or a `PlainDate` if the value is one, with the system's own pickers. */
 export function DateTimeField({ label, error, value, onChange }: ValueFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const { languageTag } = useDevice().locale;
+  const modes = value.includes('T') ? (['date', 'time'] as const) : (['date'] as const);
   const picker = {
     value: new Date(toInstant(value, ZONE)),
     timeZoneName: ZONE,
-    onValueChange: (_: unknown, picked: Date) => onChange(toLocalTime(picked.getTime(), ZONE)),
+    onValueChange: (_: unknown, picked: Date) =>
+      onChange(toLocalTime(picked.getTime(), ZONE).slice(0, value.length)),
   };
   return (
     <Field label={label} error={error}>
@@ -30,14 +32,14 @@ export function DateTimeField({ label, error, value, onChange }: ValueFieldProps
         {Platform.OS === 'ios' ? (
           <DateTimePicker
             {...picker}
-            mode="datetime"
+            mode={modes.length > 1 ? 'datetime' : 'date'}
             display="compact"
             accessibilityLabel={label}
             accentColor={colors.accent}
             themeVariant={scheme}
           />
         ) : (
-          (['date', 'time'] as const).map((mode) => (
+          modes.map((mode) => (
             <Chip
               key={mode}
               label={new Intl.DateTimeFormat(languageTag, FORMATS[mode]).format(picker.value)}

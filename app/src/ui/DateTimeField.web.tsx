@@ -4,7 +4,7 @@ import { radius, size, space, typography, useTheme } from './theme';
 
 export function DateTimeField({ label, error, value, onChange }: ValueFieldProps): ReactNode {
   const { colors } = useTheme();
-  const [date = '', time = ''] = value.split('T');
+  const [date = '', time] = value.split('T');
   const input: CSSProperties = {
     boxSizing: 'border-box',
     minWidth: 0,
@@ -25,16 +25,18 @@ export function DateTimeField({ label, error, value, onChange }: ValueFieldProps
           max="9999-12-31"
           aria-label={`${label}, date`}
           value={date}
-          onChange={({ target }) => onChange(`${target.value}T${time}`)}
+          onChange={({ target }) => onChange(target.value + value.slice(date.length))}
           style={{ ...input, flex: '3 1 148px' }}
         />
-        <input
-          type="time"
-          aria-label={`${label}, time`}
-          value={time}
-          onChange={({ target }) => onChange(`${date}T${target.value}`)}
-          style={{ ...input, flex: '2 1 130px' }}
-        />
+        {time !== undefined && (
+          <input
+            type="time"
+            aria-label={`${label}, time`}
+            value={time}
+            onChange={({ target }) => onChange(`${date}T${target.value}`)}
+            style={{ ...input, flex: '2 1 130px' }}
+          />
+        )}
       </div>
     </Field>
   );

@@ -21,6 +21,8 @@ export const ActivityType = z.enum([
   'eventChanged',
   'eventCancelled',
   'eventRestored',
+  'datePollCreated',
+  'timesOffered',
   'photosAdded',
 ]);
 export type ActivityType = z.infer<typeof ActivityType>;

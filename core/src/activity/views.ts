@@ -1,5 +1,6 @@
 import { albumTellers } from '../albums/activity';
 import { chatTellers } from '../chat/activity';
+import { datePollTellers } from '../datePolls/activity';
 import { eventTellers } from '../events/activity';
 import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
@@ -14,6 +15,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...groupTellers,
   ...chatTellers,
   ...eventTellers,
+  ...datePollTellers,
   ...albumTellers,
 };
 
@@ -26,7 +28,7 @@ export const activityThread = (groupId: string): Thread => ({
 const NAMES_LISTED = 3;
 
 /** "Bo", "Bo, Cleo and you" or "Bo, Cleo and 4 others". */
-function listed(names: readonly string[]): string {
+export function listed(names: readonly string[]): string {
   const first = names.slice(0, Math.min(names.length, NAMES_LISTED) - 1);
   const last = names.length > NAMES_LISTED ? `${names.length - first.length} others` : names.at(-1);
   return [first.join(', '), last].filter(Boolean).join(' and ');

@@ -1,5 +1,5 @@
 import { getOrCreate } from '../collections';
-import { datesOf, nextDates } from '../repeats/engine';
+import { datesOf, lastDateBefore, nextDates } from '../repeats/engine';
 import type { Repeat } from '../repeats/repeat';
 import type { Reader } from '../sync/source';
 import { addDays, type Days, daysBetween } from '../time/days';
@@ -16,6 +16,9 @@ export interface Occurrence extends EventDetails {
   /** How it was cancelled, and from which occurrence. */
   cancelled?: { scope: Scope; occurrence: string };
 }
+
+/** Of a cancelled series, only the occurrence at which that was done is listed, so that it can be undone. */
+export const isListed = ({ key, cancelled }: Occurrence): boolean => (cancelled?.occurrence ?? key) === key;
 
 /** The occurrences that share one time and repeat. Each one's key is its date less `shift` days. */
 export interface Stretch {
@@ -90,6 +93,33 @@ export class Series {
       ...datesOf(repeat, first, { from: earliest, to: addDays(day, ZONE_MARGIN_DAYS) }),
       ...nextDates(repeat, first, addDays(day, ZONE_MARGIN_DAYS + 1), 1 + this.changesFrom(earliest)),
     ]);
+  }
+
+  /** The listed occurrence that was planned just before (-1) or just after (1) this date. */
+  beside(key: string, direction: -1 | 1): Occurrence | undefined {
+    const keys = this.stretches.flatMap((stretch) => {
+      const { endKey = key, shift } = stretch;
+      return keysOf(stretch, (repeat, first) =>
+        direction > 0
+          ? nextDates(repeat, first, addDays(key, shift + 1))
+          : lastDateBefore(repeat, first, addDays(endKey < key ? endKey : key, shift)),
+      );
+    });
+    const { cancelled, cancelledOn, firstOccurrence } = this.event.data;
+    const cancellations = this.changes.flatMap(({ data }) => (data.cancelled ? data.occurrence : []));
+    return [...keys, ...cancellations, ...(cancelled ? [cancelledOn ?? firstOccurrence] : [])]
+      .filter((other) => daysBetween(key, other) * direction > 0)
+      .sort((a, b) => daysBetween(b, a) * direction)
+      .flatMap((other) => this.at(other) ?? [])
+      .find(isListed);
+  }
+
+  /** The listed occurrence that was planned closest to this date. */
+  nearest(key: string): Occurrence | undefined {
+    const distance = (other: Occurrence): number => Math.abs(daysBetween(key, other.key));
+    return [this.beside(addDays(key, -1), 1) ?? [], this.beside(key, -1) ?? []]
+      .flat()
+      .sort((a, b) => distance(a) - distance(b))[0];
   }
 
   private changesFrom(date: string): number {

@@ -8,7 +8,16 @@ import { homeOf } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { HOUR } from '../time/durations';
 import { inGroupCalendar, mayChangeEvent, OfOccurrence } from './access';
-import { type Gathering, type Guest, guestsOf, idsOf, isGoing, speakersFor, turnOf } from './guests';
+import {
+  answersOf,
+  type Gathering,
+  type Guest,
+  guestsOf,
+  idsOf,
+  isGoing,
+  speakersFor,
+  turnOf,
+} from './guests';
 import { Answer, Event, eventOf, MAX_PLUS_ONES, Rsvp, rsvpId } from './rows';
 import { Series } from './Series';
 
@@ -50,7 +59,7 @@ export const answerEvent = defineCommand({
         parent: eventId,
         data: { occurrence: occurrence.key, personId, answer, plusOnes, turn },
       });
-    else if (own?.rsvp) tx.remove(Rsvp, own.rsvp);
+    else for (const rsvp of answersOf(tx, gathering, personId)) tx.remove(Rsvp, rsvp);
 
     const waiting = idsOf(guestsOf(tx, gathering).filter(({ isWaiting }) => isWaiting));
     // A plus-one never takes the seat of someone who has one.

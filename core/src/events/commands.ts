@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { type ActivityType, recordActivity } from '../activity/rows';
 import { eraseChat } from '../chat/chatCommands';
+import { DatePoll, datePollOf } from '../datePolls/rows';
 import { currentId } from '../groups/rows';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
@@ -95,6 +96,9 @@ export const deleteEvent = defineCommand({
     if (!event) return 'not_found';
     if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
     eraseChat(tx, { groupId, chatId: eventId }, eventId);
+    // An event that was made from a poll has the poll's id.
+    const poll = datePollOf(tx, groupId, eventId);
+    if (poll) tx.remove(DatePoll, poll);
     tx.remove(Event, event);
   },
 });

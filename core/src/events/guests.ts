@@ -30,6 +30,19 @@ export const headCount = (guests: readonly Guest[]): number =>
 
 export const turnOf = ({ rsvp }: Pick<Guest, 'rsvp'>): number => rsvp?.data.turn ?? rsvp?.born ?? 0;
 
+/** A person's own answer, and then those given for a child or placeholder that they have claimed. */
+export function answersOf(
+  reader: Reader,
+  { event, occurrence }: Gathering,
+  personId: PersonId,
+  members = reader.list(Member, event.space),
+): RsvpRow[] {
+  const formerIds = members.flatMap(({ data }) => (data.sameAs === personId ? data.personId : []));
+  return [personId, ...formerIds].flatMap(
+    (id) => reader.get(Rsvp, event.space, rsvpId(event.id, occurrence.key, id)) ?? [],
+  );
+}
+
 /**
  * Everyone in the group, in the order going, waiting, maybe, no, unanswered. Seats are not stored: they go
  * in the order of saying "going", so one that comes free, however it does, is the next person's at once.
@@ -42,10 +55,7 @@ export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Gues
   const guests = members
     .filter(isPresent)
     .map(({ data: { personId } }): Guest => {
-      const formerIds = claimed.flatMap(({ data }) => (data.sameAs === personId ? data.personId : []));
-      const [rsvp] = [personId, ...formerIds].flatMap(
-        (id) => reader.get(Rsvp, event.space, rsvpId(event.id, occurrence.key, id)) ?? [],
-      );
+      const [rsvp] = answersOf(reader, { event, occurrence }, personId, claimed);
       const plusOnes = occurrence.allowsPlusOnes ? (rsvp?.data.plusOnes ?? 0) : 0;
       const person = personIn(reader, homeOf(event.space), personId);
       return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, rsvp };

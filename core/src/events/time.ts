@@ -13,7 +13,7 @@ const Moment = z.union([LocalTime, PlainDate], 'Pick a date and a time.');
  */
 export const EventTime = z
   .object({ start: Moment, end: Moment.nullable(), zone: Zone, repeat: Repeat.optional() })
-  .refine(({ start, end }) => end === null || (end > start && end.length === start.length), {
+  .refine(endsAfterStart, {
     path: ['end'],
     error: 'The end must be after the start.',
   })
@@ -27,7 +27,14 @@ export const EventTime = z
   });
 export type EventTime = z.infer<typeof EventTime>;
 
-export const isAllDay = ({ start }: EventTime): boolean => !start.includes('T');
+export const isAllDay = ({ start }: { start: string }): boolean => !start.includes('T');
+
+function endsAfterStart({ start, end }: { start: string; end: string | null }): boolean {
+  return end === null || (end.length === start.length && (isAllDay({ start }) ? end >= start : end > start));
+}
+
+/** An hour before, or for whole days on the morning of the day before. */
+export const defaultReminders = (time: EventTime): number[] => [isAllDay(time) ? 24 * 60 : 60];
 
 export function movedBy(time: EventTime, days: number): EventTime {
   return days === 0

@@ -7,12 +7,11 @@ import { HOUR } from '../time/durations';
 import { dateOf } from '../time/localTime';
 import { type Gathering, guestsOf } from './guests';
 import { type Answer, Event, eventOf, type EventRow } from './rows';
-import { type Occurrence, Series } from './Series';
+import { isListed, type Occurrence, Series } from './Series';
 import { type When, whenIn } from './time';
 
-/** How long an event without an end counts as still going on, and as keeping a person busy. */
+/** How long an event without an end counts as still going on. */
 const OPEN_ENDED_MS = 3 * HOUR;
-const OPEN_ENDED_BUSY_MS = HOUR;
 
 /** One occurrence, as someone in one zone sees it. */
 export interface Plan extends Gathering {
@@ -31,9 +30,6 @@ const eventsIn = (reader: Reader, homes: readonly string[]): EventRow[] =>
   homes.flatMap((home) => reader.list(Event, mainSpace(home)));
 
 const earliestFirst = (plans: Plan[]): Plan[] => plans.sort((a, b) => a.when.startsAt - b.when.startsAt);
-
-/** Of a cancelled series, only the occurrence at which that was done is listed, so that it can be undone. */
-const isListed = ({ key, cancelled }: Occurrence): boolean => (cancelled?.occurrence ?? key) === key;
 
 /** The occurrences in these groups' or people's calendars that touch these days. Earliest first. */
 export function plansOn(reader: Reader, homes: readonly string[], days: Days, zone: string): Plan[] {
@@ -62,15 +58,19 @@ export function upcomingPlans(reader: Reader, homes: readonly string[], now: num
   return earliestFirst(eventsIn(reader, homes).flatMap((event) => nextPlan(reader, event, now, zone) ?? []));
 }
 
-/** One occurrence of each event: its next, or else its first. Earliest first. */
+/** The occurrence that is on or next. Without one, the nearest to today. */
+export function nearestPlan(reader: Reader, event: EventRow, now: number, zone: string): Plan | undefined {
+  const next = nextPlan(reader, event, now, zone);
+  const occurrence = next
+    ? undefined
+    : new Series(reader, event).nearest(dateOf(new Date(now).toISOString()));
+  return occurrence ? planFor(reader, event, occurrence, zone) : next;
+}
+
+/** The `nearestPlan` of each event, earliest first. */
 export function nearestPlans(reader: Reader, homes: readonly string[], now: number, zone: string): Plan[] {
-  const firstOf = (event: EventRow): Plan[] =>
-    new Series(reader, event)
-      .ahead(dateOf(event.data.time.start))
-      .slice(0, 1)
-      .map((each) => planFor(reader, event, each, zone));
   return earliestFirst(
-    eventsIn(reader, homes).flatMap((event) => nextPlan(reader, event, now, zone) ?? firstOf(event)),
+    eventsIn(reader, homes).flatMap((event) => nearestPlan(reader, event, now, zone) ?? []),
   );
 }
 
@@ -89,10 +89,4 @@ export function myAnswer(reader: Reader, plan: Plan, me: PersonId): Answer | nul
   return plan.group
     ? (guestsOf(reader, plan).find(({ person }) => person.id === me)?.answer ?? null)
     : 'going';
-}
-
-/** Whole days clash with nothing: a holiday leaves room for a dinner. */
-export function clash(a: When, b: When): boolean {
-  const endOf = ({ startsAt, endsAt }: When): number => endsAt ?? startsAt + OPEN_ENDED_BUSY_MS;
-  return !a.isAllDay && !b.isAllDay && a.startsAt < endOf(b) && b.startsAt < endOf(a);
 }

@@ -35,3 +35,9 @@ export function nextDates(repeat: Repeat, first: string, from: string, count = 1
   }
   return dates;
 }
+
+/** Its last date before `day`, if it has one. */
+export function lastDateBefore(repeat: Repeat, first: string, day: string): string[] {
+  const last = day > first && onPlainDates(repeat, first).previous(new Date(day));
+  return last ? [dateAt(last)] : [];
+}

@@ -19,14 +19,14 @@ import { startingWords } from './startingWords';
 import { cardOf } from './usePlans';
 
 export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
-  const { groupId } = route.params;
+  const { groupId = '' } = route.params ?? {};
   const client = useClient();
   const go = useGo();
   const save = useSave();
   const { now, zone } = useDates();
   const [eventId] = useState(() => client.newId());
   const [group] = useGroupsWith('calendar', groupId);
-  const { words, finish } = useCardOrigin(route.params);
+  const { words, finish } = useCardOrigin({ ...route.params, groupId });
 
   function leave({ time }: EventDetails): void {
     const saved = { groupId, eventId, occurrence: dateOf(time.start) };

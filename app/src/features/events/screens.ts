@@ -5,13 +5,14 @@ import { EventScreen } from './EventScreen';
 import { NewEventScreen } from './NewEventScreen';
 
 export type EventRoutes = {
-  NewEvent: InGroup;
+  /** For a personal event, `groupId` is my own id. `start` is a plain date or a local time. */
+  NewEvent: (Partial<InGroup> & { start?: string }) | undefined;
   EditEvent: InGroup & { eventId: string };
   Event: InGroup & { eventId: string; occurrence: string };
 };
 
 export const eventScreens: Screens<keyof EventRoutes> = {
-  NewEvent: { path: 'groups/:groupId/events/new', title: 'New event', Screen: NewEventScreen },
+  NewEvent: { path: 'groups/:groupId?/events/new', title: 'New event', Screen: NewEventScreen },
   EditEvent: { path: 'groups/:groupId/events/:eventId/edit', title: 'Edit event', Screen: EditEventScreen },
   Event: { path: 'groups/:groupId/events/:eventId/:occurrence', title: 'Event', Screen: EventScreen },
 };

@@ -1,19 +1,25 @@
 import { useGo } from '../../navigation/useGo';
 import { useDialog } from '../../ui/dialogs';
-import { PURPOSES } from '../groups/emblems';
-import { useGroupsWith } from '../groups/useGroups';
+import { useCalendars } from './useCalendars';
 
-/** Opens the editor, asking first for the group if that is open. Undefined if none has a calendar. */
-export function useNewEvent(groupId?: string): (() => void) | undefined {
+/**
+ * Opens the editor, asking first whom it is for if that is open. `start` is a plain date or a local time.
+ * Undefined while there is no calendar.
+ */
+export function useNewEvent(groupId?: string): ((start?: string) => void) | undefined {
   const go = useGo();
   const show = useDialog();
-  const actions = useGroupsWith('calendar', groupId).map(({ id, data }) => ({
-    key: id,
-    label: data.name,
-    icon: PURPOSES[data.purpose].icon,
-    onPress: () => go.to('NewEvent', { groupId: id }),
-  }));
-  return actions.length > 1
-    ? () => show({ type: 'menu', title: 'For which group?', actions })
-    : actions[0]?.onPress;
+  const calendars = useCalendars(groupId);
+  if (calendars.length === 0) return undefined;
+  return (start) => {
+    const actions = calendars.map(({ id, name, emblem }) => ({
+      key: id,
+      label: name,
+      icon: emblem.icon,
+      onPress: () => go.to('NewEvent', { groupId: id, ...(start && { start }) }),
+    }));
+    // With one group there is no need to ask: the editor shows it, and "Just me" is one tap from there.
+    if (actions.length > 2) show({ type: 'menu', title: 'Who is it for?', actions });
+    else actions[0]?.onPress();
+  };
 }

@@ -2,7 +2,7 @@ import type { CardRef } from '@friends/core/chat/rows';
 import { answerEvent } from '@friends/core/events/answers';
 import { type Answer, Event } from '@friends/core/events/rows';
 import { type Plan, upcomingPlans } from '@friends/core/events/views';
-import { type Guest, guestsOf } from '@friends/core/events/guests';
+import { type Guest, guestsOf, isGoing } from '@friends/core/events/guests';
 import type { Person } from '@friends/core/people/person';
 import type { Routes } from '../../navigation/routes';
 import { useSession } from '../../session/contexts';
@@ -49,7 +49,9 @@ export function useUpcomingPlans(groupId?: string): Plan[] {
 
 interface Rsvp {
   guests: Guest[];
+  /** Those who have a place. */
   going: Person[];
+  me: Guest | undefined;
   myAnswer: Answer | null;
   answer: (answer: Answer) => void;
 }
@@ -58,10 +60,12 @@ export function useRsvp(plan: Plan): Rsvp {
   const { personId } = useSession();
   const run = useRun();
   const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
+  const me = guests.find(({ person }) => person.id === personId);
   return {
     guests,
-    going: guests.filter(({ answer }) => answer === 'going').map(({ person }) => person),
-    myAnswer: guests.find(({ person }) => person.id === personId)?.answer ?? null,
+    me,
+    going: guests.filter(isGoing).map(({ person }) => person),
+    myAnswer: plan.group ? (me?.answer ?? null) : 'going',
     answer: (answer) => run(answerEvent, { ...refOf(plan), answer }),
   };
 }

@@ -18,6 +18,9 @@ import { ThisDevice } from './ThisDevice';
 const KIND_DETAILS: Partial<Record<AlertKind, string>> = {
   mentions: 'Also in chats that you have muted',
   events: 'Planned, moved or cancelled',
+  reminders: 'Before an event, unless you said no',
+  birthdays: 'On the morning of a friend’s birthday',
+  friends: 'Requests, and when yours is accepted',
   joinRequests: 'Where you are an admin',
   group: 'Such as new members and new chats',
 };

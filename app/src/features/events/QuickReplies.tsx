@@ -1,0 +1,57 @@
+import { deleteMessage } from '@friends/core/chat/commands';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
+import { answerEvent } from '@friends/core/events/answers';
+import { QUICK_REPLIES, QuickReply, sendQuickReply } from '@friends/core/events/eventChat';
+import { isOver, type Plan } from '@friends/core/events/views';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useClient } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useRun } from '../../session/useRun';
+import { Chip } from '../../ui/Chip';
+import { size, space } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { useChatPlan } from './useEventChat';
+import { refOf, useRsvp } from './usePlans';
+
+/** Nothing unless the chat is that of an event which is on or still to come. */
+export function QuickReplies({ chat }: { chat: ChatRef }): ReactNode {
+  const { now } = useDates();
+  const plan = useChatPlan(chat);
+  return plan && !plan.occurrence.cancelled && !isOver(plan.when, now) ? <Replies plan={plan} /> : null;
+}
+
+function Replies({ plan }: { plan: Plan }): ReactNode {
+  const client = useClient();
+  const run = useRun();
+  const { me } = useRsvp(plan);
+  const ref = refOf(plan);
+
+  function send(reply: QuickReply): void {
+    const messageId = client.newId();
+    if (!run(sendQuickReply, { ...ref, messageId, reply }) || reply !== 'cantMakeIt') return;
+    showToast('Your answer is now No', () => {
+      run(deleteMessage, { groupId: ref.groupId, messageId });
+      run(answerEvent, { ...ref, answer: me?.answer ?? null, plusOnes: me?.plusOnes });
+    });
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.replies}
+    >
+      {QuickReply.options.map((reply) => (
+        <Chip key={reply} label={QUICK_REPLIES[reply]} onPress={() => send(reply)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  replies: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+});
