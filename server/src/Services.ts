@@ -6,6 +6,7 @@ import type { Kysely } from 'kysely';
 import type { Tables } from './database/tables';
 import type { MediaStore } from './files/MediaStore';
 import type { Notifier } from './notifications/Notifier';
+import type { Operator } from './reports/Operator';
 import type { Settings } from './settings';
 import type { CodeSender } from './signIn/CodeSender';
 import type { Devices } from './signIn/devices';
@@ -18,6 +19,7 @@ export interface Ports {
   codeSender: CodeSender;
   mediaStore: MediaStore;
   notifier: Notifier;
+  operator: Operator;
   /** Standard output unless given. */
   logStream?: Writable;
 }

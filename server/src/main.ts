@@ -5,6 +5,7 @@ import { createServer } from './createServer';
 import { createMediaStore } from './files/createMediaStore';
 import { serveWebApp } from './http/webApp';
 import { createNotifier } from './notifications/createNotifier';
+import { operatorByMail } from './reports/Operator';
 import { readSettings } from './settings';
 import { createCodeSender } from './signIn/createCodeSender';
 import { startupAdvice } from './startupAdvice';
@@ -22,6 +23,7 @@ async function run(): Promise<void> {
     codeSender,
     mediaStore: createMediaStore(settings),
     notifier: createNotifier(settings),
+    operator: operatorByMail(settings),
   });
   await serveWebApp(server.http, settings.webRoot);
   const address = await server.listen();

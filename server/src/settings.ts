@@ -57,6 +57,10 @@ const Mail = z
     SMTP_USER: z.string().optional(),
     SMTP_PASSWORD: z.string().optional(),
     SMTP_FROM: z.string('the address that codes come from, such as friends@example.org').includes('@'),
+    OPERATOR_EMAIL: z
+      .string('the address that hears of reports, such as you@example.org')
+      .includes('@')
+      .optional(),
   })
   .refine((env) => !env.SMTP_USER || env.SMTP_PASSWORD, {
     path: ['SMTP_PASSWORD'],
@@ -73,6 +77,7 @@ const Mail = z
     user: env.SMTP_USER,
     password: env.SMTP_PASSWORD,
     from: env.SMTP_FROM,
+    operator: env.OPERATOR_EMAIL ?? env.SMTP_FROM,
   }));
 
 const Sms = z

@@ -1,3 +1,4 @@
+import { isPairHome } from '@friends/core/homes';
 import {
   getStateFromPath,
   type LinkingOptions,
@@ -11,15 +12,32 @@ type LinkedRoute = PartialRoute<Route<string>>;
 
 const tabs = (name: TabName): LinkedRoute => ({ name: 'Tabs', state: { routes: [{ name }] } });
 
+/** For the screens that are not a group's, the one that each is opened from. */
+const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
+  Chat: 'Chats',
+  Settings: 'You',
+  EditProfile: 'You',
+  Children: 'You',
+  Friends: 'You',
+  AddFriend: 'Friends',
+  Blocked: 'Friends',
+  Person: 'Friends',
+  Notifications: 'Settings',
+  Account: 'Settings',
+  ChangeAddress: 'Account',
+  RemoveAddress: 'Account',
+  DeleteAccount: 'Account',
+};
+
 /** What lies under a screen that was opened by its address, for the back arrow to lead to. */
 function screensUnder({ name, params }: LinkedRoute): LinkedRoute[] {
   if (name === 'Tabs') return [];
-  if (name === 'Chat') return [tabs('Chats')];
-  if (name === 'Settings') return [tabs('You')];
-  if (name === 'Notifications') return [tabs('You'), { name: 'Settings' }];
-  if (name !== 'Group' && params && 'groupId' in params)
-    return [tabs('Home'), { name: 'Group', params: { groupId: params.groupId } }];
-  return [tabs('Home')];
+  const opener = OPENED_FROM[name];
+  if (opener === 'You' || opener === 'Chats') return [tabs(opener)];
+  if (opener) return [...screensUnder({ name: opener }), { name: opener }];
+  if (name === 'Group' || !params || !('groupId' in params)) return [tabs('Home')];
+  const groupId = String(params.groupId);
+  return isPairHome(groupId) ? [tabs('Chats')] : [tabs('Home'), { name: 'Group', params: { groupId } }];
 }
 
 export const addresses: Omit<LinkingOptions<Routes>, 'prefixes'> = {

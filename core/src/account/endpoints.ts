@@ -71,8 +71,10 @@ export const signOutOthersEndpoint = defineEndpoint(
   z.object({ deviceId: Uuid.optional() }),
 ).answers<null>();
 
-/** Counts against the limit, so that a refusal can be shown before a download starts. */
-export const prepareExportEndpoint = defineEndpoint('/api/account/prepare-export', z.object({})).answers<{
-  path: string;
-  fileName: string;
-}>();
+/** A GET that gives a zip of all that is the caller's. */
+export const DOWNLOAD_PATH = '/api/account/download';
+export const DOWNLOAD_NAME = 'My Friend Group Social data.zip';
+export const DOWNLOADS_PER_HOUR = 3;
+
+/** Asked first, because a browser tells a page nothing of a download that is refused. */
+export const mayDownloadEndpoint = defineEndpoint('/api/account/may-download', z.object({})).answers<null>();

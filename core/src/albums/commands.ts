@@ -24,7 +24,7 @@ function albumMembers(input: AlbumRef, tx: Transaction): Refusal | undefined {
 
 const inAlbums = { tool: 'photos', homes: groupHome, allow: albumMembers };
 
-function recount(tx: Transaction, { groupId, albumId }: AlbumRef, change: number): void {
+export function recount(tx: Transaction, { groupId, albumId }: AlbumRef, change: number): void {
   const count = itemCount(tx, { groupId, albumId }) + change;
   if (count > 0) tx.put(AlbumTally, mainSpace(groupId), { id: albumId, parent: albumId, data: { count } });
   else tx.removeAll(AlbumTally, mainSpace(groupId), albumId);

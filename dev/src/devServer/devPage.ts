@@ -1,7 +1,11 @@
 import type { Alert } from '@friends/core/notifications/alert';
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
+import type { Tables } from '@friends/server/database/tables';
+import { Reports } from '@friends/server/reports/Reports';
+import { reportInFull } from '@friends/server/reports/wordReport';
 import escape from 'escape-html';
 import type { FastifyInstance } from 'fastify';
+import { Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import type { AlertInbox } from '../alertInbox';
 import type { CodeInbox, SentCode } from '../codeInbox';
@@ -11,10 +15,27 @@ const ALERTS_LISTED = 50;
 
 type SentAlert = Alert & { to: string };
 
-export function serveDevPage(http: FastifyInstance, inbox: CodeInbox, alerts: AlertInbox, pool: Pool): void {
-  async function latestAlerts(): Promise<SentAlert[]> {
+export function serveDevPage(
+  http: FastifyInstance,
+  inbox: CodeInbox,
+  alerts: AlertInbox,
+  pool: Pool,
+  secret: string,
+): void {
+  const reports = new Reports(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), secret);
+
+  async function readAddresses(): Promise<Map<string, string>> {
     const { rows } = await pool.query('select person, coalesce(email, phone) as address from accounts');
-    const addresses = new Map<string, string>(rows.map(({ person, address }) => [person, address]));
+    return new Map(rows.map(({ person, address }) => [person, address]));
+  }
+
+  async function openReports(): Promise<string[]> {
+    const addresses = await readAddresses();
+    return (await reports.list()).map((report) => reportInFull(report, addresses));
+  }
+
+  async function latestAlerts(): Promise<SentAlert[]> {
+    const addresses = await readAddresses();
     return alerts.sent
       .slice(-ALERTS_LISTED)
       .reverse()
@@ -22,13 +43,13 @@ export function serveDevPage(http: FastifyInstance, inbox: CodeInbox, alerts: Al
   }
 
   http.get('/dev', async (_request, reply) =>
-    reply.type('text/html; charset=utf-8').send(page(inbox.codes, await latestAlerts())),
+    reply.type('text/html; charset=utf-8').send(page(inbox.codes, await latestAlerts(), await openReports())),
   );
   http.get('/dev/codes', () => inbox.codes);
   http.get('/dev/alerts', latestAlerts);
 }
 
-function page(codes: SentCode[], alerts: SentAlert[]): string {
+function page(codes: SentCode[], alerts: SentAlert[], reports: string[]): string {
   const buttons = demoPeople.map(
     ({ name, email }) => `<button value="${escape(email)}">${escape(name)}</button>`,
   );
@@ -54,6 +75,8 @@ function page(codes: SentCode[], alerts: SentAlert[]): string {
   ${rows.length > 0 ? `<table>${rows.join('')}</table>` : '<p>None yet. Ask for one in the app, then reload this page.</p>'}
   <h2>Notifications sent</h2>
   ${alertRows.length > 0 ? `<table>${alertRows.join('')}</table>` : '<p>None yet. Turn them on in one person’s Settings, write to them as another, then reload this page.</p>'}
+  <h2>Reports</h2>
+  ${reports.map((report) => `<pre>${escape(report)}</pre>`).join('') || '<p>None yet. Report a person, message or photo, then reload this page.</p>'}
 </main>
 <script type="module">${SCRIPT}</script>`;
 }
@@ -66,6 +89,7 @@ const STYLE = `
   button { height: 48px; margin: 4px 4px 4px 0; padding: 0 24px; border: 0; border-radius: 24px; cursor: pointer;
     font: 600 1rem system-ui; background: light-dark(#c93c17, #ff8660); color: light-dark(#fff, #25100a) }
   td { padding: 6px 24px 6px 0; overflow-wrap: anywhere; vertical-align: top }
+  pre { white-space: pre-wrap; overflow-wrap: anywhere; font-size: 0.85rem }
   td:first-child { min-width: 11rem }
 `;
 

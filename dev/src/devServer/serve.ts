@@ -28,8 +28,9 @@ async function serve(metroHost: string): Promise<Listening> {
   await createDatabaseIfMissing(settings.databaseUrl);
 
   let isSeeding = true;
-  const inbox = createCodeInbox(({ to, code }) => {
-    if (!isSeeding) console.log(`Sign-in code for ${to}: ${code}`);
+  const inbox = createCodeInbox(({ to, code, purpose }) => {
+    if (!isSeeding)
+      console.log(`${purpose === 'signIn' ? 'Sign-in' : 'Confirmation'} code for ${to}: ${code}`);
   });
   const alerts = createAlertInbox();
   const mediaStore = createMediaStore(settings);
@@ -38,9 +39,10 @@ async function serve(metroHost: string): Promise<Listening> {
     codeSender: inbox,
     mediaStore,
     notifier: alerts,
+    operator: { tell: async ({ subject }) => console.log(`${subject}: read it on /dev`) },
   });
   alerts.deliverThrough(server.sockets);
-  serveDevPage(server.http, inbox, alerts, server.pool);
+  serveDevPage(server.http, inbox, alerts, server.pool, settings.secret);
   await proxyToMetro(server.http, metroHost);
   const origin = await server.listen();
 

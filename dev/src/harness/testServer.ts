@@ -9,6 +9,7 @@ import { createMediaStore } from '@friends/server/files/createMediaStore';
 import type { MediaStore } from '@friends/server/files/MediaStore';
 import { serveWebApp } from '@friends/server/http/webApp';
 import type { Notifier } from '@friends/server/notifications/Notifier';
+import type { Operator } from '@friends/server/reports/Operator';
 import { readSettings } from '@friends/server/settings';
 import type { CodeSender } from '@friends/server/signIn/CodeSender';
 import type { Pool } from 'pg';
@@ -24,6 +25,7 @@ export interface TestServerOptions {
   codeSender?: CodeSender;
   mediaStore?: MediaStore;
   notifier?: Notifier;
+  operator?: Operator;
   webRoot?: string;
   model?: Model;
 }
@@ -47,7 +49,7 @@ export interface TestServer {
 
 /** The real server on a free loopback port and a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { env, clock = systemClock, webRoot, model } = options;
+  const { env, clock = systemClock, operator = { tell: async () => {} }, webRoot, model } = options;
   const databaseUrl = env?.DATABASE_URL ?? (await createScratchDatabase());
   const mediaDirectory = join(tmpdir(), databaseName(databaseUrl));
   const settings = readSettings({
@@ -74,7 +76,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   let origin = '';
 
   async function start(): Promise<void> {
-    server = await createServer(settings, { clock, codeSender, mediaStore, notifier, logStream }, model);
+    server = await createServer(
+      settings,
+      { clock, codeSender, mediaStore, notifier, operator, logStream },
+      model,
+    );
     alerts.deliverThrough(server.sockets);
     if (webRoot) await serveWebApp(server.http, webRoot);
     origin = await server.listen();

@@ -1,5 +1,7 @@
 import type { Duties, Services } from '../Services';
 import { createConfirmations } from './confirmations';
+import { startDeletion } from './deletion';
+import { serveDownload } from './download/serveDownload';
 import { serveAddresses } from './serveAddresses';
 import { serveDevices } from './serveDevices';
 
@@ -7,5 +9,6 @@ export function startAccount(services: Services): Duties {
   const confirmations = createConfirmations(services);
   serveAddresses(services, confirmations);
   serveDevices(services);
-  return {};
+  serveDownload(services);
+  return startDeletion(services, confirmations);
 }

@@ -31,3 +31,17 @@ export function savedAs(name: string | undefined): string {
   // Node would send a Latin-1 letter in the plain name as bytes that browsers read in different ways.
   return contentDisposition(stem + extension, { fallback: stem.replace(/[^ -~]/gu, '_') + extension });
 }
+
+/** Numbers names that a file system would take for the same. */
+export function uniqueNames(): (name: string) => string {
+  const lastNumbers = new Map<string, number>();
+  const keyOf = (name: string): string => name.normalize().toLowerCase();
+  return (given) => {
+    const { stem, extension } = safeName(given);
+    let name = stem + extension;
+    let number = lastNumbers.get(keyOf(name)) ?? 1;
+    while (lastNumbers.has(keyOf(name))) name = `${stem} (${++number})${extension}`;
+    lastNumbers.set(keyOf(name), 1).set(keyOf(stem + extension), number);
+    return name;
+  };
+}

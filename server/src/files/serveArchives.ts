@@ -1,16 +1,14 @@
-import { Readable } from 'node:stream';
-import type { ReadableStream } from 'node:stream/web';
 import { albumThread, albumTitle } from '@friends/core/albums/views';
 import { type PersonId, Uuid } from '@friends/core/ids';
 import type { FileId } from '@friends/core/sync/files';
 import type { Position, Thread } from '@friends/core/sync/row';
-import { makeZip } from 'client-zip';
 import { z } from 'zod';
 import { ApiFailure } from '../http/ApiFailure';
 import type { Services } from '../Services';
 import { readRows } from '../sync/readRows';
 import { prepared } from '../sync/sql';
-import { INERT, safeName, savedAs } from './downloadHeaders';
+import { uniqueNames } from './downloadHeaders';
+import { sendZip, type ZipEntry, ZIP_ROUTE } from './sendZip';
 
 const Album = z.object({ groupId: Uuid, albumId: Uuid });
 /** A zip can't say that a file is older. */
@@ -20,12 +18,6 @@ interface Item extends Position {
   /** Null unless it is ready. */
   fileId: FileId | null;
   name: string;
-}
-
-interface Entry {
-  name: string;
-  lastModified: Date;
-  input: AsyncIterable<Uint8Array>;
 }
 
 const selectFloor = prepared<{ floor: number | null }>(
@@ -43,7 +35,7 @@ const selectItems = prepared<Item>(
    order by sort, id limit 100`,
 );
 
-/** Streams an album's originals as a zip, with one file open at a time. */
+/** Streams an album's originals as a zip. */
 export function serveArchives({ http, devices, engine, mediaStore }: Services): void {
   async function floorOf({ space }: Thread, personId: PersonId): Promise<number> {
     const [reader] = await selectFloor(engine.pool, space, personId);
@@ -68,56 +60,23 @@ export function serveArchives({ http, devices, engine, mediaStore }: Services): 
     }
   }
 
-  http.get(
-    '/api/albums/:groupId/:albumId/archive',
-    { compress: false, exposeHeadRoute: false },
-    async (request, reply) => {
-      const { personId } = await devices.authenticate(request);
-      const album = Album.safeParse(request.params).data;
-      if (!album) throw new ApiFailure('not_found');
-      const thread = albumThread(album);
-      await floorOf(thread, personId);
-      const title = await readRows(engine, (reader) => albumTitle(reader, album));
-      if (!title) throw new ApiFailure('not_found');
+  async function* entriesOf(thread: Thread, personId: PersonId): AsyncGenerator<ZipEntry> {
+    const nameFor = uniqueNames();
+    for await (const { fileId, name, sort } of itemsOf(thread, personId)) {
+      if (!fileId) continue;
+      const lastModified = new Date(Math.max(sort, EARLIEST_ZIP_TIME));
+      yield { name: nameFor(name), lastModified, input: await mediaStore.read(fileId, 'original') };
+    }
+  }
 
-      let open: Readable | undefined;
-      async function* entries(): AsyncGenerator<Entry> {
-        const nameFor = uniqueNames();
-        for await (const { fileId, name, sort } of itemsOf(thread, personId)) {
-          if (!fileId) continue;
-          open = await mediaStore.read(fileId, 'original');
-          if (zip.destroyed) return void open.destroy();
-          yield {
-            name: nameFor(name),
-            lastModified: new Date(Math.max(sort, EARLIEST_ZIP_TIME)),
-            input: open,
-          };
-        }
-      }
-      const zip: Readable = Readable.fromWeb(makeZip(entries()) as ReadableStream).on('close', () =>
-        open?.destroy(),
-      );
-      return reply
-        .headers({
-          ...INERT,
-          'content-type': 'application/zip',
-          'content-disposition': savedAs(`${title}.zip`),
-        })
-        .send(zip);
-    },
-  );
-}
-
-/** Numbers names that a file system would take for the same. */
-function uniqueNames(): (name: string) => string {
-  const lastNumbers = new Map<string, number>();
-  const keyOf = (name: string): string => name.normalize().toLowerCase();
-  return (given) => {
-    const { stem, extension } = safeName(given);
-    let name = stem + extension;
-    let number = lastNumbers.get(keyOf(name)) ?? 1;
-    while (lastNumbers.has(keyOf(name))) name = `${stem} (${++number})${extension}`;
-    lastNumbers.set(keyOf(name), 1).set(keyOf(stem + extension), number);
-    return name;
-  };
+  http.get('/api/albums/:groupId/:albumId/archive', ZIP_ROUTE, async (request, reply) => {
+    const { personId } = await devices.authenticate(request);
+    const album = Album.safeParse(request.params).data;
+    if (!album) throw new ApiFailure('not_found');
+    const thread = albumThread(album);
+    await floorOf(thread, personId);
+    const title = await readRows(engine, (reader) => albumTitle(reader, album));
+    if (!title) throw new ApiFailure('not_found');
+    return sendZip(reply, `${title}.zip`, entriesOf(thread, personId));
+  });
 }

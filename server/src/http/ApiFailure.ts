@@ -8,6 +8,7 @@ const STATUSES: Partial<Record<ApiError, number>> = {
   phone_not_supported: 400,
   wrong_code: 400,
   signed_out: 401,
+  account_deleted: 401,
   not_allowed: 403,
   not_found: 404,
   file_removed: 410,

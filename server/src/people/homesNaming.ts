@@ -16,3 +16,15 @@ export async function homesNaming(
 ): Promise<string[]> {
   return (await selectHomes(pool, personId, kinds)).map(({ home }) => home);
 }
+
+const selectChildren = prepared<{ home: PersonId }>(
+  'selectChildrenOf',
+  `select home from readers where person = $1 and exists (
+     select from rows where row_key(space, kind, id) = row_key(readers.space, 'child', readers.home::text)
+   )`,
+);
+
+/** The children whose guardian a person is. */
+export async function childrenOf({ pool }: Engine, personId: PersonId): Promise<PersonId[]> {
+  return (await selectChildren(pool, personId)).map(({ home }) => home);
+}

@@ -1,14 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@friends/core/time/durations';
-import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { ApiFailure } from '../http/ApiFailure';
+import { createMailTransport } from '../mailTransport';
 import type { MailSettings } from '../settings';
 import { codeHeadline, codeMessage, type CodePurpose } from './codeMessage';
 import type { CodeSender } from './CodeSender';
-
-/** Someone is waiting, and nodemailer's own limits are minutes. */
-const TIMEOUT = 8 * SECOND;
 
 const TryLater = z.object({ responseCode: z.int().min(400).max(499) });
 // A server that won't relay for us also says 550, with a status other than 5.1.1 to 5.1.3 or with none.
@@ -17,23 +14,12 @@ const NoSuchMailbox = z.object({
   response: z.string().regex(/^5\d\d[ -]5\.1\.[1-3] /),
 });
 
-export function createSmtpSender({ host, port, tls, user, password, from }: MailSettings): CodeSender {
-  const transport = createTransport({
-    host,
-    port,
-    secure: tls === 'implicit',
-    requireTLS: tls === 'starttls',
-    ignoreTLS: tls === 'none',
-    auth: user ? { user, pass: password } : undefined,
-    connectionTimeout: TIMEOUT,
-    greetingTimeout: TIMEOUT,
-    socketTimeout: TIMEOUT,
-  });
+export function createSmtpSender(mail: MailSettings): CodeSender {
+  const transport = createMailTransport(mail);
 
   async function sendOnce(address: string, code: string, purpose: CodePurpose): Promise<void> {
     try {
       await transport.sendMail({
-        from,
         to: { name: '', address },
         subject: codeHeadline(code, purpose),
         text: codeMessage(code, purpose),

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { recount } from '../albums/commands';
+import { AlbumItem } from '../albums/rows';
+import { Child } from '../children/rows';
+import { Group, Member } from '../groups/rows';
+import { anyone, defineCommand } from '../sync/command';
+import { type Attachment, uploaderOf } from '../sync/files';
+import type { Kind, Row, RowRef } from '../sync/row';
+import { homeOf } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { Name, Space } from '../sync/wire';
+
+type Removal = (tx: Transaction, ref: RowRef) => void;
+
+function removal<Data extends object>(
+  kind: Kind<Data>,
+  pictureIn: (data: Data) => Attachment | null | undefined,
+  remove: (tx: Transaction, row: Row<Data>) => void,
+): [string, Removal] {
+  return [
+    kind.name,
+    (tx, { space, id }) => {
+      const row = tx.get(kind, space, id);
+      const picture = row && pictureIn(row.data);
+      if (picture && uploaderOf(picture.id) === tx.actor) remove(tx, row);
+    },
+  ];
+}
+
+/** By kind, the pictures in other homes that go with their uploader's account. A message keeps its files. */
+export const PICTURE_REMOVALS: ReadonlyMap<string, Removal> = new Map([
+  removal(
+    AlbumItem,
+    ({ file }) => file,
+    (tx, item) => {
+      tx.remove(AlbumItem, item);
+      recount(tx, { groupId: homeOf(item.space), albumId: item.parent }, -1);
+    },
+  ),
+  removal(
+    Group,
+    ({ cover }) => cover,
+    (tx, group) => tx.update(Group, group, { cover: null }),
+  ),
+  removal(
+    Child,
+    ({ avatar }) => avatar,
+    (tx, child) => tx.update(Child, child, { avatar: null }),
+  ),
+  removal(
+    Member,
+    ({ avatar }) => avatar,
+    (tx, member) => tx.update(Member, member, { avatar: null }),
+  ),
+]);
+
+export const forgetPicture = defineCommand({
+  name: 'forgetPicture',
+  input: z.object({ space: Space, kind: Name, id: Name }),
+  serverOnly: true,
+  homes: ({ space }) => [homeOf(space)],
+  allow: anyone,
+  run: (ref, tx) => PICTURE_REMOVALS.get(ref.kind)?.(tx, ref),
+});

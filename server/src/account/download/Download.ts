@@ -1,0 +1,120 @@
+import { getOrCreate } from '@friends/core/collections';
+import type { PersonId } from '@friends/core/ids';
+import { Attachment, type FileId, uploaderOf } from '@friends/core/sync/files';
+import { uniqueNames } from '../../files/downloadHeaders';
+import type { ZipEntry } from '../../files/sendZip';
+import { childrenOf, homesNaming } from '../../people/homesNaming';
+import type { Services } from '../../Services';
+import { AUTHORSHIP, type Authorship } from './authorship';
+import { type KnownHome, knownHome } from './homes';
+import { asJson, jsonList } from './json';
+import { READ_ME } from './readMe';
+import { readRows } from '../../sync/readRows';
+import { type KindInSpace, kindsIn, pagesOf } from './storedRows';
+
+const KINDS = AUTHORSHIP.map(({ kind }) => kind.name);
+
+/** All that is one person's, made only as fast as it is read. */
+export class Download {
+  private readonly filePaths = new Map<FileId, string>();
+  private readonly nameFile = uniqueNames();
+  private readonly nameFolder = uniqueNames();
+
+  constructor(
+    private readonly services: Services,
+    private readonly personId: PersonId,
+  ) {}
+
+  async *entries(): AsyncGenerator<ZipEntry> {
+    const { services, personId } = this;
+    yield { name: 'README.txt', input: READ_ME };
+    yield { name: 'account.json', input: asJson(await this.account()) };
+    const children = await childrenOf(services.engine, personId);
+    for (const home of [personId, ...children, ...(await homesNaming(services.engine, personId, 'member'))])
+      yield* this.entriesOf(home);
+    yield* this.files();
+  }
+
+  private async account(): Promise<object> {
+    const { db } = this.services;
+    const account = await db
+      .selectFrom('accounts')
+      .select(['person as id', 'email', 'phone', 'created_at as createdAt'])
+      .where('person', '=', this.personId)
+      .executeTakeFirstOrThrow();
+    const devices = await db
+      .selectFrom('devices')
+      .select(['name', 'created_at as signedInAt', 'last_seen_at as lastSeenAt'])
+      .where('person', '=', this.personId)
+      .execute();
+    return { ...account, devices };
+  }
+
+  private async *entriesOf(home: string): AsyncGenerator<ZipEntry> {
+    const { engine } = this.services;
+    const known = await readRows(engine, (reader) => knownHome(reader, home, this.personId));
+    const folder = known.shelf + this.nameFolder(known.name);
+    const present = await kindsIn(engine, home, KINDS);
+    for (const rule of AUTHORSHIP) {
+      const places = present.filter(({ kind }) => kind === rule.kind.name);
+      const input = await jsonList(this.ownParts(rule, places, known, home === this.personId));
+      if (input) yield { name: `${folder}/${rule.fileName}.json`, input };
+    }
+  }
+
+  private async *ownParts(
+    rule: Authorship,
+    places: KindInSpace[],
+    { selves, parents, stillReads }: KnownHome,
+    isOwnHome: boolean,
+  ): AsyncGenerator<object[]> {
+    const isMe = (personId: string | undefined): boolean => selves.has(personId);
+    for (const place of places) {
+      for await (const page of pagesOf(this.services.engine, place)) {
+        const parts = page.flatMap(({ id, parent: under, data }) => {
+          const parent = parents.get(under);
+          const ownsParent = isMe(parent?.organiserId);
+          const part = data && rule.partOf(data, { isMe, isOwnHome, stillReads, ownsParent });
+          if (!part) return [];
+          return {
+            id,
+            under: under || undefined,
+            in: parent?.title ?? undefined,
+            ...this.withPaths(rule, part),
+          };
+        });
+        if (parts.length > 0) yield parts;
+      }
+    }
+  }
+
+  private withPaths({ kind }: Authorship, part: object): object {
+    const fields: Record<string, unknown> = { ...part };
+    for (const field of kind.files ?? []) {
+      const value = fields[field];
+      if (value)
+        fields[field] = Array.isArray(value) ? value.map((each) => this.include(each)) : this.include(value);
+    }
+    return fields;
+  }
+
+  private include(attachment: unknown): object {
+    const { id, type, name, state } = Attachment.parse(attachment);
+    if (uploaderOf(id) !== this.personId || state !== 'ready') return { type };
+    return { type, name, path: getOrCreate(this.filePaths, id, () => `Files/${this.nameFile(name)}`) };
+  }
+
+  private async *files(): AsyncGenerator<ZipEntry> {
+    const { db, mediaStore } = this.services;
+    for (const [id, name] of this.filePaths) {
+      // It may have been deleted since its row was read.
+      const file = await db
+        .selectFrom('files')
+        .select(['state', 'touched_at'])
+        .where('id', '=', id)
+        .executeTakeFirst();
+      if (file?.state === 'ready')
+        yield { name, lastModified: file.touched_at, input: await mediaStore.read(id, 'original') };
+    }
+  }
+}

@@ -1,0 +1,100 @@
+import { Activity } from '@friends/core/activity/rows';
+import { AlbumItem, AlbumLink, AlbumTally } from '@friends/core/albums/rows';
+import { Chat, Message, Mute, Pin, ReadMarker } from '@friends/core/chat/rows';
+import { Child } from '@friends/core/children/rows';
+import { DateMark, DateOffer, DatePoll } from '@friends/core/datePolls/rows';
+import { Event, EventChange, Rsvp } from '@friends/core/events/rows';
+import { Block, Friend, Pair } from '@friends/core/friends/rows';
+import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
+import type { PersonId } from '@friends/core/ids';
+import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
+import { About, Profile, Status } from '@friends/core/people/rows';
+import { Alarm } from '@friends/core/reminders/alarms';
+import { ErasedThread } from '@friends/core/sync/erasedThreads';
+import type { DataOf, Kind } from '@friends/core/sync/row';
+
+/** How the person who downloads stands to a row. */
+export interface Standing {
+  isMe: (personId: PersonId | undefined) => boolean;
+  isOwnHome: boolean;
+  /** False in a group that they have left. */
+  stillReads: boolean;
+  ownsParent: boolean;
+}
+
+export interface Authorship {
+  kind: Kind;
+  fileName: string;
+  /** The part of a row's data that is the person's, if any. */
+  partOf(data: object, standing: Standing): object | false;
+}
+
+function rule<Data extends object>(
+  kind: Kind<Data>,
+  fileName: string,
+  partOf: (data: NoInfer<Data>, standing: Standing) => object | false,
+): Authorship {
+  return { kind, fileName, partOf };
+}
+
+const inOwnHome = (data: object, { isOwnHome }: Standing): object | false => isOwnHome && data;
+
+const by =
+  <Field extends string>(author: Field) =>
+  (data: Partial<Record<Field, PersonId>>, { isMe }: Standing): object | false =>
+    isMe(data[author]) && data;
+
+/** For what others can edit too, so that a former member learns of no later change. */
+const startedBy =
+  <Field extends string>(author: Field) =>
+  (data: Partial<Record<Field, PersonId>>, standing: Standing): object | false =>
+    standing.stillReads && by(author)(data, standing);
+
+function partOfMessage(
+  { reactions, poll, ...message }: DataOf<typeof Message>,
+  { isMe }: Standing,
+): object | false {
+  const yourReaction = reactions?.find(({ personId }) => isMe(personId))?.emoji;
+  const yourVote = poll?.votes.find(({ personId }) => isMe(personId))?.choices.map((at) => poll.options[at]);
+  if (isMe(message.authorId) && !message.notice)
+    return { ...message, deletedBy: undefined, pollOptions: poll?.options, yourReaction, yourVote };
+  return Boolean(yourReaction ?? yourVote) && { yourReaction, yourVote };
+}
+
+/** Whose each kind of row is. A test fails for a kind that is neither here nor in `BOOKKEEPING`. */
+export const AUTHORSHIP: readonly Authorship[] = [
+  rule(Profile, 'profile', inOwnHome),
+  rule(About, 'about', inOwnHome),
+  rule(Status, 'status', inOwnHome),
+  rule(Friend, 'friends', inOwnHome),
+  rule(Block, 'blocked', inOwnHome),
+  rule(Application, 'requests to join', inOwnHome),
+  rule(AlertSettings, 'notifications', inOwnHome),
+  rule(GroupAlerts, 'notifications by group', inOwnHome),
+  rule(Mute, 'muted chats', inOwnHome),
+  rule(Child, 'child', (child, { isMe }) => child.guardians.some(isMe) && { ...child, link: undefined }),
+  rule(Group, 'group', (group, { stillReads }) => stillReads && group),
+  rule(
+    Member,
+    'membership',
+    ({ personId, addedBy, name, type, role, status }, { isMe, stillReads }) =>
+      (isMe(personId) || (stillReads && isMe(addedBy))) && { name, type, role, status },
+  ),
+  rule(Invite, 'invites', by('createdBy')),
+  rule(Chat, 'chats', startedBy('createdBy')),
+  rule(Message, 'messages', partOfMessage),
+  rule(Pin, 'pins', by('by')),
+  rule(ReadMarker, 'read up to', by('personId')),
+  rule(Event, 'events', startedBy('organiserId')),
+  rule(EventChange, 'event changes', (change, { ownsParent }) => ownsParent && change),
+  rule(Rsvp, 'answers to events', by('personId')),
+  rule(DatePoll, 'date polls', startedBy('organiserId')),
+  rule(DateOffer, 'dates offered', by('offeredBy')),
+  rule(DateMark, 'answers to date polls', by('personId')),
+  rule(AlbumItem, 'photos', by('addedBy')),
+  rule(AlbumLink, 'album links', by('addedBy')),
+  rule(Activity, 'activity', by('actorId')),
+];
+
+/** What the app keeps for itself, and nobody wrote. */
+export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Pair];
