@@ -4,7 +4,7 @@ import { ChatsScreen, PickAChat } from '../features/chat/ChatsScreen';
 import { FirstGroup } from '../features/home/FirstGroup';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { NearbyScreen } from '../features/nearby/NearbyScreen';
-import { NextPlan, TodoScreen } from '../features/todo/TodoScreen';
+import { CalendarPane, TodoScreen } from '../features/todo/TodoScreen';
 import { SettingsPage } from '../features/you/SettingsScreen';
 import { YouScreen } from '../features/you/YouScreen';
 import { useIsWide } from '../ui/useIsWide';
@@ -21,7 +21,7 @@ interface TabPanes {
 export const TAB_PANES: Record<TabName, TabPanes> = {
   Home: { Main: HomeScreen, Beside: FirstGroup },
   Chats: { Main: ChatsScreen, Beside: PickAChat },
-  Todo: { Main: TodoScreen, Beside: NextPlan },
+  Todo: { Main: TodoScreen, Beside: CalendarPane },
   Nearby: { Main: NearbyScreen },
   You: { Main: YouScreen, Beside: SettingsPage },
 };

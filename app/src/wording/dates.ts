@@ -40,6 +40,7 @@ const FORMATS = {
   shortDate: { day: 'numeric', month: 'short' },
   date: { weekday: 'short', day: 'numeric', month: 'short' },
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   fullDate: { dateStyle: 'full' },
   monthAndYear: { month: 'long', year: 'numeric' },
   shortMonthAndYear: { month: 'short', year: 'numeric' },

@@ -1,26 +1,43 @@
+import { nextEntries } from '@friends/core/agenda/entries';
 import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
 import { Card } from '../../ui/Card';
 import { Chevron, Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Tile } from '../../ui/Tile';
-import { TOOLS } from '../groups/emblems';
-import { PlanList } from './PlanList';
+import { isOpen, PollRow, usePolls } from '../datePolls/PollList';
 import { useNewEvent } from '../events/useNewEvent';
-import { useUpcomingPlans } from '../events/usePlans';
+import { TOOLS } from '../groups/emblems';
+import { EntryRow } from './EntryList';
+import { useOutlook } from './useAgenda';
 
-const LIMIT = 3;
+const ENTRIES = 3;
+const POLLS = 2;
 
-/** The next few plans of one group, or of all of mine. */
+/** The next few plans and the open date polls of one group, or all of mine. */
 export function ComingUp({ groupId }: { groupId?: string }): ReactNode {
-  const plans = useUpcomingPlans(groupId);
+  const go = useGo();
+  const { now } = useDates();
+  const outlook = useOutlook(groupId);
+  const entries = useLive(() => nextEntries(outlook, now).slice(0, ENTRIES), [now, outlook]);
+  const polls = usePolls(groupId).filter(isOpen).slice(0, POLLS);
   const newEvent = useNewEvent(groupId);
   if (!newEvent) return null;
+  const action = groupId
+    ? { label: 'New event', onPress: newEvent }
+    : { label: 'Planning', onPress: () => go.to('Planning') };
   return (
-    <Section title="Coming up" action={{ label: 'New event', onPress: newEvent }}>
-      {plans.length > 0 ? (
-        <PlanList plans={plans.slice(0, LIMIT)} showsGroup={!groupId} />
-      ) : (
-        <Card>
+    <Section title="Coming up" action={action}>
+      <Card>
+        {entries.map((entry) => (
+          <EntryRow key={entry.key} entry={entry} showsGroup={!groupId} />
+        ))}
+        {polls.map((summary) => (
+          <PollRow key={summary.poll.id} summary={summary} showsGroup={!groupId} />
+        ))}
+        {entries.length + polls.length === 0 && (
           <Row
             title="Nothing planned"
             detail="Pick a day and see who can come"
@@ -28,8 +45,8 @@ export function ComingUp({ groupId }: { groupId?: string }): ReactNode {
             trailing={<Chevron />}
             onPress={newEvent}
           />
-        </Card>
-      )}
+        )}
+      </Card>
     </Section>
   );
 }

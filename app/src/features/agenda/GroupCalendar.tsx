@@ -1,45 +1,50 @@
-import { isOver, nearestPlans } from '@friends/core/events/views';
+import { Event } from '@friends/core/events/rows';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
-import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Section } from '../../ui/Section';
-import { ShowMore } from '../../ui/ShowMore';
+import { DATE_POLL } from '../datePolls/emblem';
+import { PollList, usePolls } from '../datePolls/PollList';
 import { TOOLS } from '../groups/emblems';
 import type { OfGroup } from '../groups/useGroups';
-import { Agenda } from './Agenda';
-import { PlanList } from './PlanList';
+import { Calendar } from './Calendar';
+import { useOutlook } from './useAgenda';
 
 export function GroupCalendar({ group }: OfGroup): ReactNode {
+  const groupId = group.id;
   const go = useGo();
-  const { now, zone } = useDates();
-  const plans = useLive(({ view }) => nearestPlans(view, [group.id], now, zone), [group, now, zone]);
-  const past = plans.filter(({ when }) => isOver(when, now)).reverse();
-  const planButton = (
-    <Button label="Plan an event" icon={Plus} onPress={() => go.to('NewEvent', { groupId: group.id })} />
+  const outlook = useOutlook(groupId);
+  const polls = usePolls(groupId);
+  const hasEvents = useLive(({ view }) => view.list(Event, group.space).length > 0, [group.space]);
+  const plan = (start?: string): void => go.to('NewEvent', { groupId, start });
+  const pollButton = (
+    <Button
+      variant="secondary"
+      label="Find a date together"
+      icon={DATE_POLL.icon}
+      onPress={() => go.to('NewDatePoll', { groupId })}
+    />
   );
 
-  if (plans.length === 0)
-    return (
-      <EmptyState
-        emblems={[TOOLS.calendar]}
-        title="No events yet"
-        body="Pick a day, and everyone can say whether they are coming."
-      >
-        {planButton}
-      </EmptyState>
-    );
   return (
     <>
-      {planButton}
-      <Agenda plans={plans.filter(({ when }) => !isOver(when, now))} />
-      {past.length > 0 && (
-        <Section title="Past">
-          <ShowMore items={past}>{(shown) => <PlanList plans={shown} />}</ShowMore>
-        </Section>
+      <PollList polls={polls} />
+      {hasEvents ? (
+        <>
+          <Calendar outlook={outlook} name="group" initial="month" addLabel="Plan an event" onAdd={plan} />
+          {pollButton}
+        </>
+      ) : (
+        <EmptyState
+          emblems={[TOOLS.calendar]}
+          title="No events yet"
+          body="Pick a day, and everyone can say whether they are coming. Or offer a few, and see which suits most."
+        >
+          <Button label="Plan an event" icon={Plus} onPress={() => plan()} />
+          {pollButton}
+        </EmptyState>
       )}
     </>
   );

@@ -1,5 +1,8 @@
 import type { Screens } from '../../navigation/routes';
+import { PlanningScreen } from './PlanningScreen';
 
-export type AgendaRoutes = {};
+export type AgendaRoutes = { Planning: undefined };
 
-export const agendaScreens: Screens<keyof AgendaRoutes> = {};
+export const agendaScreens: Screens<keyof AgendaRoutes> = {
+  Planning: { path: 'planning', title: 'Planning', Screen: PlanningScreen },
+};

@@ -1,3 +1,4 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
@@ -7,6 +8,7 @@ import { TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { ComingUp } from '../agenda/ComingUp';
+import { useNewEvent } from '../events/useNewEvent';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';
@@ -23,9 +25,14 @@ export function HomeScreen(): ReactNode {
   const enterInvite = useEnterInvite();
   const groups = useGroups();
   const search = useSearchAction();
+  const newEvent = useNewEvent();
+  const actions = [
+    search,
+    newEvent !== undefined && { label: 'New event', icon: CalendarPlus, onPress: newEvent },
+  ];
   return (
     <Screen
-      header={<TitleHeader title="Home" actions={[groups.length > 0 && search]} />}
+      header={<TitleHeader title="Home" actions={groups.length > 0 ? actions : []} />}
       onRefresh={() => session.refresh()}
     >
       <DeletedGroups lately />

@@ -1,61 +1,50 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { TitleHeader } from '../../ui/Header';
+import { Header, TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { Agenda } from '../agenda/Agenda';
-import { EventPage } from '../events/EventScreen';
-import { useNewEvent } from '../events/useNewEvent';
-import { useUpcomingPlans } from '../events/usePlans';
-import { TOOLS } from '../groups/emblems';
+import { useIsWide } from '../../ui/useIsWide';
+import { Calendar } from '../agenda/Calendar';
+import { Upcoming } from '../agenda/Upcoming';
+import { useOutlook } from '../agenda/useAgenda';
 import { useSearchAction } from '../search/useSearchAction';
 
 export function TodoScreen(): ReactNode {
   const session = useSession();
   const go = useGo();
-  const plans = useUpcomingPlans();
-  const newEvent = useNewEvent();
+  const outlook = useOutlook();
   const search = useSearchAction();
+  const planning = { label: 'Planning', icon: CalendarRange, onPress: () => go.to('Planning') };
   return (
     <Screen
-      header={
-        <TitleHeader
-          title="To-do"
-          actions={[
-            search,
-            newEvent !== undefined && { label: 'New event', icon: CalendarPlus, onPress: newEvent },
-          ]}
-        />
-      }
+      header={<TitleHeader title="To-do" actions={[search, planning]} />}
       onRefresh={() => session.refresh()}
     >
-      <Agenda plans={plans} showsGroup />
-      {plans.length === 0 && (
-        <EmptyState
-          emblems={[TOOLS.tasks]}
-          title="Nothing ahead"
-          body="What is planned in all your groups gathers here."
-        >
-          {newEvent ? (
-            <Button label="Plan an event" onPress={newEvent} />
-          ) : (
-            <Button label="Create a group" onPress={() => go.to('NewGroup')} />
-          )}
-        </EmptyState>
-      )}
+      {useIsWide() ? <Upcoming outlook={outlook} /> : <MyCalendar />}
     </Screen>
   );
 }
 
 /** Beside the list in a wide window. */
-export function NextPlan(): ReactNode {
-  const [plan] = useUpcomingPlans();
-  if (!plan)
-    return (
-      <EmptyState emblems={[TOOLS.calendar]} title="No plans yet" body="Your next event will open here." />
-    );
-  return <EventPage plan={plan} />;
+export function CalendarPane(): ReactNode {
+  return (
+    <Screen header={<Header title="Calendar" />}>
+      <MyCalendar omitsList />
+    </Screen>
+  );
+}
+
+function MyCalendar({ omitsList }: { omitsList?: boolean }): ReactNode {
+  const go = useGo();
+  return (
+    <Calendar
+      outlook={useOutlook()}
+      name="mine"
+      initial={omitsList ? 'month' : 'list'}
+      omitsList={omitsList}
+      addLabel="New event"
+      onAdd={(start) => go.to('NewEvent', { start })}
+    />
+  );
 }

@@ -1,0 +1,21 @@
+import { fillsDays } from '@friends/core/agenda/layout';
+import type { ReactNode } from 'react';
+import { Text } from '../../ui/Text';
+import { EntryList } from './EntryList';
+import { GridFrame } from './GridFrame';
+import { Hours } from './Hours';
+import type { PeriodProps } from './PeriodProps';
+
+export function DayView(props: PeriodProps): ReactNode {
+  const { entries, day, showsGroup } = props;
+  const wholeDay = entries.filter(fillsDays);
+  return (
+    <>
+      {entries.length === 0 && <Text color="muted">Nothing planned. Pick an hour to add something.</Text>}
+      {wholeDay.length > 0 && <EntryList entries={wholeDay} day={day} showsGroup={showsGroup} />}
+      <GridFrame>
+        <Hours {...props} />
+      </GridFrame>
+    </>
+  );
+}

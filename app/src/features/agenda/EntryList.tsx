@@ -1,0 +1,27 @@
+import type { AgendaEntry } from '@friends/core/agenda/entries';
+import type { ReactNode } from 'react';
+import { Card } from '../../ui/Card';
+import { BirthdayRow } from './BirthdayRow';
+import { EventRow } from './EventRow';
+import type { EntryRowProps, RowSetting } from './useEntryRow';
+
+export function EntryRow({ entry, ...rest }: EntryRowProps): ReactNode {
+  return entry.kind === 'event' ? (
+    <EventRow entry={entry} {...rest} />
+  ) : (
+    <BirthdayRow entry={entry} {...rest} />
+  );
+}
+
+export function EntryList({
+  entries,
+  ...setting
+}: RowSetting & { entries: readonly AgendaEntry[] }): ReactNode {
+  return (
+    <Card>
+      {entries.map((entry) => (
+        <EntryRow key={entry.key} entry={entry} {...setting} />
+      ))}
+    </Card>
+  );
+}

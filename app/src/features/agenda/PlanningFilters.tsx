@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSession } from '../../session/contexts';
+import { ChoiceList, type Option } from '../../ui/Choice';
+import { useDialog } from '../../ui/dialogs';
+import { FilterChip } from '../../ui/FilterChip';
+import { size, space } from '../../ui/theme';
+import { useGroups } from '../groups/useGroups';
+import { ENTRY_KINDS } from './entryKinds';
+import type { PlanningFilter } from './usePlanning';
+
+const KINDS: readonly Option<NonNullable<PlanningFilter['kind']>>[] = [
+  ...Object.values(ENTRY_KINDS).map(({ kind, label }) => ({ value: kind, label })),
+  { value: 'datePoll', label: 'Date polls' },
+];
+
+interface PlanningFiltersProps {
+  filter: PlanningFilter;
+  onChange: (filter: PlanningFilter) => void;
+}
+
+export function PlanningFilters({ filter, onChange }: PlanningFiltersProps): ReactNode {
+  const { personId } = useSession();
+  const homes = useGroups().map(({ id, data }) => ({ value: id, label: data.name }));
+  const { home, kind, needsAnswer = false, clashes = false } = filter;
+  const change = (changes: PlanningFilter): void => onChange({ ...filter, ...changes });
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <FilterChip
+        role="checkbox"
+        label="Needs an answer"
+        isOn={needsAnswer}
+        onPress={() => change({ needsAnswer: !needsAnswer })}
+      />
+      <FilterChip
+        role="checkbox"
+        label="Clashes"
+        isOn={clashes}
+        onPress={() => change({ clashes: !clashes })}
+      />
+      <PickOne
+        name="Group"
+        all="All groups"
+        options={[{ value: personId, label: 'Just me' }, ...homes]}
+        value={home}
+        onChange={(picked) => change({ home: picked })}
+      />
+      <PickOne
+        name="Kind"
+        all="Everything"
+        options={KINDS}
+        value={kind}
+        onChange={(picked) => change({ kind: picked })}
+      />
+    </ScrollView>
+  );
+}
+
+interface PickOneProps<Value> {
+  name: string;
+  /** The choice that picks none. */
+  all: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+function PickOne<Value extends string>({
+  name,
+  all,
+  options,
+  value,
+  onChange,
+}: PickOneProps<Value>): ReactNode {
+  const show = useDialog();
+  const render = (close: () => void): ReactNode => (
+    <ChoiceList<Value | ''>
+      label={name}
+      options={[{ value: '', label: all }, ...options]}
+      value={value ?? ''}
+      onChange={(picked) => {
+        close();
+        onChange(picked || undefined);
+      }}
+    />
+  );
+  return (
+    <FilterChip
+      role="button"
+      label={options.find((option) => option.value === value)?.label ?? name}
+      isOn={value !== undefined}
+      onPress={() => show({ type: 'custom', title: name, render })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  chips: { gap: 6, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

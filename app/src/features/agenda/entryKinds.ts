@@ -1,0 +1,13 @@
+import type { AgendaEntry } from '@friends/core/agenda/entries';
+import Cake from 'lucide-react-native/icons/cake';
+import type { Emblem } from '../../ui/Tile';
+import { PURPOSES, TOOLS } from '../groups/emblems';
+
+/** A feature with a source of entries adds a line here, and its row to `EntryRow`. */
+export const ENTRY_KINDS: { [Kind in AgendaEntry['kind']]: Emblem & { kind: Kind; label: string } } = {
+  event: { ...TOOLS.calendar, kind: 'event', label: 'Events' },
+  birthday: { icon: Cake, hue: 'pink', kind: 'birthday', label: 'Birthdays' },
+};
+
+export const emblemOf = ({ group, kind }: AgendaEntry): Emblem =>
+  group ? PURPOSES[group.data.purpose] : ENTRY_KINDS[kind];

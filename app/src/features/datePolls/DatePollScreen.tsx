@@ -1,0 +1,152 @@
+import { datePollOf, type DatePollRow } from '@friends/core/datePolls/rows';
+import { mayChangeEvent } from '@friends/core/events/access';
+import { eventOf } from '@friends/core/events/rows';
+import { mayActFor } from '@friends/core/groups/access';
+import { everyoneIn } from '@friends/core/groups/rows';
+import { personIn } from '@friends/core/groups/views';
+import type { PersonId } from '@friends/core/ids';
+import { useIsFocused } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Missing } from '../../navigation/Missing';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FilterChip } from '../../ui/FilterChip';
+import { HeroHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { PURPOSES } from '../groups/emblems';
+import { PeopleGrid } from '../groups/PeopleGrid';
+import { type OfGroup, useGroupsWith } from '../groups/useGroups';
+import { OfferRow } from './OfferRow';
+import { refOf, useBallot } from './useBallot';
+import { usePollSheets } from './usePollSheets';
+
+export function DatePollScreen({ route }: ScreenProps<'DatePoll'>): ReactNode {
+  const { groupId, pollId } = route.params;
+  const go = useGo();
+  const isFocused = useIsFocused();
+  const [group] = useGroupsWith('calendar', groupId);
+  const poll = useLive(({ view }) => datePollOf(view, groupId, pollId), [groupId, pollId]);
+  const occurrence = useLive(
+    ({ view }) => eventOf(view, groupId, pollId)?.data.firstOccurrence,
+    [groupId, pollId],
+  );
+
+  useEffect(() => {
+    if (occurrence && isFocused) go.onTo('Event', { groupId, eventId: pollId, occurrence });
+  }, [go, groupId, isFocused, occurrence, pollId]);
+
+  if (!group || !poll) return <Missing what="date poll" groupId={groupId} tool="calendar" />;
+  return <DatePollPage group={group} poll={poll} />;
+}
+
+function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNode {
+  const { title, placeName, description, organiserId } = poll.data;
+  const { personId: me } = useSession();
+  const go = useGo();
+  const { zone } = useDates();
+  const { everyone, markedFor, organiser, mayChange } = useLive(
+    ({ view }) => {
+      const people = everyoneIn(view, group.id).map(({ data }) => personIn(view, group.id, data.personId));
+      return {
+        everyone: people,
+        markedFor: people.filter(({ id }) => id !== me && mayActFor(view, group.id, me, id)),
+        organiser: organiserId === me ? 'you' : personIn(view, group.id, organiserId).name,
+        mayChange: mayChangeEvent(view, poll, me),
+      };
+    },
+    [group.id, me, poll],
+  );
+  const [pickedId, setPickedId] = useState<PersonId>();
+  const other = markedFor.find(({ id }) => id === pickedId);
+  const offers = useBallot(poll, other?.id);
+  const { showMenu, showOffer, askWhich } = usePollSheets(poll, offers, mayChange);
+  const silent = everyone.filter(({ id }) =>
+    offers.every(({ people }) => people.unmarked.some((each) => each.id === id)),
+  );
+  const notes = [
+    offers.some(({ clashes }) => clashes.length > 0) && 'Only you see your clashes.',
+    offers.some(({ offer, when }) => !when.isAllDay && offer.data.time.zone !== zone) &&
+      'Times are in your own time zone.',
+  ].filter(Boolean);
+
+  return (
+    <Screen
+      header={
+        <HeroHeader
+          hue={PURPOSES[group.data.purpose].hue}
+          title={title}
+          subtitle={`${group.data.name} · by ${organiser}${poll.pending ? ' · Pending' : ''}`}
+          onBack={go.back}
+          actions={showMenu && [{ label: 'Poll options', icon: Ellipsis, onPress: showMenu }]}
+        />
+      }
+      footer={askWhich && <Button label="Choose a time" onPress={askWhich} />}
+    >
+      {placeName || description ? (
+        <Card padded>
+          {placeName ? <Text variant="row">{placeName}</Text> : null}
+          {description ? <Text selectable>{description}</Text> : null}
+        </Card>
+      ) : null}
+      <Section
+        title={`When can ${other?.name ?? 'you'}?`}
+        note={`${everyone.length - silent.length} of ${everyone.length} answered`}
+      >
+        {markedFor.length > 0 && (
+          <View role="radiogroup" aria-label="Answer for" style={styles.people}>
+            {[{ id: me, name: 'You' }, ...markedFor].map(({ id, name }) => (
+              <FilterChip
+                key={id}
+                role="radio"
+                label={name}
+                isOn={id === (other?.id ?? me)}
+                onPress={() => setPickedId(id)}
+              />
+            ))}
+          </View>
+        )}
+        {offers.length > 0 ? (
+          <Card>
+            {offers.map((offer) => (
+              <OfferRow key={offer.key} offer={offer} onOpen={() => showOffer(offer)} />
+            ))}
+          </Card>
+        ) : (
+          <Text color="muted">All times were withdrawn.</Text>
+        )}
+        {notes.length > 0 && (
+          <Text variant="detail" color="muted" style={styles.note}>
+            {notes.join(' ')}
+          </Text>
+        )}
+      </Section>
+      <Button
+        variant="secondary"
+        label="Offer more times"
+        icon={Plus}
+        onPress={() => go.to('OfferTimes', refOf(poll))}
+      />
+      {offers.length > 0 && silent.length > 0 && (
+        <Section title="Waiting for">
+          <PeopleGrid label="Waiting for" people={silent} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  people: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: space.sm },
+  note: { marginTop: space.sm },
+});

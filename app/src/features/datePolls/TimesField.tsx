@@ -1,0 +1,83 @@
+import { timeKey } from '@friends/core/datePolls/rows';
+import { type EventTime, whenIn } from '@friends/core/events/time';
+import { isOver } from '@friends/core/events/views';
+import { dateOf, PlainDate } from '@friends/core/time/localTime';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useDates } from '../../session/useDates';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { showToast } from '../../ui/toast';
+import { counted } from '../../wording/counts';
+import { DayPicker } from '../agenda/DayPicker';
+import { wordHours } from '../agenda/wording';
+import { wordDay, wordOffer } from './useBallot';
+import { EVENING, timeOn, type UsualTime } from './usualTime';
+import { UsualTimeField } from './UsualTimeField';
+
+interface TimesFieldProps {
+  times: readonly EventTime[];
+  onChange: (times: EventTime[]) => void;
+}
+
+/** Days are tapped on a month and share one time of day, from which each can then differ. */
+export function TimesField({ times, onChange }: TimesFieldProps): ReactNode {
+  const dates = useDates();
+  const { zone, today, now } = dates;
+  const [usual, setUsual] = useState(EVENING);
+  const days = times.map(({ start }) => dateOf(start));
+
+  function set(next: readonly EventTime[]): void {
+    const distinct = new Map(next.map((time) => [timeKey(time), time]));
+    onChange([...distinct.values()].sort((a, b) => a.start.localeCompare(b.start)));
+  }
+
+  function toggle(day: string): void {
+    const problem = day < today ? 'That day has passed.' : PlainDate.safeParse(day).error?.issues[0]?.message;
+    if (days.includes(day)) set(times.filter(({ start }) => dateOf(start) !== day));
+    else if (problem) showToast(problem);
+    else set([...times, timeOn(day, usual, zone)]);
+  }
+
+  function changeUsual(next: UsualTime): void {
+    const isUsual = (time: EventTime): boolean =>
+      timeKey(time) === timeKey(timeOn(dateOf(time.start), usual, zone));
+    set(times.map((time) => (isUsual(time) ? timeOn(dateOf(time.start), next, zone) : time)));
+    setUsual(next);
+  }
+
+  function drawTime(time: EventTime): ReactNode {
+    const when = whenIn(zone, time);
+    const others = times.filter((each) => each !== time);
+    return (
+      <Row
+        key={timeKey(time)}
+        title={wordDay(when, dates)}
+        detail={`${wordHours(when, dates)}${isOver(when, now) ? ' · This time has passed' : ''}`}
+        controls={
+          <IconButton
+            label={`Remove ${wordOffer(when, dates)}`}
+            icon={X}
+            variant="quiet"
+            onPress={() => set(others)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <Section
+        title="Which days could work?"
+        note={times.length > 0 ? counted(times.length, 'time') : undefined}
+      >
+        <DayPicker initial={today} picked={days} onPick={toggle} />
+      </Section>
+      <UsualTimeField value={usual} onChange={changeUsual} />
+      {times.length > 0 && <Card>{times.map(drawTime)}</Card>}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../ui/Chip';
+import { FilterChip } from '../../ui/FilterChip';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { counted } from '../../wording/counts';
+import { TimeField } from '../notifications/TimeField';
+import { twoHoursAfter, type UsualTime } from './usualTime';
+
+export function UsualTimeField({
+  value,
+  onChange,
+}: {
+  value: UsualTime;
+  onChange: (value: UsualTime) => void;
+}): ReactNode {
+  const { from, to, wholeDays } = value;
+  const change = (changes: Partial<UsualTime>): void => onChange({ ...value, ...changes });
+  return (
+    <View style={styles.fields}>
+      {wholeDays > 0 ? (
+        <View style={styles.stepper}>
+          <IconButton
+            label="A day shorter"
+            icon={Minus}
+            disabled={wholeDays === 1}
+            onPress={() => change({ wholeDays: wholeDays - 1 })}
+          />
+          <Text variant="row" aria-live="polite">
+            {counted(wholeDays, 'day')}
+          </Text>
+          <IconButton label="A day longer" icon={Plus} onPress={() => change({ wholeDays: wholeDays + 1 })} />
+        </View>
+      ) : (
+        <>
+          <TimeField label="From" value={from} onChange={(time) => change({ from: time })} />
+          {to === null ? (
+            <Chip label="End time" icon={Plus} onPress={() => change({ to: twoHoursAfter(from) })} />
+          ) : (
+            <View style={styles.end}>
+              <TimeField label="Until" value={to} onChange={(time) => change({ to: time })} />
+              <IconButton
+                label="Remove end time"
+                icon={X}
+                variant="quiet"
+                onPress={() => change({ to: null })}
+              />
+            </View>
+          )}
+        </>
+      )}
+      <FilterChip
+        role="checkbox"
+        label="All day"
+        isOn={wholeDays > 0}
+        onPress={() => change({ wholeDays: Number(wholeDays === 0) })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
+  end: { flexDirection: 'row', alignItems: 'flex-end' },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});
