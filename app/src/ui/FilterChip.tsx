@@ -10,18 +10,18 @@ interface FilterChipProps {
   label: string;
   isOn: boolean;
   /** A `button` opens a menu of choices. */
-  role: 'checkbox' | 'radio' | 'button';
+  type: 'checkbox' | 'radio' | 'button';
   onPress: () => void;
 }
 
 /** Narrows what a screen shows. It is filled while it does. */
-export function FilterChip({ label, isOn, role, onPress }: FilterChipProps): ReactNode {
+export function FilterChip({ label, isOn, type, onPress }: FilterChipProps): ReactNode {
   const styles = useStyles();
   const color = isOn ? 'background' : 'text';
   return (
     <Touchable
-      role={role}
-      aria-checked={role === 'button' ? undefined : isOn}
+      role={type}
+      aria-checked={type === 'button' ? undefined : isOn}
       onPress={onPress}
       style={styles.target}
     >
@@ -29,7 +29,7 @@ export function FilterChip({ label, isOn, role, onPress }: FilterChipProps): Rea
         <Text variant="detail" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {role === 'button' && <Icon glyph={ChevronDown} size={14} color={color} />}
+        {type === 'button' && <Icon glyph={ChevronDown} size={14} color={color} />}
       </View>
     </Touchable>
   );

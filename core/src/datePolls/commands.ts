@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { recordActivity } from '../activity/rows';
 import { inGroupCalendar, mayChangeEvent } from '../events/access';
 import { eventOf, EventWords } from '../events/rows';
 import type { EventTime } from '../events/time';
@@ -30,6 +31,7 @@ export const createDatePoll = defineCommand({
     if (pollId === groupId || eventOf(tx, groupId, pollId)) return 'already_exists';
     const data = { ...details, organiserId: tx.actor, chosen: null };
     tx.create(DatePoll, mainSpace(groupId), { id: pollId, data });
+    recordActivity(tx, groupId, { type: 'datePollCreated', subjectId: pollId });
     return offer(tx, { groupId, pollId }, times);
   },
 });
@@ -69,6 +71,12 @@ export const offerTimes = defineCommand({
     const poll = datePollOf(tx, groupId, pollId);
     if (!poll) return 'not_found';
     if (poll.data.chosen) return 'poll_closed';
+    const known = [
+      ...tx.list(DateOffer, poll.space, pollId).map(({ data }) => timeKey(data.time)),
+      ...tx.list(DateMark, poll.space, pollId).map(({ data }) => data.timeKey),
+    ];
+    if (times.some((time) => !known.includes(timeKey(time))))
+      recordActivity(tx, groupId, { type: 'timesOffered', subjectId: pollId });
     return offer(tx, { groupId, pollId }, times);
   },
 });
@@ -95,5 +103,5 @@ function offer(tx: Transaction, { groupId, pollId }: OfPoll, times: readonly Eve
     if (!tx.get(DateOffer, space, id))
       tx.put(DateOffer, space, { id, parent: pollId, data: { time, offeredBy: tx.actor } });
   }
-  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'invalid';
+  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'too_many_times';
 }

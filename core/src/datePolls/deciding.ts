@@ -2,7 +2,8 @@ import { inGroupCalendar, mayChangeEvent } from '../events/access';
 import { answerEvent, gatheringOf } from '../events/answers';
 import { createEvent } from '../events/commands';
 import { guestsOf } from '../events/guests';
-import { type Answer, Event, EventDetails, eventOf, Rsvp, rsvpId } from '../events/rows';
+import { type Answer, Event, eventOf, Rsvp, rsvpId } from '../events/rows';
+import { defaultReminders } from '../events/time';
 import { mayActFor } from '../groups/access';
 import { PersonId } from '../ids';
 import { defineCommand } from '../sync/command';
@@ -69,9 +70,9 @@ function stillCounts(reader: Reader, poll: DatePollRow, key: string, personId: P
 /** Makes the event, with each mark for that time as an answer. */
 export const chooseTime = defineCommand({
   name: 'chooseTime',
-  input: OfOffer.extend({ reminders: EventDetails.shape.reminders }),
+  input: OfOffer,
   ...inGroupCalendar,
-  run({ groupId, pollId: eventId, timeKey: chosen, reminders }, tx) {
+  run({ groupId, pollId: eventId, timeKey: chosen }, tx) {
     const poll = datePollOf(tx, groupId, eventId);
     const tally = poll && talliesOf(tx, poll, 'UTC').find(({ key }) => key === chosen);
     if (!tally) return 'not_found';
@@ -80,7 +81,7 @@ export const chooseTime = defineCommand({
 
     const { title, placeName, description, organiserId } = poll.data;
     const { time } = tally.offer.data;
-    const occurrence = dateOf(time.start);
+    const [occurrence, reminders] = [dateOf(time.start), defaultReminders(time)];
     const refusal =
       createEvent.run(
         { groupId, eventId, details: { title, placeName, description, time, reminders } },

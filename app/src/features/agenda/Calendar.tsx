@@ -41,7 +41,7 @@ interface CalendarProps {
   omitsList?: boolean;
   addLabel: string;
   /** On the picked day or at the picked time, if there is one. */
-  onAdd: (start?: string) => void;
+  onAdd?: (start?: string) => void;
 }
 
 /** An agenda as a list, or by day, week or month. It goes in a `Screen`. */
@@ -64,12 +64,7 @@ export function Calendar({ outlook, name, initial, omitsList, addLabel, onAdd }:
     <>
       <View style={styles.tools}>
         <Segments label="View" options={options} value={layout} onChange={choose} />
-        <IconButton
-          variant="primary"
-          label={addLabel}
-          icon={Plus}
-          onPress={() => onAdd(layout === 'list' ? undefined : picked)}
-        />
+        {onAdd && <IconButton variant="primary" label={addLabel} icon={Plus} onPress={() => onAdd(layout === 'list' ? undefined : picked)} />}
       </View>
       {layout === 'list' ? (
         <Upcoming outlook={outlook} />

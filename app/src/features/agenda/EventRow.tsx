@@ -13,9 +13,10 @@ export function EventRow(props: EntryRowProps<EventEntry>): ReactNode {
   const { key, title, when, group, state, plan } = props.entry;
   const show = useDialog();
   const { now } = useDates();
-  const { going, myAnswer, answer } = useRsvp(plan);
+  const { going, me, myAnswer, answer } = useRsvp(plan);
   const row = useEntryRow(props, [
-    group ? !props.showsGroup && plan.occurrence.placeName : 'Just you',
+    group ? !props.showsGroup && plan.occurrence.placeName : 'Just me',
+    me?.isWaiting && 'On the waiting list',
     plan.event.pending && 'Pending',
   ]);
   const hasGuests = Boolean(group) && state !== 'cancelled';

@@ -18,7 +18,7 @@ export function GroupCalendar({ group }: OfGroup): ReactNode {
   const outlook = useOutlook(groupId);
   const polls = usePolls(groupId);
   const hasEvents = useLive(({ view }) => view.list(Event, group.space).length > 0, [group.space]);
-  const plan = (start?: string): void => go.to('NewEvent', { groupId, start });
+  const plan = (start?: string): void => go.to('NewEvent', { groupId, ...(start && { start }) });
   const pollButton = (
     <Button
       variant="secondary"

@@ -59,7 +59,7 @@ export function Hours({ entries, days, showsGroup, onAdd }: PeriodProps): ReactN
         {dates.clock(time, 'hour')}
       </Text>
     );
-    return columns.length === 1 ? (
+    return onAdd && columns.length === 1 ? (
       <Touchable
         key={hour}
         aria-label={`Add at ${dates.clock(time)}`}

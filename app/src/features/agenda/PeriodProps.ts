@@ -12,5 +12,5 @@ export interface PeriodProps {
   onPick: (day: string) => void;
   onOpenDay: (day: string) => void;
   /** On a plain date, or at a local time. */
-  onAdd: (start: string) => void;
+  onAdd?: (start: string) => void;
 }

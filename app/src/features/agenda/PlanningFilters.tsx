@@ -32,13 +32,13 @@ export function PlanningFilters({ filter, onChange }: PlanningFiltersProps): Rea
       contentContainerStyle={styles.chips}
     >
       <FilterChip
-        role="checkbox"
+        type="checkbox"
         label="Needs an answer"
         isOn={needsAnswer}
         onPress={() => change({ needsAnswer: !needsAnswer })}
       />
       <FilterChip
-        role="checkbox"
+        type="checkbox"
         label="Clashes"
         isOn={clashes}
         onPress={() => change({ clashes: !clashes })}
@@ -91,7 +91,7 @@ function PickOne<Value extends string>({
   );
   return (
     <FilterChip
-      role="button"
+      type="button"
       label={options.find((option) => option.value === value)?.label ?? name}
       isOn={value !== undefined}
       onPress={() => show({ type: 'custom', title: name, render })}

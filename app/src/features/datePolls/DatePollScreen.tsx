@@ -108,7 +108,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
             {[{ id: me, name: 'You' }, ...markedFor].map(({ id, name }) => (
               <FilterChip
                 key={id}
-                role="radio"
+                type="radio"
                 label={name}
                 isOn={id === (other?.id ?? me)}
                 onPress={() => setPickedId(id)}

@@ -2,10 +2,13 @@ import { timeKey } from '@friends/core/datePolls/rows';
 import { type EventTime, whenIn } from '@friends/core/events/time';
 import { isOver } from '@friends/core/events/views';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
+import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useDates } from '../../session/useDates';
 import { Card } from '../../ui/Card';
+import { useDialog } from '../../ui/dialogs';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -13,6 +16,7 @@ import { showToast } from '../../ui/toast';
 import { counted } from '../../wording/counts';
 import { DayPicker } from '../agenda/DayPicker';
 import { wordHours } from '../agenda/wording';
+import { OneTimeForm } from './OneTimeForm';
 import { wordDay, wordOffer } from './useBallot';
 import { EVENING, timeOn, type UsualTime } from './usualTime';
 import { UsualTimeField } from './UsualTimeField';
@@ -24,6 +28,7 @@ interface TimesFieldProps {
 
 /** Days are tapped on a month and share one time of day, from which each can then differ. */
 export function TimesField({ times, onChange }: TimesFieldProps): ReactNode {
+  const show = useDialog();
   const dates = useDates();
   const { zone, today, now } = dates;
   const [usual, setUsual] = useState(EVENING);
@@ -51,11 +56,22 @@ export function TimesField({ times, onChange }: TimesFieldProps): ReactNode {
   function drawTime(time: EventTime): ReactNode {
     const when = whenIn(zone, time);
     const others = times.filter((each) => each !== time);
+    const edit = (close: () => void): ReactNode => (
+      <OneTimeForm
+        initial={time}
+        onSave={(changed, keepsBoth) => {
+          close();
+          set([...(keepsBoth ? times : others), changed]);
+        }}
+      />
+    );
     return (
       <Row
         key={timeKey(time)}
         title={wordDay(when, dates)}
         detail={`${wordHours(when, dates)}${isOver(when, now) ? ' · This time has passed' : ''}`}
+        trailing={<Icon glyph={Pencil} size={16} color="muted" />}
+        onPress={() => show({ type: 'custom', title: wordDay(when, dates), holdsInput: true, render: edit })}
         controls={
           <IconButton
             label={`Remove ${wordOffer(when, dates)}`}

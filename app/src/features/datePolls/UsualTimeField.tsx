@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
-import { FilterChip } from '../../ui/FilterChip';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { ToggleChip } from '../../ui/ToggleChip';
 import { counted } from '../../wording/counts';
 import { TimeField } from '../notifications/TimeField';
 import { twoHoursAfter, type UsualTime } from './usualTime';
@@ -54,12 +54,7 @@ export function UsualTimeField({
           )}
         </>
       )}
-      <FilterChip
-        role="checkbox"
-        label="All day"
-        isOn={wholeDays > 0}
-        onPress={() => change({ wholeDays: Number(wholeDays === 0) })}
-      />
+      <ToggleChip label="All day" isOn={wholeDays > 0} onChange={(isOn) => change({ wholeDays: Number(isOn) })} />
     </View>
   );
 }

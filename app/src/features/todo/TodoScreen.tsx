@@ -36,7 +36,6 @@ export function CalendarPane(): ReactNode {
 }
 
 function MyCalendar({ omitsList }: { omitsList?: boolean }): ReactNode {
-  const go = useGo();
   return (
     <Calendar
       outlook={useOutlook()}
@@ -44,7 +43,7 @@ function MyCalendar({ omitsList }: { omitsList?: boolean }): ReactNode {
       initial={omitsList ? 'month' : 'list'}
       omitsList={omitsList}
       addLabel="New event"
-      onAdd={(start) => go.to('NewEvent', { start })}
+      onAdd={useNewEvent()}
     />
   );
 }
