@@ -17,7 +17,6 @@ export type Refusal =
   | 'event_full'
   | 'no_plus_ones'
   | 'nudged_lately'
-  | 'too_many_times'
   | 'too_many_chats'
   | 'too_many_pins'
   | 'poll_closed'

@@ -12,7 +12,8 @@ const ZONE = 'Europe/Amsterdam';
 /** The clocks go forward on the 28th. */
 const DAYS = { from: '2027-03-27', to: '2027-03-29' };
 
-const local = (halfHours) => new Date(Date.parse('2027-03-26') + (halfHours * HOUR) / 2).toISOString().slice(0, 16);
+const local = (halfHours) =>
+  new Date(Date.parse('2027-03-26') + (halfHours * HOUR) / 2).toISOString().slice(0, 16);
 const entryAt = (start, end, key = start) => ({ key, when: whenIn(ZONE, { start, end, zone: ZONE }) });
 
 const someEntries = fc
@@ -51,7 +52,9 @@ test('exactly those clash that share a half hour with another, and each names su
       const clashes = clashesAmong(entries);
       for (const entry of entries) {
         const own = new Set(halfHoursOf(entry));
-        const others = entries.filter((other) => other !== entry && halfHoursOf(other).some((at) => own.has(at)));
+        const others = entries.filter(
+          (other) => other !== entry && halfHoursOf(other).some((at) => own.has(at)),
+        );
         expect(others.length > 0 ? others : [undefined]).toContain(clashes.get(entry.key));
       }
     }),
@@ -79,7 +82,9 @@ test('a day’s blocks stay within it, never cover each other, and take no more 
     fc.property(someEntries, fc.constantFrom(...eachDay(DAYS)), (entries, day) => {
       const clusters = blocksOn(entries, day, ZONE);
       const blocks = clusters.flatMap(({ placed }) => placed);
-      expect(keysOf(blocks.map(({ entry }) => entry))).toEqual(keysOf(on(entries, day).filter((entry) => !fillsDays(entry))));
+      expect(keysOf(blocks.map(({ entry }) => entry))).toEqual(
+        keysOf(on(entries, day).filter((entry) => !fillsDays(entry))),
+      );
       expect(blocks.filter(({ from, to }) => from < 0 || to > 24 * 60 || to - from < 60)).toEqual([]);
       for (const { lanes, placed } of clusters) {
         const stacks = placed.map(({ from }) => covering(blocks, from));
@@ -92,7 +97,10 @@ test('a day’s blocks stay within it, never cover each other, and take no more 
 });
 
 test('blocks follow the clock through the night on which it changes, and end at midnight', () => {
-  const entries = [entryAt('2027-03-27T22:00', '2027-03-28T04:00'), entryAt('2027-03-28T20:00', '2027-03-29T00:00')];
+  const entries = [
+    entryAt('2027-03-27T22:00', '2027-03-28T04:00'),
+    entryAt('2027-03-28T20:00', '2027-03-29T00:00'),
+  ];
   const hours = (day) => blocksOn(entries, day, ZONE).map(({ from, to }) => `${from / 60}-${to / 60}`);
   expect(eachDay(DAYS).map(hours)).toEqual([['22-24'], ['0-4', '20-24'], []]);
 });
@@ -108,7 +116,11 @@ test('a month is the fewest whole weeks that hold it, whichever day they start o
       const { from, to } = monthOf(day, firstWeekday);
       expect([addDays(from, -1), addDays(to, 1)].filter(isInMonth)).toEqual([]);
       for (const week of weeksOf({ from, to }))
-        expect([weekdayOf(week.from), eachDay(week).some(isInMonth), week.to <= to]).toEqual([firstWeekday, true, true]);
+        expect([weekdayOf(week.from), eachDay(week).some(isInMonth), week.to <= to]).toEqual([
+          firstWeekday,
+          true,
+          true,
+        ]);
     }),
     SEEDED,
   );

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { createDatePoll, deleteDatePoll, editDatePoll, offerTimes, withdrawTime } from '../src/datePolls/commands';
+import {
+  createDatePoll,
+  deleteDatePoll,
+  editDatePoll,
+  offerTimes,
+  withdrawTime,
+} from '../src/datePolls/commands';
 import { chooseTime, markTime } from '../src/datePolls/deciding';
 import { DateMark, datePollOf, timeKey } from '../src/datePolls/rows';
 import { bestOf, talliesOf } from '../src/datePolls/views';
@@ -14,14 +20,19 @@ import { addDays } from '../src/time/days';
 import { NOW, setTable } from './table';
 
 const at = (start, zone = 'Europe/Amsterdam') => ({ start, end: null, zone });
-const [FRIDAY, SATURDAY, SUNDAY] = [at('2027-01-15T19:00'), at('2027-01-16T19:00'), at('2027-01-17', 'Etc/GMT+5')];
+const [FRIDAY, SATURDAY, SUNDAY] = [
+  at('2027-01-15T19:00'),
+  at('2027-01-16T19:00'),
+  at('2027-01-17', 'Etc/GMT+5'),
+];
 
 /** Bo asks about Friday and Saturday. */
 function setPoll() {
   const table = setTable();
   const { reader, groupId } = table;
   const pollId = table.newId();
-  const act = (actor, command, input) => table.run(actor, command, { pollId, eventId: pollId, ...input }).refusal;
+  const act = (actor, command, input) =>
+    table.run(actor, command, { pollId, eventId: pollId, ...input }).refusal;
   const details = { title: 'Dinner', placeName: 'Luigi’s', description: '' };
   act(table.bo, createDatePoll, { details, times: [SATURDAY, FRIDAY] });
   const tallies = () => talliesOf(reader, datePollOf(reader, groupId, pollId), 'UTC');
@@ -77,7 +88,10 @@ test('choosing makes one event under the poll’s id, in which each mark is an a
     'poll_closed',
   ]);
   expect(reader.list(Event, mainSpace(groupId))).toMatchObject([
-    { id: pollId, data: { title: 'Dinner', placeName: 'Luigi’s', time: FRIDAY, organiserId: bo, reminders: [60] } },
+    {
+      id: pollId,
+      data: { title: 'Dinner', placeName: 'Luigi’s', time: FRIDAY, organiserId: bo, reminders: [60] },
+    },
   ]);
   expect(answers()).toEqual({ Ana: null, Bo: 'no', Cleo: 'going', Sam: 'maybe' });
   expect(act(bo, editDatePoll, { changes: { title: 'Lunch' } })).toBe('poll_closed');

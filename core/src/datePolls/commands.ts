@@ -10,7 +10,7 @@ import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { MAX_POLL_TIMES } from './limits';
-import { DateOffer, DatePoll, datePollOf, OfferedTime, offerId, TimeKey, timeKey } from './rows';
+import { DateMark, DateOffer, DatePoll, datePollOf, OfferedTime, offerId, TimeKey, timeKey } from './rows';
 import { mayWithdraw } from './views';
 
 export const OfPoll = InGroup.extend({ pollId: Uuid });
@@ -71,6 +71,7 @@ export const offerTimes = defineCommand({
     const poll = datePollOf(tx, groupId, pollId);
     if (!poll) return 'not_found';
     if (poll.data.chosen) return 'poll_closed';
+    // Undoing a withdrawal is no news to those who had marked that time.
     const known = [
       ...tx.list(DateOffer, poll.space, pollId).map(({ data }) => timeKey(data.time)),
       ...tx.list(DateMark, poll.space, pollId).map(({ data }) => data.timeKey),
@@ -103,5 +104,5 @@ function offer(tx: Transaction, { groupId, pollId }: OfPoll, times: readonly Eve
     if (!tx.get(DateOffer, space, id))
       tx.put(DateOffer, space, { id, parent: pollId, data: { time, offeredBy: tx.actor } });
   }
-  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'too_many_times';
+  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'invalid';
 }

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createDatePoll, deleteDatePoll, editDatePoll, offerTimes, type OfPoll, withdrawTime } from '@friends/core/datePolls/commands';
+import {
+  createDatePoll,
+  deleteDatePoll,
+  editDatePoll,
+  offerTimes,
+  type OfPoll,
+  withdrawTime,
+} from '@friends/core/datePolls/commands';
 import { chooseTime, markTime } from '@friends/core/datePolls/deciding';
 import { DatePoll, Mark, timeKey } from '@friends/core/datePolls/rows';
 import { mainSpace } from '@friends/core/sync/space';
@@ -14,8 +21,19 @@ function someOffer({ device, groupId, random }: Turn): OfPoll & { timeKey: strin
 }
 
 export const datePollMoves: Move[] = [
-  [3, ({ device, groupId }) => device.session.run(createDatePoll, { groupId, pollId: randomUUID(), details: DINNER, times })],
-  [6, (turn) => turn.device.session.run(markTime, { ...someOffer(turn), mark: turn.random.pick([...Mark.options, null]) ?? null })],
+  [
+    3,
+    ({ device, groupId }) =>
+      device.session.run(createDatePoll, { groupId, pollId: randomUUID(), details: DINNER, times }),
+  ],
+  [
+    6,
+    (turn) =>
+      turn.device.session.run(markTime, {
+        ...someOffer(turn),
+        mark: turn.random.pick([...Mark.options, null]) ?? null,
+      }),
+  ],
   [2, (turn) => turn.device.session.run(chooseTime, someOffer(turn))],
   [1, (turn) => turn.device.session.run(withdrawTime, someOffer(turn))],
   [1, (turn) => turn.device.session.run(offerTimes, { ...someOffer(turn), times })],

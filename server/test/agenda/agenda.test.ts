@@ -18,12 +18,23 @@ import { expect, test } from 'vitest';
 import { reconnect, startWorld } from '../sync/world';
 
 const { zone } = DINNER.time;
-const outlookOf = ({ view, personId: me }) => ({ view, me, zone, groups: myGroups(view, me), withOwn: true, toolsOff: [] });
+const outlookOf = ({ view, personId: me }) => ({
+  view,
+  me,
+  zone,
+  groups: myGroups(view, me),
+  withOwn: true,
+  toolsOff: [],
+});
 const agendaOf = (device) => entriesOn(outlookOf(device), { from: '2027-01-01', to: '2028-12-31' });
 const lineOf = ({ when, title, age }) => [when.firstDay, title, age].filter(Boolean).join(' ');
 
 const plan = (device, groupId, title, time) =>
-  device.act(createEvent, { groupId, eventId: randomUUID(), details: { ...DINNER, title, time: { ...DINNER.time, ...time } } });
+  device.act(createEvent, {
+    groupId,
+    eventId: randomUUID(),
+    details: { ...DINNER, title, time: { ...DINNER.time, ...time } },
+  });
 
 test('two people who choose at once make one event, which takes an offline mark; a clash is one’s own', async () => {
   const { ana, bo, groupId } = await startWorld();
@@ -34,7 +45,12 @@ test('two people who choose at once make one event, which takes an offline mark;
   await bo.act(createDatePoll, { ...poll, details: DINNER, times });
   await ana.session.refresh();
   const clashesOf = (device) =>
-    [...clashesAt(outlookOf(device), times.map((time) => whenIn(zone, time))).values()].map((each) => each.map(lineOf));
+    [
+      ...clashesAt(
+        outlookOf(device),
+        times.map((time) => whenIn(zone, time)),
+      ).values(),
+    ].map((each) => each.map(lineOf));
   expect(clashesOf(bo)).toEqual([[], ['2027-07-07 Dentist']]);
   expect(clashesOf(ana)).toEqual([[], []]);
 
@@ -50,7 +66,9 @@ test('two people who choose at once make one event, which takes an offline mark;
   for (const device of [ana, bo]) {
     const events = agendaOf(device).filter(({ group }) => group);
     expect(events.map(lineOf)).toEqual(['2027-07-06 Dinner']);
-    expect(guestsOf(device.view, events[0].plan).map(({ person, answer }) => `${person.name} ${answer}`)).toEqual(['Bo maybe', 'Ana null']);
+    expect(
+      guestsOf(device.view, events[0].plan).map(({ person, answer }) => `${person.name} ${answer}`),
+    ).toEqual(['Bo maybe', 'Ana null']);
   }
 });
 
@@ -58,7 +76,11 @@ test('my agenda has my friends’ and my children’s birthdays, and no events o
   const { ana, bo, groupId } = await startWorld();
   await plan(ana, groupId, 'Dinner');
   await bo.act(editAbout, { changes: { birthday: { month: 2, day: 29, year: 2000 } }, zone });
-  await ana.act(addChild, { childId: randomUUID(), name: 'Kim', birthday: { month: 12, day: 31, year: null } });
+  await ana.act(addChild, {
+    childId: randomUUID(),
+    name: 'Kim',
+    birthday: { month: 12, day: 31, year: null },
+  });
   await bo.act(askFriend, { groupId, personId: ana.personId });
   await ana.session.refresh();
   await ana.act(acceptFriend, { personId: bo.personId });

@@ -52,7 +52,11 @@ export function Swatch({ entry, lines = 1, detail, style }: SwatchProps): ReactN
 }
 
 /** From the left edge to the right, the part between two of `count` equal steps. */
-export const across = (from: number, to: number, count: number): Pick<ViewStyle, 'position' | 'left' | 'right'> => ({
+export const across = (
+  from: number,
+  to: number,
+  count: number,
+): Pick<ViewStyle, 'position' | 'left' | 'right'> => ({
   position: 'absolute',
   left: `${(100 * from) / count}%`,
   right: `${100 - (100 * to) / count}%`,

@@ -64,7 +64,14 @@ export function Calendar({ outlook, name, initial, omitsList, addLabel, onAdd }:
     <>
       <View style={styles.tools}>
         <Segments label="View" options={options} value={layout} onChange={choose} />
-        {onAdd && <IconButton variant="primary" label={addLabel} icon={Plus} onPress={() => onAdd(layout === 'list' ? undefined : picked)} />}
+        {onAdd && (
+          <IconButton
+            variant="primary"
+            label={addLabel}
+            icon={Plus}
+            onPress={() => onAdd(layout === 'list' ? undefined : picked)}
+          />
+        )}
       </View>
       {layout === 'list' ? (
         <Upcoming outlook={outlook} />

@@ -28,7 +28,10 @@ export function MonthView({ entries, day, showsGroup, onPick, onAdd }: PeriodPro
           describe={(each) => wordDayOf(on(each))}
         />
       </GridFrame>
-      <Section title={dates.date(day)} action={onAdd && { label: 'Add to this day', onPress: () => onAdd(day) }}>
+      <Section
+        title={dates.date(day)}
+        action={onAdd && { label: 'Add to this day', onPress: () => onAdd(day) }}
+      >
         {listed.length > 0 ? (
           <ShowMore key={day} items={listed}>
             {(shown) => (

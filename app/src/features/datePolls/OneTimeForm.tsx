@@ -30,7 +30,11 @@ export function OneTimeForm({ initial, onSave }: OneTimeFormProps): ReactNode {
         onChange={(time) => form.set('time', time)}
       />
       <Card>
-        <SwitchRow title="Add as an extra time" isOn={form.values.keepsBoth} onChange={(isOn) => form.set('keepsBoth', isOn)} />
+        <SwitchRow
+          title="Add as an extra time"
+          isOn={form.values.keepsBoth}
+          onChange={(isOn) => form.set('keepsBoth', isOn)}
+        />
       </Card>
       <Button label="Done" onPress={form.submit} />
     </>

@@ -54,7 +54,11 @@ export function UsualTimeField({
           )}
         </>
       )}
-      <ToggleChip label="All day" isOn={wholeDays > 0} onChange={(isOn) => change({ wholeDays: Number(isOn) })} />
+      <ToggleChip
+        label="All day"
+        isOn={wholeDays > 0}
+        onChange={(isOn) => change({ wholeDays: Number(isOn) })}
+      />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { ComingUp } from '../agenda/ComingUp';
 import { useNewEvent } from '../events/useNewEvent';
+import { FriendRequests } from '../friends/FriendRequests';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => session.refresh()}
     >
       <DeletedGroups lately />
+      <FriendRequests />
       <MyApplications />
       {groups.map((group) => (
         <JoinRequests key={group.id} group={group} />
@@ -56,9 +58,9 @@ export function HomeScreen(): ReactNode {
             <GroupCards groups={groups} />
           </Section>
           <ComingUp />
-          <Latest groups={groups} />
         </>
       )}
+      <Latest groups={groups} />
       <DeletedGroups />
     </Screen>
   );
