@@ -21,12 +21,13 @@ export interface Tally {
 export function talliesOf(reader: Reader, poll: DatePollRow, zone: string): Tally[] {
   const groupId = homeOf(poll.space);
   const everyone = everyoneIn(reader, groupId).map(({ data }) => personIn(reader, groupId, data.personId));
-  // In order of writing, so that one's own mark goes over that made for the placeholder one was.
+  // One's own mark goes over that made for the placeholder one was.
   const marks = new Map(
     reader
       .list(DateMark, poll.space, poll.id)
-      .sort((a, b) => a.seq - b.seq)
-      .map(({ data }) => [data.timeKey + currentId(reader, groupId, data.personId), data.mark]),
+      .map(({ data }) => ({ ...data, owner: currentId(reader, groupId, data.personId) }))
+      .sort((a, b) => Number(a.owner === a.personId) - Number(b.owner === b.personId))
+      .map((each) => [each.timeKey + each.owner, each.mark]),
   );
   return reader
     .list(DateOffer, poll.space, poll.id)

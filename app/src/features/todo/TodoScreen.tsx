@@ -8,6 +8,7 @@ import { useIsWide } from '../../ui/useIsWide';
 import { Calendar } from '../agenda/Calendar';
 import { Upcoming } from '../agenda/Upcoming';
 import { useOutlook } from '../agenda/useAgenda';
+import { useNewEvent } from '../events/useNewEvent';
 import { useSearchAction } from '../search/useSearchAction';
 
 export function TodoScreen(): ReactNode {
