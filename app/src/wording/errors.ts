@@ -42,7 +42,7 @@ const WORDS: Record<ApiError, string> = {
   phone_not_supported: 'Codes can’t be sent to this number. Use e-mail instead.',
   code_not_sent: 'The code couldn’t be sent. Check what you typed and try again.',
   wrong_code: 'That code is wrong or has expired. After five tries you need a new one.',
-  confirm_again: 'That took too long. Confirm that it’s you once more.',
+  confirm_again: 'That took too long. Ask for a new code.',
   same_address: 'Your account already has this one.',
   address_taken:
     'Another account of yours has this one. Sign in with it and remove it there, or use another.',

@@ -2,12 +2,26 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { Uuid } from '../ids';
 import { Address, Channel, Code } from '../signIn/endpoints';
+import { MINUTE } from '../time/durations';
+
+/** How closely `lastSeenAt` follows a device that is in use. */
+export const SEEN_EVERY = 5 * MINUTE;
+
+export interface SignedInDevice {
+  id: string;
+  name: string;
+  signedInAt: number;
+  lastSeenAt: number;
+  isThisOne: boolean;
+}
 
 export interface Account {
   email: string | null;
   phone: string | null;
   /** False on a server without an SMS gateway. */
   sendsToPhones: boolean;
+  /** This one first, then the most recently seen. */
+  devices: SignedInDevice[];
 }
 
 export const accountEndpoint = defineEndpoint('/api/account', z.object({})).answers<Account>();
@@ -51,19 +65,6 @@ export const removeAddressEndpoint = defineEndpoint(
 ).answers<null>();
 
 export const deleteAccountEndpoint = defineEndpoint('/api/account/delete', Permitted).answers<null>();
-
-export interface SignedInDevice {
-  id: string;
-  name: string;
-  signedInAt: number;
-  lastSeenAt: number;
-  isThisOne: boolean;
-}
-
-/** This one first, then the most recently seen. */
-export const devicesEndpoint = defineEndpoint('/api/account/devices', z.object({})).answers<
-  SignedInDevice[]
->();
 
 /** Without `deviceId`, every device but the caller. */
 export const signOutOthersEndpoint = defineEndpoint(

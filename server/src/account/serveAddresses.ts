@@ -1,6 +1,5 @@
 import {
   type AccountChange,
-  accountEndpoint,
   confirmEndpoint,
   removeAddressEndpoint,
   REMOVING,
@@ -26,7 +25,7 @@ function ownAddress(owner: Owner, change: AccountChange, via: Channel): Recipien
   return { channel: via, address };
 }
 
-export function serveAddresses({ http, db, codeSender }: Services, confirmations: Confirmations): void {
+export function serveAddresses({ http, db }: Services, confirmations: Confirmations): void {
   async function store(owner: Owner, channel: Channel, address: string | null): Promise<null> {
     // Only over the addresses that the permit was for, in case two changes arrive together.
     const { numUpdatedRows } = await db
@@ -42,11 +41,6 @@ export function serveAddresses({ http, db, codeSender }: Services, confirmations
     if (numUpdatedRows === 0n) throw new ApiFailure('confirm_again');
     return null;
   }
-
-  serve(http, accountEndpoint, async (_input, request) => {
-    const { email, phone } = await confirmations.ownerOf(request);
-    return { email, phone, sendsToPhones: codeSender.sendsToPhones };
-  });
 
   serve(http, requestConfirmationEndpoint, async ({ change, via }, request) => {
     const owner = await confirmations.ownerOf(request);

@@ -3,12 +3,12 @@ import { createConfirmations } from './confirmations';
 import { startDeletion } from './deletion';
 import { serveDownload } from './download/serveDownload';
 import { serveAddresses } from './serveAddresses';
-import { serveDevices } from './serveDevices';
+import { serveOverview } from './serveOverview';
 
 export function startAccount(services: Services): Duties {
   const confirmations = createConfirmations(services);
   serveAddresses(services, confirmations);
-  serveDevices(services);
+  serveOverview(services, confirmations);
   serveDownload(services);
   return startDeletion(services, confirmations);
 }

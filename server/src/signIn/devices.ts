@@ -1,4 +1,5 @@
 import { createSecretKey, randomUUID } from 'node:crypto';
+import { SEEN_EVERY } from '@friends/core/account/endpoints';
 import { PERSON_PARAMETER } from '@friends/core/api/endpoint';
 import { PersonId, Uuid } from '@friends/core/ids';
 import type { Clock } from '@friends/core/time/clock';
@@ -23,7 +24,6 @@ export interface Devices {
   identify(request: FastifyRequest): Promise<Caller | undefined>;
   /** Who is calling. Throws `signed_out` or `account_deleted` if nobody is. */
   authenticate(request: FastifyRequest): Promise<Caller>;
-  markSeen(deviceId: string): Promise<void>;
   revoke(deviceId: string): Promise<void>;
   /** Closes the sockets of a device whose row was just deleted. */
   cutOff(deviceId: string): void;
@@ -59,12 +59,23 @@ export function createDevices({
   async function identify(request: FastifyRequest): Promise<Caller | undefined> {
     const claims = await readClaims(request);
     if (!claims) return undefined;
-    return db
+    const device = await db
       .selectFrom('devices')
-      .select(['person as personId', 'id as deviceId'])
+      .select('last_seen_at')
       .where('id', '=', claims.jti)
       .where('person', '=', claims.sub)
       .executeTakeFirst();
+    if (!device) return undefined;
+    if (clock.now() - device.last_seen_at.getTime() >= SEEN_EVERY) await markSeen(claims.jti);
+    return { personId: claims.sub, deviceId: claims.jti };
+  }
+
+  async function markSeen(deviceId: string): Promise<void> {
+    await db
+      .updateTable('devices')
+      .set({ last_seen_at: new Date(clock.now()) })
+      .where('id', '=', deviceId)
+      .execute();
   }
 
   async function isOfDeletedAccount(request: FastifyRequest): Promise<boolean> {
@@ -100,14 +111,6 @@ export function createDevices({
         .values({ id, person, name, created_at: now, last_seen_at: now })
         .execute();
       return new SignJWT({ sub: person, jti: id }).setProtectedHeader({ alg: 'HS256' }).sign(key);
-    },
-
-    async markSeen(deviceId) {
-      await db
-        .updateTable('devices')
-        .set({ last_seen_at: new Date(clock.now()) })
-        .where('id', '=', deviceId)
-        .execute();
     },
 
     async revoke(deviceId) {

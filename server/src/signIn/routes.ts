@@ -42,11 +42,8 @@ export function serveSignIn(
 
   serve(http, signInStateEndpoint, async (_input, request, reply) => {
     const caller = await devices.identify(request);
-    if (caller) {
-      await devices.markSeen(caller.deviceId);
-      const cookie = readDeviceCookie(request);
-      if (cookie) setDeviceCookie(reply, cookie);
-    }
+    const cookie = readDeviceCookie(request);
+    if (caller && cookie) setDeviceCookie(reply, cookie);
     return { phoneSignIn: codeSender.sendsToPhones, personId: caller?.personId ?? null };
   });
 

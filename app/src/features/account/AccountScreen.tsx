@@ -1,21 +1,38 @@
-import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { Card } from '../../ui/Card';
-import { Header } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
-import { useSignOut } from '../you/useSignOut';
+import { Chevron, Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { AccountPage } from './AccountPage';
+import { Addresses } from './Addresses';
+import { Devices } from './Devices';
+import { DownloadRow } from './DownloadRow';
 
 export function AccountScreen(): ReactNode {
   const go = useGo();
-  const signOut = useSignOut();
   return (
-    <Screen header={<Header title="Account" onBack={go.back} />}>
-      <Card>
-        <Row title="Sign out" color="bad" leading={<Icon glyph={LogOut} color="bad" />} onPress={signOut} />
-      </Card>
-    </Screen>
+    <AccountPage
+      title="Account"
+      render={(account, reload) => (
+        <>
+          <Addresses account={account} />
+          <Devices devices={account.devices} onChanged={reload} />
+          <Section title="Your data">
+            <Card>
+              <DownloadRow />
+              <Row
+                title="Delete my account"
+                color="bad"
+                leading={<Icon glyph={Trash} color="bad" />}
+                trailing={<Chevron />}
+                onPress={() => go.to('DeleteAccount')}
+              />
+            </Card>
+          </Section>
+        </>
+      )}
+    />
   );
 }

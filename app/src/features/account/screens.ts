@@ -1,8 +1,19 @@
 import type { Screens } from '../../navigation/routes';
 import { AccountScreen } from './AccountScreen';
+import { ChangeAddressScreen } from './ChangeAddressScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { RemoveAddressScreen } from './RemoveAddressScreen';
 
-export type AccountRoutes = { Account: undefined };
+export type AccountRoutes = {
+  Account: undefined;
+  ChangeAddress: { channel: string };
+  RemoveAddress: { channel: string };
+  DeleteAccount: undefined;
+};
 
 export const accountScreens: Screens<keyof AccountRoutes> = {
   Account: { path: 'account', title: 'Account', Screen: AccountScreen },
+  ChangeAddress: { path: 'account/change/:channel', title: 'Account', Screen: ChangeAddressScreen },
+  RemoveAddress: { path: 'account/remove/:channel', title: 'Account', Screen: RemoveAddressScreen },
+  DeleteAccount: { path: 'account/delete', title: 'Delete account', Screen: DeleteAccountScreen },
 };

@@ -1,5 +1,7 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Contrast from 'lucide-react-native/icons/contrast';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -15,6 +17,7 @@ import { Chevron, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { showToast } from '../../ui/toast';
+import { DiscoverySettings } from '../discovery/DiscoverySettings';
 import { type ThemeChoice, useThemeSetting } from './ThemeProvider';
 import { useChangeName, useMe } from './useMe';
 import { useSignOut } from './useSignOut';
@@ -45,27 +48,39 @@ export function SettingsPage({ onBack }: { onBack?: () => void }): ReactNode {
     <Screen header={<Header title="Settings" onBack={onBack} />}>
       <Card>
         <Row
+          title="Name"
+          detail={me.name}
+          leading={<Icon glyph={User} />}
+          trailing={<Chevron />}
+          onPress={changeName}
+        />
+        <Row
+          title="Account"
+          detail="Sign-in, devices and your data"
+          leading={<Icon glyph={KeyRound} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('Account')}
+        />
+        <Row
           title="Notifications"
           leading={<Icon glyph={Bell} />}
           trailing={<Chevron />}
           onPress={() => go.to('Notifications')}
         />
+        <Row
+          title="Blocked people"
+          leading={<Icon glyph={Ban} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('Blocked')}
+        />
       </Card>
+      <DiscoverySettings />
       <Section title="Theme" note="On this device">
         <ChoiceList label="Theme" options={THEME_OPTIONS} value={choice} onChange={chooseTheme} />
       </Section>
-      <Section title="Account">
-        <Card>
-          <Row
-            title="Name"
-            detail={me.name}
-            leading={<Icon glyph={User} />}
-            trailing={<Chevron />}
-            onPress={changeName}
-          />
-          <Row title="Sign out" color="bad" leading={<Icon glyph={LogOut} color="bad" />} onPress={signOut} />
-        </Card>
-      </Section>
+      <Card>
+        <Row title="Sign out" color="bad" leading={<Icon glyph={LogOut} color="bad" />} onPress={signOut} />
+      </Card>
     </Screen>
   );
 }

@@ -1,10 +1,15 @@
-import { devicesEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
+import { accountEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
 import { serve } from '../http/serve';
 import type { Services } from '../Services';
+import type { Confirmations } from './confirmations';
 
-export function serveDevices({ http, db, devices }: Services): void {
-  serve(http, devicesEndpoint, async (_input, request) => {
-    const { personId, deviceId } = await devices.authenticate(request);
+/** An account's addresses and devices, and signing those out. */
+export function serveOverview(
+  { http, db, devices, codeSender }: Services,
+  confirmations: Confirmations,
+): void {
+  serve(http, accountEndpoint, async (_input, request) => {
+    const { personId, deviceId, email, phone } = await confirmations.ownerOf(request);
     const rows = await db
       .selectFrom('devices')
       .selectAll()
@@ -12,13 +17,14 @@ export function serveDevices({ http, db, devices }: Services): void {
       .orderBy((row) => row('id', '=', deviceId), 'desc')
       .orderBy('last_seen_at', 'desc')
       .execute();
-    return rows.map(({ id, name, created_at, last_seen_at }) => ({
+    const signedIn = rows.map(({ id, name, created_at, last_seen_at }) => ({
       id,
       name,
       signedInAt: created_at.getTime(),
       lastSeenAt: last_seen_at.getTime(),
       isThisOne: id === deviceId,
     }));
+    return { email, phone, sendsToPhones: codeSender.sendsToPhones, devices: signedIn };
   });
 
   serve(http, signOutOthersEndpoint, async ({ deviceId }, request) => {
