@@ -18,10 +18,14 @@ export function chatOf(reader: Reader, { groupId, chatId }: ChatRef): ChatRow | 
   return reader.get(Chat, mainSpace(groupId), chatId);
 }
 
+/** Two people's chat is closed while they are not friends. It can still be read. */
+export const isClosed = (reader: Reader, home: string): boolean =>
+  isPairHome(home) && !pairOf(reader, home)?.data.isOpen;
+
 /** Who may write in a home's chats: a group's members, or two people while they are friends. */
 export function participants(input: InGroup, tx: Transaction): Refusal | undefined {
   if (!isPairHome(input.groupId)) return members(input, tx);
-  const isOpen = pairOf(tx, input.groupId)?.data.isOpen;
+  const isOpen = !isClosed(tx, input.groupId);
   if (memberOf(tx, input.groupId, tx.actor)?.data.status !== 'active') return 'not_found';
   return isOpen ? undefined : 'not_friends';
 }

@@ -4,9 +4,10 @@ import { MAX_MEMBERS } from '../limits';
 import { defineCommand } from '../sync/command';
 import { NewAttachment } from '../sync/files';
 import type { DataOf } from '../sync/row';
-import { chatSpace, mainSpace } from '../sync/space';
+import { chatSpace } from '../sync/space';
 import { Emoji, hasSomethingVisible } from '../text';
 import { chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
+import { cardHome, mayShowCard } from './cards';
 import { mentionsIn } from './mentions';
 import { raiseMarker } from './readMarkers';
 import { CardRef, Mention, Message, MessageText, NewPoll, Pin } from './rows';
@@ -36,9 +37,10 @@ export const sendMessage = defineCommand({
     .refine(saysSomething, { path: ['text'], error: 'Write a message.' })
     .refine(({ burst, text }) => !burst || Emoji.safeParse(text).success),
   ...inChats,
+  homes: ({ groupId, card }) => (card ? [groupId, cardHome(groupId, card)] : [groupId]),
   allow: chatMembers,
   run({ groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst }, tx) {
-    if (card && !tx.has({ ...card, space: mainSpace(groupId) })) return 'not_found';
+    if (card && !mayShowCard(tx, groupId, card)) return 'not_found';
     const data: DataOf<typeof Message> = { authorId: tx.actor, at: tx.now, text };
     // What was written is worth sending even if what it answers never arrived.
     const quoted = replyToId ? messageFor(tx, { groupId, messageId: replyToId }) : undefined;

@@ -18,8 +18,15 @@ export type NoticeType = z.infer<typeof NoticeType>;
 export const Mention = z.object({ personId: PersonId, name: PersonName });
 export type Mention = z.infer<typeof Mention>;
 
-/** A row of the group's main space, shown live in a chat. `part` narrows it, as to one occurrence. */
-export const CardRef = z.object({ kind: Name, id: Name, part: Name.optional() });
+/** A row of a group's main space, shown live in a chat to those who can read it. */
+export const CardRef = z.object({
+  kind: Name,
+  id: Name,
+  /** Narrows it, as to one occurrence. */
+  part: Name.optional(),
+  /** The chat's own group unless given. */
+  groupId: Uuid.optional(),
+});
 export type CardRef = z.infer<typeof CardRef>;
 
 export const MAX_POLL_OPTIONS = 12;

@@ -1,15 +1,13 @@
-import { activeMembers, type GroupRow } from '../groups/rows';
+import { activeMembers } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
-import { chatSpace, homeOf, mainSpace } from '../sync/space';
+import { chatSpace, homeOf } from '../sync/space';
+import { type ChatHome, type Place, placesIn } from './place';
 import { type ChatRef, readUpTo } from './readMarkers';
-import { Chat, type ChatRow, Message, type MessageRow } from './rows';
+import { Message, type MessageRow } from './rows';
 
-export interface ChatSummary extends ChatRef {
-  group: GroupRow;
-  chat: ChatRow;
-  title: string;
+export interface ChatSummary extends Place {
   latest: MessageRow | undefined;
   /** The number of the last message that I have read. */
   read: number;
@@ -32,22 +30,18 @@ export function messagesOf(reader: Reader, { groupId, chatId }: ChatRef): Messag
 export const isMentioned = ({ data }: MessageRow, me: PersonId): boolean =>
   data.mentions?.some(({ personId }) => personId === me) ?? false;
 
-export const chatTitle = (group: GroupRow, chat: ChatRow): string => chat.data.name ?? group.data.name;
+export const isListed = ({ isImplicit, latest }: ChatSummary): boolean => !isImplicit || latest !== undefined;
 
-export function chatSummary(reader: Reader, group: GroupRow, chat: ChatRow, me: PersonId): ChatSummary {
-  const ref = { groupId: group.id, chatId: chat.id };
-  const messages = messagesOf(reader, ref);
+export function chatSummary(reader: Reader, place: Place, me: PersonId): ChatSummary {
+  const messages = messagesOf(reader, place);
   const latest = messages.at(-1);
-  // Writing in a chat counts as having read it.
+  // Writing in a chat counts as having read it, and so does its closing.
   const lastOwn = messages.findLast((message) => message.data.authorId === me && !message.data.notice);
-  const read = Math.max(readUpTo(reader, ref, me), lastOwn?.sort ?? 0);
+  const read = Math.max(readUpTo(reader, place, me), (place.isOpen ? lastOwn : latest)?.sort ?? 0);
   const later = messages.filter((message) => message.sort > read);
   const ownNotices = later.filter((message) => message.data.authorId === me);
   return {
-    ...ref,
-    group,
-    chat,
-    title: chatTitle(group, chat),
+    ...place,
     latest,
     read,
     unread: Math.max(0, (latest?.sort ?? 0) - read - ownNotices.length),
@@ -55,14 +49,11 @@ export function chatSummary(reader: Reader, group: GroupRow, chat: ChatRow, me: 
   };
 }
 
-/** The chats of these groups, the most recently active first. */
-export function chatSummaries(reader: Reader, groups: readonly GroupRow[], me: PersonId): ChatSummary[] {
-  const activeAt = ({ latest, chat, group }: ChatSummary): number =>
-    latest?.data.at ?? chat.data.createdAt ?? group.data.createdAt;
-  return groups
-    .flatMap((group) =>
-      reader.list(Chat, mainSpace(group.id)).map((chat) => chatSummary(reader, group, chat, me)),
-    )
+/** The chats of these homes, the most recently active first. */
+export function chatSummaries(reader: Reader, homes: readonly ChatHome[], me: PersonId): ChatSummary[] {
+  const activeAt = ({ latest, startedAt }: ChatSummary): number => latest?.data.at ?? startedAt;
+  return placesIn(reader, homes, me)
+    .map((place) => chatSummary(reader, place, me))
     .sort((a, b) => activeAt(b) - activeAt(a));
 }
 

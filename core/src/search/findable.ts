@@ -1,3 +1,4 @@
+import type { PairRow } from '../friends/rows';
 import type { GroupRow } from '../groups/rows';
 import type { Tool } from '../groups/tools';
 import type { PersonId } from '../ids';
@@ -15,7 +16,7 @@ export interface Item {
   note?: string;
   /** The address of the screen that shows it. */
   path: string;
-  group: GroupRow;
+  group?: GroupRow;
   /** It is pictured by its person, else by its date, else by its group. */
   person?: Person;
   at?: number;
@@ -25,6 +26,9 @@ export interface Looking {
   reader: Reader;
   /** Those being searched that show the list's tool. */
   groups: readonly GroupRow[];
+  /** Absent when one group is searched. */
+  friends?: readonly Person[];
+  pairs?: readonly PairRow[];
   me: PersonId;
   now: number;
 }

@@ -22,7 +22,7 @@ export interface ItemList {
 
 /** Everything that can be found, folded once so that each key typed only has to compare. */
 export function listItems(looking: Looking, toolsOff: readonly string[]): ItemList[] {
-  return FINDABLES.map((findable) => {
+  return FINDABLES.filter(({ tool }) => !tool || !toolsOff.includes(tool)).map((findable) => {
     const { heading, tool } = findable;
     const groups = looking.groups.filter((group) => !tool || shownTools(group, toolsOff).includes(tool));
     const items = findable.list({ ...looking, groups }).map((item) => ({

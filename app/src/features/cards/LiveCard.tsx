@@ -1,3 +1,4 @@
+import { groupOf } from '@friends/core/groups/rows';
 import { mainSpace } from '@friends/core/sync/space';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
@@ -20,6 +21,8 @@ function KnownCard({ groupId, type, card, onLongPress }: LiveCardProps & { type:
   const { Card, kind, icon, tool, words } = type;
   const [group] = useGroupsWith(tool, groupId);
   const row = useLive(({ view }) => view.get(kind, mainSpace(groupId), card.id), [card.id, groupId, kind]);
+  const isMember = useLive(({ view }) => groupOf(view, groupId)?.data.deleted === null, [groupId]);
+  if (!isMember) return <CardNote icon={icon} text={`${words.name} from a group that you aren’t in`} />;
   if (!row) return <CardNote icon={icon} text={words.gone} />;
   if (!group) return <CardNote icon={icon} text={`${words.name} hidden: its tool is switched off`} />;
   return <Card group={group} card={card} onLongPress={onLongPress} />;

@@ -1,4 +1,5 @@
 import { isMuted } from '@friends/core/chat/mutes';
+import { fullTitleOf, type Place } from '@friends/core/chat/place';
 import type { ChatSummary } from '@friends/core/chat/views';
 import { type NavigationState, useNavigationState } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -8,12 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
+import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { Tile } from '../../ui/Tile';
+import { TOOLS } from '../groups/emblems';
 import { GroupTile } from '../groups/GroupTile';
 import { draftOf } from './composer/drafts';
 import { wordMessage, wordTyping } from './wording';
@@ -37,7 +41,7 @@ export function ChatList({ chats, namesGroups }: ChatListProps): ReactNode {
         <ChatRow
           key={`${each.groupId}/${each.chatId}`}
           summary={each}
-          title={namesGroups && each.chat.data.name ? `${each.title} · ${each.group.data.name}` : each.title}
+          title={namesGroups ? fullTitleOf(each) : each.title}
           isOpen={each.chatId === openId}
         />
       ))}
@@ -54,19 +58,24 @@ function ChatRow({
   title: string;
   isOpen: boolean;
 }): ReactNode {
-  const { groupId, chatId, group } = summary;
+  const { groupId, chatId } = summary;
   const go = useGo();
   return (
     <Row
       title={title}
       detail={<Preview summary={summary} isOpen={isOpen} />}
       maxLines={1}
-      leading={<GroupTile group={group} />}
+      leading={<PlacePicture place={summary} />}
       trailing={<Status summary={summary} />}
       isCurrent={isOpen}
       onPress={() => go.to('Chat', { groupId, chatId })}
     />
   );
+}
+
+function PlacePicture({ place: { other, event, group } }: { place: Place }): ReactNode {
+  if (other) return <Avatar person={other} />;
+  return event ? <Tile emblem={TOOLS.calendar} /> : group && <GroupTile group={group} />;
 }
 
 function Preview({ summary, isOpen }: { summary: ChatSummary; isOpen: boolean }): ReactNode {

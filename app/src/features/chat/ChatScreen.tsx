@@ -9,6 +9,7 @@ import { useDevice, useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
 import { AlertOffer } from '../notifications/AlertOffer';
 import { ChatHeader } from './ChatHeader';
+import { ClosedChat } from './ClosedChat';
 import { Composer } from './composer/Composer';
 import { Bursts } from './emoji/Bursts';
 import { MessageActionsProvider } from './messages/MessageActions';
@@ -16,7 +17,7 @@ import { PinBar } from './PinBar';
 import { MessageList } from './reading/MessageList';
 import { Presence } from './reading/Presence';
 import { Reading, ReadingContext } from './reading/Reading';
-import { openChatOf } from './useChats';
+import { openChatOf, useMayWrite } from './useChats';
 
 const MessageNumber = z.coerce.number().pipe(z.int32().positive());
 
@@ -48,6 +49,7 @@ function Conversation({ chat, at, onShown }: { chat: ChatRef; at?: number; onSho
   const { clock } = useDevice().ports;
   const [reading] = useState(() => new Reading(session, clock, chat, at));
   const hasSent = useSignal(reading.hasSent);
+  const mayWrite = useMayWrite(chat.groupId);
   useEffect(() => reading.start(), [reading]);
   useEffect(() => {
     if (!at) return;
@@ -66,7 +68,7 @@ function Conversation({ chat, at, onShown }: { chat: ChatRef; at?: number; onSho
         <Bursts />
       </View>
       {hasSent && <AlertOffer />}
-      <Composer chat={chat} />
+      {mayWrite ? <Composer chat={chat} /> : <ClosedChat chat={chat} />}
     </ReadingContext>
   );
 }

@@ -17,10 +17,11 @@ export function ChatsScreen(): ReactNode {
   const go = useGo();
   const chats = useChats();
   const search = useSearchAction();
-  const newChat = { label: 'New chat', icon: SquarePen, onPress: useNewChat() };
+  const startChat = useNewChat();
+  const newChat = startChat !== undefined && { label: 'New chat', icon: SquarePen, onPress: startChat };
   return (
     <Screen
-      header={<TitleHeader title="Chats" actions={[search, chats.length > 0 && newChat]} />}
+      header={<TitleHeader title="Chats" actions={[search, newChat]} />}
       onRefresh={() => session.refresh()}
     >
       {chats.length > 0 ? (
@@ -29,9 +30,10 @@ export function ChatsScreen(): ReactNode {
         <EmptyState
           emblems={[TOOLS.chat]}
           title="No chats yet"
-          body="Your groups’ chats gather here, unless an admin has switched them off."
+          body="Chats with your friends and in your groups gather here."
         >
           <Button label="Create a group" onPress={() => go.to('NewGroup')} />
+          <Button variant="secondary" label="Write to a friend" onPress={() => go.to('Friends')} />
         </EmptyState>
       )}
     </Screen>

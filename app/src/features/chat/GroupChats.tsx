@@ -11,7 +11,8 @@ import { useNewChat } from './useNewChat';
 export function GroupChats({ group }: OfGroup): ReactNode {
   const go = useGo();
   const chats = useChats(group.id);
-  const newChat = <Button variant="secondary" label="New chat" icon={Plus} onPress={useNewChat(group.id)} />;
+  const startChat = useNewChat(group.id);
+  const newChat = startChat && <Button variant="secondary" label="New chat" icon={Plus} onPress={startChat} />;
   if (chats.length === 1 && !chats[0]?.latest)
     return (
       <NoMessages>

@@ -8,29 +8,31 @@ import { Card } from '../../ui/Card';
 import { Row, type RowProps } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { countedPeople } from '../../wording/counts';
+import type { OpenPerson } from '../friends/useOpenPerson';
 
-type PersonRowProps = { groupId: string; personId: PersonId } & Partial<RowProps>;
+type PersonRowProps = { groupId: string; personId: PersonId; onOpen: OpenPerson } & Partial<RowProps>;
 
-export function PersonRow({ groupId, personId, ...row }: PersonRowProps): ReactNode {
+export function PersonRow({ groupId, personId, onOpen, ...row }: PersonRowProps): ReactNode {
   const isMe = useSession().personId === personId;
   const person = useLive(({ view }) => personIn(view, groupId, personId), [groupId, personId]);
-  return <Row title={isMe ? 'You' : person.name} leading={<Avatar person={person} />} {...row} />;
+  return <Row title={isMe ? 'You' : person.name} leading={<Avatar person={person} />} onPress={() => onOpen(person.id)} {...row} />;
 }
 
 interface PeopleListProps {
   title: string;
   groupId: string;
   people: readonly PersonId[];
+  onOpen: OpenPerson;
 }
 
 /** Nothing without anyone. */
-export function PeopleList({ title, groupId, people }: PeopleListProps): ReactNode {
+export function PeopleList({ title, groupId, people, onOpen }: PeopleListProps): ReactNode {
   if (people.length === 0) return null;
   return (
     <Section title={title} note={countedPeople(people.length)}>
       <Card>
         {people.map((personId) => (
-          <PersonRow key={personId} groupId={groupId} personId={personId} />
+          <PersonRow key={personId} groupId={groupId} personId={personId} onOpen={onOpen} />
         ))}
       </Card>
     </Section>

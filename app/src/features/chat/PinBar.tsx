@@ -14,6 +14,7 @@ import { size, space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { type Reading, useReading } from './reading/Reading';
+import { useMayWrite } from './useChats';
 import { PIN_EMBLEM, usePins } from './usePins';
 
 /** The latest pin, above the messages. */
@@ -53,6 +54,7 @@ function PinList({ reading, close }: { reading: Reading; close: () => void }): R
   const { groupId, chatId } = reading.chat;
   const run = useRun();
   const pins = usePins(groupId, chatId);
+  const mayWrite = useMayWrite(groupId);
 
   function unpin(messageId: string): void {
     const set = (isPinned: boolean): boolean => run(pinMessage, { groupId, messageId, isPinned });
@@ -69,7 +71,7 @@ function PinList({ reading, close }: { reading: Reading; close: () => void }): R
           title={gist}
           detail={byline}
           maxLines={2}
-          controls={<Chip label="Unpin" about={gist} onPress={() => unpin(messageId)} />}
+          controls={mayWrite && <Chip label="Unpin" about={gist} onPress={() => unpin(messageId)} />}
           onPress={() => {
             close();
             reading.show(sort);

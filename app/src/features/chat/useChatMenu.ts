@@ -1,4 +1,4 @@
-import { chatOf, mayChangeChat } from '@friends/core/chat/access';
+import { mayChangeChat } from '@friends/core/chat/access';
 import { deleteChat, renameChat } from '@friends/core/chat/chatCommands';
 import { muteChat, mutedUntil } from '@friends/core/chat/mutes';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
@@ -8,18 +8,21 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useGo } from '../../navigation/useGo';
 import { useDevice, useSession } from '../../session/contexts';
 import { useRun, useSave } from '../../session/useRun';
 import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
+import { openChatOf } from './useChats';
 
 const MUTES = { 'For 1 hour': HOUR, 'For 8 hours': 8 * HOUR, 'For a week': 7 * DAY, Always: null };
 
 /** Returns a function that shows what can be done with a chat. */
 export function useChatMenu(chat: ChatRef): () => void {
-  const { view, personId } = useSession();
+  const session = useSession();
+  const { view, personId } = session;
   const { clock } = useDevice().ports;
   const go = useGo();
   const run = useRun();
@@ -63,17 +66,20 @@ export function useChatMenu(chat: ChatRef): () => void {
   }
 
   return () => {
-    const row = chatOf(view, chat);
-    const name = row?.data.name ?? '';
-    const mayChange = row !== undefined && mayChangeChat(view, row, personId);
+    const place = openChatOf(session, chat);
+    if (!place) return;
+    const { title: name, other, isOpen } = place;
+    const mayChange = mayChangeChat(view, place.chat, personId);
+    const isMuted = clock.now() < mutedUntil(view, chat, personId);
     show({
       type: 'menu',
       title: 'Chat options',
       actions: [
-        { label: 'Open the group', icon: Users, onPress: () => go.to('Group', { groupId: chat.groupId }) },
-        clock.now() < mutedUntil(view, chat, personId)
-          ? { label: 'Unmute', icon: Bell, onPress: unmute }
-          : { label: 'Mute', icon: BellOff, onPress: askHowLong },
+        other
+          ? { label: 'See profile', icon: User, onPress: () => go.to('Person', { personId: other.id }) }
+          : { label: 'Open the group', icon: Users, onPress: () => go.to('Group', { groupId: chat.groupId }) },
+        isOpen && isMuted && { label: 'Unmute', icon: Bell, onPress: unmute },
+        isOpen && !isMuted && { label: 'Mute', icon: BellOff, onPress: askHowLong },
         mayChange && { label: 'Rename chat', icon: Pencil, onPress: () => askForName(name) },
         mayChange && {
           label: 'Delete chat',

@@ -1,9 +1,11 @@
 import type { Absence, Session } from '@friends/client/types';
+import { isClosed } from '@friends/core/chat/access';
 import { gistOf } from '@friends/core/chat/gist';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { MessageRow, NoticeType } from '@friends/core/chat/rows';
 import { messagesOf, threadOf } from '@friends/core/chat/views';
 import { personIn } from '@friends/core/groups/views';
+import { isPairHome } from '@friends/core/homes';
 import type { PersonId } from '@friends/core/ids';
 import { homeOf } from '@friends/core/sync/space';
 
@@ -28,7 +30,8 @@ export const nameIn = ({ view, personId: me }: Session, groupId: string, personI
 export function wordMessage(session: Session, { space, data }: MessageRow): string {
   const nameOf = (id: PersonId): string => nameIn(session, homeOf(space), id);
   if (data.notice) return NOTICES[data.notice.type](nameOf(data.authorId), nameOf(data.notice.personId));
-  return `${nameOf(data.authorId)}: ${gistOf(data)}`;
+  const isNamedByTitle = isPairHome(homeOf(space)) && data.authorId !== session.personId;
+  return isNamedByTitle ? gistOf(data) : `${nameOf(data.authorId)}: ${gistOf(data)}`;
 }
 
 /** What a quote or a pin points to. */
@@ -42,7 +45,7 @@ export function wordTyping(session: Session, chat: ChatRef): string | undefined 
     .typingIn(threadOf(chat))
     .filter(({ personId, after }) => personId !== session.personId && !hasSent(personId, after))
     .map(({ personId }) => nameIn(session, chat.groupId, personId));
-  if (names.length === 0) return undefined;
+  if (names.length === 0 || isClosed(session.view, chat.groupId)) return undefined;
   if (names.length > 2) return `${names.length} people are typing…`;
   return `${names.join(' and ')} ${names.length === 1 ? 'is' : 'are'} typing…`;
 }

@@ -1,10 +1,12 @@
 import { blockedBy } from '@friends/core/friends/views';
 import type { Person } from '@friends/core/people/person';
 import { statusOf } from '@friends/core/people/rows';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -34,7 +36,7 @@ export function FriendsScreen(): ReactNode {
   const close = found.filter(({ isClose }) => isClose);
   const others = found.filter(({ isClose }) => !isClose);
   return (
-    <Screen header={<Header title="Friends" onBack={go.back} />} onRefresh={() => session.refresh()}>
+    <Screen header={<Header title="Friends" onBack={go.back} />} footer={<Button label="Add a friend" icon={UserPlus} onPress={() => go.to('AddFriend')} />} onRefresh={() => session.refresh()}>
       <FriendRequests />
       {field}
       <PeopleSection title="Close friends" note="Only you see this list" people={close}>

@@ -1,11 +1,11 @@
 import type { Person } from '@friends/core/people/person';
 import type { ReactNode } from 'react';
-import { useGo } from '../../navigation/useGo';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Row, type RowProps } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { ShowMore } from '../../ui/ShowMore';
+import { useOpenPerson } from './useOpenPerson';
 
 export interface OfPerson {
   person: Person;
@@ -13,13 +13,13 @@ export interface OfPerson {
 
 /** A row that opens someone's page. */
 export function PersonLink({ person, ...row }: OfPerson & Partial<RowProps>): ReactNode {
-  const go = useGo();
+  const open = useOpenPerson();
   return (
     <Row
       title={person.name}
       maxLines={2}
       leading={<Avatar person={person} />}
-      onPress={() => go.to('Person', { personId: person.id })}
+      onPress={() => open(person.id)}
       {...row}
     />
   );

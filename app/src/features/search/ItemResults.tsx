@@ -59,5 +59,5 @@ function ItemRow({ item, query }: { item: Item; query: Query }): ReactNode {
 function ItemPicture({ item: { person, at, group } }: { item: Item }): ReactNode {
   const dates = useDates();
   if (person) return <Avatar person={person} />;
-  return at ? <DateTile {...dates.tile(at)} /> : <GroupTile group={group} />;
+  return at ? <DateTile {...dates.tile(at)} /> : group && <GroupTile group={group} />;
 }

@@ -1,4 +1,5 @@
 import type { ApiError } from '@friends/core/api/endpoint';
+import { fullTitleOf } from '@friends/core/chat/place';
 import { chatPath } from '@friends/core/paths';
 import type { Query } from '@friends/core/search/match';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -95,7 +96,7 @@ function MessageRow({ message, query, showsChat }: MessageRowProps): ReactNode {
   const { personId } = useSession();
   const go = useGo();
   const dates = useDates();
-  const where = showsChat ? new Set([chat.title, chat.group.data.name]) : [];
+  const where = showsChat && chat.other?.id !== author.id ? [fullTitleOf(chat)] : [];
   return (
     <ResultRow
       leading={<Avatar person={author} />}

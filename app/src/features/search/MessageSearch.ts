@@ -1,9 +1,9 @@
 import type { Call, Session } from '@friends/client/types';
 import type { ApiError } from '@friends/core/api/endpoint';
+import { type Place, placesIn } from '@friends/core/chat/place';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { MessageRow } from '@friends/core/chat/rows';
-import { chatSummaries, type ChatSummary, threadOf } from '@friends/core/chat/views';
-import { myGroupsWith } from '@friends/core/groups/views';
+import { threadOf } from '@friends/core/chat/views';
 import { parseQuery } from '@friends/core/search/match';
 import {
   type Bookmark,
@@ -15,6 +15,7 @@ import {
 import { fromTheNewest, scanMessages } from '@friends/core/search/scan';
 import type { SearchScope } from '@friends/core/search/scope';
 import { signal } from '@preact/signals-core';
+import { chatHomesOf } from '../chat/useChats';
 
 export interface SearchProgress {
   hits: readonly Hit[];
@@ -23,14 +24,9 @@ export interface SearchProgress {
   failure?: ApiError;
 }
 
-export function chatsIn(
-  { view, personId, toolsOff }: Session,
-  { groupId, chatId }: SearchScope,
-): ChatSummary[] {
-  const groups = myGroupsWith('chat', view, personId, toolsOff.value).filter(
-    ({ id }) => id === (groupId ?? id),
-  );
-  return chatSummaries(view, groups, personId).filter((chat) => !chatId || chat.chatId === chatId);
+export function chatsIn(session: Session, { groupId, chatId }: SearchScope): Place[] {
+  const places = placesIn(session.view, chatHomesOf(session, groupId), session.personId);
+  return places.filter((chat) => !chatId || chat.chatId === chatId);
 }
 
 /** One search through history, a page at a time: on the server, or on the device's disk once that fails. */

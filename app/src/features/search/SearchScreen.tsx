@@ -1,3 +1,4 @@
+import { friendsOf, myPairs } from '@friends/core/friends/views';
 import { myGroups } from '@friends/core/groups/views';
 import { findItems, type ItemList, listItems } from '@friends/core/search/items';
 import { parseQuery, type Query } from '@friends/core/search/match';
@@ -40,7 +41,8 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const lists = useLive(
     ({ view, personId: me, toolsOff }) => {
       const groups = chatId ? [] : myGroups(view, me).filter(({ id }) => id === (groupId ?? id));
-      return listItems({ reader: view, groups, me, now }, toolsOff.value);
+      const beyondGroups = groupId ? {} : { friends: friendsOf(view, me), pairs: myPairs(view, me) };
+      return listItems({ reader: view, groups, me, now, ...beyondGroups }, toolsOff.value);
     },
     [chatId, groupId, now],
   );

@@ -1,6 +1,7 @@
 import type { Session } from '@friends/client/types';
+import type { Place } from '@friends/core/chat/place';
 import { Message } from '@friends/core/chat/rows';
-import { type ChatSummary, messagesOf } from '@friends/core/chat/views';
+import { messagesOf } from '@friends/core/chat/views';
 import { personIn } from '@friends/core/groups/views';
 import type { Person } from '@friends/core/people/person';
 import type { Query } from '@friends/core/search/match';
@@ -15,7 +16,7 @@ import { chatsIn, MessageSearch, type SearchProgress } from './MessageSearch';
 const TYPING_PAUSE_MS = 150;
 
 export interface FoundMessage extends Hit {
-  chat: ChatSummary;
+  chat: Place;
   author: Person;
 }
 

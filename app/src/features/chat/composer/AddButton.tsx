@@ -22,7 +22,7 @@ interface AddButtonProps {
 export function AddButton({ chat, pick }: AddButtonProps): ReactNode {
   const go = useGo();
   const show = useDialog();
-  const cards = useCardPickers(chat);
+  const cardPickers = useCardPickers(chat);
   const sendBurst = useSendBurst(chat);
 
   function pickBurst(): void {
@@ -42,7 +42,7 @@ export function AddButton({ chat, pick }: AddButtonProps): ReactNode {
         { label: 'Camera', icon: Camera, onPress: () => pick('camera') },
         { label: 'File', icon: Paperclip, onPress: () => pick('files') },
         { label: 'Poll', icon: ChartBar, onPress: () => go.to('NewPoll', chat) },
-        ...cards,
+        ...cardPickers(),
         { label: 'Emoji burst', icon: PartyPopper, onPress: pickBurst },
       ],
     });

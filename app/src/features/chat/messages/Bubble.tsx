@@ -1,3 +1,4 @@
+import { cardHome } from '@friends/core/chat/cards';
 import { DELETED_TEXT } from '@friends/core/chat/gist';
 import type { MessageRow } from '@friends/core/chat/rows';
 import { Emoji } from '@friends/core/text';
@@ -81,7 +82,7 @@ export function Bubble({ message, isMine, isRefused, showMenu }: BubbleProps): R
   return (
     <View style={[styles.body, styles.withCard]}>
       {bubble}
-      <LiveCard groupId={groupId} card={card} onLongPress={showMenu} />
+      <LiveCard groupId={cardHome(groupId, card)} card={card} onLongPress={showMenu} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { Session } from '@friends/client/types';
 import type { MessageRow } from '@friends/core/chat/rows';
 import { readersOf } from '@friends/core/chat/views';
+import { isPairHome } from '@friends/core/homes';
 import { homeOf } from '@friends/core/sync/space';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -41,7 +42,7 @@ function wordReaders(session: Session, message: MessageRow): string {
 function SentOrSeen({ message }: { message: MessageRow }): ReactNode {
   const readers = useLive((session) => wordReaders(session, message), [message]);
   return readers ? (
-    <Note icon={CheckCheck} words={`Seen by ${readers}`} />
+    <Note icon={CheckCheck} words={isPairHome(homeOf(message.space)) ? 'Seen' : `Seen by ${readers}`} />
   ) : (
     <Note icon={Check} words="Sent" />
   );

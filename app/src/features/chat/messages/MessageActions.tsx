@@ -4,11 +4,15 @@ import { useGo } from '../../../navigation/useGo';
 import { useDevice, useProvided, useSession } from '../../../session/contexts';
 import { useDialog } from '../../../ui/dialogs';
 import { useCardMakers } from '../../cards/useCardActions';
+import { type OpenPerson, useOpenPerson } from '../../friends/useOpenPerson';
 import { changeDraft, draftOf } from '../composer/drafts';
 import { useReading } from '../reading/Reading';
+import { useMayWrite } from '../useChats';
 import { MessageMenu } from './MessageMenu';
 
 interface MessageActions {
+  mayWrite: boolean;
+  openPerson: OpenPerson;
   showMenu: (message: MessageRow) => void;
   reply: (message: MessageRow) => void;
   edit: (message: MessageRow, notSentId?: string) => void;
@@ -26,6 +30,8 @@ export function MessageActionsProvider({ children }: { children: ReactNode }): R
   const show = useDialog();
   const { chat } = useReading();
   const cardMakers = useCardMakers(chat);
+  const mayWrite = useMayWrite(chat.groupId);
+  const openPerson = useOpenPerson();
 
   const actions = useMemo((): MessageActions => {
     /** The composer holds one edit at a time. */
@@ -56,13 +62,13 @@ export function MessageActionsProvider({ children }: { children: ReactNode }): R
         type: 'custom',
         title: 'Message options',
         render: (close) => (
-          <MessageMenu of={message} reply={reply} edit={edit} cardMakers={cardMakers} close={close} />
+          <MessageMenu of={message} {...{ reply, edit, cardMakers, openPerson, close }} />
         ),
       });
     }
 
-    return { showMenu, reply, edit };
-  }, [cardMakers, chat, device, go, session, show]);
+    return { mayWrite, openPerson, showMenu, reply, edit };
+  }, [cardMakers, chat, device, go, mayWrite, openPerson, session, show]);
 
   return <ActionsContext value={actions}>{children}</ActionsContext>;
 }

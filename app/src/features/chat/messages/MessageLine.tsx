@@ -13,7 +13,7 @@ interface MessageLineProps {
   /** For a message on which a tap does something else. Otherwise the button shows on hover and focus. */
   showsButton: boolean;
   showMenu: () => void;
-  reply: () => void;
+  reply?: () => void;
   children: ReactNode;
 }
 

@@ -6,6 +6,7 @@ import { type MessageRow, Pin } from '@friends/core/chat/rows';
 import { chatRefOf } from '@friends/core/chat/views';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
@@ -19,9 +20,12 @@ import { useRun } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
 import { MenuBody, useDialog } from '../../../ui/dialogs';
 import { Text } from '../../../ui/Text';
+import { afterClosing, type OpenPerson } from '../../friends/useOpenPerson';
+import { useReport } from '../../reports/useReport';
 import { EmojiPicker } from '../emoji/EmojiPicker';
 import { QuickReactions } from '../emoji/QuickReactions';
 import { useSendBurst } from '../emoji/useSendBurst';
+import { useMayWrite } from '../useChats';
 import { useCurrent } from '../useCurrent';
 import { PIN_EMBLEM } from '../usePins';
 import { nameIn } from '../wording';
@@ -32,10 +36,11 @@ interface MessageMenuProps {
   reply: (message: MessageRow) => void;
   edit: (message: MessageRow) => void;
   cardMakers: (message: MessageRow) => Action[];
+  openPerson: OpenPerson;
   close: () => void;
 }
 
-export function MessageMenu({ of, reply, edit, cardMakers, close }: MessageMenuProps): ReactNode {
+export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: MessageMenuProps): ReactNode {
   const session = useSession();
   const dates = useDates();
   const run = useRun();
@@ -44,6 +49,8 @@ export function MessageMenu({ of, reply, edit, cardMakers, close }: MessageMenuP
   const message = useCurrent(of);
   const chat = chatRefOf(message);
   const sendBurst = useSendBurst(chat);
+  const report = useReport();
+  const mayWrite = useMayWrite(chat.groupId);
   const { view, personId: me } = session;
   const { data } = message;
   const ids = { groupId: chat.groupId, messageId: message.id };
@@ -61,7 +68,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, close }: MessageMenuP
   const showAllEmoji = (): void =>
     show({ type: 'custom', title: 'React', render: () => <EmojiPicker {...reacting} /> });
   const showReaders = (): void =>
-    show({ type: 'custom', title: 'Seen by', render: () => <Readers message={message} /> });
+    show({ type: 'custom', title: 'Seen by', render: () => <Readers of={message} onOpen={afterClosing(close, openPerson)} /> });
 
   function askToDelete(): void {
     show({
@@ -81,22 +88,23 @@ export function MessageMenu({ of, reply, edit, cardMakers, close }: MessageMenuP
         </Text>
         <Text numberOfLines={2}>{gistOf(data)}</Text>
       </View>
-      <QuickReactions {...reacting} onMore={showAllEmoji} />
+      {mayWrite && <QuickReactions {...reacting} onMore={showAllEmoji} />}
       <MenuBody
         close={close}
         actions={[
-          { label: 'Reply', icon: Reply, onPress: () => reply(message) },
+          mayWrite && { label: 'Reply', icon: Reply, onPress: () => reply(message) },
           data.text !== '' && { label: 'Copy text', icon: Copy, onPress: () => copy(data.text) },
-          data.authorId === me &&
+          mayWrite && data.authorId === me &&
             isEditable(data) && { label: 'Edit message', icon: Pencil, onPress: () => edit(message) },
-          {
+          mayWrite && {
             label: isPinned ? 'Unpin' : 'Pin',
             icon: isPinned ? PinOff : PIN_EMBLEM.icon,
             onPress: () => run(pinMessage, { ...ids, isPinned: !isPinned }),
           },
           ...cardMakers(message),
-          { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
-          mayModerate(view, message, me) && {
+          mayWrite && { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
+          data.authorId !== me && { label: 'Report', icon: Flag, onPress: () => report({ message }) },
+          mayWrite && mayModerate(view, message, me) && {
             label: 'Delete message',
             icon: Trash,
             isDestructive: true,

@@ -12,7 +12,9 @@ import { Text } from '../../../ui/Text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { counted } from '../../../wording/counts';
+import { afterClosing, type OpenPerson, useOpenPerson } from '../../friends/useOpenPerson';
 import { PersonRow } from '../PeopleList';
+import { useMayWrite } from '../useChats';
 import { useCurrent } from '../useCurrent';
 
 const KINDS_SHOWN = 4;
@@ -22,6 +24,7 @@ export function Reactions({ message }: { message: MessageRow }): ReactNode {
   const styles = useStyles();
   const { personId: me } = useSession();
   const show = useDialog();
+  const openPerson = useOpenPerson();
   const { reactions = [] } = message.data;
   const countOf = (emoji: string): number => reactions.filter((each) => each.emoji === emoji).length;
   const kinds = [...new Set(reactions.map(({ emoji }) => emoji))]
@@ -36,7 +39,7 @@ export function Reactions({ message }: { message: MessageRow }): ReactNode {
         show({
           type: 'custom',
           title: 'Reactions',
-          render: (close) => <Reactors message={message} close={close} />,
+          render: (close) => <Reactors message={message} openPerson={openPerson} close={close} />,
         })
       }
       style={styles.target}
@@ -50,11 +53,18 @@ export function Reactions({ message }: { message: MessageRow }): ReactNode {
   );
 }
 
-function Reactors({ message, close }: { message: MessageRow; close: () => void }): ReactNode {
+interface ReactorsProps {
+  message: MessageRow;
+  openPerson: OpenPerson;
+  close: () => void;
+}
+
+function Reactors({ message, openPerson, close }: ReactorsProps): ReactNode {
   const styles = useStyles();
   const { personId: me } = useSession();
   const run = useRun();
   const groupId = homeOf(message.space);
+  const mayWrite = useMayWrite(groupId);
   const { reactions = [] } = useCurrent(message).data;
 
   function takeBack(): void {
@@ -70,9 +80,10 @@ function Reactors({ message, close }: { message: MessageRow; close: () => void }
           key={personId}
           groupId={groupId}
           personId={personId}
+          onOpen={afterClosing(close, openPerson)}
           controls={
             <>
-              {personId === me && <Chip label="Remove" about="my reaction" onPress={takeBack} />}
+              {personId === me && mayWrite && <Chip label="Remove" about="my reaction" onPress={takeBack} />}
               <Text style={styles.emoji}>{emoji}</Text>
             </>
           }

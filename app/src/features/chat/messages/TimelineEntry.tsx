@@ -5,12 +5,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
-import { Avatar } from '../../../ui/Avatar';
 import { ErrorText } from '../../../ui/Field';
 import { Text } from '../../../ui/Text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { counted } from '../../../wording/counts';
 import { wordError } from '../../../wording/errors';
+import { AvatarLink } from '../../friends/AvatarLink';
 import { NotSentActions } from '../../sync/NotSentActions';
 import type { Entry } from '../reading/timeline';
 import { nameIn, wordMessage } from '../wording';
@@ -64,7 +64,7 @@ function Message(entry: Entry): ReactNode {
             isMine={isMine}
             showsButton={Boolean(attachments ?? card ?? poll ?? burst)}
             showMenu={showMenu}
-            reply={() => actions.reply(message)}
+            reply={actions.mayWrite ? () => actions.reply(message) : undefined}
           >
             <Bubble message={message} isMine={isMine} showMenu={showMenu} />
           </MessageLine>
@@ -81,7 +81,7 @@ function Message(entry: Entry): ReactNode {
           <ErrorText error={`Not sent. ${wordError(notSent.refusal)}`} />
           <NotSentActions
             entry={notSent}
-            onEdit={burst ? undefined : () => actions.edit(message, notSent.id)}
+            onEdit={burst || !actions.mayWrite ? undefined : () => actions.edit(message, notSent.id)}
           />
         </View>
       )}
@@ -107,6 +107,7 @@ function Notice({ message }: OfMessage): ReactNode {
 
 function Byline({ message, isMine }: OfMessage & { isMine: boolean }): ReactNode {
   const styles = useStyles();
+  const { openPerson } = useMessageActions();
   const time = useDates().time(message.data.at);
   const name = useLive((session) => nameIn(session, homeOf(message.space), message.data.authorId), [message]);
   return (
@@ -114,6 +115,7 @@ function Byline({ message, isMine }: OfMessage & { isMine: boolean }): ReactNode
       variant="detail"
       color="muted"
       numberOfLines={1}
+      onPress={isMine ? undefined : () => openPerson(message.data.authorId)}
       style={[styles.caption, styles.byline, isMine && styles.end]}
     >
       {isMine ? time : `${name} · ${time}`}
@@ -126,7 +128,7 @@ function Author({ message }: OfMessage): ReactNode {
     ({ view }) => personIn(view, homeOf(message.space), message.data.authorId),
     [message],
   );
-  return <Avatar person={person} size={AVATAR} />;
+  return <AvatarLink person={person} size={AVATAR} style={useStyles().avatarTarget} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -146,7 +148,8 @@ const useStyles = themedStyles(({ colors }) => ({
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
   },
   caption: { paddingStart: AVATAR + space.sm + space.md, paddingEnd: space.xs },
-  byline: { paddingTop: space.sm },
+  byline: { alignSelf: 'flex-start', maxWidth: '100%', paddingTop: space.sm },
+  avatarTarget: { margin: (AVATAR - size.target) / 2 },
   avatar: { width: AVATAR, marginEnd: space.sm, justifyContent: 'flex-end' },
   // The pill overlaps its bubble, and its target reaches past it both ways.
   reactions: {

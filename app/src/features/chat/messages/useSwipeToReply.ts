@@ -12,7 +12,7 @@ interface Swipe {
 }
 
 /** To the left, since a swipe to the right goes back. A mouse never swipes. */
-export function useSwipeToReply(reply: () => void): Swipe {
+export function useSwipeToReply(reply: (() => void) | undefined): Swipe {
   const start = useRef<{ pageX: number; pageY: number }>(undefined);
   const [offset, setOffset] = useState<Animated.Value>();
   const pulled = ({ nativeEvent }: GestureResponderEvent): number =>
@@ -26,6 +26,7 @@ export function useSwipeToReply(reply: () => void): Swipe {
       );
   }
 
+  if (!reply) return { offset: undefined, handlers: {} };
   return {
     offset,
     handlers: {

@@ -13,7 +13,9 @@ import { Text } from '../../../ui/Text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { counted } from '../../../wording/counts';
+import { useOpenPerson } from '../../friends/useOpenPerson';
 import { FOR_TOUCH } from '../messages/pointer';
+import { useMayWrite } from '../useChats';
 import { PollVotes } from './PollVotes';
 
 interface PollCardProps {
@@ -28,6 +30,8 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
   const { personId: me } = useSession();
   const run = useRun();
   const show = useDialog();
+  const openPerson = useOpenPerson();
+  const mayWrite = useMayWrite(homeOf(message.space));
   const { options, votes, allowsMany, isClosed } = poll;
   const question = message.data.text;
   const mine = votes.find(({ personId }) => personId === me)?.choices ?? [];
@@ -40,7 +44,7 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
   }
 
   const showVotes = (): void =>
-    show({ type: 'custom', title: question, render: (close) => <PollVotes of={message} close={close} /> });
+    show({ type: 'custom', title: question, render: (close) => <PollVotes of={message} openPerson={openPerson} close={close} /> });
 
   return (
     <Pressable accessible={false} tabIndex={-1} onLongPress={onLongPress} style={styles.card}>
@@ -64,7 +68,7 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
               isSquare={allowsMany}
             />
           );
-          if (isClosed || isRefused) return <View key={option}>{tally}</View>;
+          if (isClosed || isRefused || !mayWrite) return <View key={option}>{tally}</View>;
           return (
             <Touchable
               key={option}

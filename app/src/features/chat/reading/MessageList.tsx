@@ -9,6 +9,7 @@ import { Loading } from '../../../ui/EmptyState';
 import { size, space } from '../../../ui/theme';
 import { TimelineEntry } from '../messages/TimelineEntry';
 import { NoMessages } from '../NoMessages';
+import { openChatOf } from '../useChats';
 import { LatestButton } from './LatestButton';
 import { useReading } from './Reading';
 import { type Entry, isSameEntry, timelineOf } from './timeline';
@@ -29,7 +30,12 @@ export function MessageList(): ReactNode {
   const entries = useLive((session) => timelineOf(session, reading, dates), [dates, reading]);
   const { key } = useSignal(reading.stretch);
   if (useSignal(reading.isOpeningFar)) return <Loading />;
-  return entries.length > 0 ? <Entries key={key} entries={entries} /> : <NoMessages />;
+  return entries.length > 0 ? <Entries key={key} entries={entries} /> : <EmptyChat />;
+}
+
+function EmptyChat(): ReactNode {
+  const { chat } = useReading();
+  return <NoMessages otherName={useLive((session) => openChatOf(session, chat)?.other?.name, [chat])} />;
 }
 
 function Entries({ entries }: { entries: Entry[] }): ReactNode {

@@ -1,4 +1,4 @@
-import { mayModerate } from '@friends/core/chat/access';
+import { isClosed, mayModerate } from '@friends/core/chat/access';
 import { deleteMessage } from '@friends/core/chat/commands';
 import { Message } from '@friends/core/chat/rows';
 import { threadOf } from '@friends/core/chat/views';
@@ -10,6 +10,7 @@ import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
 import { useDialog } from '../../../ui/dialogs';
 import { Loading } from '../../../ui/EmptyState';
+import { useReport } from '../../reports/useReport';
 import { isVisual } from '../useFile';
 import { Viewer } from './Viewer';
 
@@ -18,21 +19,23 @@ export function MessageViewerScreen({ route }: ScreenProps<'MessageViewer'>): Re
   const go = useGo();
   const run = useRun();
   const show = useDialog();
+  const report = useReport();
   const [place, setPlace] = useState(Number(route.params.place));
   const { message, mayDelete } = useLive(
     (session) => {
       const found = session.find(Message, threadOf({ groupId, chatId }), { id: messageId, sort: Number(at) });
       const { view, personId } = session;
-      return { message: found, mayDelete: typeof found === 'object' && mayModerate(view, found, personId) };
+      const mayWrite = typeof found === 'object' && !isClosed(view, groupId);
+      return { message: found, mayDelete: mayWrite && mayModerate(view, found, personId) };
     },
     [at, chatId, groupId, messageId],
   );
 
   if (message === 'loading') return <Loading />;
-  const data = typeof message === 'object' ? message.data : undefined;
-  const files = data?.attachments?.filter(isVisual) ?? [];
+  const shown = typeof message === 'object' ? message : undefined;
+  const files = shown?.data.attachments?.filter(isVisual) ?? [];
   const file = files[place];
-  if (!data || !file) return <Missing what="photo" groupId={groupId} tool="chat" />;
+  if (!shown || !file) return <Missing what="photo" groupId={groupId} tool="chat" />;
 
   function askToDelete(): void {
     show({
@@ -46,11 +49,12 @@ export function MessageViewerScreen({ route }: ScreenProps<'MessageViewer'>): Re
   return (
     <Viewer
       files={[files[place - 1], file, files[place + 1]]}
-      credit={{ groupId, personId: data.authorId, at: data.at }}
+      credit={{ groupId, personId: shown.data.authorId, at: shown.data.at }}
       place={place}
       count={files.length}
       onTurn={(direction) => setPlace(place + direction)}
       onDelete={mayDelete ? askToDelete : undefined}
+      onReport={() => report({ message: shown })}
     />
   );
 }

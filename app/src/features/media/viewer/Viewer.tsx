@@ -3,6 +3,7 @@ import type { PersonId } from '@friends/core/ids';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
+import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -11,6 +12,7 @@ import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo } from '../../../navigation/useGo';
+import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { IconButton } from '../../../ui/IconButton';
@@ -35,10 +37,12 @@ interface ViewerProps {
   count: number;
   onTurn: (direction: 1 | -1) => void;
   onDelete?: () => void;
+  /** Not offered for one's own. */
+  onReport?: () => void;
 }
 
 /** One photo or video of many, on the whole screen. Each gesture also has a button and a key. */
-export function Viewer({ files, credit, place, count, onTurn, onDelete }: ViewerProps): ReactNode {
+export function Viewer({ files, credit, place, count, onTurn, onDelete, onReport }: ViewerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const save = useSaveFiles();
@@ -46,10 +50,8 @@ export function Viewer({ files, credit, place, count, onTurn, onDelete }: Viewer
   const { back: onClose } = useGo();
   const [previous, file, next] = files;
   const { groupId, personId, at } = credit;
-  const author = useLive(
-    (session) => (personId === session.personId ? 'You' : personIn(session.view, groupId, personId).name),
-    [groupId, personId],
-  );
+  const isMine = useSession().personId === personId;
+  const author = useLive(({ view }) => personIn(view, groupId, personId).name, [groupId, personId]);
   const [stage, setStage] = useState({ x: 0, y: 0, width: window.width, height: window.height });
 
   const scene: Scene = {
@@ -103,13 +105,14 @@ export function Viewer({ files, credit, place, count, onTurn, onDelete }: Viewer
             <IconButton label="Close" icon={X} onPress={onClose} />
             <View style={styles.words}>
               <Heading level={1} variant="row" numberOfLines={1}>
-                {author}
+                {isMine ? 'You' : author}
               </Heading>
               <Text variant="detail" color="muted" numberOfLines={1}>
                 {dates.span(at)}
               </Text>
             </View>
             <IconButton label="Save" icon={Download} onPress={() => save([file])} />
+            {onReport && !isMine && <IconButton label="Report" icon={Flag} onPress={onReport} />}
             {onDelete && <IconButton label="Delete" icon={Trash} onPress={onDelete} />}
           </View>
 

@@ -5,11 +5,17 @@ import { useGo } from '../../navigation/useGo';
 import { useClient } from '../../session/contexts';
 import { useSave } from '../../session/useRun';
 import { useDialog } from '../../ui/dialogs';
-import { PURPOSES } from '../groups/emblems';
+import { useFriendCount, useMessageFriend } from '../friends/useFriends';
 import { useGroupsWith } from '../groups/useGroups';
+import { NewChatChoices } from './NewChatChoices';
 
-/** Returns a function that starts a chat. Without `groupId` it first asks where, if there is a choice. */
-export function useNewChat(groupId?: string): () => void {
+/**
+ * Returns a function that starts a chat, if there is anywhere to do so. Without `groupId` it first asks
+ * with which friend or in which group.
+ */
+export function useNewChat(groupId?: string): (() => void) | undefined {
+  const message = useMessageFriend();
+  const offersFriends = useFriendCount('friends') > 0 && message !== undefined && !groupId;
   const groups = useGroupsWith('chat', groupId);
   const client = useClient();
   const go = useGo();
@@ -29,18 +35,21 @@ export function useNewChat(groupId?: string): () => void {
     });
   }
 
-  return () => {
-    const [first, second] = groups;
-    if (first && !second) return askForName(first);
+  const [first, second] = groups;
+  if (!offersFriends && !second) return first && (() => askForName(first));
+  return () =>
     show({
-      type: 'menu',
-      title: 'In which group?',
-      actions: groups.map((group) => ({
-        key: group.id,
-        label: group.data.name,
-        icon: PURPOSES[group.data.purpose].icon,
-        onPress: () => askForName(group),
-      })),
+      type: 'custom',
+      title: 'New chat',
+      render: (close) => (
+        <NewChatChoices
+          groups={groups}
+          onGroup={askForName}
+          onFriend={(personId) => {
+            close();
+            message?.(personId);
+          }}
+        />
+      ),
     });
-  };
 }
