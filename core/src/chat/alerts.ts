@@ -1,9 +1,7 @@
 import { blockOf } from '../friends/rows';
 import { personIn } from '../groups/views';
-import type { PersonId } from '../ids';
 import type { NewsType, Wording } from '../notifications/wording';
 import { chatPath } from '../paths';
-import type { Reader } from '../sync/source';
 import { SECOND } from '../time/durations';
 import { sendMessage } from './commands';
 import { gistOf } from './gist';
@@ -18,7 +16,11 @@ const LATE_MS = 10 * SECOND;
 
 export const chatTag = ({ groupId, chatId }: ChatRef): string => chatPath(groupId, chatId);
 
-const inChat = (place: Place): Partial<Wording> => ({ tool: 'chat', topic: place.topic, tag: chatTag(place) });
+const inChat = (place: Place): Partial<Wording> => ({
+  tool: 'chat',
+  topic: place.topic,
+  tag: chatTag(place),
+});
 
 const message: NewsType = {
   word(reader, news, me, now) {

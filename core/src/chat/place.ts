@@ -37,7 +37,15 @@ function inGroup(reader: Reader, groupId: string, chat: ChatRow | undefined): Se
   const event = chat.parent ? eventOf(reader, groupId, chat.parent) : undefined;
   const topic = event?.data.title ?? chat.data.name;
   const startedAt = chat.data.createdAt ?? group.data.createdAt;
-  return { title: topic ?? group.data.name, topic, isOpen: true, isImplicit: Boolean(event), startedAt, group, event };
+  return {
+    title: topic ?? group.data.name,
+    topic,
+    isOpen: true,
+    isImplicit: Boolean(event),
+    startedAt,
+    group,
+    event,
+  };
 }
 
 function inPair(reader: Reader, home: string, me: PersonId): Setting | undefined {
@@ -47,7 +55,14 @@ function inPair(reader: Reader, home: string, me: PersonId): Setting | undefined
   // A membership gets its picture only from the server, some time after the chat was started.
   const about = pair.isOpen ? aboutOf(reader, id)?.data : undefined;
   const other = about ? { id, name: about.name, avatar: about.avatar } : personIn(reader, home, id);
-  return { title: other.name, topic: other.name, isOpen: pair.isOpen, isImplicit: true, startedAt: pair.createdAt, other };
+  return {
+    title: other.name,
+    topic: other.name,
+    isOpen: pair.isOpen,
+    isImplicit: true,
+    startedAt: pair.createdAt,
+    other,
+  };
 }
 
 export function placeOf(reader: Reader, { groupId, chatId }: ChatRef, me: PersonId): Place | undefined {
@@ -67,12 +82,16 @@ export function myChatHomes(view: View, me: PersonId, toolsOff: readonly string[
 
 export function placesIn(reader: Reader, homes: readonly ChatHome[], me: PersonId): Place[] {
   return homes.flatMap(({ id: groupId }) =>
-    reader.list(Chat, mainSpace(groupId)).flatMap(({ id }) => placeOf(reader, { groupId, chatId: id }, me) ?? []),
+    reader
+      .list(Chat, mainSpace(groupId))
+      .flatMap(({ id }) => placeOf(reader, { groupId, chatId: id }, me) ?? []),
   );
 }
 
 /** The group's name, unless the title says it. */
-export const contextOf = ({ topic, group }: Place): string | undefined => (topic ? group?.data.name : undefined);
+export const contextOf = ({ topic, group }: Place): string | undefined =>
+  topic ? group?.data.name : undefined;
 
 /** For a list across groups. */
-export const fullTitleOf = (place: Place): string => [place.title, contextOf(place)].filter(Boolean).join(' · ');
+export const fullTitleOf = (place: Place): string =>
+  [place.title, contextOf(place)].filter(Boolean).join(' · ');

@@ -6,7 +6,9 @@ function whileStanding(status: FriendStatus, body: string): NewsType {
   return {
     word(reader, { actor }, me) {
       const side = friendOf(reader, me, actor)?.data;
-      return side?.status === status ? { kind: 'friends', topic: side.name, body, path: personPath(actor) } : undefined;
+      return side?.status === status
+        ? { kind: 'friends', topic: side.name, body, path: personPath(actor) }
+        : undefined;
     },
   };
 }

@@ -13,7 +13,7 @@ type Say = (
   more?: Partial<z.input<typeof sendMessage.input>>,
 ) => Promise<{ groupId: string; messageId: string }>;
 
-function sayIn(groupId: string, chatId = groupId): Say {
+export function sayIn(groupId: string, chatId = groupId): Say {
   return async (author, text, more) => {
     const message = { groupId, messageId: randomUUID() };
     // A device can answer only what has reached it.

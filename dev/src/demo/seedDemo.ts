@@ -3,6 +3,7 @@ import type { CodeInbox } from '../codeInbox';
 import { Device } from '../harness/Device';
 import { seedChat } from './chat';
 import { seedEvents } from './events';
+import { seedFriends } from './friends';
 import { seedGroups } from './groups';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
@@ -22,6 +23,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
   await seedEvents(circle);
+  await seedFriends(circle);
   await seedPhotos(circle);
   await seedChat(circle);
   await Promise.all(devices.map((device) => device.client.signOut()));

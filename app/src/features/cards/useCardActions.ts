@@ -68,7 +68,11 @@ export function useCardPickers({ groupId, chatId }: ChatRef): () => Action[] {
     const { icon, words } = type;
     const picks = picksOf(type, place);
     const openForm = (): void => type.openForm(go, chat);
-    const create = offers(session, place.group, type) && { label: words.create, icon: Plus, onPress: openForm };
+    const create = offers(session, place.group, type) && {
+      label: words.create,
+      icon: Plus,
+      onPress: openForm,
+    };
     const choose = (): void => show({ type: 'menu', title: 'Show in chat', actions: [create, ...picks] });
     if (picks.length > 0) return { label: words.name, icon, onPress: choose };
     return create ? { label: words.name, icon, onPress: openForm } : [];

@@ -1,45 +1,66 @@
 import type { Session } from '@friends/client/types';
 import { mutedUntil } from '@friends/core/chat/mutes';
+import { contextOf, type Place } from '@friends/core/chat/place';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { activeMembers } from '@friends/core/groups/rows';
+import { statusOf } from '@friends/core/people/rows';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Header } from '../../ui/Header';
+import { space } from '../../ui/theme';
 import { countedPeople } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
+import { useEventChatHeader } from '../events/useEventChat';
+import { AvatarLink } from '../friends/AvatarLink';
 import { useSearchAction } from '../search/useSearchAction';
 import { useChatMenu } from './useChatMenu';
 import { openChatOf } from './useChats';
 import { wordTyping } from './wording';
 
-function describe(session: Session, chat: ChatRef, { now, isSameDay, time, span }: Dates): string {
-  const open = openChatOf(session, chat);
-  const until = mutedUntil(session.view, chat, session.personId);
-  const parts = open?.chat.data.name ? [open.group.data.name] : [];
-  if (until <= now) parts.push(countedPeople(activeMembers(session.view, chat.groupId).length));
-  else if (until === Infinity) parts.push('Muted');
-  else parts.push(`Muted until ${isSameDay(until, now) ? time(until) : span(until)}`);
-  return parts.join(' · ');
+function wordMute({ view, personId }: Session, chat: ChatRef, dates: Dates): string | undefined {
+  const until = mutedUntil(view, chat, personId);
+  if (until <= dates.now) return undefined;
+  if (until === Infinity) return 'Muted';
+  return `Muted until ${dates.isSameDay(until, dates.now) ? dates.time(until) : dates.span(until)}`;
+}
+
+function wordCompany({ view }: Session, { groupId, other, isOpen }: Place): string | undefined {
+  if (!other) return countedPeople(activeMembers(view, groupId).length);
+  const status = isOpen ? statusOf(view, other.id) : undefined;
+  return status && `Playing: ${status.text}`;
+}
+
+function describe(session: Session, place: Place, dates: Dates, ofEvent?: string): string {
+  const mute = wordMute(session, place, dates);
+  const parts = ofEvent ? [ofEvent, mute] : [contextOf(place), mute ?? wordCompany(session, place)];
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function ChatHeader({ chat, title }: { chat: ChatRef; title: string }): ReactNode {
   const go = useGo();
   const dates = useDates();
   const search = useSearchAction(chat);
-  const showMenu = useChatMenu(chat);
+  const event = useEventChatHeader(chat);
+  // A third button would leave the title no room on a small phone.
+  const showMenu = useChatMenu(chat, event && search);
+  const place = useLive((session) => openChatOf(session, chat), [chat]);
   const subtitle = useLive(
-    (session) => wordTyping(session, chat) ?? describe(session, chat, dates),
-    [chat, dates],
+    (session) => wordTyping(session, chat) ?? (place && describe(session, place, dates, event?.subtitle)),
+    [chat, dates, event?.subtitle, place],
   );
   return (
     <Header
       title={title}
       subtitle={subtitle}
+      leading={place?.other && <AvatarLink person={place.other} size={36} style={styles.avatar} />}
       onBack={go.back}
-      actions={[search, { label: 'Chat options', icon: Ellipsis, onPress: showMenu }]}
+      actions={[event?.action ?? search, { label: 'Chat options', icon: Ellipsis, onPress: showMenu }]}
     />
   );
 }
+
+const styles = StyleSheet.create({ avatar: { marginEnd: space.xs } });

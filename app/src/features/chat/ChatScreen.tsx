@@ -7,6 +7,7 @@ import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDevice, useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
+import { QuickReplies } from '../events/QuickReplies';
 import { AlertOffer } from '../notifications/AlertOffer';
 import { ChatHeader } from './ChatHeader';
 import { ClosedChat } from './ClosedChat';
@@ -68,6 +69,7 @@ function Conversation({ chat, at, onShown }: { chat: ChatRef; at?: number; onSho
         <Bursts />
       </View>
       {hasSent && <AlertOffer />}
+      <QuickReplies chat={chat} />
       {mayWrite ? <Composer chat={chat} /> : <ClosedChat chat={chat} />}
     </ReadingContext>
   );

@@ -12,7 +12,9 @@ export function GroupChats({ group }: OfGroup): ReactNode {
   const go = useGo();
   const chats = useChats(group.id);
   const startChat = useNewChat(group.id);
-  const newChat = startChat && <Button variant="secondary" label="New chat" icon={Plus} onPress={startChat} />;
+  const newChat = startChat && (
+    <Button variant="secondary" label="New chat" icon={Plus} onPress={startChat} />
+  );
   if (chats.length === 1 && !chats[0]?.latest)
     return (
       <NoMessages>

@@ -23,14 +23,24 @@ export function NewChatChoices({ groups, onFriend, onGroup }: NewChatChoicesProp
       {field}
       <PeopleSection title="With a friend" people={found}>
         {(person) => (
-          <Row key={person.id} title={person.name} leading={<Avatar person={person} />} onPress={() => onFriend(person.id)} />
+          <Row
+            key={person.id}
+            title={person.name}
+            leading={<Avatar person={person} />}
+            onPress={() => onFriend(person.id)}
+          />
         )}
       </PeopleSection>
       {groups.length > 0 && (
         <Section title="In a group">
           <Card>
             {groups.map((group) => (
-              <Row key={group.id} title={group.data.name} leading={<GroupTile group={group} />} onPress={() => onGroup(group)} />
+              <Row
+                key={group.id}
+                title={group.data.name}
+                leading={<GroupTile group={group} />}
+                onPress={() => onGroup(group)}
+              />
             ))}
           </Card>
         </Section>

@@ -15,7 +15,14 @@ type PersonRowProps = { groupId: string; personId: PersonId; onOpen: OpenPerson 
 export function PersonRow({ groupId, personId, onOpen, ...row }: PersonRowProps): ReactNode {
   const isMe = useSession().personId === personId;
   const person = useLive(({ view }) => personIn(view, groupId, personId), [groupId, personId]);
-  return <Row title={isMe ? 'You' : person.name} leading={<Avatar person={person} />} onPress={() => onOpen(person.id)} {...row} />;
+  return (
+    <Row
+      title={isMe ? 'You' : person.name}
+      leading={<Avatar person={person} />}
+      onPress={() => onOpen(person.id)}
+      {...row}
+    />
+  );
 }
 
 interface PeopleListProps {

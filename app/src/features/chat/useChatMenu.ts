@@ -13,6 +13,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useGo } from '../../navigation/useGo';
 import { useDevice, useSession } from '../../session/contexts';
 import { useRun, useSave } from '../../session/useRun';
+import type { Action } from '../../ui/Button';
 import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 import { openChatOf } from './useChats';
@@ -20,7 +21,7 @@ import { openChatOf } from './useChats';
 const MUTES = { 'For 1 hour': HOUR, 'For 8 hours': 8 * HOUR, 'For a week': 7 * DAY, Always: null };
 
 /** Returns a function that shows what can be done with a chat. */
-export function useChatMenu(chat: ChatRef): () => void {
+export function useChatMenu(chat: ChatRef, fromHeader?: Action): () => void {
   const session = useSession();
   const { view, personId } = session;
   const { clock } = useDevice().ports;
@@ -77,7 +78,12 @@ export function useChatMenu(chat: ChatRef): () => void {
       actions: [
         other
           ? { label: 'See profile', icon: User, onPress: () => go.to('Person', { personId: other.id }) }
-          : { label: 'Open the group', icon: Users, onPress: () => go.to('Group', { groupId: chat.groupId }) },
+          : {
+              label: 'Open the group',
+              icon: Users,
+              onPress: () => go.to('Group', { groupId: chat.groupId }),
+            },
+        fromHeader ?? false,
         isOpen && isMuted && { label: 'Unmute', icon: Bell, onPress: unmute },
         isOpen && !isMuted && { label: 'Mute', icon: BellOff, onPress: askHowLong },
         mayChange && { label: 'Rename chat', icon: Pencil, onPress: () => askForName(name) },

@@ -7,10 +7,19 @@ import type { OfPerson } from './PersonLink';
 import { useOpenPerson } from './useOpenPerson';
 
 /** An avatar of any size in a full target, which opens its person's page. */
-export function AvatarLink({ person, size, style }: OfPerson & { size: number; style?: ViewStyle }): ReactNode {
+export function AvatarLink({
+  person,
+  size,
+  style,
+}: OfPerson & { size: number; style?: ViewStyle }): ReactNode {
   const open = useOpenPerson();
   return (
-    <Touchable role="link" aria-label={`${person.name}’s profile`} onPress={() => open(person.id)} style={[styles.target, style]}>
+    <Touchable
+      role="link"
+      aria-label={`${person.name}’s profile`}
+      onPress={() => open(person.id)}
+      style={[styles.target, style]}
+    >
       <Avatar person={person} size={size} />
     </Touchable>
   );

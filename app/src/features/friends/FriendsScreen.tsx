@@ -36,7 +36,11 @@ export function FriendsScreen(): ReactNode {
   const close = found.filter(({ isClose }) => isClose);
   const others = found.filter(({ isClose }) => !isClose);
   return (
-    <Screen header={<Header title="Friends" onBack={go.back} />} footer={<Button label="Add a friend" icon={UserPlus} onPress={() => go.to('AddFriend')} />} onRefresh={() => session.refresh()}>
+    <Screen
+      header={<Header title="Friends" onBack={go.back} />}
+      footer={<Button label="Add a friend" icon={UserPlus} onPress={() => go.to('AddFriend')} />}
+      onRefresh={() => session.refresh()}
+    >
       <FriendRequests />
       {field}
       <PeopleSection title="Close friends" note="Only you see this list" people={close}>

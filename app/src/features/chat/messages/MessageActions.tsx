@@ -61,9 +61,7 @@ export function MessageActionsProvider({ children }: { children: ReactNode }): R
       show({
         type: 'custom',
         title: 'Message options',
-        render: (close) => (
-          <MessageMenu of={message} {...{ reply, edit, cardMakers, openPerson, close }} />
-        ),
+        render: (close) => <MessageMenu of={message} {...{ reply, edit, cardMakers, openPerson, close }} />,
       });
     }
 

@@ -68,7 +68,11 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
   const showAllEmoji = (): void =>
     show({ type: 'custom', title: 'React', render: () => <EmojiPicker {...reacting} /> });
   const showReaders = (): void =>
-    show({ type: 'custom', title: 'Seen by', render: () => <Readers of={message} onOpen={afterClosing(close, openPerson)} /> });
+    show({
+      type: 'custom',
+      title: 'Seen by',
+      render: () => <Readers of={message} onOpen={afterClosing(close, openPerson)} />,
+    });
 
   function askToDelete(): void {
     show({
@@ -94,7 +98,8 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
         actions={[
           mayWrite && { label: 'Reply', icon: Reply, onPress: () => reply(message) },
           data.text !== '' && { label: 'Copy text', icon: Copy, onPress: () => copy(data.text) },
-          mayWrite && data.authorId === me &&
+          mayWrite &&
+            data.authorId === me &&
             isEditable(data) && { label: 'Edit message', icon: Pencil, onPress: () => edit(message) },
           mayWrite && {
             label: isPinned ? 'Unpin' : 'Pin',
@@ -104,12 +109,13 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
           ...cardMakers(message),
           mayWrite && { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
           data.authorId !== me && { label: 'Report', icon: Flag, onPress: () => report({ message }) },
-          mayWrite && mayModerate(view, message, me) && {
-            label: 'Delete message',
-            icon: Trash,
-            isDestructive: true,
-            onPress: askToDelete,
-          },
+          mayWrite &&
+            mayModerate(view, message, me) && {
+              label: 'Delete message',
+              icon: Trash,
+              isDestructive: true,
+              onPress: askToDelete,
+            },
         ]}
       />
     </>

@@ -44,7 +44,11 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
   }
 
   const showVotes = (): void =>
-    show({ type: 'custom', title: question, render: (close) => <PollVotes of={message} openPerson={openPerson} close={close} /> });
+    show({
+      type: 'custom',
+      title: question,
+      render: (close) => <PollVotes of={message} openPerson={openPerson} close={close} />,
+    });
 
   return (
     <Pressable accessible={false} tabIndex={-1} onLongPress={onLongPress} style={styles.card}>

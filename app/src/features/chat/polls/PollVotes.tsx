@@ -38,7 +38,13 @@ export function PollVotes({ of, openPerson, close }: PollVotesProps): ReactNode 
     <>
       {poll.votes.length === 0 && <Text color="muted">Nobody has voted.</Text>}
       {poll.options.map((option, choice) => (
-        <PeopleList key={option} title={option} groupId={groupId} people={voters[choice] ?? []} onOpen={afterClosing(close, openPerson)} />
+        <PeopleList
+          key={option}
+          title={option}
+          groupId={groupId}
+          people={voters[choice] ?? []}
+          onOpen={afterClosing(close, openPerson)}
+        />
       ))}
       {mayWrite && mayModerate(view, message, personId) && (
         <Button
