@@ -32,13 +32,21 @@ export function TitleHeader({ title, actions }: Pick<HeaderProps, 'title' | 'act
   );
 }
 
-export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactNode {
+/** `leading` is a picture before the title. */
+export function Header({
+  title,
+  subtitle,
+  leading,
+  onBack,
+  actions,
+}: HeaderProps & { leading?: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.lined, { paddingTop: top }]}>
       <View style={[styles.column, styles.bar]}>
         {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
+        {leading}
         <View style={[styles.words, !onBack && styles.inset]}>
           <Heading level={1} variant="section" numberOfLines={1}>
             {title}

@@ -1,10 +1,12 @@
 import { activityNews } from '../activity/alerts';
 import { chatNews } from '../chat/alerts';
+import { friendNews } from '../friends/alerts';
 import { groupNews } from '../groups/alerts';
 import { groupOf, type GroupRow } from '../groups/rows';
 import type { Tool } from '../groups/tools';
 import { shownTools } from '../groups/views';
 import type { PersonId } from '../ids';
+import { birthdayNews } from '../people/alerts';
 import type { News } from '../sync/news';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
@@ -13,7 +15,13 @@ import type { Alert, AlertKind } from './alert';
 import { type AlertLevel, alertLevelOf, type AlertSettings, alertSettingsOf } from './rows';
 import type { NewsType, Wording } from './wording';
 
-const NEWS_TYPES: Record<string, NewsType> = { ...chatNews, ...activityNews, ...groupNews };
+const NEWS_TYPES: Record<string, NewsType> = {
+  ...chatNews,
+  ...activityNews,
+  ...groupNews,
+  ...friendNews,
+  ...birthdayNews,
+};
 
 // At three bytes a character, both fit twice into the 4 kB that a push holds, with room for the rest.
 const MAX_TITLE = 100;

@@ -34,7 +34,7 @@ export async function seedPhotos({ ana, bo, cleo, oldFriends: groupId, lisbon }:
   await until(() => [ana, bo, cleo].every(({ session }) => session.uploads.count.value === 0));
 }
 
-async function photo(
+export async function photo(
   device: Device,
   number: number,
   width = 1200,

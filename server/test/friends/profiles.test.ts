@@ -94,7 +94,8 @@ test('each profile field is sent to exactly its audience, and a former friend’
   ana.run(unfriend, about('Former'));
   for (const who of ['Blocked', 'Blocked comember']) await ana.act(blockPerson, about(who));
   await catchUp();
-  for (const [who, kept] of Object.entries({ Former: [], Blocked: [], Demoted: PROFILE })) {
+  // A closed chat keeps the name that the other had then.
+  for (const [who, kept] of Object.entries({ Former: ['name'], Blocked: ['name'], Demoted: PROFILE })) {
     expect(fieldsIn(await diskOf(cast[who]), earlier), who).toEqual(kept);
     expect(await filesOpenTo(cast[who], earlier), who).toEqual(kept.slice(1, 3));
   }

@@ -8,13 +8,24 @@ import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-export function PeopleGrid({ label, people }: { label: string; people: readonly Person[] }): ReactNode {
+interface PeopleGridProps<Shown> {
+  label: string;
+  people: readonly Shown[];
+  /** Follows the name directly, as in "Cleo +1" or "Eli?". */
+  suffixOf?: (person: Shown) => string;
+}
+
+export function PeopleGrid<Shown extends Person>({
+  label,
+  people,
+  suffixOf,
+}: PeopleGridProps<Shown>): ReactNode {
   const { personId } = useSession();
   const go = useGo();
   return (
     <View role="list" aria-label={label} style={styles.grid}>
       {people.map((person) => {
-        const name = person.id === personId ? 'You' : person.name;
+        const name = (person.id === personId ? 'You' : person.name) + (suffixOf?.(person) ?? '');
         return (
           <View key={person.id} role="listitem" aria-label={name}>
             <Touchable
