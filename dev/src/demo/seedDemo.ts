@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { CodeInbox } from '../codeInbox';
 import { Device } from '../harness/Device';
 import { seedChat } from './chat';
+import { seedDatePolls } from './datePolls';
 import { seedEvents } from './events';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
@@ -23,6 +24,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
   await seedEvents(circle);
+  await seedDatePolls(circle);
   await seedFriends(circle);
   await seedPhotos(circle);
   await seedChat(circle);

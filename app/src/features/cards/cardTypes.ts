@@ -1,4 +1,5 @@
+import { datePollCard } from '../datePolls/card';
 import { eventCard } from '../events/card';
 import type { CardType } from './CardType';
 
-export const CARD_TYPES: readonly CardType[] = [eventCard];
+export const CARD_TYPES: readonly CardType[] = [eventCard, datePollCard];
