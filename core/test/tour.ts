@@ -13,6 +13,8 @@ const newIds = () => Array.from({ length: 12 }, newId);
 export const [groupId, ana, bo, cleo, former, applicant, stranger, strangersGroup] = newIds();
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
+const [datePollId, sparePollId] = newIds();
+const timeKey = '2027-07-06T19:00//Europe/Amsterdam';
 
 const photo = (actor) => ({ id: `${actor}_${itemId}`, type: 'photo', name: '', bytes: 1 });
 const step = (name, needs, input = {}, actor = ana) => ({ name, needs, input, actor });
@@ -109,6 +111,17 @@ export const TOUR = [
   step('deleteFromAlbum', 'nobody', { albumId: eventId, itemIds: [itemId] }),
   step('deleteEvent', 'nobody', { eventId }),
 
+  ...[datePollId, sparePollId].map((id) =>
+    step('createDatePoll', 'member', { pollId: id, details: DINNER, times: [DINNER.time] }),
+  ),
+  step('editDatePoll', 'nobody', { pollId: datePollId, changes: { title: 'Lunch' } }),
+  step('withdrawTime', 'nobody', { pollId: datePollId, timeKey }),
+  step('offerTimes', 'member', { pollId: datePollId, times: [DINNER.time] }),
+  step('markTime', 'member', { pollId: datePollId, timeKey, mark: 'maybe' }),
+  step('markTime', 'nobody', { pollId: datePollId, timeKey, mark: 'yes', personId: ana }),
+  step('chooseTime', 'nobody', { pollId: datePollId, timeKey }),
+  step('deleteDatePoll', 'nobody', { pollId: sparePollId }),
+
   step('askFriend', 'member', { personId: cleo }),
   step('acceptFriend', 'nobody', { personId: ana }, cleo),
   step('setCloseFriend', 'nobody', { personId: cleo, isClose: true }),
@@ -141,6 +154,7 @@ export const TOUR = [
   server('eraseChild', { childId }),
   step('deleteChild', 'nobody', { childId: twinId }),
 
+  server('forgetPicture', { space: `${groupId}/main`, kind: 'group', id: groupId }),
   server('eraseOwnHome', {}, guest),
   server('forgetFriend', { personId: ana }, guest),
   server('forgetMember', { personId: guest }, guest),

@@ -12,6 +12,7 @@ import { startTestServer, type TestServer } from '../harness/testServer';
 import { until } from '../harness/until';
 import { albumMoves } from './albums';
 import { chatMoves } from './chat';
+import { datePollMoves } from './datePolls';
 import { eventMoves } from './events';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
@@ -23,6 +24,7 @@ const MOVES = [
   ...peopleMoves,
   ...chatMoves,
   ...eventMoves,
+  ...datePollMoves,
   ...albumMoves,
   ...notificationMoves,
   ...faultMoves,
