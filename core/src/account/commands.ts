@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { recount } from '../albums/commands';
 import { AlbumItem } from '../albums/rows';
+import { changeChild } from '../children/commands';
 import { Child } from '../children/rows';
 import { Group, Member } from '../groups/rows';
 import { anyone, defineCommand } from '../sync/command';
@@ -45,7 +46,7 @@ export const PICTURE_REMOVALS: ReadonlyMap<string, Removal> = new Map([
   removal(
     Child,
     ({ avatar }) => avatar,
-    (tx, child) => tx.update(Child, child, { avatar: null }),
+    (tx, child) => changeChild(tx, child.data.personId, { avatar: null }),
   ),
   removal(
     Member,

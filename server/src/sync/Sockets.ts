@@ -1,3 +1,4 @@
+import { SEEN_EVERY } from '@friends/core/account/endpoints';
 import { digestOf } from '@friends/core/sync/digest';
 import { homeOf } from '@friends/core/sync/space';
 import type { ServerMessage } from '@friends/core/sync/wire';
@@ -16,9 +17,15 @@ interface DeviceSocket {
   socket: WebSocket;
 }
 
+// Also counts a device that only listens as seen.
 const selectStanding = prepared<{ devices: string[]; toolsOff: string[] }>(
   'selectStanding',
-  `select to_json(array(select id from devices where person = any($1))) as devices, ${TOOLS_OFF} as "toolsOff"`,
+  `with seen as (
+     update devices set last_seen_at = $3 where id = any(array(
+       select id from devices where id = any($2) and last_seen_at <= $4 for no key update skip locked
+     ))
+   )
+   select to_json(array(select id from devices where person = any($1))) as devices, ${TOOLS_OFF} as "toolsOff"`,
 );
 
 /** This process's open sockets. They subscribe to nothing: each commit names its own readers. */
@@ -66,7 +73,15 @@ export class Sockets {
     if (people.length === 0) return;
     // Taken first: a device that signs in during the queries would look revoked.
     const open = people.map((person) => ({ person, sockets: this.of(person) }));
-    const [standing] = await selectStanding(this.engine.pool, people);
+    const connected = open.flatMap(({ sockets }) => sockets.map(({ deviceId }) => deviceId));
+    const now = this.engine.clock.now();
+    const [standing] = await selectStanding(
+      this.engine.pool,
+      people,
+      connected,
+      new Date(now),
+      new Date(now - SEEN_EVERY),
+    );
     const cursorsOf = await readableSpaces(this.engine.pool, people);
     const signedIn = new Set(standing?.devices);
     for (const { person, sockets } of open) {

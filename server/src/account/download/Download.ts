@@ -5,11 +5,11 @@ import { uniqueNames } from '../../files/downloadHeaders';
 import type { ZipEntry } from '../../files/sendZip';
 import { childrenOf, homesNaming } from '../../people/homesNaming';
 import type { Services } from '../../Services';
+import { readRows } from '../../sync/readRows';
 import { AUTHORSHIP, type Authorship } from './authorship';
 import { type KnownHome, knownHome } from './homes';
 import { asJson, jsonList } from './json';
 import { READ_ME } from './readMe';
-import { readRows } from '../../sync/readRows';
 import { type KindInSpace, kindsIn, pagesOf } from './storedRows';
 
 const KINDS = AUTHORSHIP.map(({ kind }) => kind.name);
@@ -17,8 +17,7 @@ const KINDS = AUTHORSHIP.map(({ kind }) => kind.name);
 /** All that is one person's, made only as fast as it is read. */
 export class Download {
   private readonly filePaths = new Map<FileId, string>();
-  private readonly nameFile = uniqueNames();
-  private readonly nameFolder = uniqueNames();
+  private readonly namers = new Map<string, (name: string) => string>();
 
   constructor(
     private readonly services: Services,
@@ -33,6 +32,10 @@ export class Download {
     for (const home of [personId, ...children, ...(await homesNaming(services.engine, personId, 'member'))])
       yield* this.entriesOf(home);
     yield* this.files();
+  }
+
+  private newPath(folder: string, name: string): string {
+    return folder + getOrCreate(this.namers, folder, uniqueNames)(name);
   }
 
   private async account(): Promise<object> {
@@ -53,7 +56,7 @@ export class Download {
   private async *entriesOf(home: string): AsyncGenerator<ZipEntry> {
     const { engine } = this.services;
     const known = await readRows(engine, (reader) => knownHome(reader, home, this.personId));
-    const folder = known.shelf + this.nameFolder(known.name);
+    const folder = this.newPath(known.shelf, known.name);
     const present = await kindsIn(engine, home, KINDS);
     for (const rule of AUTHORSHIP) {
       const places = present.filter(({ kind }) => kind === rule.kind.name);
@@ -101,7 +104,7 @@ export class Download {
   private include(attachment: unknown): object {
     const { id, type, name, state } = Attachment.parse(attachment);
     if (uploaderOf(id) !== this.personId || state !== 'ready') return { type };
-    return { type, name, path: getOrCreate(this.filePaths, id, () => `Files/${this.nameFile(name)}`) };
+    return { type, name, path: getOrCreate(this.filePaths, id, () => this.newPath('Files/', name)) };
   }
 
   private async *files(): AsyncGenerator<ZipEntry> {

@@ -4,7 +4,7 @@ import { Chat, Message, Mute, Pin, ReadMarker } from '@friends/core/chat/rows';
 import { Child } from '@friends/core/children/rows';
 import { DateMark, DateOffer, DatePoll } from '@friends/core/datePolls/rows';
 import { Event, EventChange, Rsvp } from '@friends/core/events/rows';
-import { Block, Friend, Pair } from '@friends/core/friends/rows';
+import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
@@ -97,4 +97,4 @@ export const AUTHORSHIP: readonly Authorship[] = [
 ];
 
 /** What the app keeps for itself, and nobody wrote. */
-export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Pair];
+export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Knock, Pair];
