@@ -36,6 +36,7 @@ function birthdaysOn({ view, me, zone, withOwn }: Outlook, days: Days): Birthday
       return {
         kind: 'birthday',
         key: `${id}/${date}`,
+        subjectId: id,
         title: `${name}’s birthday`,
         when: whenIn(zone, { start: date, end: null, zone }),
         path: personPath(id),

@@ -1,7 +1,10 @@
+import { groupBy } from '../collections';
+import { isOver } from '../events/views';
 import { shownTools } from '../groups/views';
-import type { Days } from '../time/days';
+import { addDays, type Days } from '../time/days';
+import { dateOf, toLocalTime } from '../time/localTime';
 import { type BirthdayEntry, birthdaySource } from './birthdaySource';
-import type { AgendaSource, Entry, Outlook } from './entry';
+import { type AgendaSource, type Entry, isOff, type Outlook } from './entry';
 import { endedEvents, type EventEntry, eventSource } from './eventSource';
 
 export type AgendaEntry = EventEntry | BirthdayEntry;
@@ -29,6 +32,19 @@ export function entriesOn(outlook: Outlook, days: Days): AgendaEntry[] {
 /** What is coming, each thing once. Earliest first. */
 export function nextEntries(outlook: Outlook, now: number): AgendaEntry[] {
   return SOURCES.flatMap((source) => source.next(narrowed(outlook, source), now)).sort(earliestFirst);
+}
+
+/** The first few of those that are not off. In a full agenda they are found without looking past the week. */
+export function soonestEntries(outlook: Outlook, now: number, count: number): AgendaEntry[] {
+  const from = dateOf(toLocalTime(now, outlook.zone));
+  const week = entriesOn(outlook, { from, to: addDays(from, 6) }).filter(
+    (entry) => !isOff(entry) && !isOver(entry.when, now),
+  );
+  const near = [...groupBy(week, ({ subjectId }) => subjectId).values()].flatMap((each) => each.slice(0, 1));
+  return (near.length >= count ? near : nextEntries(outlook, now).filter((entry) => !isOff(entry))).slice(
+    0,
+    count,
+  );
 }
 
 /** Latest first. */

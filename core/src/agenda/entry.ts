@@ -9,6 +9,8 @@ import type { Days } from '../time/days';
 export interface Entry {
   /** Unique among all entries. */
   key: string;
+  /** The same for every time that one thing repeats. */
+  subjectId: string;
   title: string;
   when: When;
   /** The address of the screen that shows it. */

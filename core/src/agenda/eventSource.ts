@@ -14,7 +14,17 @@ function entryOf({ view, me }: Outlook, plan: Plan): EventEntry {
   const { groupId, group, event, occurrence, when } = plan;
   const path = eventPath(groupId, event.id, occurrence.key);
   const state = occurrence.cancelled ? 'cancelled' : STATES[myAnswer(view, plan, me) ?? 'none'];
-  return { kind: 'event', key: path, title: occurrence.title, when, path, group, state, plan };
+  return {
+    kind: 'event',
+    key: path,
+    subjectId: event.id,
+    title: occurrence.title,
+    when,
+    path,
+    group,
+    state,
+    plan,
+  };
 }
 
 const homesOf = ({ groups, withOwn, me }: Outlook): string[] => [

@@ -2,7 +2,7 @@ import { type Days, daysBetween } from '../time/days';
 import { DAY } from '../time/durations';
 import { toLocalTime } from '../time/localTime';
 import { busyUntil } from './clashes';
-import { type Entry, isOnDay } from './entry';
+import { type Entry, isOff, isOnDay } from './entry';
 
 const DAY_MINUTES = 24 * 60;
 /** What is shorter is drawn this long, so that it can be read and tapped. */
@@ -27,7 +27,9 @@ export interface Cluster<Shown extends Entry = Entry> {
 function intoClusters<Shown extends Entry>(spans: Omit<Placed<Shown>, 'lane'>[]): Cluster<Shown>[] {
   const clusters: Cluster<Shown>[] = [];
   let laneEnds: number[] = [];
-  for (const span of spans.sort((a, b) => a.from - b.from || b.to - a.to)) {
+  for (const span of spans.sort(
+    (a, b) => a.from - b.from || Number(isOff(a.entry)) - Number(isOff(b.entry)) || b.to - a.to,
+  )) {
     let cluster = clusters.at(-1);
     if (!cluster || cluster.to <= span.from) {
       clusters.push((cluster = { from: span.from, to: span.to, lanes: 0, placed: [] }));

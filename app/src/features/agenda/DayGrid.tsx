@@ -150,7 +150,7 @@ const useStyles = themedStyles(({ colors }) => ({
   ruled: { borderTopWidth: 1, borderColor: colors.line },
   day: { flex: 1, alignItems: 'center', paddingVertical: 2, outlineOffset: -2 },
   bareDay: { justifyContent: 'center' },
-  pickedDay: { backgroundColor: colors.softAccent },
+  pickedDay: { borderRadius: space.sm, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   drawing: { pointerEvents: 'none', marginTop: DAY_NUMBER_SIZE + space.xs, marginBottom: 2 },
   number: {
     minWidth: DAY_NUMBER_SIZE,

@@ -1,5 +1,6 @@
 import type { EventEntry } from '@friends/core/agenda/eventSource';
 import { isOver } from '@friends/core/events/views';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useDates } from '../../session/useDates';
 import { AvatarStack } from '../../ui/Avatar';
@@ -36,7 +37,16 @@ export function EventRow(props: EntryRowProps<EventEntry>): ReactNode {
     <Row
       {...row}
       trailing={hasGuests && !asks && <AvatarStack people={going} label={`${going.length} going`} />}
-      controls={asks && <Chip label={given ?? 'Going?'} about={title} onPress={askForAnswer} />}
+      controls={
+        asks && (
+          <Chip
+            label={given ?? 'Going?'}
+            icon={given ? Check : undefined}
+            about={title}
+            onPress={askForAnswer}
+          />
+        )
+      }
     />
   );
 }

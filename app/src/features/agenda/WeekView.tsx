@@ -24,7 +24,7 @@ export function WeekView(props: PeriodProps): ReactNode {
           {eachDay(days).map((day) => (
             <Touchable
               key={day}
-              aria-label={`${dates.dateAs('fullDate', day)}, ${wordDayOf(entries.filter((entry) => isOnDay(entry, day)))}`}
+              aria-label={`${dates.dateAs('shortWeekday', day)} ${Number(day.slice(8))}, ${wordDayOf(entries.filter((entry) => isOnDay(entry, day)))}`}
               onPress={() => onOpenDay(day)}
               style={styles.day}
             >

@@ -5,6 +5,7 @@ import { useDates } from '../../session/useDates';
 import type { RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { DateTile, Tile } from '../../ui/Tile';
+import { wordWhen } from '../events/wording';
 import { emblemOf } from './entryKinds';
 import { STATES, wordHours } from './wording';
 
@@ -31,7 +32,7 @@ export function useEntryRow(
   const dates = useDates();
   const clash = clashes?.get(key);
   const hours = wordHours(when, dates, day);
-  const start = when.isAllDay ? `${dates.date(when.firstDay)} · ${hours}` : dates.span(when.startsAt);
+  const start = when.isAllDay ? wordWhen(when, dates) : dates.span(when.startsAt);
   const details = [
     state && isOff(entry) && STATES[state],
     day ? hours : start,

@@ -26,7 +26,7 @@ export function wordHours(when: When, dates: Dates, day = when.firstDay): string
 /** For a screen reader: all that a bar or a block shows by its place and its look. */
 export function wordEntry(entry: Entry, dates: Dates, day = entry.when.firstDay): string {
   const { title, when, group, state } = entry;
-  return [title, dates.date(day), wordHours(when, dates, day), group?.data.name, state && STATES[state]]
+  return [title, wordHours(when, dates, day), group?.data.name, dates.date(day), state && STATES[state]]
     .filter(Boolean)
     .join(', ');
 }

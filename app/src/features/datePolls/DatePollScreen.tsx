@@ -20,11 +20,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FilterChip } from '../../ui/FilterChip';
 import { HeroHeader } from '../../ui/Header';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { PURPOSES } from '../groups/emblems';
+import { Tile } from '../../ui/Tile';
+import { PURPOSES, TOOLS } from '../groups/emblems';
 import { PeopleGrid } from '../groups/PeopleGrid';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
 import { OfferRow } from './OfferRow';
@@ -93,10 +95,14 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
       }
       footer={askWhich && <Button label="Choose a time" onPress={askWhich} />}
     >
-      {placeName || description ? (
+      {placeName ? (
+        <Card>
+          <Row title={placeName} leading={<Tile emblem={TOOLS.nearby} />} />
+        </Card>
+      ) : null}
+      {description ? (
         <Card padded>
-          {placeName ? <Text variant="row">{placeName}</Text> : null}
-          {description ? <Text selectable>{description}</Text> : null}
+          <Text selectable>{description}</Text>
         </Card>
       ) : null}
       <Section

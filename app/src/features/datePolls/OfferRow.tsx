@@ -15,6 +15,8 @@ import { Touchable } from '../../ui/Touchable';
 import { wordHours } from '../agenda/wording';
 import { type Offer, wordDay, wordOffer } from './useBallot';
 
+const AVATARS = 3;
+
 export const MARKS: readonly { value: Mark; label: string; icon: Glyph; fill: Color }[] = [
   { value: 'yes', label: 'Yes', icon: Check, fill: 'good' },
   { value: 'maybe', label: 'Maybe', icon: CircleQuestionMark, fill: 'muted' },
@@ -35,7 +37,7 @@ export function OfferRow({ offer, onOpen }: { offer: Offer; onOpen?: () => void 
   const { colors } = useTheme();
   const dates = useDates();
   const [clash] = clashes;
-  const able = onOpen ? offer.people.yes : [];
+  const able = onOpen ? offer.people.yes.slice(0, AVATARS) : [];
   const words = (
     <>
       <Text variant="row" color={hasPassed ? 'muted' : 'text'}>

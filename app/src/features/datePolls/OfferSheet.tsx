@@ -4,14 +4,17 @@ import { chooseTime } from '@friends/core/datePolls/deciding';
 import type { DatePollRow } from '@friends/core/datePolls/rows';
 import { mayWithdraw, talliesOf } from '@friends/core/datePolls/views';
 import type { ReactNode } from 'react';
+import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
+import { AvatarStack } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { Section } from '../../ui/Section';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
-import { PeopleGrid } from '../groups/PeopleGrid';
+import { countedPeople } from '../../wording/counts';
 import { MARKS } from './OfferRow';
 import { refOf } from './useBallot';
 
@@ -25,6 +28,7 @@ interface OfferSheetProps {
 
 /** Who said what about one time, and the way to choose or withdraw it. */
 export function OfferSheet({ poll, timeKey, close }: OfferSheetProps): ReactNode {
+  const { personId: me } = useSession();
   const run = useRun();
   const { zone } = useDates();
   const found = useLive(
@@ -52,11 +56,16 @@ export function OfferSheet({ poll, timeKey, close }: OfferSheetProps): ReactNode
 
   return (
     <>
-      {LISTS.filter(({ value }) => people[value].length > 0).map(({ value, label }) => (
-        <Section key={value} title={label} note={String(people[value].length)}>
-          <PeopleGrid label={label} people={people[value]} />
-        </Section>
-      ))}
+      <Card>
+        {LISTS.filter(({ value }) => people[value].length > 0).map(({ value, label }) => (
+          <Row
+            key={value}
+            title={label}
+            detail={people[value].map(({ id, name }) => (id === me ? 'You' : name)).join(', ')}
+            trailing={<AvatarStack people={people[value]} label={countedPeople(people[value].length)} />}
+          />
+        ))}
+      </Card>
       {canChoose && (
         <>
           <Text variant="detail" color="muted">
