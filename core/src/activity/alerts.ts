@@ -12,7 +12,8 @@ const activity: NewsType = {
     const story = row && storyOf(reader, row, me);
     if (!story) return undefined;
     const { sentence, path, tool } = story;
-    return { kind: (tool && KINDS[tool]) ?? 'group', body: sentence, path, tool };
+    const body = [sentence, story.particularsFor?.(me)].filter(Boolean).join(': ');
+    return { kind: (tool && KINDS[tool]) ?? 'group', body, path, tool };
   },
 };
 

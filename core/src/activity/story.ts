@@ -1,4 +1,5 @@
 import type { Tool } from '../groups/tools';
+import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
 
 /** An activity in words, for the group's list and for alerts alike. */
@@ -9,6 +10,8 @@ export interface Story {
   path: string;
   /** Absent if it is about the group itself. */
   tool?: Tool;
+  /** What an alert adds to the sentence, such as when and where. */
+  particularsFor?(me: PersonId): string | undefined;
 }
 
 export interface Telling {

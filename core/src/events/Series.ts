@@ -13,6 +13,8 @@ const ZONE_MARGIN_DAYS = 2;
 export interface Occurrence extends EventDetails {
   /** The date that it was first planned for. It stays when the occurrence is moved, and so do its answers. */
   key: string;
+  /** That of the series at this point. The time of an occurrence that was moved on its own has none. */
+  repeat: Repeat | undefined;
   /** How it was cancelled, and from which occurrence. */
   cancelled?: { scope: Scope; occurrence: string };
 }
@@ -162,6 +164,7 @@ export class Series {
       allowsPlusOnes,
       reminders,
       time: planned,
+      repeat: time.repeat,
     };
 
     for (const { data } of this.changes) {

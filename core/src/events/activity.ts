@@ -1,19 +1,29 @@
 import type { Teller } from '../activity/story';
 import { eventPath } from '../paths';
 import { eventOf } from './rows';
+import { Series } from './Series';
+import { wordTimeAndPlace } from './words';
 
 const aboutEvent =
-  (deed: string): Teller =>
+  (deed: string, lead = ''): Teller =>
   ({ reader, groupId, actor, subjectId, part }) => {
-    const event = eventOf(reader, groupId, subjectId)?.data;
+    const event = eventOf(reader, groupId, subjectId);
     if (!event) return undefined;
-    const path = eventPath(groupId, subjectId, part ?? event.firstOccurrence);
-    return { sentence: `${actor} ${deed} ${event.title}`, path, tool: 'calendar' };
+    const key = part ?? event.data.firstOccurrence;
+    return {
+      sentence: `${actor} ${deed} ${event.data.title}`,
+      path: eventPath(groupId, subjectId, key),
+      tool: 'calendar',
+      particularsFor(me) {
+        const occurrence = new Series(reader, event).at(key);
+        return occurrence && lead + wordTimeAndPlace(reader, occurrence, me);
+      },
+    };
   };
 
 export const eventTellers = {
   eventCreated: aboutEvent('planned'),
-  eventChanged: aboutEvent('changed the time or place of'),
+  eventChanged: aboutEvent('changed the time or place of', 'now '),
   eventCancelled: aboutEvent('cancelled'),
   eventRestored: aboutEvent('restored'),
 };

@@ -34,6 +34,22 @@ export function ontoRepeat(time: EventTime): EventTime | undefined {
   return first === undefined ? undefined : movedBy(time, daysBetween(date, first));
 }
 
+/**
+ * The time that an edit gives the named occurrence. If the series can't follow it to that date, as when it
+ * was moved on its own before, it goes back to its planned date rather than dragging the others along.
+ */
+export function timeAfterEdit(
+  series: Series,
+  { scope, occurrence }: Reach,
+  time: EventTime,
+): EventTime | undefined {
+  const stretch = series.stretchOf(occurrence);
+  if (scope === 'one') return { ...time, repeat: stretch?.time.repeat };
+  const planned = movedBy(time, daysBetween(time.start, addDays(occurrence, stretch?.shift ?? 0)));
+  const candidates = stretch?.time.repeat ? [time, planned] : [];
+  return candidates.find((each) => ontoRepeat(each) === each) ?? ontoRepeat(time);
+}
+
 export function putChange(
   tx: Transaction,
   { space, id: eventId }: EventRow,
@@ -60,7 +76,7 @@ export function changeSeries(
     Object.entries(given).filter(([, value]) => value !== undefined),
   );
   const stretch = series.stretchOf(occurrence);
-  if (details.time && scope === 'one') details.time = { ...details.time, repeat: stretch?.time.repeat };
+  if (details.time && scope === 'one') details.time = { ...details.time, repeat: undefined };
   if (scope === 'one') return putChange(tx, event, { scope, occurrence }, { details });
 
   if (details.time && stretch)

@@ -5,13 +5,14 @@ import { DatePoll, datePollOf } from '../datePolls/rows';
 import { currentId } from '../groups/rows';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
+import { isSameRepeat } from '../repeats/choices';
 import { defineCommand } from '../sync/command';
 import { homeOf, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { dateOf, PlainDate } from '../time/localTime';
 import { inAnyCalendar, mayChangeEvent, OfEvent } from './access';
 import { answerEvent, gatheringOf, tellNewlySeated } from './answers';
-import { changeSeries, ontoRepeat, putChange, type Reach } from './changeSeries';
+import { changeSeries, ontoRepeat, putChange, type Reach, timeAfterEdit } from './changeSeries';
 import { guestsOf, speakersFor } from './guests';
 import { eventReminder } from './reminder';
 import { Event, EventDetails, eventOf, Rsvp, Scope } from './rows';
@@ -50,16 +51,21 @@ export const editEvent = defineCommand({
   ...inAnyCalendar,
   run: ({ changes, ...input }, tx) =>
     changeEvent(tx, input, (series, reach, was) => {
-      const time = changes.time && reach.scope !== 'one' ? ontoRepeat(changes.time) : changes.time;
+      const time = changes.time && timeAfterEdit(series, reach, changes.time);
       if (changes.time && !time) return 'invalid';
-      const guests = guestsOf(tx, { event: series.event, occurrence: was });
+      const before = answeredInReach(tx, series, reach).map((occurrence) => ({
+        key: occurrence.key,
+        guests: guestsOf(tx, { event: series.event, occurrence }),
+      }));
       const isMoved =
-        moment(time ?? was.time) !== moment(was.time) ||
+        (time && !isSameTime(time, { ...was.time, repeat: was.repeat })) ||
         (changes.placeName ?? was.placeName) !== was.placeName;
       if (isMoved) tellThoseComing(tx, 'eventChanged', series, reach);
       changeSeries(tx, series, reach, { ...changes, time });
-      const changed = gatheringOf(tx, { ...input, occurrence: reach.occurrence });
-      if (changed) tellNewlySeated(tx, changed, guests);
+      for (const { key, guests } of before) {
+        const changed = gatheringOf(tx, { ...input, occurrence: key });
+        if (changed) tellNewlySeated(tx, changed, guests);
+      }
     }),
 });
 
@@ -103,8 +109,8 @@ export const deleteEvent = defineCommand({
   },
 });
 
-const moment = ({ start, end, zone, repeat }: EventTime): string =>
-  JSON.stringify([start, end, zone, Object.entries(repeat ?? {}).sort(([a], [b]) => a.localeCompare(b))]);
+const isSameTime = (a: EventTime, b: EventTime): boolean =>
+  a.start === b.start && a.end === b.end && a.zone === b.zone && isSameRepeat(a.repeat, b.repeat);
 
 function setCancelled(tx: Transaction, series: Series, reach: Reach, cancelled: boolean): void {
   const { scope, occurrence } = reach;
@@ -113,20 +119,25 @@ function setCancelled(tx: Transaction, series: Series, reach: Reach, cancelled: 
   tellThoseComing(tx, cancelled ? 'eventCancelled' : 'eventRestored', series, reach);
 }
 
-/** Everyone who said going or maybe to an occurrence in reach that is not over. */
+/** The named occurrence, and the others in reach that have answers and are not over. */
+function answeredInReach(tx: Transaction, series: Series, reach: Reach): Occurrence[] {
+  const { space, id } = series.event;
+  const answered = tx
+    .list(Rsvp, space, id)
+    .map(({ data }) => data.occurrence)
+    .filter((key) => reach.scope === 'all' || (reach.scope === 'following' && key > reach.occurrence));
+  return [...new Set([reach.occurrence, ...answered])]
+    .flatMap((key) => series.at(key) ?? [])
+    .filter(({ key, time }) => key === reach.occurrence || !isOver(whenIn(time.zone, time), tx.now));
+}
+
+/** Everyone who said going or maybe to one of those. */
 function tellThoseComing(tx: Transaction, type: ActivityType, series: Series, reach: Reach): void {
   const { space, id } = series.event;
   const groupId = homeOf(space);
   if (groupId === tx.actor) return;
   const answers = tx.list(Rsvp, space, id).filter(({ data }) => data.answer !== 'no');
-  const keys = [...new Set(answers.map(({ data }) => data.occurrence))].filter((key) => {
-    if (key === reach.occurrence) return true;
-    const occurrence =
-      reach.scope === 'all' || (reach.scope === 'following' && key > reach.occurrence)
-        ? series.at(key)
-        : undefined;
-    return occurrence && !isOver(whenIn(occurrence.time.zone, occurrence.time), tx.now);
-  });
+  const keys = answeredInReach(tx, series, reach).map(({ key }) => key);
   const coming = answers.flatMap(({ data }) =>
     keys.includes(data.occurrence) ? currentId(tx, groupId, data.personId) : [],
   );

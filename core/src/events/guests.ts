@@ -28,6 +28,10 @@ export const isGoing = ({ answer, isWaiting }: Guest): boolean => answer === 'go
 export const headCount = (guests: readonly Guest[]): number =>
   guests.filter(isGoing).reduce((sum, { plusOnes }) => sum + 1 + plusOnes, 0);
 
+/** None while anyone waits, since nobody passes them. Infinity without a limit. */
+export const seatsLeft = ({ seats }: Occurrence, guests: readonly Guest[]): number =>
+  guests.some(({ isWaiting }) => isWaiting) ? 0 : (seats ?? Infinity) - headCount(guests);
+
 export const turnOf = ({ rsvp }: Pick<Guest, 'rsvp'>): number => rsvp?.data.turn ?? rsvp?.born ?? 0;
 
 /** A person's own answer, and then those given for a child or placeholder that they have claimed. */

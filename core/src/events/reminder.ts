@@ -4,9 +4,9 @@ import { homeOf } from '../sync/space';
 import { HOUR, MINUTE } from '../time/durations';
 import { dateOf, MORNING, toInstant } from '../time/localTime';
 import { gatheringOf, tellGuests } from './answers';
-import { guestsOf } from './guests';
+import { type Guest, guestsOf } from './guests';
 import { Event } from './rows';
-import { Series } from './Series';
+import { type Occurrence, Series } from './Series';
 import { type EventTime, isAllDay, whenIn } from './time';
 
 /** How long after its start an event is still worth a reminder that was held up. */
@@ -15,7 +15,14 @@ const LATE_MS = HOUR / 4;
 const anchorOf = (time: EventTime): number =>
   isAllDay(time) ? toInstant(`${time.start}T${MORNING}`, time.zone) : whenIn(time.zone, time).startsAt;
 
-/** Goes to everyone who has not said no, but not to those waiting for a seat. */
+/** Everyone who has not said no, but not those waiting for a seat. */
+export const isReminded = ({ answer, isWaiting }: Guest): boolean => answer !== 'no' && !isWaiting;
+
+export function isTimeToRemind({ time, reminders = [] }: Occurrence, now: number): boolean {
+  const left = anchorOf(time) - now;
+  return left > -LATE_MS && reminders.some((minutes) => left <= minutes * MINUTE);
+}
+
 export const eventReminder: Reminder = {
   type: 'event',
 
@@ -50,7 +57,6 @@ export const eventReminder: Reminder = {
     ];
     if (!gathering || group?.data.deleted) return;
     if (!group) return tx.tell('eventReminder', Event, space, id, undefined, part);
-    const guests = guestsOf(tx, gathering).filter(({ answer, isWaiting }) => answer !== 'no' && !isWaiting);
-    tellGuests(tx, 'eventReminder', gathering, guests);
+    tellGuests(tx, 'eventReminder', gathering, guestsOf(tx, gathering).filter(isReminded));
   },
 };

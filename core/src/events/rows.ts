@@ -8,6 +8,7 @@ import { optionalText, requiredText } from '../text';
 import { PlainDate } from '../time/localTime';
 import { EventTime } from './time';
 
+export const MAX_SEATS = 9999;
 export const MAX_PLUS_ONES = 10;
 export const MAX_REMINDERS = 5;
 const FOUR_WEEKS_IN_MINUTES = 4 * 7 * 24 * 60;
@@ -21,7 +22,7 @@ export const EventWords = z.object({
 export const EventDetails = EventWords.extend({
   time: EventTime,
   /** The limit on guests, plus-ones included. */
-  seats: z.int().min(1, 'Allow at least one guest.').max(9999).nullish(),
+  seats: z.int().min(1, 'Allow at least one guest.').max(MAX_SEATS).nullish(),
   allowsPlusOnes: z.boolean().optional(),
   /** Minutes before the start, or for whole days before the first one's morning. */
   reminders: z.array(z.int().min(0).max(FOUR_WEEKS_IN_MINUTES)).max(MAX_REMINDERS).optional(),

@@ -68,7 +68,8 @@ function wholeDays(zone: string, { start, end }: EventTime): When {
 
 function timed(zone: string, time: EventTime): When {
   const startsAt = toInstant(time.start, time.zone);
-  const endsAt = time.end === null ? null : toInstant(time.end, time.zone);
+  // A start in the hour that the clocks skip moves on, perhaps past the end.
+  const endsAt = time.end === null ? null : Math.max(startsAt, toInstant(time.end, time.zone));
   const firstDay = dateOf(zone === time.zone ? time.start : toLocalTime(startsAt, zone));
   // What ends at midnight does not touch the next day.
   const lastDay = endsAt === null ? firstDay : dateOf(toLocalTime(Math.max(startsAt, endsAt - 1), zone));

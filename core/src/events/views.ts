@@ -4,7 +4,7 @@ import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import type { Days } from '../time/days';
 import { HOUR } from '../time/durations';
-import { dateOf } from '../time/localTime';
+import { dateOf, PlainDate } from '../time/localTime';
 import { type Gathering, guestsOf } from './guests';
 import { type Answer, Event, eventOf, type EventRow } from './rows';
 import { isListed, type Occurrence, Series } from './Series';
@@ -20,6 +20,8 @@ export interface Plan extends Gathering {
   group: GroupRow | undefined;
   when: When;
 }
+
+export type PlanRef = { groupId: string; eventId: string; occurrence: string };
 
 function planFor(reader: Reader, event: EventRow, occurrence: Occurrence, zone: string): Plan {
   const groupId = homeOf(event.space);
@@ -76,11 +78,21 @@ export function nearestPlans(reader: Reader, homes: readonly string[], now: numb
 
 export function planOf(
   reader: Reader,
-  { groupId, eventId, occurrence: key }: { groupId: string; eventId: string; occurrence: string },
+  { groupId, eventId, occurrence: key }: PlanRef,
   zone: string,
 ): Plan | undefined {
   const event = eventOf(reader, groupId, eventId);
   const occurrence = event && new Series(reader, event).at(key);
+  return occurrence && planFor(reader, event, occurrence, zone);
+}
+
+/** For a link or a card, whose occurrence may have gone with a change to the repeat. */
+export function planNear(reader: Reader, ref: PlanRef, zone: string): Plan | undefined {
+  const event = eventOf(reader, ref.groupId, ref.eventId);
+  if (!event) return undefined;
+  const series = new Series(reader, event);
+  const key = PlainDate.safeParse(ref.occurrence).data ?? event.data.firstOccurrence;
+  const occurrence = series.at(key) ?? series.nearest(key);
   return occurrence && planFor(reader, event, occurrence, zone);
 }
 

@@ -25,11 +25,16 @@ export interface AlertButton {
   placeholder?: string;
 }
 
-export type ButtonSet = 'reply';
+export type ButtonSet = 'reply' | 'answer';
 
 /** A phone must know each set of buttons before an alert names it. */
 export const BUTTON_SETS: Record<ButtonSet, AlertButton[]> = {
   reply: [{ name: 'reply', label: 'Reply', placeholder: 'Message' }],
+  answer: [
+    { name: 'going', label: 'Going' },
+    { name: 'maybe', label: 'Maybe' },
+    { name: 'no', label: 'No' },
+  ],
 };
 
 /** The command that a button runs. */

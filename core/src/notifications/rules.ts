@@ -1,5 +1,6 @@
 import { activityNews } from '../activity/alerts';
 import { chatNews } from '../chat/alerts';
+import { eventNews } from '../events/alerts';
 import { friendNews } from '../friends/alerts';
 import { groupNews } from '../groups/alerts';
 import { groupOf, type GroupRow } from '../groups/rows';
@@ -18,6 +19,7 @@ import type { NewsType, Wording } from './wording';
 const NEWS_TYPES: Record<string, NewsType> = {
   ...chatNews,
   ...activityNews,
+  ...eventNews,
   ...groupNews,
   ...friendNews,
   ...birthdayNews,

@@ -3,11 +3,20 @@ import { Temporal } from 'temporal-polyfill';
 import { addDays, type Days } from '../time/days';
 import type { Repeat } from './repeat';
 import { ruleOf } from './rule';
+import { tidyRule } from './tidyRule';
+
+/** How far a rule is searched before it throws: for a daily one, 273 years. */
+const MAX_PERIODS = 100_000;
 
 /** An RRULE from a local start in a zone, by the letter of RFC 5545. Throws if the rule can't be read. */
 export function recurrence(rule: string, start: string, zone: string): RRuleTemporal {
-  const dtstart = Temporal.PlainDateTime.from(start).toZonedDateTime(zone);
-  return new RRuleTemporal({ rruleString: rule, dtstart });
+  const local = Temporal.PlainDateTime.from(start);
+  const dtstart = local.toZonedDateTime(zone);
+  const tidy = tidyRule(rule, zone);
+  // A start that the clocks skip moves on an hour, but the dates after it keep the time as it was written.
+  const isSkipped = !dtstart.toPlainDateTime().equals(local) && !/HOUR|MINUTE|SECONDLY/.test(tidy);
+  const rruleString = isSkipped ? `${tidy};BYHOUR=${local.hour};BYMINUTE=${local.minute}` : tidy;
+  return new RRuleTemporal({ rruleString, dtstart, includeDtstart: isSkipped, maxIterations: MAX_PERIODS });
 }
 
 // In UTC, where every day exists: by the RFC, a time that the clocks skip would lose its date too.

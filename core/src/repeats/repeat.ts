@@ -5,8 +5,10 @@ const Weekday = z.int().min(1).max(7);
 /** In a shorter month, its last day. */
 const MonthDay = z.int().min(1).max(31);
 
+export const MAX_INTERVAL = 99;
+
 const Rhythm = z.object({
-  every: z.int().min(1).max(99),
+  every: z.int().min(1).max(MAX_INTERVAL),
   /** The last date that may count. */
   until: PlainDate.optional(),
 });

@@ -15,7 +15,7 @@ export function ruleOf(repeat: Repeat): string {
 function daysOf(repeat: Repeat): string[] {
   if (repeat.unit === 'day') return [];
   if (repeat.unit === 'week')
-    return [`BYDAY=${[...new Set(repeat.weekdays)].map((day) => WEEKDAYS[day - 1]).join()}`];
+    return [`BYDAY=${WEEKDAYS.filter((_, index) => repeat.weekdays.includes(index + 1)).join()}`];
   if (repeat.unit === 'year') return [`BYMONTH=${repeat.month}`, dayOrLast(repeat.day)];
   const { on } = repeat;
   return [typeof on === 'number' ? dayOrLast(on) : `BYDAY=${on.nth}${WEEKDAYS[on.weekday - 1]}`];

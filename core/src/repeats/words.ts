@@ -1,9 +1,6 @@
+import { MONTHS, ordinal, WEEKDAYS } from '../time/words';
 import type { Repeat } from './repeat';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-const MONTHS = 'January February March April May June July August September October November December'.split(
-  ' ',
-);
 const NTH = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', [-1]: 'last' };
 
 /** Such as "Every other Tuesday". `wordDate` words its last date. */
@@ -30,7 +27,4 @@ function rhythmOf(repeat: Repeat): string {
     : `${each(unit)} on ${isWorkingWeek ? 'weekdays' : days}`;
 }
 
-function dayOfMonth(day: number): string {
-  if (day === 31) return 'last day';
-  return `${day}${['th', 'st', 'nd', 'rd'][day % 20] ?? 'th'}`;
-}
+const dayOfMonth = (day: number): string => (day === 31 ? 'last day' : ordinal(day));
