@@ -6,6 +6,7 @@ import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { Loading } from '../../ui/EmptyState';
 import { Viewer } from '../media/viewer/Viewer';
+import { useReport } from '../reports/useReport';
 import { useAlbumItems, useAlbumTitle } from './useAlbum';
 import { useDeleteItems } from './useDeleteItems';
 
@@ -15,6 +16,7 @@ const LOOK_AHEAD = 10;
 export function AlbumViewerScreen({ route }: ScreenProps<'AlbumViewer'>): ReactNode {
   const { groupId, albumId, itemId } = route.params;
   const go = useGo();
+  const report = useReport();
   const hasAlbum = useAlbumTitle({ groupId, albumId }) !== undefined;
   const { items, count, history, loadOlder } = useAlbumItems({ groupId, albumId });
   const askToDelete = useDeleteItems({ groupId, albumId });
@@ -49,6 +51,7 @@ export function AlbumViewerScreen({ route }: ScreenProps<'AlbumViewer'>): ReactN
       onTurn={(direction) =>
         setShown({ id: (items[place + direction] ?? item).id, place: place + direction })
       }
+      onReport={() => report({ albumItem: item })}
       onDelete={mayDelete ? () => askToDelete([item]) : undefined}
     />
   );

@@ -1,10 +1,8 @@
-import { isOver, type Plan, planOf } from '@friends/core/events/views';
-import { type Guest } from '@friends/core/events/guests';
+import { isOver, type Plan } from '@friends/core/events/views';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
-import { useLive } from '../../session/useLive';
 import { AvatarStack } from '../../ui/Avatar';
 import { ChoicePills } from '../../ui/Choice';
 import { Chevron } from '../../ui/Row';
@@ -15,40 +13,30 @@ import { Touchable } from '../../ui/Touchable';
 import { CardFrame, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
-import { ANSWERS, refOf, useRsvp } from './usePlans';
+import { ANSWERS, refOf, usePlan, useRsvp } from './usePlans';
+import { wordTurnout, wordWaiting, wordWhen } from './wording';
 
 export function EventCard({ group, card: { id, part = '' }, onLongPress }: CardProps): ReactNode {
-  const { zone } = useDates();
-  const plan = useLive(
-    ({ view }) => planOf(view, { groupId: group.id, eventId: id, occurrence: part }, zone),
-    [group, id, part, zone],
-  );
+  const plan = usePlan({ groupId: group.id, eventId: id, occurrence: part });
   if (!plan) return <CardNote icon={TOOLS.calendar.icon} text="This date is no longer planned" />;
   return <PlanCard plan={plan} onLongPress={onLongPress} />;
 }
 
-function wordTurnout(guests: readonly Guest[]): string {
-  const count = (wanted: Guest['answer']): number => guests.filter(({ answer }) => answer === wanted).length;
-  const going = count('going') > 0 ? `${count('going')} going` : 'Nobody going';
-  return count('maybe') > 0 ? `${going} · ${count('maybe')} maybe` : going;
-}
-
 function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan: Plan }): ReactNode {
-  const { title, placeName, cancelled } = plan.event.data;
-  const { startsAt, endsAt } = plan.when;
+  const { title, placeName, cancelled } = plan.occurrence;
   const go = useGo();
   const dates = useDates();
-  const { guests, going, myAnswer, answer } = useRsvp(plan);
+  const { guests, going, me, myAnswer, answer } = useRsvp(plan);
   return (
     <CardFrame label={`Event: ${title}`}>
       <Touchable onPress={() => go.to('Event', refOf(plan))} onLongPress={onLongPress} style={styles.head}>
-        <DateTile {...dates.tile(startsAt)} />
+        <DateTile {...dates.tile(plan.when.startsAt)} />
         <View style={styles.words}>
           <Text variant="row" color={cancelled ? 'muted' : 'text'} numberOfLines={2}>
             {title}
           </Text>
           <Text variant="detail" color="muted">
-            {dates.span(startsAt, endsAt)}
+            {wordWhen(plan.when, dates)}
           </Text>
           {placeName ? (
             <Text variant="detail" color="muted" numberOfLines={1}>
@@ -70,7 +58,7 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
                 <AvatarStack people={going} label={going.map(({ name }) => name).join(', ')} />
               )}
               <Text variant="detail" color="muted" style={styles.words}>
-                {wordTurnout(guests)}
+                {me?.isWaiting ? `You are ${wordWaiting(me, guests)}` : wordTurnout(guests)}
               </Text>
             </View>
             {isOver(plan.when, dates.now) ? (

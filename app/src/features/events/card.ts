@@ -13,7 +13,7 @@ export const eventCard: CardType = {
   Card: EventCard,
   choices: (reader, group, dates) =>
     upcomingPlans(reader, [group.id], dates.now, dates.zone).map((plan) => ({
-      label: `${plan.event.data.title} · ${dates.day(plan.when.startsAt)}`,
+      label: `${plan.occurrence.title} · ${dates.day(plan.when.startsAt)}`,
       card: cardOf(refOf(plan)),
     })),
   openForm: (go, origin) => go.to('NewEvent', origin),

@@ -49,9 +49,3 @@ export function withTimesOf(timed: EventTime | undefined, time: EventTime): Even
     end: time.end ? time.end + (timed?.end?.slice(10) || from) : null,
   };
 }
-
-/** The same instants on another zone's clocks. */
-export function inZone(time: EventTime, zone: string): EventTime {
-  const convert = (local: string): string => toLocalTime(toInstant(local, time.zone), zone);
-  return { start: convert(time.start), end: time.end === null ? null : convert(time.end), zone };
-}

@@ -1,14 +1,16 @@
+import type { PlanRef } from '@friends/core/events/views';
 import type { InGroup } from '@friends/core/groups/access';
 import type { Screens } from '../../navigation/routes';
-import { EditEventScreen } from './EditEventScreen';
-import { EventScreen } from './EventScreen';
-import { NewEventScreen } from './NewEventScreen';
+import { EditEventScreen } from './editor/EditEventScreen';
+import { EventScreen } from './page/EventScreen';
+import { NewEventScreen } from './editor/NewEventScreen';
 
+/** For a personal event, `groupId` is my own id. */
 export type EventRoutes = {
-  /** For a personal event, `groupId` is my own id. `start` is a plain date or a local time. */
-  NewEvent: (Partial<InGroup> & { start?: string }) | undefined;
-  EditEvent: InGroup & { eventId: string };
-  Event: InGroup & { eventId: string; occurrence: string };
+  /** `start` is a plain date or a local time. `copy` and `occurrence` name an event to duplicate. */
+  NewEvent: (Partial<InGroup> & { start?: string; copy?: string; occurrence?: string }) | undefined;
+  EditEvent: InGroup & { eventId: string; occurrence?: string };
+  Event: PlanRef;
 };
 
 export const eventScreens: Screens<keyof EventRoutes> = {

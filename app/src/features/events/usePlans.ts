@@ -1,16 +1,16 @@
 import type { CardRef } from '@friends/core/chat/rows';
+import { mayChangeEvent } from '@friends/core/events/access';
 import { answerEvent } from '@friends/core/events/answers';
-import { type Answer, Event } from '@friends/core/events/rows';
-import { type Plan, upcomingPlans } from '@friends/core/events/views';
+import { type Answer, Event, type EventRow } from '@friends/core/events/rows';
+import { type Plan, planNear, type PlanRef } from '@friends/core/events/views';
 import { type Guest, guestsOf, isGoing } from '@friends/core/events/guests';
 import type { Person } from '@friends/core/people/person';
-import type { Routes } from '../../navigation/routes';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
 import type { Option } from '../../ui/Choice';
-import { useGroupsWith } from '../groups/useGroups';
+import { useCalendars } from './useCalendars';
 
 export const ANSWERS: readonly Option<Answer>[] = [
   { value: 'going', label: 'Going' },
@@ -19,32 +19,30 @@ export const ANSWERS: readonly Option<Answer>[] = [
 ];
 
 /** Names a plan, both in an address and in a command. */
-export const refOf = ({ groupId, event, occurrence }: Plan): Routes['Event'] => ({
+export const refOf = ({ groupId, event, occurrence }: Plan): PlanRef => ({
   groupId,
   eventId: event.id,
   occurrence: occurrence.key,
 });
 
-export const cardOf = ({ eventId, occurrence }: Routes['Event']): CardRef => ({
+export const cardOf = ({ eventId, occurrence }: PlanRef): CardRef => ({
   kind: Event.name,
   id: eventId,
   part: occurrence,
 });
 
-/** In one group, or in all of mine. */
-export function useUpcomingPlans(groupId?: string): Plan[] {
-  const { now, zone } = useDates();
-  const groups = useGroupsWith('calendar', groupId);
+/** The named occurrence, or the nearest if that is gone. Undefined unless it is in a calendar of mine. */
+export function usePlan({ groupId, eventId, occurrence }: PlanRef): Plan | undefined {
+  const { zone } = useDates();
+  const isMine = useCalendars().some(({ id }) => id === groupId);
   return useLive(
-    ({ view }) =>
-      upcomingPlans(
-        view,
-        groups.map(({ id }) => id),
-        now,
-        zone,
-      ),
-    [groups, now, zone],
+    ({ view }) => (isMine ? planNear(view, { groupId, eventId, occurrence }, zone) : undefined),
+    [eventId, groupId, isMine, occurrence, zone],
   );
+}
+
+export function useMayChange(event: EventRow): boolean {
+  return useLive(({ view, personId }) => mayChangeEvent(view, event, personId), [event]);
 }
 
 interface Rsvp {

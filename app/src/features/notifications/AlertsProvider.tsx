@@ -3,6 +3,7 @@ import { createContext, type ReactNode, useEffect, useMemo } from 'react';
 import { WAITING_TAG } from '../../device/push/shownAlert';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useDevice, useProvided, useSession } from '../../session/contexts';
+import { useSignal } from '../../session/useLive';
 import { DeviceAlerts } from './DeviceAlerts';
 import { useFollowZone } from './useFollowZone';
 
@@ -17,7 +18,7 @@ export function AlertsProvider({ children }: { children: ReactNode }): ReactNode
   const session = useSession();
   const go = useGo();
   const alerts = useMemo(() => new DeviceAlerts(push, session, client.call), [client, push, session]);
-  useFollowZone();
+  useFollowZone(useSignal(alerts.state) === 'on');
 
   useEffect(() => {
     const check = (): void => void alerts.check();

@@ -4,17 +4,20 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDevice, useSession } from '../../session/contexts';
 
-/** Quiet hours travel with the person. Only waking moves them, or two devices would take turns for ever. */
-export function useFollowZone(): void {
+/**
+ * Quiet hours and the times in alerts travel with the person. Only waking moves them, or two devices would
+ * take turns for ever.
+ */
+export function useFollowZone(getsAlerts: boolean): void {
   const { locale, onWake } = useDevice();
   const session = useSession();
   useEffect(() => {
     function follow(): void {
       const { hasQuietHours, zone } = alertSettingsOf(session.view, session.personId);
-      if (hasQuietHours && AppState.currentState === 'active' && zone !== locale.zone())
+      if ((getsAlerts || hasQuietHours) && AppState.currentState === 'active' && zone !== locale.zone())
         session.run(editAlertSettings, { zone: locale.zone() });
     }
     follow();
     return onWake(follow);
-  }, [locale, onWake, session]);
+  }, [getsAlerts, locale, onWake, session]);
 }

@@ -1,0 +1,151 @@
+import type { EventDetails } from '@friends/core/events/rows';
+import { defaultReminders, EventTime, whenIn } from '@friends/core/events/time';
+import { isOver } from '@friends/core/events/views';
+import { cityOf } from '@friends/core/time/words';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useGo } from '../../../navigation/useGo';
+import { useDates } from '../../../session/useDates';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { ErrorText } from '../../../ui/Field';
+import { Header } from '../../../ui/Header';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { size, space } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useForm } from '../../../ui/useForm';
+import { WhenField } from '../WhenField';
+import { isOnOtherClocks, wordWhen } from '../wording';
+import { Draft } from './draft';
+import { MoreFields } from './MoreFields';
+
+interface EventFormProps {
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  initial: Draft;
+  hasGuests: boolean;
+  calendarField?: ReactNode;
+  /** Returns words for what went wrong, if anything did. */
+  save: (details: EventDetails, allowLeaving: () => void) => string | void;
+  /** Leaves for a date poll with this title. */
+  askGroup?: (title: string) => void;
+}
+
+export function EventForm(props: EventFormProps): ReactNode {
+  const { title, subtitle, submitLabel, initial, hasGuests, calendarField, save, askGroup } = props;
+  const go = useGo();
+  const { zone } = useDates();
+  const form = useForm({ schema: Draft, initial, onSubmit: submit });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+  const { time, reminders, placeName, description } = form.values;
+  const [showsMore, setShowsMore] = useState(
+    Boolean(initial.description || initial.time.repeat || initial.seats) ||
+      isOnOtherClocks(initial.time, zone),
+  );
+  const hasErrors = [
+    'title',
+    'time.start',
+    'time.end',
+    'time.repeat',
+    'placeName',
+    'description',
+    'seats',
+  ].some(form.errorAt);
+
+  function submit(details: EventDetails): string | void {
+    return save(details, allowLeaving);
+  }
+
+  function setTime(changed: EventTime): void {
+    if (reminders.join() === defaultReminders(time).join()) form.set('reminders', defaultReminders(changed));
+    form.set('time', changed);
+  }
+
+  function leaveForPoll(): void {
+    // Only the title goes along, so other typed words are worth the question.
+    if (!placeName && description === initial.description) allowLeaving();
+    askGroup?.(form.values.title.trim());
+  }
+
+  return (
+    <Screen
+      header={<Header title={title} subtitle={subtitle} onBack={go.back} />}
+      footer={
+        <>
+          <ErrorText error={form.failure} />
+          {hasErrors && (
+            <Text variant="detail" weight="semibold" color="bad" centered>
+              Not saved yet. Check the marked field.
+            </Text>
+          )}
+          <Button label={submitLabel} onPress={form.submit} />
+        </>
+      }
+    >
+      <TextField
+        label="Title"
+        placeholder="What’s the plan?"
+        autoFocus={!initial.title}
+        {...form.field('title')}
+      />
+      <View style={styles.when}>
+        <WhenField
+          value={time}
+          errors={{ start: form.errorAt('time.start'), end: form.errorAt('time.end') }}
+          onChange={setTime}
+        />
+        <TimeNote time={time} />
+        {askGroup && hasGuests && (
+          <Touchable onPress={leaveForPoll} style={styles.link}>
+            <Text weight="semibold" color="accentText">
+              Not sure when? Ask the group
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <TextField label="Place" placeholder="Optional" {...form.field('placeName')} />
+      {calendarField}
+      {showsMore ? (
+        <MoreFields form={form} hasGuests={hasGuests} />
+      ) : (
+        <Card>
+          <Row
+            title="More"
+            detail={`Details, repeat, reminders, time zone${hasGuests ? ', guests' : ''}`}
+            trailing={<Icon glyph={ChevronDown} color="muted" />}
+            onPress={() => setShowsMore(true)}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+function TimeNote({ time }: { time: EventTime }): ReactNode {
+  const dates = useDates();
+  if (!EventTime.safeParse(time).success) return null;
+  const when = whenIn(dates.zone, time);
+  const notes = [
+    isOnOtherClocks(time, dates.zone) && `In ${cityOf(time.zone)} time. Yours: ${wordWhen(when, dates)}.`,
+    (when.isAllDay ? isOver(when, dates.now) : when.startsAt < dates.now) && 'This is in the past.',
+  ].filter(Boolean);
+  if (notes.length === 0) return null;
+  return (
+    <Text variant="detail" color="muted" style={styles.note}>
+      {notes.join(' ')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { marginBottom: -space.sm },
+  note: { marginBottom: space.sm },
+  link: { minHeight: size.target, alignSelf: 'flex-start', justifyContent: 'center' },
+});

@@ -1,0 +1,86 @@
+import type { Plan } from '@friends/core/events/views';
+import { personIn } from '@friends/core/groups/views';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Missing } from '../../../navigation/Missing';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useGo } from '../../../navigation/useGo';
+import { useLive } from '../../../session/useLive';
+import { Card } from '../../../ui/Card';
+import { HeroHeader } from '../../../ui/Header';
+import { Screen } from '../../../ui/Screen';
+import { AlbumStrip } from '../../albums/AlbumStrip';
+import { MessageText } from '../../chat/messages/MessageText';
+import { PURPOSES } from '../../groups/emblems';
+import { useMayInvite } from '../../groups/useGroups';
+import { PERSONAL } from '../useCalendars';
+import { usePlan } from '../usePlans';
+import { AnswersForOthers } from './AnswersForOthers';
+import { EventLinks } from './EventLinks';
+import { Facts } from './Facts';
+import { Guests } from './Guests';
+import { MyAnswer } from './MyAnswer';
+import { useEventMenu } from './useEventMenu';
+
+export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
+  const plan = usePlan(route.params);
+  return plan ? (
+    <EventPage plan={plan} onStep={(occurrence) => navigation.setParams({ occurrence })} />
+  ) : (
+    <Missing what="event" groupId={route.params.groupId} tool="calendar" />
+  );
+}
+
+function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) => void }): ReactNode {
+  const { groupId, group, event, occurrence } = plan;
+  const { organiserId } = event.data;
+  const go = useGo();
+  const showMenu = useEventMenu(plan);
+  const mayInvite = useMayInvite(groupId);
+  const organiser = useLive(
+    ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
+    [groupId, organiserId],
+  );
+  const whose = group ? `${group.data.name} · by ${organiser}` : 'Only you see this';
+
+  return (
+    <Screen
+      header={
+        <HeroHeader
+          hue={(group ? PURPOSES[group.data.purpose] : PERSONAL).hue}
+          title={occurrence.title}
+          subtitle={whose + (event.pending ? ' · Pending' : '')}
+          onBack={go.back}
+          actions={[
+            mayInvite && {
+              label: 'Invite to the group',
+              icon: UserPlus,
+              onPress: () => go.to('Invite', { groupId }),
+            },
+            { label: 'Event options', icon: Ellipsis, onPress: showMenu },
+          ]}
+        />
+      }
+    >
+      {group && !occurrence.cancelled && <MyAnswer plan={plan} />}
+      <Facts plan={plan} onStep={onStep} />
+      {occurrence.description ? (
+        <Card padded>
+          <MessageText text={occurrence.description} ink="text" style={styles.description} />
+        </Card>
+      ) : null}
+      {group && (
+        <>
+          <Guests plan={plan} />
+          {!occurrence.cancelled && <AnswersForOthers plan={plan} />}
+          <AlbumStrip groupId={groupId} albumId={event.id} />
+          <EventLinks group={group} eventId={event.id} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ description: { userSelect: 'text' } });
