@@ -1,10 +1,9 @@
 import { groupBy } from '../collections';
-import { isOver } from '../events/views';
 import { shownTools } from '../groups/views';
 import { addDays, type Days } from '../time/days';
 import { dateOf, toLocalTime } from '../time/localTime';
 import { type BirthdayEntry, birthdaySource } from './birthdaySource';
-import { type AgendaSource, type Entry, isOff, type Outlook } from './entry';
+import { type AgendaSource, type Entry, liesAhead, type Outlook } from './entry';
 import { endedEvents, type EventEntry, eventSource } from './eventSource';
 
 export type AgendaEntry = EventEntry | BirthdayEntry;
@@ -34,17 +33,19 @@ export function nextEntries(outlook: Outlook, now: number): AgendaEntry[] {
   return SOURCES.flatMap((source) => source.next(narrowed(outlook, source), now)).sort(earliestFirst);
 }
 
-/** The first few of those that are not off. In a full agenda they are found without looking past the week. */
-export function soonestEntries(outlook: Outlook, now: number, count: number): AgendaEntry[] {
+/** The first of those that `keeps` wants. In a full agenda they are found without looking past the week. */
+export function soonestEntries(
+  outlook: Outlook,
+  now: number,
+  count: number,
+  keeps: (entry: Entry) => boolean = () => true,
+): AgendaEntry[] {
   const from = dateOf(toLocalTime(now, outlook.zone));
-  const week = entriesOn(outlook, { from, to: addDays(from, 6) }).filter(
-    (entry) => !isOff(entry) && !isOver(entry.when, now),
-  );
-  const near = [...groupBy(week, ({ subjectId }) => subjectId).values()].flatMap((each) => each.slice(0, 1));
-  return (near.length >= count ? near : nextEntries(outlook, now).filter((entry) => !isOff(entry))).slice(
-    0,
-    count,
-  );
+  const week = entriesOn(outlook, { from, to: addDays(from, 6) }).filter((entry) => liesAhead(entry, now));
+  const near = [...groupBy(week, ({ subjectId }) => subjectId).values()]
+    .flatMap((each) => each.slice(0, 1))
+    .filter(keeps);
+  return (near.length >= count ? near : nextEntries(outlook, now).filter(keeps)).slice(0, count);
 }
 
 /** Latest first. */

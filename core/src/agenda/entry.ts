@@ -1,4 +1,5 @@
 import type { When } from '../events/time';
+import { isOver } from '../events/views';
 import type { GroupRow } from '../groups/rows';
 import type { Tool } from '../groups/tools';
 import type { PersonId } from '../ids';
@@ -23,6 +24,9 @@ export interface Entry {
 
 export const isOff = ({ state }: Pick<Entry, 'state'>): boolean =>
   state === 'declined' || state === 'cancelled';
+
+export const liesAhead = ({ when, state }: Entry, now: number): boolean =>
+  state !== 'cancelled' && !isOver(when, now);
 
 export const isOnDay = ({ when }: Entry, day: string): boolean => when.firstDay <= day && day <= when.lastDay;
 

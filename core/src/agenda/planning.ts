@@ -1,4 +1,3 @@
-import { isOver } from '../events/views';
 import { addDays } from '../time/days';
 import { type AgendaEntry, entriesOn, nextEntries } from './entries';
 import type { Outlook } from './entry';
@@ -22,6 +21,3 @@ export function stagesAhead(outlook: Outlook, today: string): (() => AgendaEntry
     nextEntries(outlook, Date.parse(today)).filter(({ when }) => when.firstDay >= horizon);
   return [...within, beyond];
 }
-
-export const liesAhead = ({ when, state }: AgendaEntry, now: number): boolean =>
-  state !== 'cancelled' && !isOver(when, now);

@@ -1,4 +1,5 @@
 import { soonestEntries } from '@friends/core/agenda/entries';
+import { isOff } from '@friends/core/agenda/entry';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -21,7 +22,10 @@ export function ComingUp({ groupId }: { groupId?: string }): ReactNode {
   const go = useGo();
   const { now } = useDates();
   const outlook = useOutlook(groupId);
-  const entries = useLive(() => soonestEntries(outlook, now, ENTRIES), [now, outlook]);
+  const entries = useLive(
+    () => soonestEntries(outlook, now, ENTRIES, (entry) => !isOff(entry)),
+    [now, outlook],
+  );
   const polls = usePolls(groupId).filter(isOpen).slice(0, POLLS);
   const newEvent = useNewEvent(groupId);
   if (!newEvent) return null;

@@ -1,4 +1,4 @@
-import { endedEntries, nextEntries } from '@friends/core/agenda/entries';
+import { endedEntries, soonestEntries } from '@friends/core/agenda/entries';
 import type { Outlook } from '@friends/core/agenda/entry';
 import { groupBy } from '@friends/core/collections';
 import { type ReactNode, useState } from 'react';
@@ -12,11 +12,14 @@ import { Text } from '../../ui/Text';
 import { TOOLS } from '../groups/emblems';
 import { EntryList } from './EntryList';
 
+const STEP = 20;
+
 /** What is coming as a plain list, and on request what is behind. */
 export function Upcoming({ outlook }: { outlook: Outlook }): ReactNode {
   const { now, stretch } = useDates();
   const [showsPast, setShowsPast] = useState(false);
-  const entries = useLive(() => nextEntries(outlook, now), [now, outlook]);
+  const [limit, setLimit] = useState(STEP);
+  const entries = useLive(() => soonestEntries(outlook, now, limit + 1), [limit, now, outlook]);
   return (
     <>
       {entries.length === 0 && (
@@ -30,15 +33,14 @@ export function Upcoming({ outlook }: { outlook: Outlook }): ReactNode {
           }
         />
       )}
-      <ShowMore items={entries}>
-        {(shown) =>
-          [...groupBy(shown, ({ when }) => stretch(when.startsAt))].map(([title, within]) => (
-            <Section key={title} title={title}>
-              <EntryList entries={within} showsGroup={outlook.withOwn} />
-            </Section>
-          ))
-        }
-      </ShowMore>
+      {[...groupBy(entries.slice(0, limit), ({ when }) => stretch(when.startsAt))].map(([title, within]) => (
+        <Section key={title} title={title}>
+          <EntryList entries={within} showsGroup={outlook.withOwn} />
+        </Section>
+      ))}
+      {entries.length > limit && (
+        <Button variant="plain" label="Show more" onPress={() => setLimit(limit + STEP)} />
+      )}
       {showsPast ? (
         <Past outlook={outlook} />
       ) : (

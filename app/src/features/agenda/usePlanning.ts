@@ -1,7 +1,7 @@
 import { clashesAmong } from '@friends/core/agenda/clashes';
 import type { AgendaEntry } from '@friends/core/agenda/entries';
-import type { Entry } from '@friends/core/agenda/entry';
-import { liesAhead, stagesAhead } from '@friends/core/agenda/planning';
+import { type Entry, liesAhead } from '@friends/core/agenda/entry';
+import { stagesAhead } from '@friends/core/agenda/planning';
 import { computed } from '@preact/signals-core';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useDates } from '../../session/useDates';
