@@ -2,10 +2,6 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { Uuid } from '../ids';
 import { Address, Channel, Code } from '../signIn/endpoints';
-import { MINUTE } from '../time/durations';
-
-/** How closely `lastSeenAt` follows a device that is in use. */
-export const SEEN_EVERY = 5 * MINUTE;
 
 export interface SignedInDevice {
   id: string;

@@ -1,8 +1,8 @@
 import { createSecretKey, randomUUID } from 'node:crypto';
-import { SEEN_EVERY } from '@friends/core/account/endpoints';
 import { PERSON_PARAMETER } from '@friends/core/api/endpoint';
 import { PersonId, Uuid } from '@friends/core/ids';
 import type { Clock } from '@friends/core/time/clock';
+import { MINUTE } from '@friends/core/time/durations';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Kysely } from 'kysely';
@@ -11,6 +11,9 @@ import type { Tables } from '../database/tables';
 import { ApiFailure } from '../http/ApiFailure';
 import { deriveKey } from '../keys';
 import { readDeviceCookie } from './deviceCookie';
+
+/** How closely `last_seen_at` follows a device that is in use. */
+export const SEEN_EVERY = 5 * MINUTE;
 
 export interface Caller {
   personId: PersonId;

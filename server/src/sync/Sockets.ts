@@ -1,8 +1,8 @@
-import { SEEN_EVERY } from '@friends/core/account/endpoints';
 import { digestOf } from '@friends/core/sync/digest';
 import { homeOf } from '@friends/core/sync/space';
 import type { ServerMessage } from '@friends/core/sync/wire';
 import type { WebSocket } from 'ws';
+import { SEEN_EVERY } from '../signIn/devices';
 import type { Commit } from './commitBatch';
 import type { Engine } from './Engine';
 import { framesOf } from './frames';

@@ -1,4 +1,5 @@
-import { SEEN_EVERY, type SignedInDevice, signOutOthersEndpoint } from '@friends/core/account/endpoints';
+import { type SignedInDevice, signOutOthersEndpoint } from '@friends/core/account/endpoints';
+import { MINUTE } from '@friends/core/time/durations';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -16,13 +17,14 @@ import { counted } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
 import { wordError } from '../../wording/errors';
 
+const JUST_NOW = 6 * MINUTE;
 const ON_COMPUTER = / on (Windows|macOS|Linux|Chrome OS)$/;
 
 function wordUse({ isThisOne, lastSeenAt, signedInAt }: SignedInDevice, dates: Dates): string {
   if (isThisOne) return 'This device';
   const when = (at: number): string =>
     dates.span(at).replace(/^(Today|Yesterday)/, (day) => day.toLowerCase());
-  const seen = dates.now - lastSeenAt < SEEN_EVERY ? 'Seen just now' : `Last seen ${when(lastSeenAt)}`;
+  const seen = dates.now - lastSeenAt < JUST_NOW ? 'Seen just now' : `Last seen ${when(lastSeenAt)}`;
   return `${seen}\nSigned in ${when(signedInAt)}`;
 }
 

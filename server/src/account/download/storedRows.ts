@@ -1,11 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import type { StoredRow } from '@friends/core/sync/row';
 import type { SpaceId } from '@friends/core/sync/space';
 import type { Engine } from '../../sync/Engine';
 import { ROW_COLUMNS, type TableRow } from '../../sync/Sealer';
 import { inTransaction, prepared } from '../../sync/sql';
 
-/** Opening this many messages takes a few milliseconds, which is as long as anyone else waits. */
-const PAGE = 200;
+const PAGE = 400;
+/** Other people's requests get their turn after this many rows. */
+const SLICE = 20;
 
 export interface KindInSpace {
   space: SpaceId;
@@ -44,7 +46,10 @@ export async function* pagesOf(
     const page: TableRow[] = await inTransaction(pool, 'read committed', (connection) =>
       selectRows(connection, space, kind, ...from),
     );
-    yield page.map((row) => sealer.open(row));
     after = page[PAGE - 1];
+    while (page.length > 0) {
+      yield page.splice(0, SLICE).map((row) => sealer.open(row));
+      await setImmediate();
+    }
   }
 }
