@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { blockOf, friendOf } from '../friends/rows';
 import { InGroup, members } from '../groups/access';
-import { addManaged } from '../groups/membership';
+import { addManaged, releaseLoneChildren } from '../groups/membership';
 import { isPresent, Member, memberOf } from '../groups/rows';
 import { isFreeHome } from '../homes';
 import { PersonId, Uuid } from '../ids';
@@ -40,7 +40,17 @@ export function changeChild(
 ): void {
   const child = childOf(tx, childId);
   if (child) tx.update(Child, child, changes);
+}
+
+const changeEverywhere: typeof changeChild = (tx, childId, changes) => {
+  changeChild(tx, childId, changes);
   tx.enqueue(spreadChildJob, { childId });
+};
+
+/** Empty on a device, for anyone but its own person. */
+function named(tx: Transaction, personId: PersonId): Record<string, string> {
+  const profile = profileOf(tx, personId);
+  return profile ? { [personId]: profile.data.name } : {};
 }
 
 export const addChild = defineCommand({
@@ -51,7 +61,7 @@ export const addChild = defineCommand({
   run({ childId, name, birthday }, tx) {
     if (!isFreeHome(tx, childId)) return 'already_exists';
     const data = { personId: childId, name, birthday, avatar: null, guardians: [tx.actor], link: null };
-    tx.create(Child, mainSpace(childId), { id: childId, data });
+    tx.create(Child, mainSpace(childId), { id: childId, data: { ...data, guardianNames: named(tx, tx.actor) } });
   },
 });
 
@@ -59,7 +69,7 @@ export const editChild = defineCommand({
   name: 'editChild',
   input: OfChild.extend({ changes: ChildDetails.extend({ avatar: NewPhoto.nullable() }).partial() }),
   ...forGuardians,
-  run: ({ childId, changes }, tx) => changeChild(tx, childId, changes),
+  run: ({ childId, changes }, tx) => changeEverywhere(tx, childId, changes),
 });
 
 /** A friend, or with `groupId` another member of that group. */
@@ -72,9 +82,13 @@ export const addGuardian = defineCommand({
     const isKnown = groupId
       ? !members({ groupId }, tx) && memberOf(tx, groupId, personId)?.data.status === 'active'
       : friendOf(tx, tx.actor, personId)?.data.status === 'friends';
-    if (!isKnown || blockOf(tx, personId, tx.actor)) return 'not_found';
-    const before = childOf(tx, childId)?.data.guardians ?? [];
-    changeChild(tx, childId, { guardians: [...new Set([...before, personId])] });
+    const child = childOf(tx, childId)?.data;
+    if (blockOf(tx, tx.actor, personId)) return 'blocked_by_you';
+    if (!child || !isKnown || blockOf(tx, personId, tx.actor)) return 'not_found';
+    changeEverywhere(tx, childId, {
+      guardians: [...new Set([...child.guardians, personId])],
+      guardianNames: { ...child.guardianNames, ...named(tx, personId) },
+    });
   },
 });
 
@@ -83,8 +97,12 @@ export const removeGuardian = defineCommand({
   input: OfChild.extend({ personId: PersonId }),
   ...forGuardians,
   run({ childId, personId }, tx) {
-    const others = childOf(tx, childId)?.data.guardians.filter((id) => id !== personId) ?? [];
-    return others.length > 0 ? changeChild(tx, childId, { guardians: others }) : 'last_guardian';
+    const child = childOf(tx, childId)?.data;
+    const others = child?.guardians.filter((id) => id !== personId) ?? [];
+    if (!child || others.length === 0) return 'last_guardian';
+    const { [personId]: _, ...guardianNames } = child.guardianNames ?? {};
+    const link = child.link?.createdBy === personId ? null : child.link;
+    changeEverywhere(tx, childId, { guardians: others, guardianNames, link });
   },
 });
 
@@ -129,12 +147,15 @@ export const refreshChildMembership = defineCommand({
   run({ groupId, childId }, tx) {
     const [child, member] = [childOf(tx, childId)?.data, memberOf(tx, groupId, childId)];
     if (!child || member?.data.type !== 'child' || member.data.status !== 'managed') return 'not_found';
+    // It is being deleted or handed over, and that job decides what becomes of its place.
+    if (child.guardians.length === 0) return 'not_found';
     const mayAttach = !child.avatar || uploaderOf(child.avatar.id) === tx.actor;
     tx.update(Member, member, {
       name: child.name,
       guardians: child.guardians,
       avatar: mayAttach ? child.avatar : undefined,
     });
+    releaseLoneChildren(tx, groupId);
   },
 });
 

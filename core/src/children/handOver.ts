@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import { InGroup, isAdmin, mayInvite } from '../groups/access';
+import { InGroup, mayInvite } from '../groups/access';
 import { INVITE_LIFETIME_MS } from '../groups/inviteCommands';
-import { apply, claim } from '../groups/membership';
+import { apply, claim, NEWCOMER } from '../groups/membership';
 import { groupOf, Member, memberOf } from '../groups/rows';
 import { PersonId, Uuid } from '../ids';
 import { isTooYoung } from '../people/birthday';
@@ -9,6 +9,7 @@ import { profileOf } from '../people/rows';
 import { anyone, defineCommand } from '../sync/command';
 import { defineJob } from '../sync/job';
 import type { Reader } from '../sync/source';
+import { DAY } from '../time/durations';
 import { changeChild, forGuardians, OfChild } from './commands';
 import { childOf, type ChildRow } from './rows';
 
@@ -36,16 +37,18 @@ export function childByLink(
     : undefined;
 }
 
-/** Replaces the child's link, unless this is it already. The server then hands the actor its address. */
+/** Replaces the child's link, unless it is the actor's own and leaves its receiver at least a day. */
 export const openChildLink = defineCommand({
   name: 'openChildLink',
   input: OfChildLink,
   serverOnly: true,
   ...forGuardians,
-  run(input, tx) {
-    if (isTooYoung(childOf(tx, input.childId)?.data.birthday, tx.now)) return 'too_young';
-    const link = { id: input.linkId, createdBy: tx.actor, expiresAt: tx.now + INVITE_LIFETIME_MS };
-    if (!childByLink(tx, input, tx.now)) changeChild(tx, input.childId, { link });
+  run({ childId, linkId }, tx) {
+    const { birthday, link: before } = childOf(tx, childId)?.data ?? {};
+    if (isTooYoung(birthday, tx.now)) return 'too_young';
+    if (before?.createdBy === tx.actor && tx.now + DAY < before.expiresAt) return;
+    const link = { id: linkId, createdBy: tx.actor, expiresAt: tx.now + INVITE_LIFETIME_MS };
+    changeChild(tx, childId, { link });
   },
 });
 
@@ -73,7 +76,10 @@ export const claimChild = defineCommand({
   },
 });
 
-/** An account reads what a child could not, so it gets in only as far as the guardian could have invited it. */
+/**
+ * The child's history is the account's whether or not it is let in. An account reads what a child could not,
+ * so it gets in only as far as the guardian could have invited it.
+ */
 export const takeOverMembership = defineCommand({
   name: 'takeOverMembership',
   input: InGroup.extend({ ...OfChild.shape, guardianId: PersonId }),
@@ -83,10 +89,17 @@ export const takeOverMembership = defineCommand({
   run({ groupId, childId, guardianId }, tx) {
     const [child, own] = [memberOf(tx, groupId, childId), memberOf(tx, groupId, tx.actor)?.data];
     if (child?.data.type !== 'child' || child.data.sameAs) return 'not_found';
-    if (child.data.status !== 'managed') return own && tx.update(Member, child, { sameAs: tx.actor });
-    if (own?.status === 'active') return claim(tx, groupId, childId, tx.actor);
-    const isWelcome = !own && mayInvite(tx, groupId, guardianId) && !groupOf(tx, groupId)?.data.needsApproval;
-    const needsApproval = !isWelcome && !isAdmin(tx, groupId, guardianId);
+    if (child.data.status !== 'managed') {
+      // A group that the child had left learns no new name. The row lets a deleted account be forgotten there.
+      const data = { ...NEWCOMER, personId: tx.actor, name: child.data.name, status: 'left' } as const;
+      if (!own) tx.put(Member, child.space, { id: tx.actor, data });
+      return tx.update(Member, child, { sameAs: tx.actor, guardians: [] });
+    }
+    claim(tx, groupId, childId, tx.actor);
+    if (own?.status === 'active' || own?.status === 'requested') return;
+    const wasTurnedAway = own?.status === 'removed' || own?.status === 'declined';
+    const isOpen = mayInvite(tx, groupId, guardianId) && !groupOf(tx, groupId)?.data.needsApproval;
+    const needsApproval = wasTurnedAway || !isOpen;
     return apply(tx, groupId, { claims: childId, withHistory: false, needsApproval });
   },
 });

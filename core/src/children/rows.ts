@@ -19,6 +19,8 @@ export const Child = defineKind({
     avatar: Attachment.nullable(),
     /** None once the child is deleted or has an account. */
     guardians: z.array(PersonId).max(MAX_GUARDIANS),
+    /** As they were called when added, for guardians who know each other in no other way. */
+    guardianNames: z.record(z.string(), z.string()).optional(),
     /** The one link by which an account can take the child's place. */
     link: z.object({ id: Uuid, createdBy: PersonId, expiresAt: z.int() }).nullable(),
   }),

@@ -44,6 +44,19 @@ export function mayActFor(reader: Reader, groupId: string, actor: PersonId, pers
   );
 }
 
+/** A child or placeholder is looked after by the admins, and by its guardians or whoever added it. */
+export function mayManage(reader: Reader, groupId: string, actor: PersonId, personId: string): boolean {
+  const { addedBy, guardians = [] } = memberOf(reader, groupId, personId)?.data ?? {};
+  return isAdmin(reader, groupId, actor) || actor === addedBy || guardians.includes(actor);
+}
+
+/** A personal link gives a placeholder's history away, so being allowed to invite is not enough. */
+export function mayGiveAway(reader: Reader, groupId: string, actor: PersonId, personId: string): boolean {
+  const { type, status } = memberOf(reader, groupId, personId)?.data ?? {};
+  const isUnclaimed = type === 'placeholder' && status === 'managed';
+  return isUnclaimed && mayInvite(reader, groupId, actor) && mayManage(reader, groupId, actor, personId);
+}
+
 export function mayInvite(reader: Reader, groupId: string, personId: string, withHistory = false): boolean {
   const group = groupOf(reader, groupId)?.data;
   const member = memberOf(reader, groupId, personId)?.data;
@@ -53,13 +66,13 @@ export function mayInvite(reader: Reader, groupId: string, personId: string, wit
 
 /** A link works only while its maker could still make it. */
 export function isInviteOpen(reader: Reader, groupId: string, { data }: InviteRow, now: number): boolean {
-  if (data.claims && memberOf(reader, groupId, data.claims)?.data.status !== 'managed') return false;
+  if (data.claims && !mayGiveAway(reader, groupId, data.createdBy, data.claims)) return false;
   return now < data.expiresAt && mayInvite(reader, groupId, data.createdBy, data.withHistory);
 }
 
 /** Someone who was removed or declined needs a link that was made since. */
 export function isBarredFrom(invite: InviteRow, { data, seq }: MemberRow): boolean {
-  return (data.status === 'removed' || data.status === 'declined') && invite.born < seq;
+  return !data.type && (data.status === 'removed' || data.status === 'declined') && invite.born < seq;
 }
 
 export function groupGrants(reader: Reader, groupId: string): Grant[] {

@@ -6,6 +6,14 @@ const aboutGroup =
   (word: (telling: Telling) => string): Teller =>
   (telling) => ({ sentence: word(telling), path: groupPath(telling.groupId) });
 
+const personClaimed: Teller = ({ reader, groupId, subjectId }) => {
+  const before = memberOf(reader, groupId, subjectId)?.data;
+  const now = before?.sameAs && memberOf(reader, groupId, before.sameAs)?.data;
+  if (!now || now.type === 'deleted') return undefined;
+  const sentence = `${before.name} now has an account${now.name === before.name ? '' : `, as ${now.name}`}`;
+  return { sentence, path: groupPath(groupId) };
+};
+
 export const groupTellers = {
   groupCreated: aboutGroup(({ actor }) => `${actor} created the group`),
   groupRenamed: aboutGroup(({ actor }) => `${actor} renamed the group`),
@@ -14,10 +22,7 @@ export const groupTellers = {
   groupRestored: aboutGroup(({ actor }) => `${actor} restored the group`),
   joined: aboutGroup(({ nameOf, subjectId }) => `${nameOf(subjectId).replace(/^you$/, 'You')} joined`),
   personAdded: aboutGroup(({ actor, nameOf, subjectId }) => `${actor} added ${nameOf(subjectId)}`),
-  personClaimed: aboutGroup(
-    ({ reader, groupId, nameOf, subjectId }) =>
-      `${memberOf(reader, groupId, subjectId)?.data.name}’s place was taken by ${nameOf(subjectId)}`,
-  ),
+  personClaimed,
   left: aboutGroup(({ actor }) => `${actor} left`),
   removed: aboutGroup(({ actor, nameOf, subjectId }) => `${actor} removed ${nameOf(subjectId)}`),
 };

@@ -4,7 +4,7 @@ import { atHome } from '../people/commands';
 import { anyone, defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
-import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayInvite, members } from './access';
+import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayGiveAway, mayInvite, members } from './access';
 import { apply, claim } from './membership';
 import { Application, applicationOf, groupOf, Invite, memberOf } from './rows';
 
@@ -22,7 +22,7 @@ export const openInvite = defineCommand({
   allow: members,
   run({ groupId, inviteId, withHistory, claims }, tx) {
     if (!mayInvite(tx, groupId, tx.actor, withHistory)) return 'not_allowed';
-    if (claims && memberOf(tx, groupId, claims)?.data.type !== 'placeholder') return 'not_found';
+    if (claims && !mayGiveAway(tx, groupId, tx.actor, claims)) return 'not_allowed';
     const wanted = { createdBy: tx.actor, expiresAt: tx.now + INVITE_LIFETIME_MS, withHistory, claims };
     if (!tx.get(Invite, mainSpace(groupId), inviteId))
       tx.create(Invite, mainSpace(groupId), { id: inviteId, data: wanted });
@@ -67,9 +67,11 @@ export const joinGroup = defineCommand({
     const { createdBy, withHistory, claims } = invite.data;
     // Trying out a link that one has just made must not use it up.
     if (claims && createdBy === tx.actor) return 'own_link';
+    if (claims) tx.remove(Invite, invite);
     if (claims && isMember) return claim(tx, groupId, claims, tx.actor);
     const needsApproval = groupOf(tx, groupId)?.data.needsApproval ?? true;
-    return apply(tx, groupId, { withHistory, claims, needsApproval });
+    const claimedBefore = before?.data.status === 'requested' ? before.data.claims : undefined;
+    return apply(tx, groupId, { withHistory, claims: claims ?? claimedBefore, needsApproval });
   },
 });
 

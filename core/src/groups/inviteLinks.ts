@@ -56,7 +56,7 @@ export const joinEndpoint = defineEndpoint('/api/invites/join', WithToken).answe
 
 export const inviteLink = (origin: string, token: string): string => `${origin}/join/${token}`;
 
-/** Finds the token in a pasted link, a whole message around one, or by itself. */
+/** Finds the token of an invite or a child's link in a pasted link, a whole message around one, or by itself. */
 export function tokenInText(text: string): string | undefined {
-  return /(?:^|\/join\/)([\w-]{64})(?![\w-])/.exec(text.trim())?.[1];
+  return /(?:^|\/join\/)((?:child-)?[\w-]{64})(?![\w-])/.exec(text.trim())?.[1];
 }

@@ -23,7 +23,7 @@ import { MAX_MEMBERS } from '../limits';
 
 type MemberData = DataOf<typeof Member>;
 
-const NEWCOMER = { role: 'member', joinedSeq: 0, chatFloor: 0, withHistory: false } as const;
+export const NEWCOMER = { role: 'member', joinedSeq: 0, chatFloor: 0, withHistory: false } as const;
 
 /** Lets the actor in, or has them wait for an admin. */
 export function apply(
@@ -85,6 +85,14 @@ export function claim(tx: Transaction, groupId: string, claimedId: PersonId, sam
   recordActivity(tx, groupId, { type: 'personClaimed', subjectId: claimedId }, NOBODY);
 }
 
+/** A child is in a group only with a guardian, or nobody could answer for it or take its picture back. */
+export function releaseLoneChildren(tx: Transaction, groupId: string): void {
+  const isHere = (personId: PersonId): boolean => memberOf(tx, groupId, personId)?.data.status === 'active';
+  for (const member of everyoneIn(tx, groupId))
+    if (member.data.type === 'child' && !member.data.guardians?.some(isHere))
+      tx.update(Member, member, { status: 'left', avatar: null });
+}
+
 export function endMembership(
   tx: Transaction,
   groupId: string,
@@ -98,6 +106,7 @@ export function endMembership(
 
   for (const invite of tx.list(Invite, mainSpace(groupId)))
     if (invite.data.createdBy === member.id || invite.data.claims === member.id) tx.remove(Invite, invite);
+  releaseLoneChildren(tx, groupId);
   if (member.data.status === 'active') announce(tx, groupId, how, member.data.personId);
   else recordActivity(tx, groupId, { type: 'removed', subjectId: member.id }, NOBODY);
   if (!remaining.some((each) => each.data.role === 'admin'))

@@ -3,11 +3,9 @@ import { isFreeHome } from '../homes';
 import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
-import type { Reader } from '../sync/source';
-import { homeOf } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { requiredText } from '../text';
-import { groupHome, InGroup, isAdmin, members } from './access';
+import { groupHome, InGroup, mayManage, members } from './access';
 import { addManaged, endMembership } from './membership';
 import { Member, memberOf, type MemberRow } from './rows';
 
@@ -27,7 +25,9 @@ export const addPlaceholder = defineCommand({
       ? before.type === 'placeholder' && before.status === 'removed'
       : isFreeHome(tx, personId);
     if (!isFree) return 'already_exists';
-    return addManaged(tx, groupId, { personId, name, type: 'placeholder', addedBy: tx.actor });
+    if (before && !mayManage(tx, groupId, tx.actor, personId)) return 'not_allowed';
+    const addedBy = before?.addedBy ?? tx.actor;
+    return addManaged(tx, groupId, { personId, name, type: 'placeholder', addedBy });
   },
 });
 
@@ -52,13 +52,6 @@ export const removeManaged = defineCommand({
     changeManaged(tx, input, (member) => endMembership(tx, input.groupId, member, 'removed')),
 });
 
-/** The admins, a child's guardians, and whoever made a placeholder. */
-export function mayManage(reader: Reader, { space, data }: MemberRow, personId: PersonId): boolean {
-  return (
-    isAdmin(reader, homeOf(space), personId) || [data.addedBy, ...(data.guardians ?? [])].includes(personId)
-  );
-}
-
 function changeManaged(
   tx: Transaction,
   { groupId, personId }: z.infer<typeof OfPerson>,
@@ -66,5 +59,5 @@ function changeManaged(
 ): Refusal | void {
   const member = memberOf(tx, groupId, personId);
   if (member?.data.status !== 'managed') return 'not_found';
-  return mayManage(tx, member, tx.actor) ? change(member) : 'not_allowed';
+  return mayManage(tx, groupId, tx.actor, personId) ? change(member) : 'not_allowed';
 }

@@ -53,7 +53,7 @@ export const Member = defineKind({
     addedBy: PersonId.optional(),
     /** Who a claimed child or placeholder is now. Nothing that names them is rewritten. */
     sameAs: PersonId.optional(),
-    /** The child or placeholder that an applicant becomes once let in. */
+    /** The placeholder that an applicant becomes once let in, or the child that they were. */
     claims: PersonId.optional(),
     /** The main space's counter on joining, which orders members by standing. */
     joinedSeq: z.int(),

@@ -40,6 +40,12 @@ export function joinRequests(reader: Reader, groupId: string): MemberRow[] {
   return reader.list(Member, mainSpace(groupId)).filter((member) => member.data.status === 'requested');
 }
 
+/** The child that an applicant was, or the placeholder that they will be, unless it has gone meanwhile. */
+export function claimOf(reader: Reader, groupId: string, { id, data }: MemberRow): MemberRow | undefined {
+  const claimed = data.claims && memberOf(reader, groupId, data.claims);
+  return claimed?.data.status === 'managed' || claimed?.data.sameAs === id ? claimed : undefined;
+}
+
 export function openInvites(reader: Reader, groupId: string, now: number): InviteRow[] {
   return reader
     .list(Invite, mainSpace(groupId))

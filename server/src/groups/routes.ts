@@ -11,7 +11,7 @@ import { serve } from '../http/serve';
 import { deriveKey } from '../keys';
 import type { Services } from '../Services';
 import { readRows } from '../sync/readRows';
-import { inviteToken, readInviteToken } from './inviteTokens';
+import { linkToken, readLinkToken } from './linkTokens';
 
 export function serveInvites(
   http: FastifyInstance,
@@ -20,16 +20,16 @@ export function serveInvites(
   const key = deriveKey(settings.secret, 'invites');
 
   function inviteOf(token: string): OfInvite {
-    const invite = readInviteToken(key, token);
-    if (!invite) throw new ApiFailure('invite_ended');
-    return invite;
+    const link = readLinkToken(key, token);
+    if (!link) throw new ApiFailure('invite_ended');
+    return { groupId: link.home, inviteId: link.id };
   }
 
   serve(http, inviteLinkEndpoint, async (input, request) => {
     const { personId } = await devices.authenticate(request);
     const refusal = await committer.run(personId, openInvite, input);
     if (refusal) throw new ApiFailure(refusal);
-    return { token: inviteToken(key, input) };
+    return { token: linkToken(key, { home: input.groupId, id: input.inviteId }) };
   });
 
   serve(http, previewInviteEndpoint, async ({ token }) => {
