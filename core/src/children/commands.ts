@@ -61,7 +61,10 @@ export const addChild = defineCommand({
   run({ childId, name, birthday }, tx) {
     if (!isFreeHome(tx, childId)) return 'already_exists';
     const data = { personId: childId, name, birthday, avatar: null, guardians: [tx.actor], link: null };
-    tx.create(Child, mainSpace(childId), { id: childId, data: { ...data, guardianNames: named(tx, tx.actor) } });
+    tx.create(Child, mainSpace(childId), {
+      id: childId,
+      data: { ...data, guardianNames: named(tx, tx.actor) },
+    });
   },
 });
 

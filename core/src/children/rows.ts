@@ -10,6 +10,7 @@ import { mainSpace } from '../sync/space';
 export const MAX_GUARDIANS = 8;
 
 export const ChildDetails = z.object({ name: TheirName, birthday: Birthday.nullable() });
+export type ChildDetails = z.infer<typeof ChildDetails>;
 
 /** In a home of the child's own, under its id. Its guardians read that; a group has a copy on a membership. */
 export const Child = defineKind({

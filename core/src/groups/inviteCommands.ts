@@ -4,7 +4,16 @@ import { atHome } from '../people/commands';
 import { anyone, defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
-import { groupHome, InGroup, isAdmin, isBarredFrom, isInviteOpen, mayGiveAway, mayInvite, members } from './access';
+import {
+  groupHome,
+  InGroup,
+  isAdmin,
+  isBarredFrom,
+  isInviteOpen,
+  mayGiveAway,
+  mayInvite,
+  members,
+} from './access';
 import { apply, claim } from './membership';
 import { Application, applicationOf, groupOf, Invite, memberOf } from './rows';
 

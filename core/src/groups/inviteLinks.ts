@@ -8,7 +8,12 @@ import { everyoneIn, groupOf, Invite } from './rows';
 import type { Purpose } from './tools';
 import { personIn } from './views';
 
-const WithToken = z.object({ token: z.string().max(200) });
+export const WithToken = z.object({ token: z.string().max(200) });
+
+export interface SignedLink {
+  token: string;
+  expiresAt: number;
+}
 
 export interface InvitePreview {
   groupId: string;

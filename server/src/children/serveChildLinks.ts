@@ -48,8 +48,8 @@ export function serveChildLinks(services: Services): void {
   });
 
   serve(http, previewChildEndpoint, async ({ token }) => {
-    const { childId, name, sentBy } = await follow(token);
-    return { childId, name, sentBy };
+    const { name, sentBy } = await follow(token);
+    return { name, sentBy };
   });
 
   serve(http, claimChildEndpoint, async ({ token }, request) => {

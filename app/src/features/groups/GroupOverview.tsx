@@ -1,17 +1,22 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
+import { space } from '../../ui/theme';
 import { LatestActivity } from '../activity/LatestActivity';
+import { ComingUp } from '../agenda/ComingUp';
 import { ChatList } from '../chat/ChatList';
 import { PinnedMessages } from '../chat/PinnedMessages';
 import { useChats } from '../chat/useChats';
-import { ComingUp } from '../events/ComingUp';
 import { JoinRequests } from '../invites/JoinRequests';
 import { PURPOSES } from './emblems';
+import { ManagedRow } from './managed/ManagedRow';
+import { useAddPeople } from './managed/useAddPeople';
+import { useManaged } from './managed/useManaged';
 import { PeopleGrid } from './PeopleGrid';
 import { type OfGroup, useMembers } from './useGroups';
 
@@ -20,7 +25,9 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
   const groupId = group.id;
   const members = useMembers(groupId);
   const chats = useChats(groupId);
-  const isAlone = members.length === 1;
+  const managed = useManaged(groupId);
+  const addPeople = useAddPeople(groupId);
+  const isAlone = members.length + managed.length === 1;
   return (
     <>
       <JoinRequests group={group} />
@@ -33,6 +40,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
             body="Send a link. It opens in a browser, with nothing to install."
           >
             <Button label="Get an invite link" onPress={() => go.to('Invite', { groupId })} />
+            <Button variant="plain" label="Add someone without an account" onPress={addPeople} />
           </EmptyState>
         </Card>
       )}
@@ -43,11 +51,22 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
       )}
       <ComingUp groupId={groupId} />
       {!isAlone && (
-        <Section title="People">
+        <Section title="People" action={{ label: 'Add people', onPress: addPeople }}>
           <PeopleGrid label="People" people={members} />
+          {managed.length > 0 && (
+            <View style={styles.managed}>
+              <Card>
+                {managed.map((person) => (
+                  <ManagedRow key={person.id} groupId={groupId} person={person} />
+                ))}
+              </Card>
+            </View>
+          )}
         </Section>
       )}
       <LatestActivity group={group} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ managed: { marginTop: space.md } });

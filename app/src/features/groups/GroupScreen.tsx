@@ -16,7 +16,7 @@ import { coverOf } from './coverOf';
 import { PURPOSES, TOOLS } from './emblems';
 import { GroupOverview } from './GroupOverview';
 import { TOOL_TABS } from './toolTabs';
-import { type OfGroup, useGroup, useMayInvite, useMembers, useTools } from './useGroups';
+import { type OfGroup, useGroup, useMayInvite, usePeopleCount, useTools } from './useGroups';
 
 const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview, holdsList: false };
 
@@ -47,7 +47,7 @@ export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactN
   const session = useSession();
   const go = useGo();
   const groupId = group.id;
-  const members = useMembers(groupId);
+  const peopleCount = usePeopleCount(groupId);
   const mayInvite = useMayInvite(groupId);
   const search = useSearchAction({ groupId });
   const tools = useTools(group);
@@ -70,7 +70,7 @@ export function GroupPage({ group, tab, onTab, onBack }: GroupPageProps): ReactN
             hue={purpose.hue}
             backdrop={cover && <Picture attachment={cover} version="view" isQuiet />}
             title={group.data.name}
-            subtitle={`${purpose.label} · ${countedPeople(members.length)}`}
+            subtitle={`${purpose.label} · ${countedPeople(peopleCount)}`}
             onBack={onBack}
             actions={[
               search,

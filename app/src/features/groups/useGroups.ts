@@ -1,5 +1,5 @@
 import { isAdmin, mayInvite } from '@friends/core/groups/access';
-import { activeMembers, type GroupRow, type Role } from '@friends/core/groups/rows';
+import { activeMembers, everyoneIn, type GroupRow, type Role } from '@friends/core/groups/rows';
 import type { Tool } from '@friends/core/groups/tools';
 import { myGroups, myGroupsWith, personIn, shownTools } from '@friends/core/groups/views';
 import type { Person } from '@friends/core/people/person';
@@ -38,6 +38,7 @@ export function useTools(group: GroupRow): Tool[] {
   return useLive(({ toolsOff }) => shownTools(group, toolsOff.value), [group]);
 }
 
+/** Those with an account. */
 export function useMembers(groupId: string): GroupMember[] {
   return useLive(
     ({ view }) =>
@@ -47,6 +48,11 @@ export function useMembers(groupId: string): GroupMember[] {
       })),
     [groupId],
   );
+}
+
+/** Children and placeholders count too. */
+export function usePeopleCount(groupId: string): number {
+  return useLive(({ view }) => everyoneIn(view, groupId).length, [groupId]);
 }
 
 export function useIsAdmin(groupId: string): boolean {

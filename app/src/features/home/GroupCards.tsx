@@ -12,7 +12,7 @@ import { countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
 import { coverOf } from '../groups/coverOf';
 import { PURPOSES } from '../groups/emblems';
-import { type OfGroup, useMembers } from '../groups/useGroups';
+import { type OfGroup, usePeopleCount } from '../groups/useGroups';
 import { Picture } from '../media/Picture';
 
 /** A strip to swipe on a phone. In a wide window they wrap, since a mouse can't swipe. */
@@ -41,7 +41,7 @@ function GroupCard({ group }: OfGroup): ReactNode {
   const styles = useStyles();
   const go = useGo();
   const unread = useUnreadCount(group.id);
-  const people = countedPeople(useMembers(group.id).length);
+  const people = countedPeople(usePeopleCount(group.id));
   const { name, purpose } = group.data;
   const cover = coverOf(group);
   return (

@@ -1,5 +1,5 @@
 import { answerJoinRequest } from '@friends/core/groups/memberCommands';
-import { joinRequests, personIn } from '@friends/core/groups/views';
+import { claimOf, joinRequests, personIn } from '@friends/core/groups/views';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useLive } from '../../session/useLive';
@@ -19,7 +19,11 @@ export function JoinRequests({ group: { id: groupId, data: group } }: OfGroup): 
   const show = useDialog();
   const isAdmin = useIsAdmin(groupId);
   const people = useLive(
-    ({ view }) => joinRequests(view, groupId).map(({ data }) => personIn(view, groupId, data.personId)),
+    ({ view }) =>
+      joinRequests(view, groupId).map((request) => ({
+        ...personIn(view, groupId, request.data.personId),
+        claim: claimOf(view, groupId, request)?.data,
+      })),
     [groupId],
   );
   if (!isAdmin || people.length === 0) return null;
@@ -40,6 +44,12 @@ export function JoinRequests({ group: { id: groupId, data: group } }: OfGroup): 
             <Row
               key={person.id}
               title={person.name}
+              detail={
+                person.claim &&
+                (person.claim.type === 'child'
+                  ? `Was here as the child ${person.claim.name}`
+                  : `Takes the place of ${person.claim.name}`)
+              }
               leading={<Avatar person={person} />}
               controls={
                 <>

@@ -1,24 +1,22 @@
+import { isChildToken } from '@friends/core/children/links';
 import { type InvitePreview, joinEndpoint } from '@friends/core/groups/inviteLinks';
 import { type Application, applicationOf } from '@friends/core/groups/rows';
-import { profileOf } from '@friends/core/people/rows';
 import type { DataOf } from '@friends/core/sync/row';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
-import { type ReactNode, use, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
-import { useClient, useSession } from '../../session/contexts';
-import { useAnswer } from '../../session/useAnswer';
 import { useLive } from '../../session/useLive';
-import type { ApiError } from '@friends/core/api/endpoint';
 import { Button } from '../../ui/Button';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { ClaimChild } from '../children/ClaimChild';
 import { PURPOSES } from '../groups/emblems';
 import { useGroup } from '../groups/useGroups';
-import { CallFailed } from '../sync/CallFailed';
 import { AcceptedInviteContext } from './acceptedInvite';
+import { JoinFailed } from './JoinFailed';
+import { useFollowLink, useIsNameSent } from './useFollowLink';
 import { describeInvite, isDeadLink, useInvitePreview } from './useInvitePreview';
 
 interface InviteProps {
@@ -29,32 +27,35 @@ interface InviteProps {
 export function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
   const go = useGo();
   const { token } = route.params;
-  const { result, retry } = useInvitePreview(token);
+  const [title, Content] = isChildToken(token)
+    ? ['Take over a profile', ClaimChild]
+    : ['Join a group', JoinGroup];
   return (
-    <Screen header={<Header title="Join a group" onBack={go.back} />}>
-      {!result && <Loading />}
-      {result?.ok === false && <JoinFailed error={result.error} retry={retry} />}
-      {result?.ok && <Invitation token={token} preview={result.value} />}
+    <Screen header={<Header title={title} onBack={go.back} />}>
+      {/* A yes to one link is no yes to the next. */}
+      <Content key={token} token={token} />
     </Screen>
   );
 }
 
-function Invitation({ token, preview }: InviteProps): ReactNode {
-  const go = useGo();
-  const { groupId } = preview;
-  const [isAccepted, setIsAccepted] = useState(use(AcceptedInviteContext) === token);
-  // A name given a moment ago must reach the server before it can let its owner in.
-  const isNameSent = useLive(({ view, personId }) => !profileOf(view, personId)?.pending, []);
-  const application = useLive(
-    ({ view, personId }) => applicationOf(view, groupId, personId)?.data,
-    [groupId],
-  );
-  const isMember = useGroup(groupId) !== undefined;
-  useEffect(() => {
-    if (isMember) go.onTo('Group', { groupId });
-  }, [go, groupId, isMember]);
+function JoinGroup({ token }: { token: string }): ReactNode {
+  const { result, retry } = useInvitePreview(token);
+  if (!result) return <Loading />;
+  if (!result.ok) return <JoinFailed error={result.error} retry={retry} />;
+  const Offer = result.value.meantFor ? PersonalOffer : OpenOffer;
+  return <Offer token={token} preview={result.value} />;
+}
 
-  if (isAccepted) return isNameSent ? <Joining token={token} application={application} /> : <Loading />;
+function useApplication(groupId: string): DataOf<typeof Application> | undefined {
+  return useLive(({ view, personId }) => applicationOf(view, groupId, personId)?.data, [groupId]);
+}
+
+function OpenOffer({ token, preview }: InviteProps): ReactNode {
+  const go = useGo();
+  const [isAccepted, setIsAccepted] = useState(use(AcceptedInviteContext) === token);
+  const application = useApplication(preview.groupId);
+  if (useGroup(preview.groupId)) return <OnToGroup groupId={preview.groupId} />;
+  if (isAccepted) return <Accepted token={token} preview={preview} />;
   if (application && !application.declined) return <Asked {...application} />;
   return (
     <EmptyState
@@ -72,25 +73,41 @@ function Invitation({ token, preview }: InviteProps): ReactNode {
   );
 }
 
-function Joining({
-  token,
-  application,
-}: {
-  token: string;
-  application?: DataOf<typeof Application>;
-}): ReactNode {
-  const { call } = useClient();
-  const session = useSession();
-  const { result, retry } = useAnswer(
-    useCallback(async () => {
-      const joined = await call(joinEndpoint, { token });
-      if (joined.ok) await session.refresh();
-      return joined;
-    }, [call, session, token]),
+/** Always asks, members too: taking someone's place can't be undone. */
+function PersonalOffer({ token, preview }: InviteProps): ReactNode {
+  const go = useGo();
+  const [isAccepted, setIsAccepted] = useState(false);
+  const { meantFor, invitedBy, groupName } = preview;
+  if (isAccepted) return <Accepted token={token} preview={preview} />;
+  return (
+    <EmptyState
+      isLarge
+      emblems={[PURPOSES[preview.purpose]]}
+      title={`Are you ${meantFor}?`}
+      body={`${invitedBy} has kept a place for ${meantFor} in ${groupName}. All that is under that name becomes yours for good.`}
+    >
+      <Button label="This is me" onPress={() => setIsAccepted(true)} />
+      <Button variant="secondary" label="Not me" onPress={go.back} />
+    </EmptyState>
   );
+}
 
+function Accepted(invite: InviteProps): ReactNode {
+  return useIsNameSent() ? <Joining {...invite} /> : <Loading />;
+}
+
+function Joining({ token, preview: { groupId } }: InviteProps): ReactNode {
+  const { result, retry } = useFollowLink(joinEndpoint, token);
+  const application = useApplication(groupId);
+  const group = useGroup(groupId);
   if (result && application && (result.ok || isDeadLink(result.error))) return <Asked {...application} />;
   if (result?.ok === false) return <JoinFailed error={result.error} retry={retry} />;
+  return result && group ? <OnToGroup groupId={groupId} /> : <Loading />;
+}
+
+function OnToGroup({ groupId }: { groupId: string }): ReactNode {
+  const go = useGo();
+  useEffect(() => go.onTo('Group', { groupId }), [go, groupId]);
   return <Loading />;
 }
 
@@ -107,20 +124,6 @@ function Asked({ groupName, declined }: DataOf<typeof Application>): ReactNode {
       }
     >
       <Button variant="secondary" label="Go to Home" onPress={() => go.toTab('Home')} />
-    </EmptyState>
-  );
-}
-
-function JoinFailed({ error, retry }: { error: ApiError; retry: () => void }): ReactNode {
-  const go = useGo();
-  if (!isDeadLink(error)) return <CallFailed title="Couldn’t join" error={error} retry={retry} />;
-  return (
-    <EmptyState
-      emblems={[{ icon: Link2Off, hue: 'amber' }]}
-      title="This invite has ended"
-      body="The link no longer works, or only part of it was copied. Ask for a new one."
-    >
-      <Button label="Go to Home" onPress={() => go.toTab('Home')} />
     </EmptyState>
   );
 }

@@ -6,40 +6,29 @@ import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
-import { useDialog } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { type OfGroup, useIsAdmin } from '../groups/useGroups';
+import { useAskToRevoke } from './useAskToRevoke';
 
 /** The links that I may revoke. */
 export function OpenInvites({ group: { id: groupId } }: OfGroup): ReactNode {
   const run = useRun();
-  const show = useDialog();
+  const askToRevoke = useAskToRevoke();
   const { now, day, span } = useDates();
   const isAdmin = useIsAdmin(groupId);
   const invites = useLive(
     ({ view, personId }) =>
       openInvites(view, groupId, now)
         .filter(({ data }) => isAdmin || data.createdBy === personId)
-        .map(({ id, data }) => ({
-          id,
-          data,
-          title:
-            data.createdBy === personId
-              ? 'Your link'
-              : `${personIn(view, groupId, data.createdBy).name}’s link`,
-        })),
+        .map(({ id, data }) => {
+          const whose =
+            data.createdBy === personId ? 'Your' : `${personIn(view, groupId, data.createdBy).name}’s`;
+          const forWhom = data.claims ? ` for ${personIn(view, groupId, data.claims).name}` : '';
+          return { id, data, title: `${whose} link${forWhom}` };
+        }),
     [groupId, isAdmin, now],
   );
-
-  function askToRevoke(inviteId: string): void {
-    show({
-      type: 'confirm',
-      title: 'Revoke this link?',
-      body: 'It stops working for good. People who have already joined stay.',
-      action: { label: 'Revoke', onPress: () => run(revokeInvite, { groupId, inviteId }) },
-    });
-  }
 
   if (invites.length === 0) return null;
   return (
@@ -50,7 +39,13 @@ export function OpenInvites({ group: { id: groupId } }: OfGroup): ReactNode {
             key={id}
             title={title}
             detail={`${span(data.expiresAt - INVITE_LIFETIME_MS)} · ends ${day(data.expiresAt)}${data.withHistory ? ' · with earlier chat' : ''}`}
-            controls={<Chip label="Revoke" about={title} onPress={() => askToRevoke(id)} />}
+            controls={
+              <Chip
+                label="Revoke"
+                about={title}
+                onPress={() => askToRevoke(() => run(revokeInvite, { groupId, inviteId: id }))}
+              />
+            }
           />
         ))}
       </Card>

@@ -10,8 +10,8 @@ export function useInvitePreview(token: string): Answer<InvitePreview> {
   return useAnswer(useCallback(() => call(previewInviteEndpoint, { token }), [call, token]));
 }
 
-export const describeInvite = ({ invitedBy, memberCount }: InvitePreview): string =>
-  `${invitedBy} invited you · ${countedPeople(memberCount)}`;
+export const describeInvite = ({ invitedBy, meantFor = 'you', memberCount }: InvitePreview): string =>
+  `${invitedBy} invited ${meantFor} · ${countedPeople(memberCount)}`;
 
 /** Whether asking again is pointless. */
 export const isDeadLink = (error: ApiError): boolean =>

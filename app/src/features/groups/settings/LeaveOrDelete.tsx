@@ -5,12 +5,14 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
+import { useSession } from '../../../session/contexts';
 import { useRun } from '../../../session/useRun';
 import { Card } from '../../../ui/Card';
 import { useDialog } from '../../../ui/dialogs';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { showToast } from '../../../ui/toast';
+import { useManaged, whoLeavesWith } from '../managed/useManaged';
 import { type OfGroup, useIsAdmin, useMembers } from '../useGroups';
 
 export function LeaveOrDelete({ group: { id: groupId, data } }: OfGroup): ReactNode {
@@ -18,6 +20,7 @@ export function LeaveOrDelete({ group: { id: groupId, data } }: OfGroup): ReactN
   const run = useRun();
   const show = useDialog();
   const isAdmin = useIsAdmin(groupId);
+  const withMe = whoLeavesWith(useSession().personId, useManaged(groupId));
   const isLast = useMembers(groupId).length === 1;
 
   function leave(): void {
@@ -30,7 +33,7 @@ export function LeaveOrDelete({ group: { id: groupId, data } }: OfGroup): ReactN
       title: `Leave ${data.name}?`,
       body: isLast
         ? 'You are its last member, so the group and everything in it will be erased at once. This can’t be undone.'
-        : 'You will need an invite to come back. What you wrote stays in the group.',
+        : `You will need an invite to come back. What you wrote stays in the group.${withMe}`,
       action: { label: isLast ? 'Leave and erase' : 'Leave', onPress: leave },
     });
   }

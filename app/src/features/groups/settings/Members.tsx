@@ -2,6 +2,7 @@ import { removeMember, setRole } from '@friends/core/groups/memberCommands';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Shield from 'lucide-react-native/icons/shield';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
 import { useSession } from '../../../session/contexts';
@@ -12,6 +13,10 @@ import { useDialog } from '../../../ui/dialogs';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
+import { Tile } from '../../../ui/Tile';
+import { ManagedRow } from '../managed/ManagedRow';
+import { useAddPeople } from '../managed/useAddPeople';
+import { useManaged, whoLeavesWith } from '../managed/useManaged';
 import { type GroupMember, type OfGroup, useIsAdmin, useMayInvite, useMembers } from '../useGroups';
 
 export function Members({ group: { id: groupId } }: OfGroup): ReactNode {
@@ -20,6 +25,8 @@ export function Members({ group: { id: groupId } }: OfGroup): ReactNode {
   const run = useRun();
   const show = useDialog();
   const members = useMembers(groupId);
+  const managed = useManaged(groupId);
+  const addPeople = useAddPeople(groupId);
   const isAdmin = useIsAdmin(groupId);
   const invite = useMayInvite(groupId)
     ? { label: 'Invite', onPress: () => go.to('Invite', { groupId }) }
@@ -29,7 +36,7 @@ export function Members({ group: { id: groupId } }: OfGroup): ReactNode {
     show({
       type: 'confirm',
       title: `Remove ${name}?`,
-      body: 'They lose the group at once and need a new invite to come back. What they wrote stays.',
+      body: `They lose the group at once and need a new invite to come back. What they wrote stays.${whoLeavesWith(personId, managed)}`,
       action: { label: 'Remove', onPress: () => run(removeMember, { groupId, personId }) },
     });
   }
@@ -64,6 +71,7 @@ export function Members({ group: { id: groupId } }: OfGroup): ReactNode {
             title={member.id === me ? `${member.name} (you)` : member.name}
             detail={member.role === 'admin' ? 'Admin' : 'Member'}
             leading={<Avatar person={member} />}
+            onPress={() => go.to('Person', { personId: member.id })}
             controls={
               isAdmin && (
                 <IconButton
@@ -75,6 +83,15 @@ export function Members({ group: { id: groupId } }: OfGroup): ReactNode {
             }
           />
         ))}
+        {managed.map((person) => (
+          <ManagedRow key={person.id} groupId={groupId} person={person} />
+        ))}
+        <Row
+          title="Add people"
+          detail="Children and friends without an account too"
+          leading={<Tile emblem={{ icon: UserPlus, hue: 'blue' }} />}
+          onPress={addPeople}
+        />
       </Card>
     </Section>
   );

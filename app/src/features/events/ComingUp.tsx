@@ -1,1 +1,0 @@
-export { ComingUp } from '../agenda/ComingUp';

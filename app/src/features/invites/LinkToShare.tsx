@@ -1,0 +1,87 @@
+import { inviteLink, type SignedLink } from '@friends/core/groups/inviteLinks';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../session/contexts';
+import type { Answer } from '../../session/useAnswer';
+import { useCopy } from '../../session/useCopy';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState, Loading } from '../../ui/EmptyState';
+import { QrCode } from '../../ui/QrCode';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import type { Emblem } from '../../ui/Tile';
+import { CallFailed } from '../sync/CallFailed';
+
+export const INVITING: Emblem = { icon: UserPlus, hue: 'amber' };
+
+/** The server can't sign a link to something that it has not yet heard of. */
+export function OnceSent({ isPending, children }: { isPending?: boolean; children: ReactNode }): ReactNode {
+  const isOffline = useLive(({ connection }) => connection.value === 'offline', []);
+  if (!isOffline) return isPending ? <Loading /> : children;
+  return (
+    <EmptyState
+      emblems={[INVITING]}
+      title="Inviting needs a connection"
+      body="The link will appear here when you are back online."
+    />
+  );
+}
+
+interface LinkToShareProps {
+  answer: Answer<SignedLink>;
+  title: string;
+  /** What its holder can do. */
+  terms: string;
+  /** Goes before the link when it is shared. */
+  message: string;
+}
+
+export function LinkToShare({
+  answer: { result, retry },
+  title,
+  terms,
+  message,
+}: LinkToShareProps): ReactNode {
+  const device = useDevice();
+  const dates = useDates();
+  const copy = useCopy();
+  if (!result) return <Loading />;
+  if (!result.ok) return <CallFailed title="Couldn’t get a link" error={result.error} retry={retry} />;
+
+  const link = inviteLink(device.serverUrl, result.value.token);
+  return (
+    <>
+      <Card padded>
+        <View style={styles.code}>
+          <QrCode text={link} label="QR code of the invite link" />
+          <Text variant="row" centered>
+            {title}
+          </Text>
+          <Text variant="detail" color="muted" centered>
+            {`${terms} · Ends ${dates.day(result.value.expiresAt)}`}
+          </Text>
+        </View>
+        <Text variant="detail" color="muted" centered selectable>
+          {link}
+        </Text>
+      </Card>
+      <Button label="Copy link" icon={Copy} onPress={() => copy(link)} />
+      {device.shareText && (
+        <Button
+          variant="secondary"
+          label="Share"
+          icon={Share2}
+          onPress={() => void device.shareText?.(`${message}: ${link}`)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ code: { alignItems: 'center', gap: space.sm } });
