@@ -1,5 +1,7 @@
+import { addGuardian } from '@friends/core/children/commands';
 import { makeGroup } from '../harness/circle';
 import type { Device } from '../harness/Device';
+import { makeChild, makePlaceholder } from '../harness/family';
 
 export type Cast = Record<'ana' | 'bo' | 'cleo' | 'dev' | 'eli', Device>;
 
@@ -8,10 +10,16 @@ export type Circle = Cast & Record<'flat' | 'oldFriends' | 'lisbon', string>;
 
 export async function seedGroups(cast: Cast): Promise<Circle> {
   const { ana, bo, cleo, dev, eli } = cast;
-  return {
-    ...cast,
-    flat: await makeGroup(ana, [bo, cleo, dev], 'Canal house', 'household'),
-    oldFriends: await makeGroup(bo, [ana, cleo, dev, eli], 'Old friends', 'friends'),
-    lisbon: await makeGroup(cleo, [ana, eli], 'Lisbon', 'trip'),
-  };
+  const flat = await makeGroup(ana, [bo, cleo, dev], 'Canal house', 'household');
+  const oldFriends = await makeGroup(bo, [ana, cleo, dev, eli], 'Old friends', 'friends');
+  const lisbon = await makeGroup(cleo, [ana, eli], 'Lisbon', 'trip');
+
+  const childId = await makeChild(ana, 'Mila', [flat], {
+    year: new Date().getFullYear() - 8,
+    month: 5,
+    day: 14,
+  });
+  await ana.act(addGuardian, { childId, personId: bo.personId, groupId: flat });
+  await makePlaceholder(ana, flat, 'Finn');
+  return { ...cast, flat, oldFriends, lisbon };
 }

@@ -62,7 +62,7 @@ function HandOver({ child }: OfChild): ReactNode {
   if (isWanted)
     return (
       <>
-        <OnceSent isPending={child.pending}>
+        <OnceSent row={child}>
           <ChildLink child={child} />
         </OnceSent>
         {revokeButton}

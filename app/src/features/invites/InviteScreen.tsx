@@ -26,7 +26,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
   return (
     <Screen header={<Header title="Invite people" subtitle={group.data.name} onBack={go.back} />}>
       {mayInvite ? (
-        <OnceSent isPending={group.pending}>
+        <OnceSent row={group}>
           <Invitation group={group} />
         </OnceSent>
       ) : (

@@ -1,4 +1,5 @@
 import { inviteLink, type SignedLink } from '@friends/core/groups/inviteLinks';
+import type { Row } from '@friends/core/sync/row';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -21,9 +22,9 @@ import { CallFailed } from '../sync/CallFailed';
 export const INVITING: Emblem = { icon: UserPlus, hue: 'amber' };
 
 /** The server can't sign a link to something that it has not yet heard of. */
-export function OnceSent({ isPending, children }: { isPending?: boolean; children: ReactNode }): ReactNode {
+export function OnceSent({ row, children }: { row: Row<unknown>; children: ReactNode }): ReactNode {
   const isOffline = useLive(({ connection }) => connection.value === 'offline', []);
-  if (!isOffline) return isPending ? <Loading /> : children;
+  if (!isOffline) return row.pending ? <Loading /> : children;
   return (
     <EmptyState
       emblems={[INVITING]}

@@ -43,7 +43,7 @@ export function PersonalInviteScreen({ route }: ScreenProps<'PersonalInvite'>): 
     if (!placeholder) return noLink(`You can’t make a link for ${name}`, 'Ask an admin of this group.');
     return (
       <>
-        <OnceSent isPending={member.pending}>
+        <OnceSent row={member}>
           <Invitation group={group} placeholder={placeholder} />
         </OnceSent>
         <Revoke groupId={groupId} claims={personId} />
