@@ -9,7 +9,14 @@ async function openSettings(server, openAs) {
 
 test('an admin’s settings reach the members, who can’t change them', async ({ server, openAs }) => {
   const [ana, bo] = await openSettings(server, openAs);
-  await expect(bo.getByRole('main').getByRole('button')).toHaveText(['', /^Notifications/, 'Leave group']);
+  await expect(bo.getByRole('main').getByRole('button')).toHaveText([
+    '',
+    /^Notifications/,
+    /Ana/,
+    /Bo \(you\)/,
+    /^Add people/,
+    'Leave group',
+  ]);
   await expect(bo.getByRole('switch')).toHaveCount(0);
   await button(bo, 'Back').click();
 

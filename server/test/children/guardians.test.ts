@@ -21,7 +21,7 @@ import { tracesOf } from '../files/sending';
 import { diskOf, dumpOf, pushDirectly, startWorld } from '../sync/world';
 import { answersOn, ENDED, planDinner, settle } from './steps';
 
-const BIRTHDAY = { year: 2020, month: 2, day: 29 };
+const BIRTHDAY = { year: 2008, month: 2, day: 29 };
 
 /** Bo's child is in Ana's group. Eli, its other guardian, is not. */
 async function startFamily() {
@@ -51,8 +51,8 @@ test('a group sees only a child’s name and picture, and a guardian outside it 
   expect(await answersOn(ana, dinner)).toMatchObject({ Kim: 'going' });
   expect(personIn(ana.view, groupId, childId)).toMatchObject({ type: 'child', avatar: { state: 'ready' } });
   expect(await Promise.all([ana, bo, stranger].map(seesPicture))).toEqual([true, true, false]);
-  expect(await diskOf(eli)).toContain('"year":2020');
-  expect(await diskOf(ana)).not.toMatch(/"year":2020|"Eli"/);
+  expect(await diskOf(eli)).toContain('"year":2008');
+  expect(await diskOf(ana)).not.toMatch(/"year":2008|"Eli"/);
   expect(await diskOf(eli)).not.toMatch(new RegExp(`${groupId}|Flat|Dinner|for members only`));
 
   const forChild = [answerEvent, { ...dinner, personId: childId, answer: 'no' }];
@@ -85,7 +85,7 @@ test('a removed guardian loses the child at once, and their link with it', async
   await eli.act(removeGuardian, { childId, personId: bo.personId });
   await bo.session.refresh();
   expect(childOf(bo.view, childId)).toBeUndefined();
-  expect(await diskOf(bo)).not.toContain('"year":2020');
+  expect(await diskOf(bo)).not.toContain('"year":2008');
   expect(await pushDirectly(bo, [deleteChild, { childId }])).toEqual(['not_found']);
   expect(await bo.client.call(previewChildEndpoint, { token })).toEqual(ENDED);
 
@@ -128,7 +128,7 @@ test('a deleted child leaves no name, birthday or picture, in a group that it ha
   const club = await makeGroup(bo, [ana], 'Club');
   await bo.act(addChildToGroup, { groupId: club, childId });
   await bo.act(leaveGroup, { groupId: club });
-  const TRACES = /Kimberley|year\W+2020/;
+  const TRACES = /Kimberley|year\W+2008/;
   expect(await dumpOf(server)).toMatch(TRACES);
 
   await eli.act(deleteChild, { childId });

@@ -25,10 +25,23 @@ import { type OfChild, useChild } from './useChildren';
 export function HandOverScreen({ route }: ScreenProps<'HandOver'>): ReactNode {
   const go = useGo();
   const child = useChild(route.params.childId);
-  if (!child) return <MissingChild />;
+  // The profile goes the moment that the link is used, often while its code is on this screen.
+  const [name, setName] = useState<string>();
+  if (child && child.data.name !== name) setName(child.data.name);
+  if (!name) return <MissingChild />;
   return (
-    <Screen header={<Header title="Hand over" subtitle={child.data.name} onBack={go.back} />}>
-      <HandOver child={child} />
+    <Screen header={<Header title="Hand over" subtitle={name} onBack={go.back} />}>
+      {child ? (
+        <HandOver child={child} />
+      ) : (
+        <EmptyState
+          emblems={[HAND_OVER]}
+          title={`You no longer look after ${name}`}
+          body="The link was used, or another guardian removed you or deleted the profile."
+        >
+          <Button label="Go to Home" onPress={() => go.toTab('Home')} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }
