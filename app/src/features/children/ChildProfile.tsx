@@ -68,7 +68,7 @@ export function ChildProfile({ child }: OfChild): ReactNode {
       <ProfileCard
         person={person}
         note={birthday ? `Child · Born ${wordBirthday(birthday, languageTag)}` : 'Child'}
-        avatar={<AvatarButton person={person} whose={`${name}’s`} onPress={changePhoto} />}
+        avatar={<AvatarButton person={person} onPress={changePhoto} />}
         besideAvatar={
           <Chip label="Edit profile" icon={Pencil} onPress={() => go.to('EditChild', { childId })} />
         }

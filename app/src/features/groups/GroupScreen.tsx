@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { BottomBar } from '../../navigation/TabBar';
@@ -23,6 +24,13 @@ const OVERVIEW = { value: 'overview', label: 'Overview', Content: GroupOverview,
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactNode {
   const go = useGo();
   const group = useGroup(route.params.groupId);
+  // Back from a personal event that was opened by its address, which names its owner in place of a group.
+  const isMyOwn = route.params.groupId === useSession().personId;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isMyOwn && isFocused) go.toTab('Home');
+  }, [go, isFocused, isMyOwn]);
+  if (isMyOwn) return null;
   if (!group) return <Missing what="group" groupId={route.params.groupId} />;
   return (
     <>
