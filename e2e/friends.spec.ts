@@ -47,7 +47,7 @@ test('from a group’s people to friends, a profile, a chat of their own and a b
   await button(anas, 'Add to the chat').click();
   await choose(anas, 'Event', /^Dinner/);
   await bos.goto('/chats');
-  await button(bos, /^Bo .*2 unread/).click();
+  await button(bos, /^Ana .*2 unread/).click();
   await messages(bos).getByRole('radio', { name: 'Maybe' }).click();
   await expect(shown(anas, /1 maybe/)).toBeVisible();
   await expect(shown(anas, 'Seen')).toBeVisible();

@@ -1,16 +1,24 @@
+import { DINNER } from '@friends/dev/harness/circle';
 import { Random } from '@friends/dev/harness/Random';
 import { expect, test } from 'vitest';
+import { sendMessage } from '../src/chat/commands';
+import { fullTitleOf } from '../src/chat/place';
+import { chatSummaries, isListed } from '../src/chat/views';
+import { createEvent } from '../src/events/commands';
+import { startEventChat } from '../src/events/eventChat';
 import { model } from '../src/features';
 import {
   acceptFriend,
   askFriend,
   blockPerson,
+  forgetFriend,
   setCloseFriend,
   unblockPerson,
   unfriend,
 } from '../src/friends/commands';
 import { startPairChat } from '../src/friends/pairs';
 import { blockOf, friendOf, pairOf } from '../src/friends/rows';
+import { forgetMember } from '../src/groups/memberCommands';
 import { pairHome } from '../src/homes';
 import { setStatus } from '../src/people/commands';
 import { interestsIn, TypedInterests } from '../src/people/interests';
@@ -103,6 +111,29 @@ test('after any history, someone who is blocked is sent what they would be if un
     expect(ifBlocked[1].mine).toBe('asked');
     expect(ifBlocked, `seed ${seed}`).toEqual(ifIgnored);
   }
+});
+
+test('a chat is named by its place, and a friend’s or an event’s is listed once it is written in', () => {
+  const { reader, run, newId, groupId, ana, bo } = setTable();
+  const [home, eventId] = [pairHome(ana, bo), newId()];
+  const chats = () => chatSummaries(reader, [{ id: groupId }, { id: home }], ana).filter(isListed);
+  run(ana, askFriend, { personId: bo });
+  for (const command of [acceptFriend, startPairChat]) run(bo, command, { personId: ana });
+  for (const command of [createEvent, startEventChat]) run(bo, command, { eventId, details: DINNER });
+  expect(chats().map(fullTitleOf)).toEqual(['Flat']);
+
+  run(bo, sendMessage, { chatId: eventId, messageId: newId(), text: 'Hungry' });
+  run(bo, sendMessage, { groupId: home, chatId: home, messageId: newId(), text: 'Goodbye' });
+  expect(chats().map(fullTitleOf)).toEqual(['Flat', 'Dinner · Flat', 'Bo']);
+
+  run(bo, forgetFriend, { personId: ana });
+  run(bo, forgetMember, { groupId: home, personId: bo });
+  expect(chats()[2]).toMatchObject({
+    title: 'Deleted person',
+    isOpen: false,
+    unread: 0,
+    latest: { data: { text: 'Goodbye' } },
+  });
 });
 
 test('interests are read as people type them', () => {

@@ -37,7 +37,7 @@ export const sendMessage = defineCommand({
     .refine(saysSomething, { path: ['text'], error: 'Write a message.' })
     .refine(({ burst, text }) => !burst || Emoji.safeParse(text).success),
   ...inChats,
-  homes: ({ groupId, card }) => (card ? [groupId, cardHome(groupId, card)] : [groupId]),
+  homes: ({ groupId, card }) => (card ? [...new Set([groupId, cardHome(groupId, card)])] : [groupId]),
   allow: chatMembers,
   run({ groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst }, tx) {
     if (card && !mayShowCard(tx, groupId, card)) return 'not_found';

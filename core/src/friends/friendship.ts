@@ -43,8 +43,8 @@ export function offerFriendship(tx: Transaction, personId: PersonId, name: strin
 
   const isMutual = !isUnwanted && (mine !== undefined || theirs?.data.status === 'asked');
   putSide(tx, tx.actor, { personId, name, status: isMutual ? 'friends' : 'asked' });
-  if (isUnwanted || (!isMutual && isFull(tx, personId, true))) return;
-  putSide(tx, personId, { personId: tx.actor, name: myName, status: isMutual ? 'friends' : 'askedMe' });
+  if (isMutual || !(isUnwanted || isFull(tx, personId, true)))
+    putSide(tx, personId, { personId: tx.actor, name: myName, status: isMutual ? 'friends' : 'askedMe' });
   if (!isMutual) return knock(tx, personId);
   tx.tell('friendAccepted', Friend, mainSpace(personId), tx.actor);
   setPairOpen(tx, personId, true);

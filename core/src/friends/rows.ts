@@ -26,7 +26,7 @@ export const Friend = defineKind({
 export type FriendRow = RowOf<typeof Friend>;
 export type FriendStatus = FriendRow['data']['status'];
 
-/** When a person's request last rang someone's phone. In the asker's server space, under the other's id. */
+/** When a request was last allowed an alert. In the asker's server space, under the other's id. */
 export const Knock = defineKind({ name: 'knock', schema: z.object({ at: z.int() }) });
 
 /** In the blocker's own main space, under the other's id. */

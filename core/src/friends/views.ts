@@ -1,3 +1,4 @@
+import { childOf } from '../children/rows';
 import { type GroupRow, isPresent, memberOf } from '../groups/rows';
 import { myGroups, personIn } from '../groups/views';
 import { pairHome } from '../homes';
@@ -55,6 +56,8 @@ export function homeToAskFrom(view: View, me: PersonId, other: PersonId): string
 export function knownPerson(view: View, me: PersonId, id: PersonId): Person | undefined {
   const own = (id === me ? profileOf(view, id) : aboutOf(view, id))?.data;
   if (own) return { id, name: own.name, avatar: own.avatar };
+  const child = childOf(view, id)?.data;
+  if (child?.guardians.includes(me)) return { id, name: child.name, avatar: child.avatar, type: 'child' };
   const [shared] = sharedGroups(view, me, id);
   if (shared) return personIn(view, shared.id, id);
   const asked = friendOf(view, me, id)?.data.name;

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
 /** Fewer than this are found at a glance. */
-const WORTH_SEARCHING = 4;
+const WORTH_SEARCHING = 3;
 
 /** A search field for a list of friends, and those that it leaves. */
 export function useNameFilter<Listed extends Person>(

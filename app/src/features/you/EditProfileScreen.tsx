@@ -32,6 +32,7 @@ export function EditProfileScreen(): ReactNode {
   const me = useMe();
   const [before] = useState(() => {
     const { bio = '', interests = [], birthday = null } = aboutOf(view, me.id)?.data ?? {};
+    // Parsed, so that its keys are in the form's order and it counts as unchanged.
     return { name: me.name, bio, interests, birthday: AboutDetails.shape.birthday.parse(birthday) };
   });
   const form = useForm({
@@ -61,7 +62,7 @@ export function EditProfileScreen(): ReactNode {
         </>
       }
     >
-      <Section title="Seen by friends and your groups">
+      <Section title="Seen by your groups and whoever adds you">
         <TextField label="Your name" autoCapitalize="words" autoComplete="name" {...form.field('name')} />
       </Section>
       <Section title="Seen only by friends">

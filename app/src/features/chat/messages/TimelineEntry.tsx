@@ -75,7 +75,7 @@ function Message(entry: Entry): ReactNode {
           <Reactions message={message} />
         </View>
       )}
-      <Delivery {...entry} style={styles.caption} />
+      <Delivery {...entry} isLastSent={entry.isLastSent && actions.mayWrite} style={styles.caption} />
       {notSent && (
         <View style={styles.notSent}>
           <ErrorText error={`Not sent. ${wordError(notSent.refusal)}`} />
