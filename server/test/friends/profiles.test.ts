@@ -1,3 +1,4 @@
+import { accountEndpoint } from '@friends/core/account/endpoints';
 import { askFriend, blockPerson, setCloseFriend, unfriend } from '@friends/core/friends/commands';
 import { leaveGroup } from '@friends/core/groups/memberCommands';
 import { editAbout, setAvatar, setDiscovery, setName, setStatus } from '@friends/core/people/commands';
@@ -106,7 +107,7 @@ test('each profile field is sent to exactly its audience, and a former friend’
     closeFriends: 'Status for closeFriends',
     nobody: 'Status for nobody',
     email: 'ana@example.com',
-    number: '612345678',
+    number: '12345678',
     discovery: '"everyone"',
     whoIsClose: '"isClose":true',
   };
@@ -126,5 +127,6 @@ test('each profile field is sent to exactly its audience, and a former friend’
     expect(fieldsIn(receivedBy(cast[who]), marks), who).toEqual(fields);
     expect(await filesOpenTo(cast[who], marks), who).toEqual(fields.slice(1, 3));
   }
+  await ana.client.call(accountEndpoint, {});
   expect(fieldsIn(receivedBy(ana), marks), 'each mark can be seen on the wire').toEqual(Object.keys(marks));
 });
