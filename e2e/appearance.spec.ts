@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { react, sendMessage } from '@friends/core/chat/commands';
 import { pinMessage } from '@friends/core/chat/pins';
+import { createDatePoll } from '@friends/core/datePolls/commands';
+import { markTime } from '@friends/core/datePolls/deciding';
+import { timeKey } from '@friends/core/datePolls/rows';
 import { createEvent } from '@friends/core/events/commands';
 import { DINNER, makeGroup, say } from '@friends/dev/harness/circle';
 import axe from 'axe-core';
-import { button, expect, field, groupCard, mainTab, messages, shown, test, title } from './steps';
+import { button, expect, field, groupCard, groupTab, mainTab, messages, shown, test, title } from './steps';
 
 async function expectAccessible(page, heading) {
   await expect(title(page)).toHaveText(heading);
@@ -32,6 +35,10 @@ for (const theme of ['Light', 'Dark', 'Monochrome'])
     const groupId = await makeGroup(ana, [bo], 'Flat', 'household');
     const details = { ...DINNER, time: { ...DINNER.time, start: '2040-07-06T19:00' } };
     await bo.act(createEvent, { groupId, eventId: randomUUID(), details });
+    const times = [details.time, { ...details.time, start: '2040-07-07' }];
+    const picnic = { groupId, pollId: randomUUID() };
+    await ana.act(createDatePoll, { ...picnic, details: { ...details, title: 'Picnic' }, times });
+    await ana.act(markTime, { ...picnic, timeKey: timeKey(details.time), mark: 'yes' });
     const chat = { groupId, chatId: groupId };
     const messageId = await say(ana, groupId, 'Who is cooking example.com/stew?');
     const poll = { options: ['Rice', 'Bread'], allowsMany: true };
@@ -54,6 +61,10 @@ for (const theme of ['Light', 'Dark', 'Monochrome'])
       await expectAccessible(page, tab);
     }
 
+    await button(page, 'Planning').click();
+    await expectAccessible(page, 'Planning');
+    await back();
+
     await groupCard(page, 'Flat').click();
     await expectAccessible(page, 'Flat');
     const screens = [
@@ -61,6 +72,7 @@ for (const theme of ['Light', 'Dark', 'Monochrome'])
       { opener: 'Invite people', heading: 'Invite people', content: button(page, 'Copy link') },
       { opener: 'New event', heading: 'New event', content: field(page, 'Title') },
       { opener: /^Dinner/, heading: 'Dinner', content: shown(page, 'Guests') },
+      { opener: /^Picnic/, heading: 'Picnic', content: shown(page, 'Best') },
       { opener: /Bo: Me/, heading: 'Flat', content: shown(messages(page), 'Me') },
     ];
     for (const { opener, heading, content } of screens) {
@@ -69,6 +81,9 @@ for (const theme of ['Light', 'Dark', 'Monochrome'])
       await expectAccessible(page, heading);
       await back();
     }
+    await groupTab(page, 'Calendar').click();
+    await expectAccessible(page, 'Flat');
+    await page.getByRole('radio', { name: 'List' }).click();
     await button(page, 'Going? Dinner').click();
     await page.getByRole('dialog').waitFor();
     await expectAccessible(page, 'Flat');

@@ -1,16 +1,17 @@
-import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
+import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { ToggleChip } from '../../ui/ToggleChip';
-import { counted } from '../../wording/counts';
 import { TimeField } from '../notifications/TimeField';
 import { twoHoursAfter, type UsualTime } from './usualTime';
+
+const MOST_DAYS = 31;
 
 export function UsualTimeField({
   value,
@@ -25,16 +26,14 @@ export function UsualTimeField({
     <View style={styles.fields}>
       {wholeDays > 0 ? (
         <View style={styles.stepper}>
-          <IconButton
-            label="A day shorter"
-            icon={Minus}
-            disabled={wholeDays === 1}
-            onPress={() => change({ wholeDays: wholeDays - 1 })}
+          <Text weight="semibold">Days in a row</Text>
+          <Stepper
+            of="days"
+            value={wholeDays}
+            min={1}
+            max={MOST_DAYS}
+            onChange={(days) => change({ wholeDays: days })}
           />
-          <Text variant="row" aria-live="polite">
-            {counted(wholeDays, 'day')}
-          </Text>
-          <IconButton label="A day longer" icon={Plus} onPress={() => change({ wholeDays: wholeDays + 1 })} />
         </View>
       ) : (
         <>
@@ -66,5 +65,5 @@ export function UsualTimeField({
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.sm },
   end: { flexDirection: 'row', alignItems: 'flex-end' },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
