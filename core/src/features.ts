@@ -1,3 +1,4 @@
+import { account } from './account/feature';
 import { activity } from './activity/feature';
 import { albums } from './albums/feature';
 import { chat } from './chat/feature';
@@ -13,6 +14,7 @@ import { defineModel, type Feature, type Model } from './sync/model';
 
 export const features: readonly Feature[] = [
   people,
+  account,
   friends,
   children,
   groups,
