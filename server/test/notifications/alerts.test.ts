@@ -88,7 +88,12 @@ test('events alert the members and requests the admins, each with its address', 
   expect(
     server.alerts.sent.map(({ alert }) => [alert.personId, alert.title, alert.body, alert.path]),
   ).toEqual([
-    [bo.personId, 'Flat', 'Ana planned Dinner: Tue 6 Jul, 19:00 Amsterdam time', `/groups/${groupId}/events/${eventId}/${DINNER_DATE}`],
+    [
+      bo.personId,
+      'Flat',
+      'Ana planned Dinner: Tue 6 Jul, 19:00 Amsterdam time',
+      `/groups/${groupId}/events/${eventId}/${DINNER_DATE}`,
+    ],
     [ana.personId, 'Flat', 'Cleo asks to join', `/groups/${groupId}/settings`],
   ]);
 });

@@ -15,6 +15,7 @@ import { Chevron, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Tile } from '../../ui/Tile';
+import { ManagedPerson } from '../children/ManagedPerson';
 import { GroupTile } from '../groups/GroupTile';
 import { MyProfile } from '../you/MyProfile';
 import { PLAYING } from './emblems';
@@ -59,7 +60,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
 
 function SomeoneElse({ person }: OfPerson): ReactNode {
   if (person.type === 'deleted') return <ProfileCard person={person} note="This account was deleted." />;
-  if (person.type) return <ProfileCard person={person} />;
+  if (person.type) return <ManagedPerson personId={person.id} />;
   return <AccountHolder person={person} />;
 }
 

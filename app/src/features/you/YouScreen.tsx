@@ -10,6 +10,7 @@ import { Chevron, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Tile } from '../../ui/Tile';
 import { countedPeople } from '../../wording/counts';
+import { CHILDREN } from '../children/emblems';
 import { FRIENDS } from '../friends/emblems';
 import { useFriendCount } from '../friends/useFriends';
 import { useEnterInvite } from '../invites/useEnterInvite';
@@ -35,6 +36,13 @@ export function YouScreen(): ReactNode {
             </>
           }
           onPress={() => go.to('Friends')}
+        />
+        <Row
+          title="Children"
+          detail="Profiles that you run for them"
+          leading={<Tile emblem={CHILDREN} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('Children')}
         />
         <Row
           title="Settings"
