@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Color, font, typography, useTheme } from './theme';
 
+// In a browser's row, a text would never get narrower than its longest word.
+const MAY_SHRINK = { minWidth: 0 };
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   weight?: keyof typeof font;
@@ -22,6 +25,7 @@ export function Text({
     <NativeText
       {...rest}
       style={[
+        MAY_SHRINK,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: font[weight] },

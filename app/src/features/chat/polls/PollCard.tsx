@@ -36,6 +36,8 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
   const question = message.data.text;
   const mine = votes.find(({ personId }) => personId === me)?.choices ?? [];
   const voters = votersOf(poll);
+  const mayVote = !isClosed && !isRefused && mayWrite;
+  const control = allowsMany ? 'checkbox' : 'radio';
 
   function toggle(choice: number): void {
     const others = allowsMany ? mine.filter((each) => each !== choice) : [];
@@ -59,7 +61,7 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
         </Text>
       </View>
       <Text variant="row">{question}</Text>
-      <View role={allowsMany ? 'group' : 'radiogroup'} aria-label={question}>
+      <View role={allowsMany || !mayVote ? 'group' : 'radiogroup'} aria-label={question}>
         {options.map((option, choice) => {
           const count = voters[choice]?.length ?? 0;
           const isChosen = mine.includes(choice);
@@ -69,14 +71,14 @@ export function PollCard({ message, poll, isRefused, onLongPress }: PollCardProp
               count={count}
               of={votes.length}
               isChosen={isChosen}
-              isSquare={allowsMany}
+              control={mayVote ? control : undefined}
             />
           );
-          if (isClosed || isRefused || !mayWrite) return <View key={option}>{tally}</View>;
+          if (!mayVote) return <View key={option}>{tally}</View>;
           return (
             <Touchable
               key={option}
-              role={allowsMany ? 'checkbox' : 'radio'}
+              role={control}
               aria-checked={isChosen}
               aria-label={`${option}, ${counted(count, 'vote')}`}
               onPress={() => toggle(choice)}
@@ -104,19 +106,27 @@ interface TallyProps {
   count: number;
   of: number;
   isChosen: boolean;
-  isSquare: boolean;
+  /** None if it only shows a result. */
+  control?: 'checkbox' | 'radio';
 }
 
-function Tally({ option, count, of, isChosen, isSquare }: TallyProps): ReactNode {
+function Tally({ option, count, of, isChosen, control }: TallyProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.option}>
-      <View style={[styles.mark, isSquare && styles.square, isChosen && styles.marked]}>
-        {isChosen && <Icon glyph={Check} size={14} color="onAccent" />}
-      </View>
+      {control && (
+        <View style={[styles.mark, control === 'checkbox' && styles.square, isChosen && styles.marked]}>
+          {isChosen && <Icon glyph={Check} size={14} color="onAccent" />}
+        </View>
+      )}
       <View style={styles.words}>
         <View style={styles.line}>
           <Text style={styles.words}>{option}</Text>
+          {isChosen && !control && (
+            <View role="img" aria-label="Your vote">
+              <Icon glyph={Check} size={16} color="accentText" />
+            </View>
+          )}
           <Text variant="detail" weight="semibold" color="muted">
             {count}
           </Text>

@@ -2,11 +2,16 @@ import { mayModerate } from '@friends/core/chat/access';
 import { closePoll, votersOf } from '@friends/core/chat/polls';
 import type { MessageRow } from '@friends/core/chat/rows';
 import { homeOf } from '@friends/core/sync/space';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useSession } from '../../../session/contexts';
 import { useRun } from '../../../session/useRun';
-import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
+import { showToast } from '../../../ui/toast';
 import { afterClosing, type OpenPerson } from '../../friends/useOpenPerson';
 import { PeopleList } from '../PeopleList';
 import { useMayWrite } from '../useChats';
@@ -28,10 +33,13 @@ export function PollVotes({ of, openPerson, close }: PollVotesProps): ReactNode 
   const { poll } = message.data;
   if (!poll) return <Text color="muted">This poll was deleted.</Text>;
   const voters = votersOf(poll);
+  const { isClosed } = poll;
+  const setClosed = (value: boolean): boolean =>
+    run(closePoll, { groupId, messageId: message.id, isClosed: value });
 
-  function setClosed(isClosed: boolean): void {
+  function toggle(): void {
     close();
-    run(closePoll, { groupId, messageId: message.id, isClosed });
+    if (setClosed(!isClosed) && !isClosed) showToast('Voting has ended', () => setClosed(false));
   }
 
   return (
@@ -47,11 +55,14 @@ export function PollVotes({ of, openPerson, close }: PollVotesProps): ReactNode 
         />
       ))}
       {mayWrite && mayModerate(view, message, personId) && (
-        <Button
-          variant="secondary"
-          label={poll.isClosed ? 'Reopen poll' : 'Close poll'}
-          onPress={() => setClosed(!poll.isClosed)}
-        />
+        <Card>
+          <Row
+            title={isClosed ? 'Reopen voting' : 'End voting'}
+            detail={isClosed ? 'Everyone can vote again' : 'Nobody can vote after this'}
+            leading={<Icon glyph={isClosed ? LockOpen : Lock} />}
+            onPress={toggle}
+          />
+        </Card>
       )}
     </>
   );
