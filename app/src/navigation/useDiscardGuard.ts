@@ -3,8 +3,10 @@ import { useRef } from 'react';
 import { useDialog } from '../ui/dialogs';
 import { useCloseGuard } from '../ui/useCloseGuard';
 
-/** Asks before a form with changes is left. Call what it returns once they are saved. */
-export function useDiscardGuard(isDirty: boolean): () => void {
+const OF_A_FORM = { title: 'Discard your changes?', body: 'What you entered here hasn’t been saved.' };
+
+/** Asks before a screen with changes is left. Call what it returns once they are saved. */
+export function useDiscardGuard(isDirty: boolean, question = OF_A_FORM): () => void {
   const navigation = useNavigation();
   const show = useDialog();
   const isSaved = useRef(false);
@@ -15,8 +17,7 @@ export function useDiscardGuard(isDirty: boolean): () => void {
     if (isSaved.current) return leave();
     show({
       type: 'confirm',
-      title: 'Discard your changes?',
-      body: 'What you entered here hasn’t been saved.',
+      ...question,
       action: { label: 'Discard', onPress: leave },
     });
   });

@@ -5,9 +5,6 @@ import { Text } from './Text';
 import { radius, size, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and the message box. */
-export const TOAST_OFFSET = 80;
-
 export const toastDuration = (undo: (() => void) | undefined): number => (undo ? 8 : 4) * SECOND;
 
 interface ToastCardProps {

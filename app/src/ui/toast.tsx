@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { toast, Toaster } from 'sonner-native';
-import { TOAST_OFFSET, ToastCard, toastDuration } from './ToastCard';
+import { ToastCard, toastDuration } from './ToastCard';
+import { useToastOffset } from './toastOffset';
 
 export function showToast(message: string, undo?: () => void): void {
   const id = toast.custom(<ToastCard message={message} undo={undo} dismiss={() => toast.dismiss(id)} />, {
@@ -13,7 +14,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
       {children}
-      <Toaster position="bottom-center" offset={TOAST_OFFSET} />
+      <Toaster position="bottom-center" offset={useToastOffset()} />
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { toast, Toaster } from 'sonner';
-import { TOAST_OFFSET, ToastCard, toastDuration } from './ToastCard';
+import { ToastCard, toastDuration } from './ToastCard';
+import { useToastOffset } from './toastOffset';
 
 export function showToast(message: string, undo?: () => void): void {
   toast.custom((id) => <ToastCard message={message} undo={undo} dismiss={() => toast.dismiss(id)} />, {
@@ -10,7 +11,7 @@ export function showToast(message: string, undo?: () => void): void {
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
-  const offset = { bottom: TOAST_OFFSET, left: 0, right: 0 };
+  const offset = { bottom: useToastOffset(), left: 0, right: 0 };
   return (
     <>
       {children}

@@ -4,7 +4,6 @@ import type { LocalFile } from '../../device/media/services';
 import { useClient, useDevice } from '../../session/contexts';
 import { useRun } from '../../session/useRun';
 import { showToast } from '../../ui/toast';
-import { wordError } from '../../wording/errors';
 import { useMedia } from '../media/MediaProvider';
 import { type Quality, typeOf } from '../media/Preparer';
 import { usePick } from '../media/usePick';
@@ -23,7 +22,11 @@ export function useAddToAlbum(album: AlbumRef): (source: 'library' | 'camera', q
     const type = typeOf(file);
     if (type !== 'photo' && type !== 'video') return `${file.name}: An album takes only photos and videos.`;
     const prepared = await preparer.prepare(file, quality);
-    if (!prepared.ok) return `${file.name}: ${wordError(prepared.error)}`;
+    if (!prepared.ok) return `${file.name}: ${prepared.reason}`;
+    if (prepared.value.type !== type) {
+      preparer.discard(prepared.value);
+      return `${file.name}: This isn’t a ${type}, or it is damaged.`;
+    }
     return {
       itemId: client.newId(),
       file: { ...prepared.value, type },

@@ -1,11 +1,15 @@
+import type { NewAttachment } from '@friends/core/sync/files';
 import FileIcon from 'lucide-react-native/icons/file';
+import Film from 'lucide-react-native/icons/film';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
+import { type Glyph, Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { radius, size, space, themedStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -15,7 +19,9 @@ import { Picture } from './Picture';
 import { typeOf } from './Preparer';
 import type { Picked } from './Tray';
 import type { PickedAttachments } from './useAttachments';
-import { wordBytes } from './wording';
+import { NOUNS, wordBytes, wordFormat } from './wording';
+
+const GLYPHS: Partial<Record<NewAttachment['type'], Glyph>> = { photo: ImageIcon, video: Film, audio: Music };
 
 /** Nothing while no file is picked. */
 export function AttachmentTray({
@@ -64,18 +70,28 @@ function Preview({ file, attachment, onRemove }: Picked & { onRemove: () => void
     <View style={styles.preview}>
       {!attachment && <ActivityIndicator aria-label={`Preparing ${file.name}`} color={colors.muted} />}
       {attachment?.thumbhash ? <Picture attachment={attachment} version="thumb" /> : null}
-      {attachment && !attachment.thumbhash && (
-        <View style={styles.document}>
-          <Icon glyph={FileIcon} color="muted" />
-          <Text variant="tab" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {file.name}
-          </Text>
-        </View>
-      )}
+      {attachment && !attachment.thumbhash && <Label {...attachment} />}
       {attachment?.posterId && <OverPicture icon={Play} style={styles.video} />}
       <Touchable aria-label={`Remove ${file.name}`} onPress={onRemove} style={styles.remove}>
         <OverPicture icon={X} style={styles.cross} />
       </Touchable>
+    </View>
+  );
+}
+
+/** For what this device can't draw. */
+function Label({ type, name }: NewAttachment): ReactNode {
+  return (
+    <View style={useStyles().document}>
+      <Icon glyph={GLYPHS[type] ?? FileIcon} color="muted" />
+      <View>
+        <Text variant="tab" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {name.replace(/(.)\.\w{1,5}$/, '$1')}
+        </Text>
+        <Text variant="tab" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {(type === 'file' && wordFormat(name)) || NOUNS[type]}
+        </Text>
+      </View>
     </View>
   );
 }

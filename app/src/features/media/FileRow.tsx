@@ -11,14 +11,12 @@ import type { AttachmentRowProps } from './AudioPlayer';
 import { useTransit } from './useFile';
 import { useSaveFiles } from './useSaveFiles';
 import { useStuckUpload } from './useStuckUpload';
-import { wordBytes } from './wording';
+import { wordBytes, wordFormat } from './wording';
 
 export function FileRow({ attachment, ink, onLongPress }: AttachmentRowProps): ReactNode {
   const transit = useTransit(attachment);
   const { explain } = useStuckUpload();
   const save = useSaveFiles();
-  // A long name is cut short, in a browser at its end.
-  const format = /\.(\w{1,5})$/.exec(attachment.name)?.[1]?.toUpperCase();
   return (
     <Touchable
       accessibilityHint={transit ? undefined : 'Saves the file'}
@@ -32,7 +30,9 @@ export function FileRow({ attachment, ink, onLongPress }: AttachmentRowProps): R
           {attachment.name || 'File'}
         </Text>
         <Text variant="detail" color={ink} numberOfLines={1}>
-          {[format, wordBytes(attachment.bytes), transit?.words].filter(Boolean).join(' · ')}
+          {[wordFormat(attachment.name), wordBytes(attachment.bytes), transit?.words]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
       {(!transit || transit.failure) && <Icon glyph={transit ? RotateCw : Download} size={18} color={ink} />}

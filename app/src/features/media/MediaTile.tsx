@@ -9,9 +9,9 @@ import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OverPicture } from './OverPicture';
 import { Picture } from './Picture';
-import { useTransit } from './useFile';
+import { isVisual, useTransit } from './useFile';
 import { useStuckUpload } from './useStuckUpload';
-import { wordDuration } from './wording';
+import { NO_PICTURE, wordDuration } from './wording';
 
 interface MediaTileProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   attachment: Attachment;
@@ -38,10 +38,11 @@ export function MediaTile({
   const transit = useTransit(attachment);
   const { explain } = useStuckUpload();
   const { type, durationMs } = attachment;
+  const note = isVisual(attachment) ? transit : { words: NO_PICTURE, isLost: true };
   return (
     <Touchable
       {...rest}
-      aria-label={transit ? `${label}, ${transit.words}` : label}
+      aria-label={note ? `${label}, ${note.words}` : label}
       onPress={() => (transit?.failure ? explain(attachment, transit.failure) : onPress())}
       style={[styles.tile, style]}
     >
@@ -58,11 +59,8 @@ export function MediaTile({
           style={styles.length}
         />
       )}
-      {transit && (
-        <OverPicture
-          icon={transit.failure || transit.isLost ? CircleAlert : undefined}
-          words={transit.words}
-        />
+      {note && (
+        <OverPicture icon={note.failure || note.isLost ? CircleAlert : undefined} words={note.words} />
       )}
       {transit?.progress !== undefined && (
         <View style={[styles.progress, { width: `${transit.progress * 100}%` }]} />

@@ -8,7 +8,7 @@ import { useDevice, useSession } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
 import { Bitmap } from './Bitmap';
 import { OverPicture } from './OverPicture';
-import { serverSource, useIsOffline } from './useFile';
+import { isShowable, serverSource, useIsOffline } from './useFile';
 
 const RETRY_MS = 3 * SECOND;
 const MAX_RETRIES = 3;
@@ -24,7 +24,7 @@ interface PictureProps {
 
 /** Fills its parent, which carries the label. */
 export function Picture(props: PictureProps): ReactNode {
-  if (props.isQuiet && props.attachment.state === 'failed') return null;
+  if (props.isQuiet && !isShowable(props.attachment)) return null;
   return <PictureOfFile key={props.attachment.id} {...props} />;
 }
 

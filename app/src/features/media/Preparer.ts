@@ -1,10 +1,12 @@
 import type { Uploads } from '@friends/client/types';
-import type { Result } from '@friends/core/api/endpoint';
+import type { ApiError } from '@friends/core/api/endpoint';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, VIEW_LONG_SIDE } from '@friends/core/files/limits';
 import type { NewAttachment } from '@friends/core/sync/files';
 import pLimit from 'p-limit';
 import type { LocalFile, Shape } from '../../device/media/services';
 import type { DeviceServices } from '../../device/services';
+import { wordError } from '../../wording/errors';
+import { sniff } from './sniff';
 import { takenAtOf } from './takenAt';
 
 const SHAPES = {
@@ -18,9 +20,16 @@ export type Quality = keyof typeof SHAPES;
 const POSTER: Shape = { maxSide: 1280 };
 const MAX_NAME_CHARACTERS = 120;
 
+const UNSUPPORTED =
+  'This format can’t be sent, since its location can’t be removed. Save it as JPEG, MP4 or MP3, or zip it.';
+
+export type Prepared = { ok: true; value: NewAttachment } | { ok: false; reason: string };
+
+const refusalFor = (error: ApiError): Prepared => ({ ok: false, reason: wordError(error) });
+
 type Description = Omit<NewAttachment, 'id' | 'bytes'>;
 
-/** A drawing such as an SVG counts as a file, since it could run script. */
+/** What a file claims to be. A drawing such as an SVG counts as a file, since it could run script. */
 export function typeOf({ name, mimeType }: LocalFile): 'photo' | 'video' | 'audio' | 'file' {
   // Windows and Linux give HEIC no type.
   if (/^image\/(jpeg|png|gif|webp|avif|hei[cf])$/.test(mimeType) || /\.hei[cf]$/i.test(name)) return 'photo';
@@ -39,12 +48,8 @@ export class Preparer {
   ) {}
 
   /** What it returns must be given to `start` or `discard`. The file stays the caller's to release. */
-  prepare(file: LocalFile, quality: Quality): Promise<Result<NewAttachment>> {
-    const type = typeOf(file);
-    return this.inTurn(() => {
-      if (type === 'photo') return this.photo(file, quality);
-      return type === 'video' ? this.video(file) : this.keep(file.uri, { type, name: file.name });
-    });
+  prepare(file: LocalFile, quality: Quality): Promise<Prepared> {
+    return this.inTurn(() => (typeOf(file) === 'photo' ? this.photo(file, quality) : this.unchanged(file)));
   }
 
   /** Ask the picked file: a resized one no longer says. */
@@ -65,11 +70,12 @@ export class Preparer {
     this.uploads.cancel(id);
   }
 
-  private async photo({ uri, name, mimeType }: LocalFile, quality: Quality): Promise<Result<NewAttachment>> {
+  private async photo(file: LocalFile, quality: Quality): Promise<Prepared> {
     const { media } = this.device;
+    const { uri, name, mimeType } = file;
     const still = await media.shrink(uri, SHAPES[quality]).catch(() => undefined);
     // The server can read more formats than this device, and fills in the rest.
-    if (!still) return this.keep(uri, { type: 'photo', name });
+    if (!still) return this.unchanged(file);
 
     const { width, height, thumbhash, original } = still;
     // JPEG would lose their motion or transparency.
@@ -88,10 +94,19 @@ export class Preparer {
     return kept.finally(() => media.release(still.uri));
   }
 
-  private async video({ uri, name }: LocalFile): Promise<Result<NewAttachment>> {
+  /** For what this device has not decoded. What is only named like a photo or video goes as a file. */
+  private async unchanged(file: LocalFile): Promise<Prepared> {
+    const { uri, name } = file;
+    const family = await sniff(this.device.media, uri);
+    if (family === 'unsupported') return { ok: false, reason: UNSUPPORTED };
+    const kept = await this.keep(uri, { type: family === 'other' ? 'file' : typeOf(file), name });
+    return kept.ok && typeOf(file) === 'video'
+      ? { ok: true, value: await this.withPoster(uri, kept.value) }
+      : kept;
+  }
+
+  private async withPoster(uri: string, video: NewAttachment): Promise<NewAttachment> {
     const { media } = this.device;
-    const video = await this.keep(uri, { type: 'video', name });
-    if (!video.ok) return video;
     const still = await media.posterOf(uri, POSTER).catch(() => undefined);
     if (!still) return video;
 
@@ -99,16 +114,16 @@ export class Preparer {
     media.release(still.uri);
     const { original, thumbhash, durationMs } = still;
     const posterId = poster.ok ? poster.value.id : undefined;
-    return { ok: true, value: { ...video.value, ...original, thumbhash, durationMs, posterId } };
+    return { ...video, ...original, type: 'video', thumbhash, durationMs, posterId };
   }
 
-  private async keep(uri: string, description: Description): Promise<Result<NewAttachment>> {
+  private async keep(uri: string, description: Description): Promise<Prepared> {
     const kept = await this.uploads.keep(uri);
-    if (!kept.ok) return kept;
+    if (!kept.ok) return refusalFor(kept.error);
     const { type, width = 0, height = 0 } = description;
     if (type === 'photo' && (kept.value.bytes > MAX_PHOTO_BYTES || width * height > MAX_PHOTO_PIXELS)) {
       this.discard(kept.value);
-      return { ok: false, error: 'too_large' };
+      return refusalFor('too_large');
     }
     // From the end, so that the extension stays.
     const name = Array.from(description.name).slice(-MAX_NAME_CHARACTERS).join('');

@@ -1,4 +1,3 @@
-import type { ApiError } from '@friends/core/api/endpoint';
 import type { NewAttachment } from '@friends/core/sync/files';
 import { signal } from '@preact/signals-core';
 import type { LocalFile, MediaServices } from '../../device/media/services';
@@ -18,7 +17,7 @@ export class Tray {
   constructor(
     private readonly preparer: Preparer,
     private readonly media: MediaServices,
-    private readonly onRefusal: (file: LocalFile, error: ApiError) => void,
+    private readonly onRefusal: (file: LocalFile, reason: string) => void,
   ) {}
 
   add(files: readonly LocalFile[]): void {
@@ -68,7 +67,7 @@ export class Tray {
       this.replace(entry, { ...entry, attachment: prepared.value });
     } else {
       this.remove(entry);
-      this.onRefusal(entry.file, prepared.error);
+      this.onRefusal(entry.file, prepared.reason);
     }
   }
 

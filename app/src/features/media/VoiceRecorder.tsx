@@ -4,13 +4,12 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useDevice } from '../../session/contexts';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { radius, size, space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { useCloseGuard } from '../../ui/useCloseGuard';
-import { wordError } from '../../wording/errors';
 import { useMedia } from './MediaProvider';
 import { useMediaFailure } from './useMediaFailure';
 import { useRecording } from './useRecording';
@@ -38,14 +37,14 @@ export function VoiceRecorder({ onSend, onClose }: VoiceRecorderProps): ReactNod
   }
 
   const { phase, durationMs, levels, finish } = useRecording(fail);
-  useCloseGuard(phase !== 'starting');
+  useDiscardGuard(phase !== 'starting', { title: 'Discard your voice note?', body: 'It hasn’t been sent.' });
 
   async function send(): Promise<void> {
     const take = await finish();
     if (!take) return;
     const { file, ...facts } = take;
     const prepared = await preparer.prepare(file, 'original');
-    if (!prepared.ok) return showToast(wordError(prepared.error));
+    if (!prepared.ok) return showToast(prepared.reason);
     const attachment: NewAttachment = { ...prepared.value, ...facts, type: 'voice' };
     if (!onSend(attachment)) return preparer.discard(attachment);
     preparer.start(attachment);

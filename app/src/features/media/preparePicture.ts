@@ -1,7 +1,8 @@
 import type { NewAttachment } from '@friends/core/sync/files';
 import type { LocalFile, MediaServices } from '../../device/media/services';
-import { wordError } from '../../wording/errors';
 import { type Preparer, typeOf } from './Preparer';
+
+const NO_PHOTO = 'This isn’t a photo. Choose a JPEG, PNG or HEIC.';
 
 export type Purpose = 'avatar' | 'cover';
 export type NewPicture = NewAttachment & { type: 'photo' };
@@ -14,9 +15,12 @@ export async function preparePicture(
   purpose: Purpose,
 ): Promise<NewPicture | string> {
   try {
-    if (typeOf(file) !== 'photo') return 'That isn’t a photo. Choose a JPEG, PNG or HEIC.';
+    if (typeOf(file) !== 'photo') return `${file.name}: ${NO_PHOTO}`;
     const prepared = await preparer.prepare(file, purpose === 'avatar' ? 'avatar' : 'standard');
-    return prepared.ok ? { ...prepared.value, type: 'photo' } : wordError(prepared.error);
+    if (!prepared.ok) return `${file.name}: ${prepared.reason}`;
+    if (prepared.value.type === 'photo') return { ...prepared.value, type: 'photo' };
+    preparer.discard(prepared.value);
+    return `${file.name}: ${NO_PHOTO}`;
   } finally {
     media.release(file.uri);
   }

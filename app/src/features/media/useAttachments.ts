@@ -1,13 +1,12 @@
 import { MAX_ATTACHMENTS } from '@friends/core/chat/commands';
-import { useEffect, useMemo } from 'react';
+import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { localFileOf } from '../../device/media/browser/files';
 import type { LocalFile, PickSource } from '../../device/media/services';
 import { useDevice } from '../../session/contexts';
 import { useSignal } from '../../session/useLive';
 import { showToast } from '../../ui/toast';
-import { wordError } from '../../wording/errors';
 import { useMedia } from './MediaProvider';
-import { type Picked, Tray } from './Tray';
+import type { Picked, Tray } from './Tray';
 import { usePick } from './usePick';
 
 export interface PickedAttachments {
@@ -22,15 +21,10 @@ export interface PickedAttachments {
   send: Tray['send'];
 }
 
-export function useAttachments(): PickedAttachments {
+export function useAttachments(chat: ChatRef): PickedAttachments {
   const { media } = useDevice();
-  const { preparer } = useMedia();
   const pick = usePick();
-  const tray = useMemo(
-    () => new Tray(preparer, media, ({ name }, error) => showToast(`${name}: ${wordError(error)}`)),
-    [media, preparer],
-  );
-  useEffect(() => () => tray.clear(), [tray]);
+  const tray = useMedia().trays.of(chat);
   const picked = useSignal(tray.picked);
   const isOriginal = useSignal(tray.isOriginal);
   const room = (): number => MAX_ATTACHMENTS - tray.picked.value.length;

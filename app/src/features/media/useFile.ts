@@ -10,6 +10,9 @@ import { wordShare } from './wording';
 
 export const isVisual = ({ type }: Pick<Attachment, 'type'>): boolean => type === 'photo' || type === 'video';
 
+/** False once the server has found it damaged, or no picture at all. */
+export const isShowable = (file: Attachment): boolean => isVisual(file) && file.state !== 'failed';
+
 export function serverSource(session: Session, id: FileId, version: FileVersion, saveAs?: string): Source {
   const { uri, headers } = session.sourceOf(filePath(id, version, saveAs));
   // Given any headers at all, expo-image in a browser fetches by script and never frees the result.

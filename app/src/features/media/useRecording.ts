@@ -1,4 +1,5 @@
 import { MINUTE } from '@friends/core/time/durations';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import type { LocalFile, Recording } from '../../device/media/services';
@@ -33,6 +34,10 @@ export function useRecording(
   const [meter, setMeter] = useState(SILENCE);
   const finish = useRef<() => Promise<Take>>(undefined);
   const fail = useEffectEvent(onFailure);
+  const navigation = useNavigation();
+
+  // Nothing is recorded out of sight. What was said waits to be sent.
+  useEffect(() => navigation.addListener('blur', () => void finish.current?.().catch(fail)), [navigation]);
 
   useEffect(() => {
     function follow(recording: Recording): () => Promise<Take> {

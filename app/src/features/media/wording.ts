@@ -9,6 +9,12 @@ export const NOUNS: Record<Attachment['type'], string> = {
   file: 'File',
 };
 
+/** "HEIC" for "IMG_1.heic". A long name is cut short, in a browser at its end, so this is shown apart. */
+export const wordFormat = (name: string): string | undefined => /\.(\w{1,5})$/.exec(name)?.[1]?.toUpperCase();
+
+/** For an album's item that the server found to be something else. */
+export const NO_PICTURE = 'Not a picture';
+
 /** "0:07" or "1:02:03" */
 export function wordDuration(ms: number): string {
   const seconds = Math.round(ms / SECOND);

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorText } from '../../../ui/Field';
 import { IconButton } from '../../../ui/IconButton';
 import { size, space, themedStyles, typography, useTheme } from '../../../ui/theme';
+import { useToastsAbove } from '../../../ui/toastOffset';
 import { AttachmentTray } from '../../media/AttachmentTray';
 import { useAttachments } from '../../media/useAttachments';
 import { useCanRecord, VoiceRecorder } from '../../media/VoiceRecorder';
@@ -40,8 +41,9 @@ export function Composer({ chat }: { chat: ChatRef }): ReactNode {
   const input = useRef<TextInput>(null);
   const { draft, writing, write, cancel, submit, saveEdit, sendVoiceNote } = useDraft(chat);
   const { suggested, pick, type } = useMentions(chat.groupId, writing, write);
-  const attachments = useAttachments();
+  const attachments = useAttachments(chat);
   const sendWithFiles = useSendWhenPrepared(attachments, submit);
+  const keepToastsAbove = useToastsAbove();
   const canRecord = useCanRecord();
   const [isRecording, setIsRecording] = useState(false);
   const isEditing = draft.edit !== undefined;
@@ -67,7 +69,7 @@ export function Composer({ chat }: { chat: ChatRef }): ReactNode {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottom }]}>
+    <View onLayout={keepToastsAbove} style={[styles.bar, { paddingBottom: bottom }]}>
       <View style={styles.column}>
         {subjectId !== undefined && <DraftBanner chat={chat} draft={draft} onCancel={cancel} />}
         {hasFiles && <AttachmentTray {...attachments} />}

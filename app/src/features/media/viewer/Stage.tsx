@@ -3,8 +3,8 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { OverPicture } from '../OverPicture';
 import { Picture } from '../Picture';
-import { useIsOffline, useOriginal, useTransit } from '../useFile';
-import { NOUNS } from '../wording';
+import { isVisual, useIsOffline, useOriginal, useTransit } from '../useFile';
+import { NO_PICTURE, NOUNS } from '../wording';
 import type { Gestures, Scene } from './Gestures';
 import { Video } from './Video';
 
@@ -41,7 +41,10 @@ export function Stage({ files, gestures, onPlaced }: StageProps): ReactNode {
                   {file.type === 'video' && place === 1 ? (
                     <VideoPage file={file} />
                   ) : (
-                    <StillPage file={file} />
+                    <StillPage
+                      file={file}
+                      trouble={isVisual(file) ? undefined : `${NO_PICTURE}: ${file.name}`}
+                    />
                   )}
                 </Animated.View>
               </View>

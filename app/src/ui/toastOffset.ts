@@ -1,0 +1,25 @@
+import { signal } from '@preact/signals-core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { useSignal } from '../session/useLive';
+import { space } from './theme';
+
+const ABOVE_TAB_BAR = 80;
+
+const barHeight = signal(0);
+
+/** How far from the bottom toasts show. */
+export const useToastOffset = (): number => Math.max(ABOVE_TAB_BAR, useSignal(barHeight) + space.md);
+
+/** Keeps toasts above a bar at the bottom of a screen. Returns the bar's `onLayout`. */
+export function useToastsAbove(): (event: LayoutChangeEvent) => void {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      barHeight.value = height;
+      return () => void (barHeight.value = 0);
+    }, [height]),
+  );
+  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+}
