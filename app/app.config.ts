@@ -6,6 +6,8 @@ const APP_ID = 'app.friendgroup.social';
 const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefined;
 
 const cameraPermission = 'The camera takes the photos and videos that you share with your groups.';
+const contactsPermission =
+  'Your contacts’ numbers, and nothing else about them, go to the server to find who is already here.';
 const microphonePermission = 'The microphone records your voice notes and the sound of your videos.';
 const photosPermission = 'Only the photos that you pick are shared with your groups.';
 const savePhotosPermission = 'Photos and videos that you save from your groups are added to your library.';
@@ -27,6 +29,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      // Contacts are only read.
+      'android.permission.WRITE_CONTACTS',
     ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
@@ -38,6 +42,7 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
+    ['expo-contacts', { contactsPermission }],
     'expo-font',
     'expo-image',
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],

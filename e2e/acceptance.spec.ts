@@ -72,3 +72,37 @@ test('acceptance 10: a message written offline is pending, then sent', async ({ 
   await expect(shown(messages(ana), 'Pending')).toBeHidden();
   await expect.poll(() => textsIn(bo, groupId)).toEqual(['In the tunnel']);
 });
+
+test('acceptance 12: a stranger doesn’t find a number that is set to contacts only', async ({
+  server,
+  page: ana,
+  openAs,
+  codeFor,
+}) => {
+  await ana.goto('/settings');
+  await button(ana, 'Use phone instead').click();
+  await field(ana, 'Phone number').fill('+31 6 1234 5678');
+  await button(ana, 'Send code').click();
+  await field(ana, 'Code').fill(await codeFor('+31612345678'));
+  await button(ana, 'Sign in').click();
+  await field(ana, 'Your name').fill('Ana');
+  await button(ana, 'Continue').click();
+  await ana.getByRole('radio', { name: /^Everyone/ }).click();
+  await button(ana, 'Continue').click();
+  await expect(shown(ana, /^They see your name/)).toBeVisible();
+
+  await server.signIn('Sam');
+  const stranger = await openAs('Sam', '/friends/add');
+  const expectSearch = (result) =>
+    expect(async () => {
+      await field(stranger, 'Their phone number').fill('0031 (0)6 1234-5678');
+      await field(stranger, 'Their phone number').press('Enter');
+      await expect(shown(stranger, result)).toBeVisible({ timeout: 2000 });
+    }).toPass();
+  await expectSearch('Ana');
+
+  await ana.getByRole('radio', { name: /^Contacts only/ }).click();
+  await expect(shown(ana, /^You haven’t shared contacts/)).toBeVisible();
+  await expectSearch('Nobody found');
+  await expect(shown(stranger, 'Ana')).toBeHidden();
+});

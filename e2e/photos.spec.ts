@@ -5,7 +5,7 @@ import { createEvent } from '@friends/core/events/commands';
 import { removeMember } from '@friends/core/groups/memberCommands';
 import { DINNER, DINNER_DATE, invite, makeGroup } from '@friends/dev/harness/circle';
 import { expectPicture, pick, portrait } from './mediaSteps';
-import { button, choose, expect, field, groupCard, mainTab, shown, test } from './steps';
+import { button, choose, expect, field, finishSignUp, groupCard, mainTab, shown, test } from './steps';
 
 const tiles = (page) => page.getByRole('button', { name: /^Photo by/ });
 const viewer = (page) => page.getByRole('dialog', { name: 'Viewer' });
@@ -152,7 +152,7 @@ test('a newcomer’s photo is cut square and shown to the group, and an admin se
   await field(anas, 'Your name').fill('Ana');
   await pick(button(anas, 'Add your photo'), [await portrait('me.jpg')]);
   await expectPicture(button(anas, 'Change your photo'), /^blob:/);
-  await button(anas, 'Continue').click();
+  await finishSignUp(anas);
 
   const bos = await openAs('Bo', `/groups/${groupId}`);
   const face = bos.getByRole('listitem', { name: 'Ana', exact: true });

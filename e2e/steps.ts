@@ -39,6 +39,13 @@ export async function send(page, text) {
   await expect(shown(messages(page), text)).toBeVisible();
 }
 
+/** Leaves the name step, and keeps the preselected answer to who can find one. */
+export async function finishSignUp(page) {
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('radio', { name: /^Contacts only/ })).toBeChecked();
+  await button(page, 'Continue').click();
+}
+
 export const chatPath = (groupId) => `/groups/${groupId}/chats/${groupId}`;
 
 export const test = base.extend({
@@ -58,7 +65,7 @@ export const test = base.extend({
     provide(async (page, name) => {
       await signIn(page, name);
       await field(page, 'Your name').fill(name);
-      await button(page, 'Continue').click();
+      await finishSignUp(page);
     }),
 
   /** A fresh browser at `path`, signed in as someone whom `server.signIn` has made. */

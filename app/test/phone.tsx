@@ -79,4 +79,6 @@ export async function signUp(name: string) {
   await tap('Sign in');
   await type('Your name', name);
   await tap('Continue');
+  await see('Who can find you?');
+  await tap('Continue');
 }

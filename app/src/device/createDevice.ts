@@ -6,6 +6,7 @@ import { modelName } from 'expo-device';
 import { selectionAsync } from 'expo-haptics';
 import { createURL } from 'expo-linking';
 import { Share } from 'react-native';
+import { createContacts } from './contacts/createContacts';
 import { createFilePort } from './files/createFilePort';
 import { readLocale } from './locale';
 import { createMedia } from './media/createMedia';
@@ -13,6 +14,7 @@ import { createNetwork } from './network';
 import { createPush } from './push/createPush';
 import { secureVault } from './secureVault';
 import type { DeviceServices } from './services';
+import { letSheetClose } from './sheetClosing';
 import { createSqliteStore } from './sqliteStore';
 import { onWake } from './wake';
 
@@ -40,11 +42,13 @@ export function createDevice(): DeviceServices {
     },
     serverUrl,
     media: createMedia(),
+    contacts: createContacts(),
     push: createPush(),
     linkPrefixes: [createURL(''), serverUrl],
     locale: readLocale(),
     copyText: (text) => setStringAsync(text),
     async shareText(message) {
+      await letSheetClose();
       await Share.share({ message });
     },
     tapFeedback: () => void selectionAsync(),

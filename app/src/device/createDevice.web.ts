@@ -1,6 +1,7 @@
 import { systemClock } from '@friends/core/time/clock';
 import { setStringAsync } from 'expo-clipboard';
 import { v4 as uuid } from 'uuid';
+import { createContacts } from './contacts/createContacts';
 import { createFilePort } from './files/createFilePort';
 import { createIndexedDbStore } from './indexedDbStore';
 import { readLocale } from './locale';
@@ -31,6 +32,7 @@ export function createDevice(): DeviceServices {
     },
     serverUrl,
     media: createMedia(),
+    contacts: createContacts(),
     push: createPush(),
     linkPrefixes: [serverUrl],
     locale: readLocale(),

@@ -1,4 +1,5 @@
 import type { ClientPorts } from '@friends/client/ports';
+import type { ContactServices } from './contacts/services';
 import type { MediaServices } from './media/services';
 import type { PushServices } from './push/services';
 
@@ -6,6 +7,7 @@ import type { PushServices } from './push/services';
 export interface DeviceServices {
   ports: ClientPorts;
   media: MediaServices;
+  contacts?: ContactServices;
   push?: PushServices;
   /** The server's origin, such as `https://friends.example`. Invite links start with it. */
   serverUrl: string;

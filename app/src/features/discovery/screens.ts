@@ -1,8 +1,12 @@
 import type { Screens } from '../../navigation/routes';
 import { AddFriendScreen } from './AddFriendScreen';
+import { ContactsScreen } from './ContactsScreen';
+import { PersonalLinkScreen } from './PersonalLinkScreen';
 
-export type DiscoveryRoutes = { AddFriend: undefined };
+export type DiscoveryRoutes = { AddFriend: undefined; Contacts: undefined; PersonalLink: { token: string } };
 
 export const discoveryScreens: Screens<keyof DiscoveryRoutes> = {
   AddFriend: { path: 'friends/add', title: 'Add a friend', Screen: AddFriendScreen },
+  Contacts: { path: 'friends/contacts', title: 'Your contacts', Screen: ContactsScreen },
+  PersonalLink: { path: 'add/:token', title: 'Add a friend', Screen: PersonalLinkScreen },
 };

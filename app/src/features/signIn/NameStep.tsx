@@ -10,7 +10,7 @@ import type { NewPicture } from '../media/preparePicture';
 import { AvatarField } from './AvatarField';
 import { StepTitle } from './WelcomeFrame';
 
-export function NameStep(): ReactNode {
+export function NameStep({ onNaming }: { onNaming: () => void }): ReactNode {
   const save = useSave();
   const { preparer } = useMedia();
   const [avatar, setPicture] = useState<NewPicture>();
@@ -18,6 +18,7 @@ export function NameStep(): ReactNode {
     schema: setName.input,
     initial: { name: '' },
     onSubmit(input) {
+      onNaming();
       const failure = save(setName, input) ?? (avatar && save(setAvatar, { avatar }));
       if (avatar && !failure) preparer.start(avatar);
       return failure;

@@ -1,9 +1,12 @@
+import { personalTokenIn } from '@friends/core/discovery/personalLinks';
 import { tokenInText } from '@friends/core/groups/inviteLinks';
 import { profileOf } from '@friends/core/people/rows';
 import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { SessionContext, useClient, useDevice, useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
+import { DiscoveryStep } from '../discovery/DiscoveryStep';
+import { PersonalLinkCard } from '../discovery/PersonalLinkCard';
 import { AcceptedInviteContext } from '../invites/acceptedInvite';
 import { InviteCard } from '../invites/InviteCard';
 import { MediaProvider } from '../media/MediaProvider';
@@ -21,7 +24,7 @@ interface SignInGateProps {
   signedOutFooter: ReactNode;
 }
 
-/** Leads through sign-in and name, then on to the link that the app was opened with. */
+/** Leads through sign-in, name and who can find one, then on to the link that the app was opened with. */
 export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): ReactNode {
   const device = useDevice();
   const session = useSignal(useClient().session);
@@ -46,7 +49,12 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
   }, [device, session]);
 
   const token = tokenInText(link ?? '');
-  const invite = token ? <InviteCard token={token} onShown={setAcceptedToken} /> : undefined;
+  const personalToken = personalTokenIn(link ?? '');
+  const invite = token ? (
+    <InviteCard token={token} onShown={setAcceptedToken} />
+  ) : (
+    personalToken && <PersonalLinkCard token={personalToken} />
+  );
 
   if (!session)
     return (
@@ -71,11 +79,17 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
 function Onboarding({ invite, children }: { invite: ReactNode; children: ReactNode }): ReactNode {
   const isLoaded = useSignal(useSession().isLoaded);
   const hasName = useLive(({ view, personId }) => profileOf(view, personId) !== undefined, []);
-  if (hasName) return children;
+  const hasChosen = useLive(
+    ({ view, personId }) => Boolean(profileOf(view, personId)?.data.discoverableBy),
+    [],
+  );
+  // Only someone who has just given their name is asked. Anyone else who never chose has the safe choice.
+  const [isNew, setIsNew] = useState(false);
+  if (hasName && (hasChosen || !isNew)) return children;
   if (!isLoaded) return <FirstLoad />;
   return (
     <WelcomeFrame invite={invite}>
-      <NameStep />
+      {hasName ? <DiscoveryStep /> : <NameStep onNaming={() => setIsNew(true)} />}
     </WelcomeFrame>
   );
 }

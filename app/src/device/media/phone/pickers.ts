@@ -7,11 +7,8 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
   VideoExportPreset,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { letSheetClose } from '../../sheetClosing';
 import { type LocalFile, PermissionDenied, type PickOptions, type PickSource } from '../services';
-
-/** iOS can't present a picker while the menu that offered it is still closing. */
-const SHEET_CLOSING_MS = 400;
 
 function localFileOf({ uri, fileName, mimeType, type }: ImagePickerAsset): LocalFile {
   const extension = /\.\w+$/.exec(uri)?.[0] ?? '';
@@ -28,7 +25,7 @@ export async function pickFiles(
   source: PickSource,
   { limit, onlyPhotos, isSquare }: PickOptions,
 ): Promise<LocalFile[]> {
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, SHEET_CLOSING_MS));
+  await letSheetClose();
 
   if (source === 'files') {
     const { assets } = await getDocumentAsync({ multiple: limit > 1 });

@@ -1,0 +1,5 @@
+import { DiscoveryState, discoveryStateEndpoint } from '@friends/core/discovery/numbers';
+import { type KeptAnswer, useKeptAnswer } from './useKeptAnswer';
+
+export const useDiscoveryState = (): KeptAnswer<DiscoveryState> =>
+  useKeptAnswer(discoveryStateEndpoint, DiscoveryState);
