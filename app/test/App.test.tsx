@@ -1,9 +1,12 @@
 import { messagesOf } from '@friends/core/chat/views';
+import { standingWith } from '@friends/core/friends/views';
 import { joinEndpoint, tokenInText } from '@friends/core/groups/inviteLinks';
+import { setDiscovery } from '@friends/core/people/commands';
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
-import { Linking, NativeModules, Platform, Share } from 'react-native';
+import { AppState, Linking, NativeModules, Platform, Share } from 'react-native';
+import { addressBook } from './native/contacts';
 import { keychain } from './native/secureStore';
 import { giveRowsHeight, launch, layOut, see, server, signUp, tap, type } from './phone';
 
@@ -134,6 +137,44 @@ test('plans an event with the system’s pickers, answers it and edits it', asyn
   await screen.findByRole('heading', { name: 'Late dinner' });
 });
 
+test('finds a friend in the contacts after first refusing access, and invites another by text', async () => {
+  const { addPhone } = await host.import('@friends/dev/harness/account');
+  const bo = await server.signIn('Bo');
+  await addPhone(bo, server.inbox, '+31622220002');
+  await bo.act(setDiscovery, { discoverableBy: 'everyone' });
+  addressBook.contacts = [
+    { fullName: 'Bo from choir', phones: [{ number: '06 2222 0002' }] },
+    { fullName: 'Cleo', phones: [{ number: '06-33330003' }] },
+    { fullName: null, phones: null },
+  ];
+  await launch('friendgroup://friends/add');
+  await signUp('Ana');
+  await screen.findByLabelText('QR code of your link');
+  await tap('Find in your contacts');
+  await see('See who is already here');
+  expect(addressBook.timesAsked).toBe(0);
+  await tap('Continue');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  addressBook.access = Platform.OS === 'ios' ? 'limited' : 'all';
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls.slice(-1))
+    if (event === 'change') listener('active');
+  await tap('Add Bo');
+  await see('Request sent');
+  const ana = await server.signIn('Ana');
+  await waitFor(() => expect(standingWith(bo.view, bo.personId, ana.personId)).toBe('askedMe'));
+  if (Platform.OS === 'ios') await tap('Choose more contacts');
+  await see('2 numbers shared');
+
+  await launch('friendgroup://friends/contacts');
+  await tap('Invite Cleo');
+  await tap('Text 06-33330003');
+  await waitFor(() =>
+    expect(addressBook.texts).toEqual([[['06-33330003'], expect.stringContaining('/add/')]]),
+  );
+});
+
 test('opens the five tabs and the remaining screens, keeps the theme, and signs out', async () => {
   await launch();
   await signUp('Ana');
@@ -142,7 +183,7 @@ test('opens the five tabs and the remaining screens, keeps the theme, and signs 
     ['To-do', 'Nothing ahead'],
     ['Nearby', 'Nobody sees where you are'],
     ['Home', 'Create your first group'],
-    ['You', 'Change name'],
+    ['You', 'Edit profile'],
   ]) {
     await tap(tab, 'tab');
     await see(prompt);

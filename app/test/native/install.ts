@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
+import { contactModules } from './contacts';
 import { imitateHermes } from './hermes';
 import { mediaModules } from './media';
 import { ExpoFetchModule, installNetwork } from './network';
@@ -29,6 +30,7 @@ const working = {
   ExpoNetwork: new expo.NativeModule(),
   ExpoSecureStore,
   ExpoSQLite,
+  ...contactModules,
   ...mediaModules,
   ...notificationModules,
 };

@@ -36,7 +36,7 @@ export function serveNumbers(parts: Parts): void {
       .where('person', '=', personId)
       .executeTakeFirst();
     if (!account) throw new ApiFailure('signed_out');
-    return { personId, network: callerNetwork(request), ownNumber: account.phone };
+    return { personId, network: callerNetwork(request, 48), ownNumber: account.phone };
   }
 
   const soughtBy = ({ personId }: Searcher, numbers: Iterable<string>): Promise<Sought[]> =>

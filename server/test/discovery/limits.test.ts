@@ -54,7 +54,7 @@ test('a walk through a range is stopped on every route, and the rest of a book s
 
 test('new accounts on one network share its limit on a range', async () => {
   const { server, join } = await startTown();
-  const addresses = ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8::4', '192.0.2.1'];
+  const addresses = ['2001:db8::1', '2001:db8::2', '2001:db8:0:3::1', '2001:db8:0:ff04::1', '192.0.2.1'];
   const answers = [];
   for (const [index, address] of addresses.entries()) {
     const walker = await join(`Walker ${index}`);

@@ -86,6 +86,7 @@ export function createPush(): PushServices | undefined {
       const { data: token } = await Notifications.getExpoPushTokenAsync({ projectId });
       return { service: 'expo', platform, token };
     },
+    unsubscribe: () => Notifications.unregisterForNotificationsAsync(),
     listen(given) {
       listener = given;
       queueMicrotask(openTapped);

@@ -1,7 +1,7 @@
 import { createCall } from '@friends/client/call';
 import type { Entry } from '@friends/client/Outbox';
 import type { ClientPorts } from '@friends/client/ports';
-import { SIGNED_IN_KEY, StoreKeys } from '@friends/client/storeKeys';
+import { SIGNED_IN_KEY, StoreKeys, UNTOLD_SIGN_OUT_KEY } from '@friends/client/storeKeys';
 import { ACT_PATH, type Alert } from '@friends/core/notifications/alert';
 import type { actEndpoint } from '@friends/core/notifications/endpoints';
 import type { Envelope } from '@friends/core/sync/wire';
@@ -29,6 +29,9 @@ export async function pressButton(ports: ButtonPorts, press: Press): Promise<Ale
   const { personId } = alert;
   const envelope = envelopeOf(press, ports.clock.now());
   if (!envelope) return undefined;
+  // After signing out offline, the token lingers until the server has been told.
+  if (await ports.store.transact((tx) => tx.get(UNTOLD_SIGN_OUT_KEY)).catch(() => undefined))
+    return undefined;
 
   const isKept = await keep(ports, alert, envelope).catch(() => false);
   const token = (await ports.vault?.read().catch(() => null)) ?? null;

@@ -1,17 +1,15 @@
 import { askByNumberEndpoint } from '@friends/core/discovery/numbers';
 import type { Found } from '@friends/core/discovery/personalLinks';
-import { acceptFriend, unfriend } from '@friends/core/friends/commands';
 import { knownPerson } from '@friends/core/friends/views';
-import { personPath } from '@friends/core/paths';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useDevice } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
-import { useRun } from '../../session/useRun';
 import { Avatar } from '../../ui/Avatar';
 import { Chip } from '../../ui/Chip';
 import { Chevron, Row } from '../../ui/Row';
+import { useFriendship } from '../friends/useFriendship';
 import { type RequestState, useRequest } from './useRequest';
 
 const STATES: Partial<Record<RequestState, string>> = {
@@ -33,7 +31,7 @@ interface FoundRowProps {
 
 export function FoundRow({ found, number, savedAs }: FoundRowProps): ReactNode {
   const go = useGo();
-  const run = useRun();
+  const { accept, cancel } = useFriendship(found);
   const { call } = useClient();
   const { region } = useDevice().locale;
   const { id: personId, name } = found;
@@ -49,15 +47,11 @@ export function FoundRow({ found, number, savedAs }: FoundRowProps): ReactNode {
       detail={STATES[state] ?? (savedAs && savedAs !== name && `Saved as ${savedAs}`)}
       leading={<Avatar person={{ ...found, avatar }} />}
       trailing={isFriend && <Chevron />}
-      onPress={isFriend ? () => go.toPath(personPath(personId)) : undefined}
+      onPress={isFriend ? () => go.to('Person', { personId }) : undefined}
       controls={
         (state === 'none' && <Chip label="Add" about={name} icon={UserPlus} onPress={send} />) ||
-        (state === 'askedMe' && (
-          <Chip label="Accept" about={name} onPress={() => run(acceptFriend, { personId })} />
-        )) ||
-        (state === 'asked' && (
-          <Chip label="Undo" about={`request to ${name}`} onPress={() => run(unfriend, { personId })} />
-        ))
+        (state === 'askedMe' && <Chip label="Accept" about={name} onPress={accept} />) ||
+        (state === 'asked' && <Chip label="Undo" about={`request to ${name}`} onPress={cancel} />)
       }
     />
   );

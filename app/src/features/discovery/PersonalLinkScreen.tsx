@@ -1,6 +1,4 @@
 import { askByLinkEndpoint, type Found } from '@friends/core/discovery/personalLinks';
-import { acceptFriend, unblockPerson, unfriend } from '@friends/core/friends/commands';
-import { personPath } from '@friends/core/paths';
 import { profileOf } from '@friends/core/people/rows';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -9,12 +7,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useClient } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
-import { useRun } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { hueOf } from '../../ui/theme';
+import { useFriendship } from '../friends/useFriendship';
 import { isDeadLink } from '../invites/useInvitePreview';
 import { CallFailed } from '../sync/CallFailed';
 import { useLinkOwner } from './useLinkOwner';
@@ -58,7 +56,7 @@ export function PersonalLinkScreen({ route }: ScreenProps<'PersonalLink'>): Reac
 
 function Offer({ token, owner: { id: personId, name } }: { token: string; owner: Found }): ReactNode {
   const go = useGo();
-  const run = useRun();
+  const { accept, cancel, unblock } = useFriendship({ id: personId, name });
   const { call } = useClient();
   const { state, send } = useRequest(personId, () => call(askByLinkEndpoint, { token }));
   // A name given a moment ago must reach the server before a request can carry it.
@@ -77,17 +75,15 @@ function Offer({ token, owner: { id: personId, name } }: { token: string; owner:
       {isOpen && (
         <Button label="Send friend request" isBusy={state === 'sending' || isNamePending} onPress={send} />
       )}
-      {state === 'askedMe' && <Button label="Accept" onPress={() => run(acceptFriend, { personId })} />}
-      {state === 'friends' && <Button label="See profile" onPress={() => go.toPath(personPath(personId))} />}
-      {state === 'blocked' && <Button label="Unblock" onPress={() => run(unblockPerson, { personId })} />}
+      {state === 'askedMe' && <Button label="Accept" onPress={accept} />}
+      {state === 'friends' && <Button label="See profile" onPress={() => go.to('Person', { personId })} />}
+      {state === 'blocked' && <Button label="Unblock" onPress={unblock} />}
       <Button
         variant="secondary"
         label={isOpen || state === 'askedMe' ? 'Not now' : 'Done'}
         onPress={go.back}
       />
-      {state === 'asked' && (
-        <Button variant="plain" label="Undo request" onPress={() => run(unfriend, { personId })} />
-      )}
+      {state === 'asked' && <Button variant="plain" label="Undo request" onPress={cancel} />}
     </EmptyState>
   );
 }

@@ -37,7 +37,9 @@ export function useContacts(): Contacts {
   const { contacts: device, locale, onWake } = useDevice();
   const state = useDiscoveryState();
   const [checked, setChecked] = useState<Contacts['checked']>();
-  const [status, setStatus] = useState<Contacts['status']>(local.get(SHARED_HERE) ? 'opening' : 'idle');
+  const [status, setStatus] = useState<Contacts['status']>(
+    device && local.get(SHARED_HERE) ? 'opening' : 'idle',
+  );
   const [failure, setFailure] = useState<string>();
 
   async function send({ contacts, isWhole }: AddressBook): Promise<void> {
@@ -73,19 +75,18 @@ export function useContacts(): Contacts {
   }
 
   // The server is asked first, so that contacts that were removed on another device stay removed.
-  const refreshIfShared = useEffectEvent(async () => {
-    const now = (await device?.isAllowed()) ? await call(discoveryStateEndpoint, {}) : undefined;
+  const refreshIfShared = useEffectEvent(async (isAllowed: boolean) => {
+    const now = isAllowed ? await call(discoveryStateEndpoint, {}) : undefined;
     if (now?.ok && now.value.bookSize > 0) return share();
     if (now?.ok === false) setFailure(wordError(now.error));
     setStatus('idle');
   });
-  const shareIfAllowed = useEffectEvent(async () => {
-    if (await device?.isAllowed()) await share();
-  });
+  const shareIfAllowed = useEffectEvent((isAllowed: boolean) => isAllowed && share());
   useEffect(() => {
-    if (status === 'opening') void refreshIfShared();
-    return status === 'denied' ? onWake(() => void shareIfAllowed()) : undefined;
-  }, [onWake, status]);
+    if (status === 'opening') void device?.isAllowed().then((isAllowed) => refreshIfShared(isAllowed));
+    if (status !== 'denied') return undefined;
+    return onWake(() => void device?.isAllowed().then((isAllowed) => shareIfAllowed(isAllowed)));
+  }, [device, onWake, status]);
 
   return {
     bookSize: state.value?.bookSize ?? 0,

@@ -3,15 +3,10 @@ import { type ReactNode, useCallback } from 'react';
 import { useClient } from '../../session/contexts';
 import { useAnswer } from '../../session/useAnswer';
 import { Button } from '../../ui/Button';
-import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 import { wordSignInError } from '../../wording/errors';
+import { AddressField } from '../account/AddressField';
 import { StepTitle } from './WelcomeFrame';
-
-const INPUTS = {
-  email: { label: 'E-mail address', inputMode: 'email', autoComplete: 'email' },
-  phone: { label: 'Phone number', inputMode: 'tel', autoComplete: 'tel' },
-} as const;
 
 interface AddressStepProps {
   initial: Address;
@@ -49,14 +44,10 @@ export function AddressStep({ initial, isInvited, onCodeSent }: AddressStepProps
         title={isInvited ? 'Sign in to join' : 'Friend Group Social'}
         body="A private place for your small circles. New here or coming back, all you need is a code."
       />
-      <TextField
-        key={channel}
-        {...INPUTS[channel]}
+      <AddressField
+        channel={channel}
         {...form.field('address')}
         error={form.errorAt('address') ?? form.failure ?? serverFailure}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
         onSubmitEditing={sendCode}
       />
       <Button label="Send code" isBusy={form.isBusy} onPress={sendCode} />

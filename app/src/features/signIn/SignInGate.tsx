@@ -5,6 +5,7 @@ import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { SessionContext, useClient, useDevice, useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
+import { SignedOutNote } from '../account/SignedOutNote';
 import { DiscoveryStep } from '../discovery/DiscoveryStep';
 import { PersonalLinkCard } from '../discovery/PersonalLinkCard';
 import { AcceptedInviteContext } from '../invites/acceptedInvite';
@@ -59,6 +60,7 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
   if (!session)
     return (
       <WelcomeFrame invite={invite}>
+        <SignedOutNote link={link} />
         <SignInSteps isInvited={Boolean(token)} />
         {signedOutFooter}
       </WelcomeFrame>
