@@ -95,8 +95,8 @@ test('acceptance 12: a stranger doesn’t find a number that is set to contacts 
   const stranger = await openAs('Sam', '/friends/add');
   const expectSearch = (result) =>
     expect(async () => {
-      await field(stranger, 'Their phone number').fill('0031 (0)6 1234-5678');
-      await field(stranger, 'Their phone number').press('Enter');
+      await field(stranger, 'Find by phone number').fill('0031 (0)6 1234-5678');
+      await field(stranger, 'Find by phone number').press('Enter');
       await expect(shown(stranger, result)).toBeVisible({ timeout: 2000 });
     }).toPass();
   await expectSearch('Ana');

@@ -90,7 +90,9 @@ test('picked contacts add up, only their numbers are sent, and they can be remov
   await expect.poll(() => standingWith(bo.view, bo.personId, ana.personId)).toBe('askedMe');
   await button(page, 'Invite Cleo').click();
   await choose(page, 'Text 06-33330003');
-  expect(await page.evaluate(() => window.opened)).toMatch(/^sms:0633330003\?body=.*%2Fadd%2F[\w-]{48}$/);
+  expect(await page.evaluate(() => window.opened)).toMatch(
+    /^sms:0633330003\?body=.*%2Fadd%2F[\w-]{46}[^_-]$/,
+  );
 
   expect(await boFinds()).toMatchObject({ name: 'Ana' });
   await button(page, 'Remove shared contacts').click();

@@ -36,6 +36,7 @@ const tokens = moduleWith({
     changeToken(system.deviceToken);
     return system.deviceToken;
   },
+  async unregisterForNotificationsAsync() {},
 });
 
 const runTask = (data) =>

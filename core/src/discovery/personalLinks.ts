@@ -26,5 +26,5 @@ export const personalLink = (origin: string, token: string): string => `${origin
 
 /** Finds the token in a pasted link, or in a whole message around one. */
 export function personalTokenIn(text: string): string | undefined {
-  return /\/add\/([\w-]{48})(?![\w-])/.exec(text)?.[1];
+  return /\/add\/([\w-]{47})(?![\w-])/.exec(text)?.[1];
 }

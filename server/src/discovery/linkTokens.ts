@@ -3,6 +3,8 @@ import { parse, stringify } from 'uuid';
 import { openToken, signToken } from '../signedTokens';
 
 const ID_BYTES = 16;
+/** At this length base64 ends in a letter or digit. Messengers cut a last - or _ off a link. */
+const NUMBER_BYTES = 3;
 
 interface Link {
   personId: PersonId;
@@ -10,12 +12,13 @@ interface Link {
 }
 
 export function linkToken(key: Buffer, { personId, linkNumber }: Link): string {
-  const body = Buffer.concat([parse(personId)], ID_BYTES + Uint32Array.BYTES_PER_ELEMENT);
-  body.writeUInt32BE(linkNumber, ID_BYTES);
+  const body = Buffer.concat([parse(personId)], ID_BYTES + NUMBER_BYTES);
+  body.writeUIntBE(linkNumber, ID_BYTES, NUMBER_BYTES);
   return signToken(key, body);
 }
 
 export function readLinkToken(key: Buffer, token: string): Link | undefined {
   const body = openToken(key, token);
-  return body && { personId: PersonId.parse(stringify(body)), linkNumber: body.readUInt32BE(ID_BYTES) };
+  if (!body) return undefined;
+  return { personId: PersonId.parse(stringify(body)), linkNumber: body.readUIntBE(ID_BYTES, NUMBER_BYTES) };
 }

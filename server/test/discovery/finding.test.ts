@@ -42,7 +42,7 @@ test('a personal link names its owner and sends a request, until it is replaced'
 
   const forBo = Buffer.from(token, 'base64url');
   forBo.write(bo.personId.replaceAll('-', ''), 'hex');
-  const renumbered = Buffer.from(token, 'base64url').fill(1, 19, 20);
+  const renumbered = Buffer.from(token, 'base64url').fill(1, 18, 19);
   const replaced = await call(ana, replaceLinkEndpoint);
   for (const dead of [
     token,

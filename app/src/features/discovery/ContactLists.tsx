@@ -66,7 +66,7 @@ export function ContactLists({ contacts }: { contacts: CheckedContact[] }): Reac
           <Row
             key={contact.key}
             title={contact.name}
-            detail={contact.unchecked ? NOT_CHECKED[contact.unchecked] : contact.numbers.join(', ')}
+            detail={contact.unchecked ? NOT_CHECKED[contact.unchecked] : contact.numbers.join('\n')}
             controls={<Chip label="Invite" about={contact.name} onPress={() => invite(contact)} />}
           />
         )}

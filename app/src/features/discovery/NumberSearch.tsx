@@ -34,7 +34,7 @@ export function NumberSearch(): ReactNode {
   return (
     <>
       <TextField
-        label="Their phone number"
+        label="Find by phone number"
         {...form.field('number')}
         error={form.errorAt('number') ?? form.failure}
         inputMode="tel"

@@ -1,6 +1,7 @@
 import { askByLinkEndpoint, type Found } from '@friends/core/discovery/personalLinks';
 import { profileOf } from '@friends/core/people/rows';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,7 +69,9 @@ function Offer({ token, owner: { id: personId, name } }: { token: string; owner:
   return (
     <EmptyState
       isLarge
-      emblems={[{ icon: UserPlus, hue: hueOf(personId) }]}
+      emblems={[
+        { icon: state === 'asked' || state === 'friends' ? UserCheck : UserPlus, hue: hueOf(personId) },
+      ]}
       title={name}
       body={STATES[state]}
     >

@@ -81,7 +81,9 @@ export function useContacts(): Contacts {
     if (now?.ok === false) setFailure(wordError(now.error));
     setStatus('idle');
   });
-  const shareIfAllowed = useEffectEvent((isAllowed: boolean) => isAllowed && share());
+  const shareIfAllowed = useEffectEvent(async (isAllowed: boolean) => {
+    if (isAllowed) await share();
+  });
   useEffect(() => {
     if (status === 'opening') void device?.isAllowed().then((isAllowed) => refreshIfShared(isAllowed));
     if (status !== 'denied') return undefined;
