@@ -47,7 +47,7 @@ test('my calendar goes by month, week and day, by keyboard too, and remembers wh
   await button(page, /go to a date$/).click();
   await choose(page, 'Next month');
   await page.getByRole('radio', { name: / 15, / }).click();
-  await button(page, /^Choir.*; Quiz/).click();
+  await button(page, /^Choir, Quiz: overlapping/).click();
   await choose(page, /Quiz/);
   await expect(title(page)).toHaveText('Quiz');
   await button(page, 'Back').click();

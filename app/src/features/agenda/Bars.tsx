@@ -14,7 +14,7 @@ const LANE_HEIGHT = 18;
 const LANES = 3;
 
 // In a narrow bar, dots would take the room of half the letters.
-const CLIPPED = Platform.select<object>({ web: { textOverflow: 'clip' } });
+const CLIPPED = Platform.select<object>({ web: { textOverflow: 'clip', wordWrap: 'normal' } });
 
 interface SwatchProps {
   entry: AgendaEntry;
@@ -31,9 +31,9 @@ export function Swatch({ entry, lines = 1, detail, style }: SwatchProps): ReactN
     entry.state === 'unanswered'
       ? { backgroundColor: colors.surface, borderColor: ink, borderStyle: 'dashed' }
       : { backgroundColor: fill, borderColor: fill };
-  const text = { variant: 'tab', maxFontSizeMultiplier: GRID_TEXT_SCALE } as const;
+  const text = { variant: detail ? 'detail' : 'tab', maxFontSizeMultiplier: GRID_TEXT_SCALE } as const;
   return (
-    <View style={[styles.swatch, look, style]}>
+    <View style={[styles.swatch, Boolean(detail) && styles.roomy, look, style]}>
       <Text
         {...text}
         numberOfLines={lines}
@@ -100,5 +100,6 @@ export const Bars = memo(function Bars({
 
 const styles = StyleSheet.create({
   swatch: { marginHorizontal: 1, paddingStart: 2, borderWidth: 1, borderRadius: 4, overflow: 'hidden' },
+  roomy: { paddingStart: 6, paddingTop: 2, borderRadius: 8 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,7 @@
 import { eachDay, monthOf, shifted, weeksOf } from '@friends/core/agenda/periods';
 import { addDays, type Days } from '@friends/core/time/days';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDates } from '../../session/useDates';
 import { Text } from '../../ui/Text';
 import { radius, size, space, themedStyles } from '../../ui/theme';
@@ -13,6 +13,9 @@ export const GRID_TEXT_SCALE = 1.4;
 export const DAY_NUMBER_SIZE = 28;
 
 export const useGridScale = (): number => Math.min(useWindowDimensions().fontScale, GRID_TEXT_SCALE);
+
+// A phone moves its own focus from day to day, so there each must be able to take it.
+const HAS_ARROW_KEYS = Platform.OS === 'web';
 
 const KEYS: Partial<Record<string, (day: string) => string>> = {
   ArrowLeft: (day) => addDays(day, -1),
@@ -31,6 +34,8 @@ export interface DayGridProps {
   onPick: (day: string) => void;
   /** For picking several. Without it, `day` is the one that is picked. */
   picked?: readonly string[];
+  /** Days before it are drawn faintly. */
+  earliest?: string;
   /** Drawn under a week's numbers. */
   drawWeek?: (week: Days) => ReactNode;
   /** What a screen reader hears of that drawing. */
@@ -38,7 +43,15 @@ export interface DayGridProps {
 }
 
 /** A month's days in rows of a week. */
-export function DayGrid({ day, onMove, onPick, picked, drawWeek, describe }: DayGridProps): ReactNode {
+export function DayGrid({
+  day,
+  onMove,
+  onPick,
+  picked,
+  earliest = '',
+  drawWeek,
+  describe,
+}: DayGridProps): ReactNode {
   const styles = useStyles();
   const dates = useDates();
   const weeks = weeksOf(monthOf(day, useFirstWeekday()));
@@ -75,11 +88,15 @@ export function DayGrid({ day, onMove, onPick, picked, drawWeek, describe }: Day
         role={picked ? 'checkbox' : 'radio'}
         aria-checked={isPicked}
         aria-label={label.filter(Boolean).join(', ')}
-        tabIndex={each === day ? 0 : -1}
+        tabIndex={each === day || !HAS_ARROW_KEYS ? 0 : -1}
         onPress={() => onPick(each)}
         style={[styles.day, drawWeek ? isPicked && styles.pickedDay : styles.bareDay]}
       >
-        <DayNumber day={each} isPicked={isPicked} isAside={each.slice(0, 7) !== day.slice(0, 7)} />
+        <DayNumber
+          day={each}
+          isPicked={isPicked}
+          isAside={each < earliest || each.slice(0, 7) !== day.slice(0, 7)}
+        />
       </Touchable>
     );
   }

@@ -8,15 +8,16 @@ import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../session/useDates';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { size } from '../../ui/theme';
 import { DayGrid, type DayGridProps } from './DayGrid';
 import { GridFrame } from './GridFrame';
 
-interface DayPickerProps extends Pick<DayGridProps, 'picked' | 'onPick'> {
+interface DayPickerProps extends Pick<DayGridProps, 'picked' | 'earliest' | 'onPick'> {
   initial: string;
 }
 
 /** A month to pick days from, which can be turned by the month or by the year. */
-export function DayPicker({ initial, picked, onPick }: DayPickerProps): ReactNode {
+export function DayPicker({ initial, onPick, ...grid }: DayPickerProps): ReactNode {
   const dates = useDates();
   const [day, setDay] = useState(initial);
   const turn = (months: number) => () => setDay(shifted(day, 'month', months));
@@ -38,7 +39,7 @@ export function DayPicker({ initial, picked, onPick }: DayPickerProps): ReactNod
         <IconButton label="Next month" icon={ChevronRight} onPress={turn(1)} />
         <IconButton label="Next year" icon={ChevronsRight} variant="quiet" onPress={turn(12)} />
       </View>
-      <DayGrid day={day} picked={picked} onMove={setDay} onPick={pick} />
+      <View style={styles.grid}><DayGrid {...grid} day={day} onMove={setDay} onPick={pick} /></View>
     </GridFrame>
   );
 }
@@ -46,4 +47,7 @@ export function DayPicker({ initial, picked, onPick }: DayPickerProps): ReactNod
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
+// As high as a month of six weeks, so that turning the page moves no button.
+grid: { minHeight: 6 * size.target + 30 },
+,
 });

@@ -9,11 +9,6 @@ export function GridFrame({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.frame, isNarrow ? styles.edgeToEdge : styles.card]}>{children}</View>;
 }
 
-export function useGridWidth(): number {
-  const { width } = useWindowDimensions();
-  return width <= size.column ? width : size.column - 2 * space.gutter;
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   frame: { borderColor: colors.line, backgroundColor: colors.surface, overflow: 'hidden' },
   edgeToEdge: { marginHorizontal: -space.gutter, borderTopWidth: 1, borderBottomWidth: 1 },

@@ -1,18 +1,17 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import { blocksOn, type Cluster, minuteOn } from '@friends/core/agenda/layout';
 import { eachDay } from '@friends/core/agenda/periods';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useDialog } from '../../ui/dialogs';
 import { Text } from '../../ui/Text';
-import { space, themedStyles } from '../../ui/theme';
+import { size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { across, Swatch } from './Bars';
 import { useGridScale } from './DayGrid';
 import { emblemOf } from './entryKinds';
-import { useGridWidth } from './GridFrame';
 import type { PeriodProps } from './PeriodProps';
 import { wordEntry, wordHours } from './wording';
 
@@ -40,7 +39,8 @@ export function Hours({ entries, days, showsGroup, onAdd }: PeriodProps): ReactN
   const dates = useDates();
   const hourHeight = HOUR_HEIGHT * useGridScale();
   const columns = eachDay(days).map((day) => ({ day, clusters: blocksOn(entries, day, dates.zone) }));
-  const width = (useGridWidth() - HOUR_LABEL_WIDTH) / columns.length;
+  const [measured, setMeasured] = useState(Math.min(useWindowDimensions().width, size.column));
+  const width = (measured - HOUR_LABEL_WIDTH) / columns.length;
   const hours = hoursAround(columns.flatMap(({ clusters }) => clusters));
   const topOf = (minute: number): number => (minute / 60 - (hours[0] ?? 0)) * hourHeight;
 
@@ -62,7 +62,7 @@ export function Hours({ entries, days, showsGroup, onAdd }: PeriodProps): ReactN
     return onAdd && columns.length === 1 ? (
       <Touchable
         key={hour}
-        aria-label={`Add at ${dates.clock(time)}`}
+        aria-label={`Add at ${dates.clock(time, 'hour')}`}
         onPress={() => onAdd(`${days.from}T${time}`)}
         style={style}
       >
@@ -76,7 +76,10 @@ export function Hours({ entries, days, showsGroup, onAdd }: PeriodProps): ReactN
   }
 
   return (
-    <View style={styles.hours}>
+    <View
+      style={styles.hours}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
+    >
       {hours.map(drawHour)}
       <View style={[StyleSheet.absoluteFill, styles.columns]}>
         {columns.map(({ day, clusters }) => (
@@ -124,7 +127,7 @@ function Blocks({ cluster, day, width, showsGroup }: BlocksProps): ReactNode {
       return (
         <View
           key={entry.key}
-          style={[across(lane, 2 * lanes, 2 * lanes), upright, styles.block, { zIndex: lane }]}
+          style={[across(lane, lane + 3 * (lanes - 1), 4 * (lanes - 1)), upright, styles.block]}
         >
           <Swatch entry={entry} style={[styles.fill, styles.stacked]} />
         </View>
@@ -152,7 +155,7 @@ function Blocks({ cluster, day, width, showsGroup }: BlocksProps): ReactNode {
   }));
   return (
     <Touchable
-      aria-label={placed.map(({ entry }) => wordEntry(entry, dates, day)).join('; ')}
+      aria-label={`${placed.map(({ entry }) => entry.title).join(', ')}: overlapping, ${dates.date(day)}`}
       onPress={() => show({ type: 'menu', title: dates.date(day), actions })}
       style={styles.fill}
     >

@@ -99,25 +99,27 @@ export function PlanningScreen(): ReactNode {
       }
     >
       <PlanningFilters filter={filter} onChange={setFilter} />
-      <LegendList
-        key={JSON.stringify(filter)}
-        data={lines}
-        extraData={clashes}
-        renderItem={draw}
-        keyExtractor={({ entry }) => entry.key}
-        estimatedItemSize={80}
-        maintainVisibleContentPosition={false}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          <View style={[styles.column, polls.length > 0 && styles.polls]}>
-            <PollList polls={polls} showsGroup />
-          </View>
-        }
-        ListFooterComponent={<View style={[styles.column, styles.end]}>{drawEnd()}</View>}
-        contentContainerStyle={{ paddingBottom: bottom + space.gutter }}
-        style={styles.list}
-      />
+      <View role="group" aria-label="What lies ahead" style={styles.list}>
+        <LegendList
+          key={JSON.stringify(filter)}
+          data={lines}
+          extraData={clashes}
+          renderItem={draw}
+          keyExtractor={({ entry }) => entry.key}
+          estimatedItemSize={80}
+          maintainVisibleContentPosition={false}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+          ListHeaderComponent={
+            <View style={[styles.column, polls.length > 0 && styles.polls]}>
+              <PollList polls={polls} showsGroup />
+            </View>
+          }
+          ListFooterComponent={<View style={[styles.column, styles.end]}>{drawEnd()}</View>}
+          contentContainerStyle={{ paddingBottom: bottom + space.gutter }}
+          style={styles.list}
+        />
+      </View>
     </Screen>
   );
 }

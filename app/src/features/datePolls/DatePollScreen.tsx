@@ -43,10 +43,11 @@ export function DatePollScreen({ route }: ScreenProps<'DatePoll'>): ReactNode {
     ({ view }) => eventOf(view, groupId, pollId)?.data.firstOccurrence,
     [groupId, pollId],
   );
+  const chosen = poll?.data.chosen;
 
   useEffect(() => {
-    if (occurrence && isFocused) go.onTo('Event', { groupId, eventId: pollId, occurrence });
-  }, [go, groupId, isFocused, occurrence, pollId]);
+    if (chosen && occurrence && isFocused) go.onTo('Event', { groupId, eventId: pollId, occurrence });
+  }, [chosen, go, groupId, isFocused, occurrence, pollId]);
 
   if (!group || !poll) return <Missing what="date poll" groupId={groupId} tool="calendar" />;
   return <DatePollPage group={group} poll={poll} />;

@@ -109,13 +109,16 @@ const useStyles = themedStyles(({ colors }) => ({
   offer: { margin: space.xs, padding: space.sm, borderRadius: radius.tile },
   bestOffer: { backgroundColor: colors.softAccent },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  words: { flexGrow: 1, flexBasis: 90, minHeight: size.target, justifyContent: 'center' },
+  // Beside the words the marks keep their size; wrapped below them, they fill the line.
+  words: { flexGrow: 99, flexBasis: 90, minHeight: size.target, justifyContent: 'center' },
   tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: 2 },
   // As high with them as without, so that a mark moves nothing under the finger.
   withAvatars: { minHeight: 30 },
   count: { flex: 1 },
-  marks: { flexDirection: 'row', gap: space.xs },
+  marks: { flexGrow: 1, flexDirection: 'row', gap: space.xs },
   mark: {
+    flexGrow: 1,
+    flexBasis: size.target,
     minWidth: size.target,
     minHeight: size.button,
     alignItems: 'center',

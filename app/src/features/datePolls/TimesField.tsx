@@ -90,7 +90,7 @@ export function TimesField({ times, onChange }: TimesFieldProps): ReactNode {
         title="Which days could work?"
         note={times.length > 0 ? counted(times.length, 'time') : undefined}
       >
-        <DayPicker initial={today} picked={days} onPick={toggle} />
+        <DayPicker initial={today} earliest={today} picked={days} onPick={toggle} />
       </Section>
       <UsualTimeField value={usual} onChange={changeUsual} />
       {times.length > 0 && <Card>{times.map(drawTime)}</Card>}
