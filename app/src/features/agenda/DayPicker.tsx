@@ -39,7 +39,9 @@ export function DayPicker({ initial, onPick, ...grid }: DayPickerProps): ReactNo
         <IconButton label="Next month" icon={ChevronRight} onPress={turn(1)} />
         <IconButton label="Next year" icon={ChevronsRight} variant="quiet" onPress={turn(12)} />
       </View>
-      <View style={styles.grid}><DayGrid {...grid} day={day} onMove={setDay} onPick={pick} /></View>
+      <View style={styles.grid}>
+        <DayGrid {...grid} day={day} onMove={setDay} onPick={pick} />
+      </View>
     </GridFrame>
   );
 }
@@ -47,7 +49,6 @@ export function DayPicker({ initial, onPick, ...grid }: DayPickerProps): ReactNo
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
-// As high as a month of six weeks, so that turning the page moves no button.
-grid: { minHeight: 6 * size.target + 30 },
-,
+  // As high as a month of six weeks, so that turning the page moves no button.
+  grid: { minHeight: 6 * size.target + 30 },
 });

@@ -3,6 +3,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   sendMessage: 'Message',
   editMessage: 'Edit to a message',
   deleteMessage: 'Deleting a message',
+  removeAttachment: 'Deleting a photo or file',
   react: 'Reaction',
   vote: 'Vote',
   closePoll: 'Closing or reopening a poll',
