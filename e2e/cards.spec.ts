@@ -3,9 +3,8 @@ import { createChat } from '@friends/core/chat/chatCommands';
 import { sendMessage } from '@friends/core/chat/commands';
 import { cancelEvent, deleteEvent } from '@friends/core/events/commands';
 import { answerEvent } from '@friends/core/events/answers';
-import { plansIn } from '@friends/core/events/views';
+import { nearestPlans } from '@friends/core/events/views';
 import { switchTool } from '@friends/core/groups/groupCommands';
-import { groupOf } from '@friends/core/groups/rows';
 import { makeGroup, say } from '@friends/dev/harness/circle';
 import { button, chatPath, choose, expect, field, messages, shown, test, title } from './steps';
 
@@ -27,7 +26,7 @@ test('a message becomes an event, whose card is answered in chat and follows it'
   await expect(button(page, 'In reply to Bo: Taco night')).toBeVisible();
   await expect(cards).toContainText('1 going');
 
-  const plans = () => plansIn(bo.view, [groupOf(bo.view, groupId)]);
+  const plans = () => nearestPlans(bo.view, [groupId], Date.now(), 'UTC');
   await expect.poll(plans).toHaveLength(1);
   const ref = { groupId, eventId: plans()[0].event.id };
   await bo.act(answerEvent, { ...ref, occurrence: plans()[0].occurrence.key, answer: 'going' });

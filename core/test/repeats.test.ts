@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { repeatsFrom } from '../src/repeats/choices';
+import { endingAfter, repeatMoved, repeatsFrom } from '../src/repeats/choices';
 import { datesOf, nextDates, recurrence } from '../src/repeats/engine';
 import { describeRepeat } from '../src/repeats/words';
 import { addDays } from '../src/time/days';
@@ -61,4 +61,44 @@ test.each([
   [{ unit: 'year', month: 7, day: 6 }, 'Every year on 6 July'],
 ])('%j is “%s”', (repeat, words) => {
   expect(describeRepeat({ every: 1, ...repeat }, String)).toBe(words);
+});
+
+test('a usual repeat that follows its date includes the new one, and can end after so many times', () => {
+  const days = fc.integer({ min: 0, max: 1500 }).map((count) => addDays('2027-01-01', count));
+  fc.assert(
+    fc.property(days, days, fc.nat(), fc.integer({ min: 1, max: 9 }), (from, to, pick, times) => {
+      const usual = repeatsFrom(from).filter(({ weekdays = [] }) => weekdays.length < 2);
+      const repeat = endingAfter(times, repeatMoved(usual[pick % usual.length], from, to), to);
+      const dates = nextDates(repeat, to, to, 20);
+      expect([dates[0], dates.length]).toEqual([to, times]);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
+const startsOf = (rule, start = '2027-03-27T07:30') =>
+  recurrence(rule, start, 'Europe/Amsterdam')
+    .all()
+    .map(({ epochMilliseconds }) => new Date(epochMilliseconds).toISOString().slice(8, 16));
+
+test.each([
+  'RRULE:FREQ=DAILY;COUNT=2',
+  ' rrule:freq=daily; count=2;\n',
+  'FREQ=DAILY;UNTIL=20270328',
+  'FREQ=DAILY;UNTIL=2027-03-28',
+  'FREQ=DAILY;UNTIL=20270329T060000',
+  'FREQ=DAILY;UNTIL=20270328T053000Z;X-APP=1',
+])('the pasted rule %j reads as a clean one', (rule) => {
+  expect(startsOf(rule)).toEqual(['27T06:30', '28T05:30']);
+});
+
+test.each(['BYMONTH=13', 'BYMONTHDAY=0', 'INTERVAL=0', 'BYDAYS=MO', 'UNTIL=SOON', 'WEEKLY'])(
+  'a rule with %s is refused by name',
+  (part) => {
+    expect(() => startsOf(`FREQ=DAILY;COUNT=2;${part}`)).toThrow(part);
+  },
+);
+
+test('a rule that starts in the hour that the clocks skip keeps its time of day afterwards', () => {
+  expect(startsOf('FREQ=DAILY;COUNT=3', '2027-03-28T02:30')).toEqual(['28T01:30', '29T00:30', '30T00:30']);
 });

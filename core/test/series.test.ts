@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cancelEvent, restoreEvent } from '../src/events/commands';
 import { eventOf } from '../src/events/rows';
-import { nextPlan } from '../src/events/views';
+import { Series } from '../src/events/Series';
+import { nextPlan, planNear } from '../src/events/views';
 import { repeatsFrom } from '../src/repeats/choices';
 import { addDays } from '../src/time/days';
 import { setCalendar, timeOf, TUESDAYS, ZONE } from './calendar';
@@ -141,4 +142,38 @@ test('after any edits, the edited occurrence is at its new time with its answer,
     }),
     { seed: 5, numRuns: 60 },
   );
+});
+
+test('a new hour for all, given at an occurrence that was moved, leaves the others on their dates', () => {
+  const { edit, answer, lines, bo } = setCalendar(
+    timeOf('2027-01-12T19:00', { ...TUESDAYS, until: '2027-01-26' }),
+  );
+  answer(bo, '2027-01-19');
+  expect(edit('2027-01-26', 'one', { time: timeOf('2027-01-29T19:00') }).refusal).toBeUndefined();
+  edit('2027-01-19', 'one', { time: timeOf('2027-01-21T19:00') });
+  edit('2027-01-19', 'all', { time: timeOf('2027-01-21T20:00', { ...TUESDAYS, until: '2027-01-26' }) });
+  expect(lines()).toEqual(['01-12T20:00 Ana', '01-19T20:00 Bo', '01-29T19:00']);
+});
+
+test('stepping visits each listed occurrence both ways, and a stale link leads to the nearest', () => {
+  const { reader, groupId, eventId, edit, run, plans, ana } = setCalendar(
+    timeOf('2027-01-12T19:00', TUESDAYS),
+  );
+  edit('2027-01-26', 'following', { time: timeOf('2027-01-28T19:00', { unit: 'day', every: 3 }) });
+  run(ana, cancelEvent, { occurrence: '2027-01-19', scope: 'one' });
+  run(ana, cancelEvent, { occurrence: '2027-02-01', scope: 'following' });
+  const keys = ['2027-01-12', '2027-01-19', '2027-01-26', '2027-01-29', '2027-02-01'];
+  expect(plans('2027-12-31').map(({ occurrence }) => occurrence.key)).toEqual(keys);
+
+  const series = new Series(reader, plans()[0].event);
+  expect(keys.map((key) => series.beside(key, 1)?.key)).toEqual([...keys.slice(1), undefined]);
+  expect(keys.map((key) => series.beside(key, -1)?.key)).toEqual([undefined, ...keys.slice(0, -1)]);
+  const near = (occurrence) => planNear(reader, { groupId, eventId, occurrence }, 'UTC').occurrence.key;
+  expect(['2026-01-01', '2027-01-17', '2027-01-21', '2030-01-02', 'nonsense'].map(near)).toEqual([
+    keys[0],
+    keys[1],
+    keys[1],
+    keys[4],
+    keys[0],
+  ]);
 });

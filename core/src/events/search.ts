@@ -1,32 +1,33 @@
 import { eventPath } from '../paths';
 import type { Findable } from '../search/findable';
+import { wordDate } from '../time/words';
 import { isOver, nearestPlans } from './views';
 
 /** What lies ahead, soonest first, and then the past, latest first. */
 export const findableEvents: Findable = {
   heading: 'Events',
   tool: 'calendar',
-  list({ reader, groups, now }) {
-    const plans = nearestPlans(
-      reader,
-      groups.map(({ id }) => id),
-      now,
-      'UTC',
-    );
+  list({ reader, groups, friends, me, now }) {
+    const isWithinGroup = friends === undefined;
+    const homes = [...groups.map(({ id }) => id), ...(isWithinGroup ? [] : [me])];
+    const plans = nearestPlans(reader, homes, now, 'UTC');
     const ahead = plans.filter(({ when }) => !isOver(when, now));
     const past = plans.filter(({ when }) => isOver(when, now)).reverse();
-    return [...ahead, ...past].flatMap(({ group, event: { id, data }, occurrence, when }) =>
-      !group
-        ? []
-        : {
-            key: `${group.id}/${id}/${occurrence.key}`,
-            title: data.title,
-            otherTexts: [data.placeName, data.description],
-            note: data.cancelled ? `Cancelled · ${group.data.name}` : group.data.name,
-            path: eventPath(group.id, id, occurrence.key),
-            group,
-            at: when.startsAt,
-          },
-    );
+    return [...ahead, ...past].map(({ groupId, group, event, occurrence, when }) => ({
+      key: `${groupId}/${event.id}/${occurrence.key}`,
+      title: occurrence.title,
+      otherTexts: [occurrence.placeName, occurrence.description],
+      note: [
+        when.isAllDay && wordDate(when.firstDay),
+        occurrence.cancelled && 'Cancelled',
+        group?.data.name ?? 'Just me',
+      ]
+        .filter(Boolean)
+        .join(' · '),
+      path: eventPath(groupId, event.id, occurrence.key),
+      group,
+      // Whole days have no instant: any would be another date somewhere.
+      at: when.isAllDay ? undefined : when.startsAt,
+    }));
   },
 };

@@ -30,11 +30,16 @@ export interface Reminder {
   ring(tx: Transaction, subject: Subject, due: Due): void;
 }
 
-/** When a subject's next reminder is due. A job that finds another time here has been overtaken. */
+/** When a subject's next reminder is due. */
 export const Alarm = defineKind({ name: 'alarm', schema: z.object({ at: z.int() }) });
 
 export const Ringing = z.object({ type: Name, space: Space, id: Name, at: z.int() });
-export const ringAlarmJob = defineJob({ name: 'ringAlarm', payload: Ringing });
+/** Each subject has one, however often it changes. */
+export const ringAlarmJob = defineJob({
+  name: 'ringAlarm',
+  payload: Ringing,
+  key: ({ type, space, id }) => `alarm/${type}/${space}/${id}`,
+});
 
 /** Who rings an alarm. Nobody, so that nobody is left out as its actor. */
 export const NO_ONE = PersonId.parse('00000000-0000-0000-0000-000000000000');
@@ -50,7 +55,9 @@ export function setAlarm(tx: Transaction, reminder: Reminder, subject: Subject, 
   // One that is due but has not rung yet must not be passed over.
   const at = reminder.next(tx, subject, Math.min(after, (alarm?.data.at ?? Infinity) - 1))?.at;
   if (at === alarm?.data.at) return;
-  if (at === undefined) return alarm && tx.remove(Alarm, alarm);
-  tx.put(Alarm, space, { id, data: { at } });
-  tx.enqueue(ringAlarmJob, { type: reminder.type, space: subject.space, id: subject.id, at }, at);
+  if (at !== undefined) tx.put(Alarm, space, { id, data: { at } });
+  else if (alarm) tx.remove(Alarm, alarm);
+  // Without an alarm, the job that waits is replaced by one that runs at once and finds nothing to do.
+  const ringing = { type: reminder.type, space: subject.space, id: subject.id, at: at ?? 0 };
+  tx.enqueue(ringAlarmJob, ringing, at ?? null);
 }

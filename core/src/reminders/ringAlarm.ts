@@ -1,9 +1,12 @@
 import { eventReminder } from '../events/reminder';
 import { birthdayReminder } from '../people/birthdayReminder';
+import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
 import { homeOf } from '../sync/space';
-import { Alarm, alarmAddress, type Reminder, Ringing, setAlarm } from './alarms';
+import { MINUTE } from '../time/durations';
+import { Alarm, alarmAddress, type Reminder, ringAlarmJob, Ringing, setAlarm } from './alarms';
 
+const MAX_SKEW_MS = 10 * MINUTE;
 const REMINDERS: readonly Reminder[] = [eventReminder, birthdayReminder];
 
 /** Safe to repeat: ringing moves the alarm on in the same commit. */
@@ -13,10 +16,16 @@ export const ringAlarm = defineCommand({
   serverOnly: true,
   homes: ({ space }) => [homeOf(space)],
   allow: anyone,
-  run({ type, at, ...subject }, tx) {
+  run({ type, at: expected, ...subject }, tx): Refusal | void {
     const reminder = REMINDERS.find((each) => each.type === type);
     const alarm = reminder && tx.get(Alarm, ...alarmAddress(reminder, subject));
-    if (!reminder || alarm?.data.at !== at) return 'not_found';
+    if (!reminder || !alarm) return 'not_found';
+    const { at } = alarm.data;
+    if (tx.now < at) {
+      // Either the alarm was moved as its job began, or the database's clock is ahead of ours by this much.
+      const skew = at === expected ? Math.min(at - tx.now, MAX_SKEW_MS) : 0;
+      return tx.enqueue(ringAlarmJob, { type, at, ...subject }, at + skew);
+    }
     const due = reminder.next(tx, subject, at - 1);
     const following = reminder.next(tx, subject, at);
     // After an outage, several may be due for the same thing. The last speaks for them all.

@@ -4,6 +4,8 @@ import type { z } from 'zod';
 export interface Job<Payload = unknown> {
   name: string;
   payload: z.ZodType<Payload>;
+  /** A job replaces the waiting one with the same key. */
+  key?(payload: Payload): string;
 }
 
 export interface QueuedJob {
@@ -11,6 +13,7 @@ export interface QueuedJob {
   payload: unknown;
   /** Null for at once. */
   runAt: number | null;
+  key?: string;
 }
 
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {

@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent } from '@friends/core/events/commands';
 import { answerEvent } from '@friends/core/events/answers';
-import type { Answer } from '@friends/core/events/rows';
+import type { Answer, EventDetails } from '@friends/core/events/rows';
+import { defaultReminders, type EventTime } from '@friends/core/events/time';
+import { addDays, weekdayOf } from '@friends/core/time/days';
 import { Temporal } from 'temporal-polyfill';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
 
-interface DemoEvent {
+interface DemoEvent extends Partial<Omit<EventDetails, 'time'>> {
   title: string;
   inDays: number;
-  hours: [start: string, end: string];
-  placeName?: string;
-  description?: string;
-  answers: [Device, Answer][];
+  /** Without them it lasts whole days. */
+  hours?: [start: string, end: string];
+  nights?: number;
+  everyWeeks?: number;
+  answers?: [Device, Answer][];
 }
 
 export async function seedEvents({
@@ -54,20 +57,56 @@ export async function seedEvents({
       [eli, 'going'],
     ],
   });
+  await plan(dev, flat, {
+    title: 'House dinner',
+    inDays: 4,
+    hours: ['18:30', '20:00'],
+    everyWeeks: 2,
+    answers: [
+      [ana, 'going'],
+      [bo, 'no'],
+    ],
+  });
+  await plan(eli, oldFriends, {
+    title: 'Escape room',
+    inDays: 8,
+    hours: ['20:00', '21:30'],
+    seats: 3,
+    answers: [
+      [bo, 'going'],
+      [cleo, 'going'],
+      [ana, 'going'],
+      [dev, 'going'],
+    ],
+  });
+  await plan(ana, oldFriends, {
+    title: 'Cabin weekend',
+    inDays: 20,
+    nights: 2,
+    placeName: 'The cabin by the lake',
+    allowsPlusOnes: true,
+    answers: [
+      [bo, 'going'],
+      [eli, 'maybe'],
+    ],
+  });
+  await plan(ana, ana.personId, { title: 'Dentist', inDays: 5, hours: ['09:15', '09:45'] });
 }
 
 async function plan(organiser: Device, groupId: string, event: DemoEvent): Promise<void> {
-  const {
-    title,
-    placeName = '',
-    description = '',
-    hours: [start, end],
-  } = event;
+  const { inDays, hours, nights = 0, everyWeeks, answers = [], ...given } = event;
   const eventId = randomUUID();
-  const date = Temporal.Now.plainDateISO().add({ days: event.inDays }).toString();
-  const time = { start: `${date}T${start}`, end: `${date}T${end}`, zone: Temporal.Now.timeZoneId() };
-  await organiser.act(createEvent, { groupId, eventId, details: { title, time, placeName, description } });
-  for (const [guest, answer] of event.answers) {
+  const date = addDays(Temporal.Now.plainDateISO().toString(), inDays);
+  const [from = '', to = ''] = hours?.map((hour) => `T${hour}`) ?? [];
+  const time: EventTime = {
+    start: date + from,
+    end: addDays(date, nights) + to,
+    zone: Temporal.Now.timeZoneId(),
+    repeat: everyWeeks ? { unit: 'week', every: everyWeeks, weekdays: [weekdayOf(date)] } : undefined,
+  };
+  const details = { placeName: '', description: '', reminders: defaultReminders(time), ...given, time };
+  await organiser.act(createEvent, { groupId, eventId, details });
+  for (const [guest, answer] of answers) {
     await guest.session.refresh();
     await guest.act(answerEvent, { groupId, eventId, occurrence: date, answer });
   }
