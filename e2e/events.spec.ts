@@ -142,7 +142,8 @@ test('a guest waits for a place, brings someone, answers for another and replies
   const [ana, bo] = [await server.signIn('Ana'), await server.signIn('Bo')];
   const groupId = await makeGroup(ana, [bo]);
   const ref = { groupId, eventId: randomUUID() };
-  await bo.act(addPlaceholder, { groupId, personId: randomUUID(), name: 'Sam' });
+  const sam = randomUUID();
+  await bo.act(addPlaceholder, { groupId, personId: sam, name: 'Sam' });
   await bo.act(createEvent, { ...ref, details: { ...DINNER, time, seats: 2, allowsPlusOnes: true } });
   const answerAsBo = (answer, plusOnes) =>
     bo.act(answerEvent, { ...ref, occurrence: '2040-07-06', answer, plusOnes });
@@ -171,7 +172,7 @@ test('a guest waits for a place, brings someone, answers for another and replies
   await button(page, 'Answer for Sam').click();
   await choose(page, 'Going');
   await guest(page, 'Waiting list', 'Sam').click();
-  await expect(title(page)).toHaveText('Sam');
+  await expect(page).toHaveURL(new RegExp(`/people/${sam}`));
 });
 
 test('an event says why it is gone when the calendar is switched off', async ({ server, openAs }) => {

@@ -106,6 +106,7 @@ export const deleteEvent = defineCommand({
     const poll = datePollOf(tx, groupId, eventId);
     if (poll) tx.remove(DatePoll, poll);
     tx.remove(Event, event);
+    setAlarm(tx, eventReminder, event);
   },
 });
 
