@@ -55,7 +55,7 @@ test('from a group’s people to friends, a profile, a chat of their own and a b
   await expect(shown(anas, 'Bo is typing…')).toBeVisible();
   await send(bos, 'If I must');
 
-  await messages(anas).getByRole('link', { name: 'Bo’s profile' }).click();
+  await button(messages(anas), 'Bo’s profile').click();
   await button(anas, 'Block').click();
   await choose(anas, 'Block');
   await expect(button(anas, 'Unblock')).toBeVisible();

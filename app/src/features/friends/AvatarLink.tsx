@@ -15,7 +15,6 @@ export function AvatarLink({
   const open = useOpenPerson();
   return (
     <Touchable
-      role="link"
       aria-label={`${person.name}’s profile`}
       onPress={() => open(person.id)}
       style={[styles.target, style]}
