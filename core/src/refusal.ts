@@ -18,6 +18,7 @@ export type Refusal =
   | 'no_plus_ones'
   | 'nudged_lately'
   | 'too_many_chats'
+  | 'too_many_times'
   | 'too_many_pins'
   | 'poll_closed'
   | 'not_friends'

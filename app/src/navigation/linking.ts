@@ -18,8 +18,10 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
   Settings: 'You',
   EditProfile: 'You',
   Children: 'You',
+  NewChild: 'Children',
   Friends: 'You',
   AddFriend: 'Friends',
+  Contacts: 'AddFriend',
   Blocked: 'Friends',
   Person: 'Friends',
   Notifications: 'Settings',
@@ -30,9 +32,9 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
 };
 
 /** What lies under a screen that was opened by its address, for the back arrow to lead to. */
-function screensUnder({ name, params }: LinkedRoute): LinkedRoute[] {
+function screensUnder({ name, params = {} }: LinkedRoute): LinkedRoute[] {
   if (name === 'Tabs') return [];
-  const opener = OPENED_FROM[name];
+  const opener = 'childId' in params ? 'Children' : OPENED_FROM[name];
   if (opener === 'You' || opener === 'Chats') return [tabs(opener)];
   if (opener) return [...screensUnder({ name: opener }), { name: opener }];
   if (name === 'Group' || !params || !('groupId' in params)) return [tabs('Home')];

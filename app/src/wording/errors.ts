@@ -1,4 +1,5 @@
 import type { ApiError } from '@friends/core/api/endpoint';
+import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 
 const WORDS: Record<ApiError, string> = {
@@ -21,6 +22,7 @@ const WORDS: Record<ApiError, string> = {
   nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
+  too_many_times: `A date poll holds ${MAX_POLL_TIMES} times. Withdraw one first.`,
   not_friends: 'You need to be friends for this.',
   blocked_by_you: 'You have blocked this person. Unblock them first.',
   too_many_friends: `You can have ${MAX_FRIENDS} friends and open requests. Remove one first.`,
