@@ -3,6 +3,7 @@ import type { CodeInbox } from '../codeInbox';
 import { Device } from '../harness/Device';
 import { seedChat } from './chat';
 import { seedDatePolls } from './datePolls';
+import { seedDiscovery } from './discovery';
 import { seedEvents } from './events';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
@@ -26,6 +27,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedEvents(circle);
   await seedDatePolls(circle);
   await seedFriends(circle);
+  await seedDiscovery(circle, inbox);
   await seedPhotos(circle);
   await seedChat(circle);
   await Promise.all(devices.map((device) => device.client.signOut()));

@@ -78,7 +78,7 @@ export function BirthdayField({ value, onChange, error }: BirthdayFieldProps): R
               style={styles.month}
             >
               <Text variant="message" color={month ? 'text' : 'muted'} numberOfLines={1} style={styles.part}>
-                {month ?? 'Pick'}
+                {month ?? 'Month'}
               </Text>
               <Icon glyph={ChevronDown} size={16} color="muted" />
             </Touchable>

@@ -28,11 +28,7 @@ export function PeopleGrid<Shown extends Person>({
         const name = (person.id === personId ? 'You' : person.name) + (suffixOf?.(person) ?? '');
         return (
           <View key={person.id} role="listitem" aria-label={name}>
-            <Touchable
-              aria-label={name}
-              onPress={() => go.to('Person', { personId: person.id })}
-              style={styles.person}
-            >
+            <Touchable onPress={() => go.to('Person', { personId: person.id })} style={styles.person}>
               <Avatar person={person} size={52} />
               <Text variant="detail" centered numberOfLines={2} style={styles.name}>
                 {name}

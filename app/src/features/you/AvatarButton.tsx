@@ -10,9 +10,10 @@ import { Touchable } from '../../ui/Touchable';
 
 export function AvatarButton({ person, onPress }: { person: Person; onPress: () => void }): ReactNode {
   const styles = useStyles();
+  const whose = person.type ? `${person.name}’s` : 'your';
   return (
     <Touchable
-      aria-label={person.avatar ? 'Change your photo' : 'Add your photo'}
+      aria-label={person.avatar ? `Change ${whose} photo` : `Add ${whose} photo`}
       onPress={onPress}
       style={styles.button}
     >
