@@ -27,7 +27,7 @@ export function Invitation({ group, placeholder }: OfGroup & { placeholder?: Per
       <LinkToShare
         answer={answer}
         title={placeholder ? `Give this only to ${placeholder.name}` : 'Scan the code or send the link'}
-        terms={placeholder ? `Works once, to ${join} as ${placeholder.name}` : `Anyone with it can ${join}`}
+        terms={placeholder ? `One person can ${join} as ${placeholder.name}` : `Anyone with it can ${join}`}
         message={`Join ${group.data.name}`}
       />
     </>
