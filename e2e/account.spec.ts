@@ -35,7 +35,7 @@ test('an account gets a number, loses a device, is downloaded, and is deleted by
   await giveCode('ana@example.com', 'Continue');
   await field(page, 'Phone number').fill('+31 6 1234 5678');
   await giveCode('+31612345678', 'Save');
-  await expect(shown(page, '+31612345678')).toBeVisible();
+  await expect(shown(page, '+31 6 12345678')).toBeVisible();
 
   await button(page, 'Sign out Node').click();
   await choose(page, 'Sign out');
@@ -43,7 +43,7 @@ test('an account gets a number, loses a device, is downloaded, and is deleted by
   await expect.poll(() => phone.client.session.value).toBeNull();
 
   await button(page, 'Delete my account').click();
-  await page.getByRole('radio', { name: '+31612345678' }).click();
+  await page.getByRole('radio', { name: '+31 6 12345678' }).click();
   await giveCode('+31612345678', 'Delete my account for good');
   await expect(shown(page, 'Your account is deleted.')).toBeVisible();
   await expect(page).toHaveURL('/');

@@ -13,6 +13,7 @@ export interface SignedInDevice {
 
 export interface Account {
   email: string | null;
+  /** With spaces, for reading. */
   phone: string | null;
   /** False on a server without an SMS gateway. */
   sendsToPhones: boolean;

@@ -1,4 +1,5 @@
 import { accountEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { serve } from '../http/serve';
 import type { Services } from '../Services';
 import type { Confirmations } from './confirmations';
@@ -24,7 +25,12 @@ export function serveOverview(
       lastSeenAt: last_seen_at.getTime(),
       isThisOne: id === deviceId,
     }));
-    return { email, phone, sendsToPhones: codeSender.sendsToPhones, devices: signedIn };
+    return {
+      email,
+      phone: phone && formatIncompletePhoneNumber(phone),
+      sendsToPhones: codeSender.sendsToPhones,
+      devices: signedIn,
+    };
   });
 
   serve(http, signOutOthersEndpoint, async ({ deviceId }, request) => {

@@ -8,12 +8,14 @@ import {
   requestConfirmationEndpoint,
   setAddressEndpoint,
 } from '@friends/core/account/endpoints';
+import { setDiscovery } from '@friends/core/people/commands';
 import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
 import { MINUTE } from '@friends/core/time/durations';
 import { addPhone, newestCode, permitFor } from '@friends/dev/harness/account';
 import { valueOf } from '@friends/dev/harness/Device';
 import { expect, test } from 'vitest';
 import { codeMessage } from '../../src/signIn/codeMessage';
+import { lookUp } from '../discovery/steps';
 import { startWorld } from '../sync/world';
 
 const NUMBER = '+31612345678';
@@ -34,14 +36,18 @@ async function whoSignsIn({ server, bo }, channel, address) {
 
 test('a number is added, changed and removed, and an account always keeps one address', async () => {
   const world = await startWorld();
-  const { server, ana } = world;
+  const { server, ana, bo } = world;
   expect(await errorOf(ana, requestConfirmationEndpoint, { change: 'removeEmail', via: 'phone' })).toBe(
     'invalid',
   );
 
   await addPhone(ana, server.inbox, '+31 (0)6 1234 5678');
   expect(await whoSignsIn(world, 'phone', NUMBER)).toBe(ana.personId);
+  await ana.act(setDiscovery, { discoverableBy: 'everyone' });
+  const findsAna = async (number) => JSON.stringify(await lookUp(bo, number)).includes(ana.personId);
+  expect(await findsAna(NUMBER)).toBe(true);
   await addPhone(ana, server.inbox, '+31687654321');
+  expect([await findsAna(NUMBER), await findsAna('+31687654321')]).toEqual([false, true]);
   expect(await whoSignsIn(world, 'phone', NUMBER)).not.toBe(ana.personId);
 
   expect(await errorOf(ana, requestConfirmationEndpoint, { change: 'removeEmail', via: 'email' })).toBe(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DOWNLOAD_PATH, mayDownloadEndpoint } from '@friends/core/account/endpoints';
+import { DOWNLOAD_PATH, mayDownloadEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
 import { react } from '@friends/core/chat/commands';
 import { answerEvent } from '@friends/core/events/answers';
 import { createEvent } from '@friends/core/events/commands';
@@ -14,6 +14,7 @@ import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { AUTHORSHIP, BOOKKEEPING } from '../../src/account/download/authorship';
 import { bytesOf } from '../files/sending';
+import { startWorld } from '../sync/world';
 import { addPhoto, HERS, startLife } from './life';
 
 test('every kind of row is either someone’s or bookkeeping', () => {
@@ -86,4 +87,16 @@ test('the download holds what is the person’s and nothing of anyone else’s, 
   ]);
   clock.advance(HOUR);
   expect(await tryAgain()).toEqual([true, 200]);
+});
+
+test('a download breaks off when its device is signed out, and does not pass for whole', async () => {
+  const { server, signIn, ana } = await startWorld();
+  const borrowed = await signIn('Ana');
+  const blocker = await server.pool.connect();
+  await blocker.query('begin; lock table thread_keys');
+  const answer = await fetchAs(borrowed, DOWNLOAD_PATH);
+  await ana.client.call(signOutOthersEndpoint, {});
+  blocker.release(true);
+  expect(answer.status).toBe(200);
+  await expect(answer.arrayBuffer()).rejects.toThrow('terminated');
 });

@@ -21,7 +21,7 @@ export function AccountScreen(): ReactNode {
           <Devices devices={account.devices} onChanged={reload} />
           <Section title="Your data">
             <Card>
-              <DownloadRow />
+              <DownloadRow detail="Your profile, messages and files in one zip" />
               <Row
                 title="Delete my account"
                 color="bad"

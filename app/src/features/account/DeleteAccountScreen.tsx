@@ -29,7 +29,7 @@ export function DeleteAccountScreen(): ReactNode {
         >
           <Consequences />
           <Card>
-            <DownloadRow />
+            <DownloadRow detail="Want a copy? Let it finish before you go on." />
           </Card>
         </Confirmation>
       )}

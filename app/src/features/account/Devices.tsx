@@ -22,10 +22,11 @@ const ON_COMPUTER = / on (Windows|macOS|Linux|Chrome OS)$/;
 
 function wordUse({ isThisOne, lastSeenAt, signedInAt }: SignedInDevice, dates: Dates): string {
   if (isThisOne) return 'This device';
-  const when = (at: number): string =>
-    dates.span(at).replace(/^(Today|Yesterday)/, (day) => day.toLowerCase());
-  const seen = dates.now - lastSeenAt < JUST_NOW ? 'Seen just now' : `Last seen ${when(lastSeenAt)}`;
-  return `${seen}\nSigned in ${when(signedInAt)}`;
+  const midSentence = (words: string): string =>
+    words.replace(/^(Today|Yesterday)/, (day) => day.toLowerCase());
+  const seen =
+    dates.now - lastSeenAt < JUST_NOW ? 'Seen just now' : `Last seen ${midSentence(dates.span(lastSeenAt))}`;
+  return `${seen}\nSigned in ${midSentence(dates.day(signedInAt))}`;
 }
 
 export function Devices({

@@ -14,7 +14,7 @@ import { wordError } from '../../wording/errors';
 
 const TOO_OFTEN = `You can download your data ${DOWNLOADS_PER_HOUR} times an hour. Try again later.`;
 
-export function DownloadRow(): ReactNode {
+export function DownloadRow({ detail }: { detail: string }): ReactNode {
   const { call } = useClient();
   const { media } = useDevice();
   const session = useSession();
@@ -38,7 +38,7 @@ export function DownloadRow(): ReactNode {
   return (
     <Row
       title="Download my data"
-      detail={isBusy ? 'Downloading…' : 'One zip with your profile, messages, answers and files'}
+      detail={isBusy ? 'Downloading…' : detail}
       leading={<Icon glyph={Download} />}
       onPress={start}
     />

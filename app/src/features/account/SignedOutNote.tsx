@@ -20,7 +20,7 @@ export function SignedOutNote({ link }: { link: string | null }): ReactNode {
   const styles = useStyles();
   const ending = useSignal(useClient().ending);
   useEffect(() => {
-    if (ending) forgetPlace();
+    if (ending) forgetPlace(ending);
   }, [ending]);
 
   const note = ending ? NOTES[ending] : isForDeleting(link) && 'To delete your account, sign in to it first.';

@@ -25,8 +25,8 @@ export function useSignOut(): () => void {
       type: 'confirm',
       title: 'Sign out?',
       body: unsent
-        ? `You have ${unsent}, which will be lost for good.`
-        : 'Your groups are removed from this device until you sign in again.',
+        ? `You have ${unsent}, which will be lost for good, as will any drafts.`
+        : 'Your groups are removed from this device until you sign in again. Any drafts are deleted.',
       action: { label: unsent ? 'Sign out anyway' : 'Sign out', onPress: () => void signOut() },
     });
   };

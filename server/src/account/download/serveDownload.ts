@@ -6,7 +6,7 @@ import {
 } from '@friends/core/account/endpoints';
 import type { PersonId } from '@friends/core/ids';
 import { HOUR } from '@friends/core/time/durations';
-import { sendZip, ZIP_ROUTE } from '../../files/sendZip';
+import { sendZip, type ZipEntry, ZIP_ROUTE } from '../../files/sendZip';
 import { createRateLimits, type Limit } from '../../http/rateLimits';
 import { serve } from '../../http/serve';
 import type { Services } from '../../Services';
@@ -30,6 +30,13 @@ export function serveDownload(services: Services): void {
   http.get(DOWNLOAD_PATH, ZIP_ROUTE, async (request, reply) => {
     const { personId } = await devices.authenticate(request);
     await rateLimits.spend(limitsOf(personId));
-    return sendZip(reply, DOWNLOAD_NAME, new Download(services, personId).entries());
+    // Breaks off once the device is signed out. A deletion would otherwise leave a zip that only looks whole.
+    async function* whileSignedIn(): AsyncGenerator<ZipEntry> {
+      for await (const entry of new Download(services, personId).entries()) {
+        yield entry;
+        await devices.authenticate(request);
+      }
+    }
+    return sendZip(reply, DOWNLOAD_NAME, whileSignedIn());
   });
 }
