@@ -65,7 +65,7 @@ test('two people mention, reply, react, vote, pin and burst', async ({ server, o
     await expect(ana.getByRole('radio')).toHaveText(['Friday0', 'Sunday1']);
     await button(ana, /See votes/).click();
     await expect(ana.getByRole('dialog')).toContainText(/Sunday.*Bo/);
-    await choose(ana, 'Close poll');
+    await choose(ana, /^End voting/);
     await expect(shown(bo, 'Poll · Closed')).toBeVisible();
     await expect(bo.getByRole('radio')).toHaveCount(0);
   });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Color, font, typography, useTheme } from './theme';
 
-// In a browser's row, a text would never get narrower than its longest word.
+// In a browser, a text that fills a row would never get narrower than its longest word.
 const MAY_SHRINK = { minWidth: 0 };
 
 interface TextProps extends NativeTextProps {
@@ -25,7 +25,7 @@ export function Text({
     <NativeText
       {...rest}
       style={[
-        MAY_SHRINK,
+        StyleSheet.flatten(style)?.flex === 1 && MAY_SHRINK,
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: font[weight] },

@@ -120,7 +120,7 @@ function Tally({ option, count, of, isChosen, control }: TallyProps): ReactNode 
         </View>
       )}
       <View style={styles.words}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.counted]}>
           <Text style={styles.words}>{option}</Text>
           {isChosen && !control && (
             <View role="img" aria-label="Your vote">
@@ -153,6 +153,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  counted: { alignItems: 'flex-end', gap: space.md },
   foot: { minHeight: size.target, justifyContent: 'space-between' },
   option: {
     minHeight: size.target,

@@ -2,18 +2,22 @@ import { mayModerate } from '@friends/core/chat/access';
 import { closePoll, votersOf } from '@friends/core/chat/polls';
 import type { MessageRow } from '@friends/core/chat/rows';
 import { homeOf } from '@friends/core/sync/space';
+import type { PersonId } from '@friends/core/ids';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../session/contexts';
 import { useRun } from '../../../session/useRun';
 import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Heading, Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { counted } from '../../../wording/counts';
 import { afterClosing, type OpenPerson } from '../../friends/useOpenPerson';
-import { PeopleList } from '../PeopleList';
+import { PersonRow } from '../PeopleList';
 import { useMayWrite } from '../useChats';
 import { useCurrent } from '../useCurrent';
 
@@ -44,11 +48,10 @@ export function PollVotes({ of, openPerson, close }: PollVotesProps): ReactNode 
 
   return (
     <>
-      {poll.votes.length === 0 && <Text color="muted">Nobody has voted.</Text>}
       {poll.options.map((option, choice) => (
-        <PeopleList
+        <Voters
           key={option}
-          title={option}
+          option={option}
           groupId={groupId}
           people={voters[choice] ?? []}
           onOpen={afterClosing(close, openPerson)}
@@ -67,3 +70,38 @@ export function PollVotes({ of, openPerson, close }: PollVotesProps): ReactNode 
     </>
   );
 }
+
+interface VotersProps {
+  option: string;
+  groupId: string;
+  people: readonly PersonId[];
+  onOpen: OpenPerson;
+}
+
+function Voters({ option, people, ...row }: VotersProps): ReactNode {
+  return (
+    <View style={styles.option}>
+      <View style={styles.head}>
+        <Heading level={2} variant="row" style={styles.words}>
+          {option}
+        </Heading>
+        <Text variant="detail" color="muted">
+          {counted(people.length, 'vote')}
+        </Text>
+      </View>
+      {people.length > 0 && (
+        <Card>
+          {people.map((personId) => (
+            <PersonRow key={personId} personId={personId} {...row} />
+          ))}
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { gap: space.sm },
+  head: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  words: { flex: 1 },
+});
