@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { deleteMessage, editMessage, markRead, react, sendMessage } from '../src/chat/commands';
+import {
+  deleteMessage,
+  editMessage,
+  markRead,
+  react,
+  removeAttachment,
+  sendMessage,
+} from '../src/chat/commands';
+import { shortName } from '../src/chat/gist';
 import { isMuted, muteChat } from '../src/chat/mutes';
 import { pinMessage, pinsIn } from '../src/chat/pins';
 import { MAX_PINS } from '../src/limits';
@@ -122,3 +130,24 @@ test('a mute ends on time, and is only its own person’s', () => {
     isMuted(reader, chat, ana, NOW),
   ]).toEqual([true, false, false]);
 });
+
+test('a message loses its files one by one, and is deleted once it says nothing', () => {
+  const { run, send, rowOf, newId, bo, cleo } = setChat();
+  const photo = () => ({ id: `${bo}_${newId()}`, type: 'photo', name: 'photo.jpg', bytes: 1 });
+  for (const text of ['', 'Day one']) {
+    const [wrong, right] = [photo(), photo()];
+    const messageId = send(bo, { text, attachments: [wrong, right] });
+    expect(run(cleo, removeAttachment, { messageId, fileId: right.id }).refusal).toBe('not_allowed');
+    for (const _twice of [1, 2]) run(bo, removeAttachment, { messageId, fileId: wrong.id });
+    expect(rowOf(messageId).data.attachments).toEqual([right]);
+    run(bo, removeAttachment, { messageId, fileId: right.id });
+    expect(rowOf(messageId).data).toEqual({ authorId: bo, at: NOW, text, deleted: text ? undefined : true });
+  }
+});
+
+test.each([
+  ['Ana de Vries', 'Ana de Vries'],
+  ['Anastasia Wolfeschlegel', 'Anastasia'],
+  ['Dr Bo Smith-Jones', 'Dr Bo'],
+  ['Wolfeschlegelsteinhausen', 'Wolfeschleg…'],
+])('%s is %s before a message', (name, short) => expect(shortName(name)).toBe(short));

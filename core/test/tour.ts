@@ -83,6 +83,7 @@ export const TOUR = [
   step('vote', 'member', { messageId: pollId, choices: [0] }),
   step('closePoll', 'nobody', { messageId: pollId, isClosed: true }),
   step('editMessage', 'nobody', { messageId, text: 'Hi' }),
+  step('removeAttachment', 'nobody', (actor) => ({ messageId, fileId: photo(actor).id })),
   step('deleteMessage', 'nobody', { messageId }),
   step('muteChat', 'member', { chatId, until: null }),
   step('renameChat', 'nobody', { chatId, name: 'Aside' }),

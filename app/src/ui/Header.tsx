@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Button';
 import { IconButton } from './IconButton';
@@ -32,14 +32,15 @@ export function TitleHeader({ title, actions }: Pick<HeaderProps, 'title' | 'act
   );
 }
 
-/** `leading` is a picture before the title. */
+/** `leading` is a picture before the title, and `titleAction` what a tap on the title does. */
 export function Header({
   title,
   subtitle,
   leading,
+  titleAction,
   onBack,
   actions,
-}: HeaderProps & { leading?: ReactNode }): ReactNode {
+}: HeaderProps & { leading?: ReactNode; titleAction?: Action }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
@@ -47,15 +48,26 @@ export function Header({
       <View style={[styles.column, styles.bar]}>
         {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />}
         {leading}
-        <View style={[styles.words, !onBack && styles.inset]}>
-          <Heading level={1} variant="section" numberOfLines={1}>
-            {title}
-          </Heading>
-          {subtitle ? (
-            <Text variant="detail" color="muted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+        <View style={[styles.words, styles.tall, !onBack && styles.inset]}>
+          {/* Behind the title and not around it, which would no longer be read as a heading. */}
+          {titleAction && (
+            <Pressable
+              role="button"
+              aria-label={titleAction.label}
+              onPress={titleAction.onPress}
+              style={({ pressed }) => [styles.behindTitle, pressed && styles.pressed]}
+            />
+          )}
+          <View style={titleAction && styles.untouchable}>
+            <Heading level={1} variant="section" numberOfLines={1}>
+              {title}
+            </Heading>
+            {subtitle ? (
+              <Text variant="detail" color="muted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
         </View>
         <Actions actions={actions} />
       </View>
@@ -127,6 +139,10 @@ const useStyles = themedStyles(({ colors }) => ({
   titleBar: { paddingStart: space.gutter, paddingTop: 20 },
   lined: { borderBottomWidth: 1, borderColor: colors.line },
   words: { flex: 1 },
+  tall: { minHeight: size.target, justifyContent: 'center' },
+  behindTitle: { position: 'absolute', inset: 0, borderRadius: space.sm },
+  pressed: { backgroundColor: colors.sunken },
+  untouchable: { pointerEvents: 'none' },
   inset: { paddingStart: 10 },
   hero: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   longTitle: { fontSize: 20, lineHeight: 25 },

@@ -7,18 +7,22 @@ import { space } from './theme';
 
 const ABOVE_TAB_BAR = 80;
 
-const barHeight = signal(0);
+const bar = signal({ height: 0 });
 
 /** How far from the bottom toasts show. */
-export const useToastOffset = (): number => Math.max(ABOVE_TAB_BAR, useSignal(barHeight) + space.md);
+export const useToastOffset = (): number => Math.max(ABOVE_TAB_BAR, useSignal(bar).height + space.md);
 
 /** Keeps toasts above a bar at the bottom of a screen. Returns the bar's `onLayout`. */
 export function useToastsAbove(): (event: LayoutChangeEvent) => void {
   const [height, setHeight] = useState(0);
   useFocusEffect(
     useCallback(() => {
-      barHeight.value = height;
-      return () => void (barHeight.value = 0);
+      const own = { height };
+      bar.value = own;
+      return () => {
+        // The next screen may have had its turn already.
+        if (bar.value === own) bar.value = { height: 0 };
+      };
     }, [height]),
   );
   return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);

@@ -2,15 +2,16 @@ import { z } from 'zod';
 import { groupHome } from '../groups/access';
 import { MAX_MEMBERS } from '../limits';
 import { defineCommand } from '../sync/command';
-import { NewAttachment } from '../sync/files';
+import { FileId, NewAttachment } from '../sync/files';
 import type { DataOf } from '../sync/row';
 import { chatSpace } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
 import { Emoji, hasSomethingVisible } from '../text';
 import { chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
 import { cardHome, mayShowCard } from './cards';
 import { mentionsIn } from './mentions';
 import { raiseMarker } from './readMarkers';
-import { CardRef, Mention, Message, MessageText, NewPoll, Pin } from './rows';
+import { CardRef, Mention, Message, type MessageRow, MessageText, NewPoll, Pin } from './rows';
 
 export const MAX_ATTACHMENTS = 30;
 export const MAX_BURST = 40;
@@ -33,13 +34,17 @@ export const sendMessage = defineCommand({
     poll: NewPoll.optional(),
     card: CardRef.optional(),
     burst: z.int().min(1).max(MAX_BURST).optional(),
+    forwarded: z.boolean().optional(),
   })
     .refine(saysSomething, { path: ['text'], error: 'Write a message.' })
     .refine(({ burst, text }) => !burst || Emoji.safeParse(text).success),
   ...inChats,
   homes: ({ groupId, card }) => (card ? [...new Set([groupId, cardHome(groupId, card)])] : [groupId]),
   allow: chatMembers,
-  run({ groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst }, tx) {
+  run(
+    { groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst, forwarded },
+    tx,
+  ) {
     if (card && !mayShowCard(tx, groupId, card)) return 'not_found';
     const data: DataOf<typeof Message> = { authorId: tx.actor, at: tx.now, text };
     // What was written is worth sending even if what it answers never arrived.
@@ -50,6 +55,7 @@ export const sendMessage = defineCommand({
     if (poll) data.poll = { ...poll, isClosed: false, votes: [] };
     if (card) data.card = card;
     if (burst) data.burst = burst;
+    if (forwarded) data.forwarded = true;
     tx.create(Message, chatSpace(groupId), { id: messageId, parent: chatId, data });
     tx.tell('message', Message, chatSpace(groupId), messageId);
   },
@@ -82,19 +88,40 @@ export const deleteMessage = defineCommand({
     const message = messageFor(tx, input);
     if (!message || message.data.deleted) return 'not_found';
     if (!mayModerate(tx, message, tx.actor)) return 'not_allowed';
-    const { authorId, at } = message.data;
-    const data = {
-      authorId,
-      at,
-      text: '',
-      deleted: true,
-      ...(authorId !== tx.actor && { deletedBy: tx.actor }),
-    };
-    tx.put(Message, message.space, { id: message.id, data });
-    const pin = tx.get(Pin, message.space, message.id);
-    if (pin) tx.remove(Pin, pin);
+    erase(tx, message);
   },
 });
+
+/** For good. A file that is already gone is passed over, and a message with nothing left is deleted. */
+export const removeAttachment = defineCommand({
+  name: 'removeAttachment',
+  input: OfMessage.extend({ fileId: FileId }),
+  ...inChats,
+  run({ fileId, ...input }, tx) {
+    const message = messageFor(tx, input);
+    if (!message || message.data.deleted) return 'not_found';
+    if (!mayModerate(tx, message, tx.actor)) return 'not_allowed';
+    const { attachments = [], ...rest } = message.data;
+    const kept = attachments.filter(({ id }) => id !== fileId);
+    if (kept.length === attachments.length) return undefined;
+    const data = kept.length > 0 ? { ...rest, attachments: kept } : rest;
+    if (saysSomething(data)) tx.put(Message, message.space, { id: message.id, data });
+    else erase(tx, message);
+  },
+});
+
+function erase(tx: Transaction, { space, id, data: { authorId, at } }: MessageRow): void {
+  const data = {
+    authorId,
+    at,
+    text: '',
+    deleted: true,
+    ...(authorId !== tx.actor && { deletedBy: tx.actor }),
+  };
+  tx.put(Message, space, { id, data });
+  const pin = tx.get(Pin, space, id);
+  if (pin) tx.remove(Pin, pin);
+}
 
 /** Replaces the actor's reaction. Null takes it back. */
 export const react = defineCommand({

@@ -1,6 +1,6 @@
 import type { Feature } from '../sync/model';
 import { createChat, deleteChat, renameChat } from './chatCommands';
-import { deleteMessage, editMessage, markRead, react, sendMessage } from './commands';
+import { deleteMessage, editMessage, markRead, react, removeAttachment, sendMessage } from './commands';
 import { muteChat } from './mutes';
 import { pinMessage } from './pins';
 import { closePoll, vote } from './polls';
@@ -16,6 +16,7 @@ export const chat: Feature = {
     sendMessage,
     editMessage,
     deleteMessage,
+    removeAttachment,
     react,
     vote,
     closePoll,

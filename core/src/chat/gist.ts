@@ -16,6 +16,18 @@ const CARDS = new Map([
   ['datePoll', '📅 Date poll'],
 ]);
 
+const SHORT_NAME_LENGTH = 12;
+
+/** Leaves room for what the person said: a long name's first word, cut if that is long too. */
+export function shortName(name: string): string {
+  if (Array.from(name).length <= SHORT_NAME_LENGTH) return name;
+  // "Dr" or "El" alone names nobody.
+  const first = Array.from(/^.{3,}?(?=[\s-])/u.exec(name)?.[0] ?? name);
+  return first.length <= SHORT_NAME_LENGTH
+    ? first.join('')
+    : `${first.slice(0, SHORT_NAME_LENGTH - 1).join('')}…`;
+}
+
 /** A message in one line, for a chat list, a quote, a pin or an alert. Not for a notice. */
 export function gistOf({ text, deleted, attachments = [], poll, card }: MessageRow['data']): string {
   if (deleted) return DELETED_TEXT;

@@ -1,5 +1,8 @@
 import type { Mention } from './rows';
 
+/** `@everyone` is a mention of each member under this name. */
+export const EVERYONE = 'everyone';
+
 const isInWord = (character = ''): boolean => /[\p{L}\p{N}]/u.test(character);
 
 /** Where a text says `@name`. "@Bo" is not in "@Bob" or "me@Bo.nl", and the longest name wins. */

@@ -93,6 +93,7 @@ export const Message = defineKind({
     burst: z.int().optional(),
     /** At most one for each person, oldest first. */
     reactions: z.array(z.object({ personId: PersonId, emoji: Emoji })).optional(),
+    forwarded: z.boolean().optional(),
     edited: z.boolean().optional(),
     deleted: z.boolean().optional(),
     /** The admin who deleted someone else's message. */

@@ -5,19 +5,36 @@ import type { ChatRef } from '../chat/readMarkers';
 import type { MessageRow } from '../chat/rows';
 import { chatRefOf } from '../chat/views';
 import type { PersonId } from '../ids';
+import type { Attachment } from '../sync/files';
 import type { Position } from '../sync/row';
 import { fold, matches, matchingParts, type Query } from './match';
 import { MAX_QUERY_LENGTH, SearchScope } from './scope';
 
 export const HITS_AT_ONCE = 20;
+/** More, since a grid of pictures shows more. */
+export const FILE_HITS_AT_ONCE = 100;
 /** Someone in more chats than this searches one group at a time. */
 export const MAX_SEARCHED_CHATS = 2000;
+
+/** `pictures` are photos and videos, and `files` all else but voice notes. */
+const Holding = z.enum(['pictures', 'files']);
+export type Holding = z.infer<typeof Holding>;
+
+const HELD: Record<Holding, Attachment['type'][]> = {
+  pictures: ['photo', 'video'],
+  files: ['file', 'audio'],
+};
+
+/** Words that a message says, or what it holds. */
+export type Sought = Query | Holding;
 
 export interface Hit extends ChatRef, Position {
   authorId: PersonId;
   at: number;
   /** The message's text, then its matching poll options and file names. */
   text: string;
+  /** Those that were sought. */
+  attachments?: Attachment[];
 }
 
 /** What is left of a chat: the messages numbered below `before`, the newest written no later than `at`. */
@@ -33,9 +50,11 @@ export interface Hits {
 
 const MessageSearchRequest = SearchScope.extend({
   text: z.string().max(MAX_QUERY_LENGTH),
+  /** Sought instead of the text. */
+  holding: Holding.optional(),
   cursor: z.array(Bookmark).max(MAX_SEARCHED_CHATS).optional(),
-  limit: z.int().min(1).max(HITS_AT_ONCE).default(HITS_AT_ONCE),
-});
+  limit: z.int().min(1).max(FILE_HITS_AT_ONCE).default(HITS_AT_ONCE),
+}).refine(({ holding, limit }) => holding !== undefined || limit <= HITS_AT_ONCE);
 export type MessageSearchRequest = z.infer<typeof MessageSearchRequest>;
 
 export const searchMessagesEndpoint = defineEndpoint(
@@ -44,11 +63,22 @@ export const searchMessagesEndpoint = defineEndpoint(
 ).answers<Hits>();
 
 /** Undefined unless the message matches. A notice or a deleted message has no words, and never does. */
-export function hitOf(query: Query, message: MessageRow): Hit | undefined {
-  const { text, poll, attachments = [], authorId, at } = message.data;
+export function hitOf(sought: Sought, message: MessageRow): Hit | undefined {
+  const { id, sort, data } = message;
+  const shown = typeof sought === 'string' ? heldIn(data, sought) : saidIn(data, sought);
+  return shown && { ...chatRefOf(message), id, sort, authorId: data.authorId, at: data.at, ...shown };
+}
+
+type Shown = Pick<Hit, 'text' | 'attachments'>;
+
+function heldIn({ text, attachments }: MessageRow['data'], holding: Holding): Shown | undefined {
+  const held = attachments?.filter(({ type }) => HELD[holding].includes(type));
+  return held?.[0] && { text, attachments: held };
+}
+
+function saidIn({ text, poll, attachments = [] }: MessageRow['data'], query: Query): Shown | undefined {
   const fileNames = attachments.filter(({ type }) => type !== 'voice').map(({ name }) => name);
   const others = [...(poll?.options ?? []), ...fileNames];
   if (!matches(query, fold([text, ...others].join('\n')))) return undefined;
-  const shown = [text, ...matchingParts(query, others)].filter(Boolean).join(' · ');
-  return { ...chatRefOf(message), id: message.id, sort: message.sort, authorId, at, text: shown };
+  return { text: [text, ...matchingParts(query, others)].filter(Boolean).join(' · ') };
 }

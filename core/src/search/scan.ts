@@ -1,14 +1,13 @@
 import type { ChatRef } from '../chat/readMarkers';
 import type { MessageRow } from '../chat/rows';
-import type { Query } from './match';
-import { type Bookmark, type Hit, hitOf, type Hits } from './messages';
+import { type Bookmark, type Hit, hitOf, type Hits, type Sought } from './messages';
 
 // A chat's reads grow while it stays the newest, so that little is read ahead of the others and dropped.
 const FIRST_READ = 16;
 const LARGEST_READ = 512;
 
 export interface Scan {
-  query: Query;
+  query: Sought;
   cursor: readonly Bookmark[];
   /** The most hits to return. */
   limit: number;

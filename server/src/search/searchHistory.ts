@@ -56,7 +56,7 @@ export function searchHistory(pool: Pool, sealer: Sealer, task: SearchTask): Pro
 
     const pauseAt = performance.now() + SLICE_MS;
     const value = await scanMessages({
-      query: parseQuery(task.text),
+      query: task.holding ?? parseQuery(task.text),
       // A cursor comes from the device, so it can only narrow what is searched.
       cursor: task.cursor?.filter((chat) => floors.has(keyOf(chat))) ?? fromTheNewest(chats),
       limit: task.limit,

@@ -157,3 +157,24 @@ test('one person’s searches take turns, and past a limit are refused, while an
   expect(running).toHaveLength(MAX_IN_LINE);
   expect(await turns.take('ana', async () => 'found')).toBe('found');
 });
+
+test('a chat’s pictures and files are listed apart, without those from before a person joined', async () => {
+  const { ana, bo, groupId, signIn } = await startWorld();
+  const share = (text, ...types) =>
+    ana.act(sendMessage, {
+      groupId,
+      chatId: groupId,
+      messageId: randomUUID(),
+      text,
+      attachments: types.map((type) => ({ ...promisedPhoto(ana), type })),
+    });
+  await share('early', 'photo', 'file');
+  const cleo = await signIn('Cleo');
+  await join(cleo, await invite(ana, groupId));
+  await share('spoken', 'voice');
+  await share('late', 'video');
+
+  expect(await find(bo, '', { groupId, holding: 'pictures', limit: 1 })).toEqual(['late', 'early']);
+  expect(await find(bo, '', { groupId, holding: 'files' })).toEqual(['early']);
+  expect(await find(cleo, '', { groupId, holding: 'pictures' })).toEqual(['late']);
+});

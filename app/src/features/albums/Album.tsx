@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
 import { TOOLS } from '../groups/emblems';
 import { AlbumGrid } from './AlbumGrid';
+import { AlbumTile } from './AlbumTile';
 import { LinkedAlbum } from './LinkedAlbum';
 import { SelectionBar } from './SelectionBar';
 import { useAddToAlbum } from './useAddToAlbum';
@@ -75,7 +76,9 @@ export function Album({ action, children, ...album }: AlbumProps): ReactNode {
         items={items}
         period={album.albumId === album.groupId ? 'month' : 'day'}
         selected={selected}
-        onToggle={toggle}
+        renderTile={(item, style) => (
+          <AlbumTile item={item} style={style} isSelected={selected?.has(item.id)} onToggle={toggle} />
+        )}
         onEndReached={() => history === 'hasOlder' && loadOlder()}
         header={
           <View style={styles.header}>
@@ -90,7 +93,7 @@ export function Album({ action, children, ...album }: AlbumProps): ReactNode {
             <EmptyState
               emblems={[TOOLS.photos]}
               title="No photos yet"
-              body="Everyone’s photos and videos come together here, in the order they were taken."
+              body="An album for the ones worth keeping. Anyone can add their own, from their device or from a chat."
             >
               <Button label="Add photos" icon={ImagePlus} onPress={() => add('library')} />
             </EmptyState>

@@ -1,38 +1,37 @@
-import type { AlbumItemRow } from '@friends/core/albums/rows';
+import type { Position } from '@friends/core/sync/row';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { Heading } from '../../ui/Text';
 import { size, space, typography } from '../../ui/theme';
-import { AlbumTile } from './AlbumTile';
 import { type GridRow, gridRows, type Period } from './gridRows';
 
 const GAP = 2;
 const TILE_SIDE = 140;
 
-interface AlbumGridProps {
-  items: readonly AlbumItemRow[];
+interface AlbumGridProps<Item> {
+  items: readonly Item[];
   period: Period;
-  /** Undefined unless the person is selecting. */
+  renderTile: (item: Item, style: ViewStyle) => ReactNode;
+  /** The tiles are drawn again when it changes. */
   selected?: ReadonlySet<string>;
-  onToggle: (itemId: string) => void;
   onEndReached: () => void;
-  header: ReactElement;
+  header?: ReactElement;
   footer: ReactElement;
 }
 
-export function AlbumGrid({
+export function AlbumGrid<Item extends Position>({
   items,
   period,
   selected,
-  onToggle,
+  renderTile,
   onEndReached,
   header,
   footer,
-}: AlbumGridProps): ReactNode {
+}: AlbumGridProps<Item>): ReactNode {
   const window = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const { languageTag } = useDevice().locale;
@@ -68,7 +67,7 @@ export function AlbumGrid({
     setWidth(available);
   }
 
-  function draw({ item: row }: { item: GridRow }): ReactNode {
+  function draw({ item: row }: { item: GridRow<Item> }): ReactNode {
     const style = [styles.column, styles[row.type], { height: heights[row.type] }];
     if (row.type === 'heading')
       return (
@@ -82,16 +81,10 @@ export function AlbumGrid({
       <View style={style}>
         {Array.from({ length: columns }, (_, column) => {
           const item = row.items[column];
-          return item ? (
-            <AlbumTile
-              key={column}
-              item={item}
-              style={styles.fill}
-              isSelected={selected?.has(item.id)}
-              onToggle={onToggle}
-            />
-          ) : (
-            <View key={column} style={styles.fill} />
+          return (
+            <View key={column} style={styles.fill}>
+              {item && renderTile(item, styles.fill)}
+            </View>
           );
         })}
       </View>

@@ -47,7 +47,7 @@ export function AlbumViewerScreen({ route }: ScreenProps<'AlbumViewer'>): ReactN
       files={[items[place - 1]?.data.file, item.data.file, items[place + 1]?.data.file]}
       credit={{ groupId, personId: item.data.addedBy, at: item.sort }}
       place={place}
-      count={count}
+      position={`${place + 1} of ${count}`}
       onTurn={(direction) =>
         setShown({ id: (items[place + direction] ?? item).id, place: place + direction })
       }

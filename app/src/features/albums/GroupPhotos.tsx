@@ -1,12 +1,17 @@
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
-import type { OfGroup } from '../groups/useGroups';
+import { Card } from '../../ui/Card';
+import { Chevron, Row } from '../../ui/Row';
+import { Tile } from '../../ui/Tile';
+import { TOOLS } from '../groups/emblems';
+import { type OfGroup, useGroupsWith } from '../groups/useGroups';
 import { Album } from './Album';
 import { EventAlbumShelf } from './EventAlbums';
 
 export function GroupPhotos({ group: { id: groupId } }: OfGroup): ReactNode {
   const go = useGo();
+  const hasChat = useGroupsWith('chat', groupId).length > 0;
   return (
     <Album
       key={groupId}
@@ -14,6 +19,17 @@ export function GroupPhotos({ group: { id: groupId } }: OfGroup): ReactNode {
       albumId={groupId}
       action={{ label: 'Activity', icon: Activity, onPress: () => go.to('Activity', { groupId }) }}
     >
+      {hasChat && (
+        <Card>
+          <Row
+            title="Sent in chats"
+            detail="Photos and files from messages"
+            leading={<Tile emblem={TOOLS.chat} />}
+            trailing={<Chevron />}
+            onPress={() => go.to('ChatFiles', { groupId })}
+          />
+        </Card>
+      )}
       <EventAlbumShelf groupId={groupId} />
     </Album>
   );

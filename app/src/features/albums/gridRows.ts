@@ -1,12 +1,12 @@
-import type { AlbumItemRow } from '@friends/core/albums/rows';
+import type { Position } from '@friends/core/sync/row';
 import { dateOf, toInstant, toLocalTime } from '@friends/core/time/localTime';
 
 export type Period = 'day' | 'month';
 
 /** `at` is when the row's first photo was taken, or the first under the heading. */
-export type GridRow = { key: string; at: number } & (
+export type GridRow<Item> = { key: string; at: number } & (
   | { type: 'heading' }
-  | { type: 'tiles'; items: AlbumItemRow[] }
+  | { type: 'tiles'; items: Item[] }
 );
 
 function startOf(period: Period, at: number, zone: string): number {
@@ -14,14 +14,14 @@ function startOf(period: Period, at: number, zone: string): number {
   return toInstant(`${period === 'day' ? date : `${date.slice(0, 7)}-01`}T00:00`, zone);
 }
 
-/** Lays out items, the latest first, under a heading for each day or month. */
-export function gridRows(
-  items: readonly AlbumItemRow[],
+/** Lays out items, the latest first, under a heading for each day or month. Their `sort` is a time. */
+export function gridRows<Item extends Position>(
+  items: readonly Item[],
   columns: number,
   period: Period,
   zone: string,
-): GridRow[] {
-  const rows: GridRow[] = [];
+): GridRow<Item>[] {
+  const rows: GridRow<Item>[] = [];
   // Zone arithmetic is slow, so it is done once for each heading and not for each photo.
   let periodStart = Infinity;
   for (const item of items) {

@@ -5,6 +5,7 @@ import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { activeMembers } from '@friends/core/groups/rows';
 import { statusOf } from '@friends/core/people/rows';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/useGo';
@@ -45,8 +46,9 @@ export function ChatHeader({ chat, title }: { chat: ChatRef; title: string }): R
   const dates = useDates();
   const search = useSearchAction(chat);
   const event = useEventChatHeader(chat);
+  const files = { label: 'Photos and files', icon: Images, onPress: () => go.to('ChatFiles', chat) };
   // A third button would leave the title no room on a small phone.
-  const showMenu = useChatMenu(chat, event && search);
+  const showMenu = useChatMenu(chat, event ? [files, search] : [files]);
   const place = useLive((session) => openChatOf(session, chat), [chat]);
   const subtitle = useLive(
     (session) => wordTyping(session, chat) ?? (place && describe(session, place, dates, event?.subtitle)),
@@ -57,6 +59,7 @@ export function ChatHeader({ chat, title }: { chat: ChatRef; title: string }): R
       title={title}
       subtitle={subtitle}
       leading={place?.other && <AvatarLink person={place.other} size={36} style={styles.avatar} />}
+      titleAction={files}
       onBack={go.back}
       actions={[event?.action ?? search, { label: 'Chat options', icon: Ellipsis, onPress: showMenu }]}
     />

@@ -17,8 +17,10 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
+import { counted } from '../../wording/counts';
 import { TOOLS } from '../groups/emblems';
 import { GroupTile } from '../groups/GroupTile';
+import { useMedia } from '../media/MediaProvider';
 import { draftOf } from './composer/drafts';
 import { wordMessage, wordTyping } from './wording';
 
@@ -79,15 +81,17 @@ function PlacePicture({ place: { other, event, group } }: { place: Place }): Rea
 }
 
 function Preview({ summary, isOpen }: { summary: ChatSummary; isOpen: boolean }): ReactNode {
+  const { trays } = useMedia();
   const [stressed, plain] = useLive(
     (session) => {
       const typing = wordTyping(session, summary);
       if (typing) return [typing, ''];
-      const draft = isOpen ? '' : draftOf(session, summary).text.trim();
-      if (draft) return ['Draft: ', draft];
+      const files = trays.countIn(summary);
+      const draft = draftOf(session, summary).text.trim() || (files > 0 ? counted(files, 'file') : '');
+      if (draft && !isOpen) return ['Draft: ', draft];
       return ['', summary.latest ? wordMessage(session, summary.latest) : 'Say hello'];
     },
-    [isOpen, summary],
+    [isOpen, summary, trays],
   );
   return (
     <>

@@ -1,6 +1,8 @@
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { Screens } from '../../navigation/routes';
 import { ChatScreen } from './ChatScreen';
+import { ChatFilesScreen } from './files/ChatFilesScreen';
+import { MessageViewerScreen } from './files/MessageViewerScreen';
 import { NewPollScreen } from './polls/NewPollScreen';
 
 export type ChatRoutes = {
@@ -8,9 +10,24 @@ export type ChatRoutes = {
   Chat: ChatRef & { at?: string };
   /** `notSentId` is a refused poll to start from. */
   NewPoll: ChatRef & { notSentId?: string };
+  /** Of all the group's chats, unless one is named. */
+  ChatFiles: { groupId: string; chatId?: string };
+  /** `listOf` says whose Photos and files it was opened from. */
+  MessageViewer: ChatRef & {
+    messageId: string;
+    at: number | string;
+    place: number | string;
+    listOf?: 'chat' | 'group';
+  };
 };
 
 export const chatScreens: Screens<keyof ChatRoutes> = {
   Chat: { path: 'groups/:groupId/chats/:chatId', title: 'Chat', Screen: ChatScreen },
   NewPoll: { path: 'groups/:groupId/chats/:chatId/poll', title: 'New poll', Screen: NewPollScreen },
+  ChatFiles: { path: 'groups/:groupId/chat-files', title: 'Photos and files', Screen: ChatFilesScreen },
+  MessageViewer: {
+    path: 'groups/:groupId/chats/:chatId/:at/:messageId/:place',
+    title: 'Photo',
+    Screen: MessageViewerScreen,
+  },
 };

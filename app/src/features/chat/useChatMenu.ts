@@ -21,7 +21,7 @@ import { openChatOf } from './useChats';
 const MUTES = { 'For 1 hour': HOUR, 'For 8 hours': 8 * HOUR, 'For a week': 7 * DAY, Always: null };
 
 /** Returns a function that shows what can be done with a chat. */
-export function useChatMenu(chat: ChatRef, fromHeader?: Action): () => void {
+export function useChatMenu(chat: ChatRef, fromHeader: readonly Action[]): () => void {
   const session = useSession();
   const { view, personId } = session;
   const { clock } = useDevice().ports;
@@ -83,7 +83,7 @@ export function useChatMenu(chat: ChatRef, fromHeader?: Action): () => void {
               icon: Users,
               onPress: () => go.to('Group', { groupId: chat.groupId }),
             },
-        fromHeader ?? false,
+        ...fromHeader,
         isOpen && isMuted && { label: 'Unmute', icon: Bell, onPress: unmute },
         isOpen && !isMuted && { label: 'Mute', icon: BellOff, onPress: askHowLong },
         mayChange && { label: 'Rename chat', icon: Pencil, onPress: () => askForName(name) },

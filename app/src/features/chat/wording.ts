@@ -1,6 +1,6 @@
 import type { Absence, Session } from '@friends/client/types';
 import { isClosed } from '@friends/core/chat/access';
-import { gistOf } from '@friends/core/chat/gist';
+import { gistOf, shortName } from '@friends/core/chat/gist';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { MessageRow, NoticeType } from '@friends/core/chat/rows';
 import { messagesOf, threadOf } from '@friends/core/chat/views';
@@ -26,9 +26,12 @@ const ABSENCES: Record<Absence, string> = {
 export const nameIn = ({ view, personId: me }: Session, groupId: string, personId: PersonId): string =>
   personId === me ? 'You' : personIn(view, groupId, personId).name;
 
+/** For a line that has more to say than the name. */
+export const shortNameIn: typeof nameIn = (...person) => shortName(nameIn(...person));
+
 /** A notice or a message as one sentence, such as "Bo joined" or "Bo: Hello". */
-export function wordMessage(session: Session, { space, data }: MessageRow): string {
-  const nameOf = (id: PersonId): string => nameIn(session, homeOf(space), id);
+export function wordMessage(session: Session, { space, data }: MessageRow, name = shortNameIn): string {
+  const nameOf = (id: PersonId): string => name(session, homeOf(space), id);
   if (data.notice) return NOTICES[data.notice.type](nameOf(data.authorId), nameOf(data.notice.personId));
   const isNamedByTitle = isPairHome(homeOf(space)) && data.authorId !== session.personId;
   return isNamedByTitle ? gistOf(data) : `${nameOf(data.authorId)}: ${gistOf(data)}`;
@@ -44,7 +47,7 @@ export function wordTyping(session: Session, chat: ChatRef): string | undefined 
   const names = session
     .typingIn(threadOf(chat))
     .filter(({ personId, after }) => personId !== session.personId && !hasSent(personId, after))
-    .map(({ personId }) => nameIn(session, chat.groupId, personId));
+    .map(({ personId }) => shortNameIn(session, chat.groupId, personId));
   if (names.length === 0 || isClosed(session.view, chat.groupId)) return undefined;
   if (names.length > 2) return `${names.length} people are typing…`;
   return `${names.join(' and ')} ${names.length === 1 ? 'is' : 'are'} typing…`;

@@ -1,7 +1,8 @@
 import type { Session } from '@friends/client/types';
 import type { ApiError } from '@friends/core/api/endpoint';
 import { filePath, type FileVersion } from '@friends/core/files/addresses';
-import type { Attachment, FileId } from '@friends/core/sync/files';
+import type { PersonId } from '@friends/core/ids';
+import { type Attachment, type FileId, uploaderOf } from '@friends/core/sync/files';
 import { useMemo } from 'react';
 import type { Source } from '../../device/media/services';
 import { useSession } from '../../session/contexts';
@@ -12,6 +13,10 @@ export const isVisual = ({ type }: Pick<Attachment, 'type'>): boolean => type ==
 
 /** False once the server has found it damaged, or no picture at all. */
 export const isShowable = (file: Attachment): boolean => isVisual(file) && file.state !== 'failed';
+
+/** Only its uploader may name a file in another row. */
+export const mayAttachAgain = ({ id, state }: Attachment, me: PersonId): boolean =>
+  state === 'ready' && uploaderOf(id) === me;
 
 export function serverSource(session: Session, id: FileId, version: FileVersion, saveAs?: string): Source {
   const { uri, headers } = session.sourceOf(filePath(id, version, saveAs));

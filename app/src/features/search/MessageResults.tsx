@@ -24,7 +24,6 @@ interface MessageResultsProps extends FoundMessages {
   query: Query;
   /** For a search across chats. */
   showsChat: boolean;
-  retry: () => void;
 }
 
 export function MessageResults({

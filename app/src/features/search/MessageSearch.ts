@@ -7,9 +7,11 @@ import { threadOf } from '@friends/core/chat/views';
 import { parseQuery } from '@friends/core/search/match';
 import {
   type Bookmark,
+  FILE_HITS_AT_ONCE,
   type Hit,
   type Hits,
   HITS_AT_ONCE,
+  type Holding,
   searchMessagesEndpoint,
 } from '@friends/core/search/messages';
 import { fromTheNewest, scanMessages } from '@friends/core/search/scan';
@@ -38,14 +40,15 @@ export class MessageSearch {
   constructor(
     private readonly session: Session,
     private readonly call: Call,
-    private readonly asked: SearchScope & { text: string },
+    private readonly asked: SearchScope & { text: string; holding?: Holding },
   ) {}
 
   /** Goes on until it has another page of hits, or has searched everything. */
   async findMore(): Promise<void> {
     this.isStopped = false;
     this.update({ status: 'searching' });
-    for (let wanted = HITS_AT_ONCE; this.progress.peek().status === 'searching' && !this.isStopped;) {
+    let wanted = this.asked.holding ? FILE_HITS_AT_ONCE : HITS_AT_ONCE;
+    while (this.progress.peek().status === 'searching' && !this.isStopped) {
       const { hits, cursor } = (await this.askServer(wanted)) ?? (await this.scanDisk(wanted));
       this.cursor = cursor;
       wanted -= hits.length;
@@ -72,7 +75,7 @@ export class MessageSearch {
     const read = async (chat: ChatRef, sort: number, size: number): Promise<MessageRow[]> =>
       (await this.session.readStored(threadOf(chat), { sort, id: '' }, size).catch(() => [])) as MessageRow[];
     return scanMessages({
-      query: parseQuery(this.asked.text),
+      query: this.asked.holding ?? parseQuery(this.asked.text),
       cursor: this.cursor ?? fromTheNewest(chatsIn(this.session, this.asked)),
       limit,
       read,

@@ -4,11 +4,10 @@ import { findItems, type ItemList, listItems } from '@friends/core/search/items'
 import { parseQuery, type Query } from '@friends/core/search/match';
 import type { SearchScope } from '@friends/core/search/scope';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
-import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
@@ -29,7 +28,6 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const go = useGo();
   const { now } = useDates();
   const [typed, setTyped] = useState('');
-  const [attempt, setAttempt] = useState(0);
   // The results may lag behind the field, never the field behind the fingers.
   const text = useDeferredValue(typed.trim());
   const query = useMemo(() => parseQuery(text), [text]);
@@ -46,7 +44,6 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
     },
     [chatId, groupId, now],
   );
-  const retry = useCallback(() => setAttempt((count) => count + 1), []);
   const widen = useCallback(() => navigation.replaceParams({}), [navigation]);
 
   if (groupId && !place) return <Missing what={chatId ? 'chat' : 'group'} groupId={groupId} />;
@@ -54,7 +51,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   return (
     <Screen header={<SearchBar label={label} value={typed} onChange={setTyped} onBack={go.back} />}>
       {query.length > 0 ? (
-        <Results key={attempt} {...{ text, query, lists, groupId, chatId, retry, widen }} />
+        <Results {...{ text, query, lists, groupId, chatId, widen }} />
       ) : (
         <EmptyState
           emblems={EMBLEMS}
@@ -70,28 +67,13 @@ interface ResultsProps extends SearchScope {
   text: string;
   query: Query;
   lists: readonly ItemList[];
-  retry: () => void;
   widen: () => void;
 }
 
-const Results = memo(function Results({
-  text,
-  query,
-  lists,
-  retry,
-  widen,
-  ...scope
-}: ResultsProps): ReactNode {
-  const { connection } = useSession();
+const Results = memo(function Results({ text, query, lists, widen, ...scope }: ResultsProps): ReactNode {
   const items = useMemo(() => findItems(query, lists), [lists, query]);
   const messages = useMessageSearch(text, query, scope);
   const { found, status, failure } = messages;
-
-  useEffect(() => {
-    if (!failure) return undefined;
-    let wasAway = false;
-    return connection.subscribe((state) => (state === 'online' ? wasAway && retry() : (wasAway = true)));
-  }, [connection, failure, retry]);
 
   if (items.length + found.length === 0 && status === 'complete' && !failure)
     return (
@@ -106,7 +88,7 @@ const Results = memo(function Results({
       {items.map((list) => (
         <ItemResults key={list.heading} {...list} query={query} />
       ))}
-      <MessageResults {...messages} query={query} showsChat={!scope.chatId} retry={retry} />
+      <MessageResults {...messages} query={query} showsChat={!scope.chatId} />
     </>
   );
 });

@@ -4,11 +4,10 @@ import { Message } from '@friends/core/chat/rows';
 import { messagesOf } from '@friends/core/chat/views';
 import { personIn } from '@friends/core/groups/views';
 import type { Person } from '@friends/core/people/person';
-import type { Query } from '@friends/core/search/match';
-import { type Hit, hitOf, HITS_AT_ONCE } from '@friends/core/search/messages';
+import { type Hit, hitOf, HITS_AT_ONCE, type Sought } from '@friends/core/search/messages';
 import type { SearchScope } from '@friends/core/search/scope';
 import { chatSpace } from '@friends/core/sync/space';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useReducer } from 'react';
 import { useClient, useDevice, useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
 import { chatsIn, MessageSearch, type SearchProgress } from './MessageSearch';
@@ -23,6 +22,8 @@ export interface FoundMessage extends Hit {
 export interface FoundMessages extends Omit<SearchProgress, 'hits'> {
   found: FoundMessage[];
   findMore: () => void;
+  /** Starts again, with the server. A connection that returns does so too. */
+  retry: () => void;
 }
 
 /**
@@ -32,7 +33,7 @@ export interface FoundMessages extends Omit<SearchProgress, 'hits'> {
 function foundIn(
   session: Session,
   scope: SearchScope,
-  query: Query,
+  query: Sought,
   { hits, status }: SearchProgress,
 ): FoundMessage[] {
   const { view } = session;
@@ -60,33 +61,43 @@ function foundIn(
 
 export function useMessageSearch(
   text: string,
-  query: Query,
+  query: Sought,
   { groupId, chatId }: SearchScope,
 ): FoundMessages {
   const session = useSession();
   const { call } = useClient();
   const { clock } = useDevice().ports;
+  const holding = typeof query === 'string' ? query : undefined;
+  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const search = useMemo(
-    () => new MessageSearch(session, call, { text, groupId, chatId }),
-    [call, chatId, groupId, session, text],
+    () => new MessageSearch(session, call, { text, holding, groupId, chatId }),
+    // oxlint-disable-next-line react/exhaustive-deps -- each attempt is a new search
+    [attempt, call, chatId, groupId, holding, session, text],
   );
   useEffect(() => {
-    const cancel = clock.after(TYPING_PAUSE_MS, () => void search.findMore());
+    const cancel = clock.after(holding ? 0 : TYPING_PAUSE_MS, () => void search.findMore());
     return () => {
       cancel();
       search.stop();
     };
-  }, [clock, search]);
+  }, [clock, holding, search]);
 
   const progress = useSignal(search.progress);
+  const { status, failure } = progress;
+  useEffect(() => {
+    if (!failure) return undefined;
+    let wasAway = false;
+    return session.connection.subscribe((state) =>
+      state === 'online' ? wasAway && retry() : (wasAway = true),
+    );
+  }, [failure, session]);
+
+  const findMore = useCallback(() => {
+    if (search.progress.peek().status === 'hasMore') void search.findMore();
+  }, [search]);
   const found = useLive(
     (live) => foundIn(live, { groupId, chatId }, query, progress),
     [chatId, groupId, progress, query],
   );
-  return {
-    found,
-    status: progress.status,
-    failure: progress.failure,
-    findMore: () => void search.findMore(),
-  };
+  return { found, status, failure, findMore, retry };
 }

@@ -1,9 +1,11 @@
 import { editMessage, saysSomething } from '@friends/core/chat/commands';
-import { mentionsIn } from '@friends/core/chat/mentions';
+import { EVERYONE, mentionsIn } from '@friends/core/chat/mentions';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { type Mention, Message } from '@friends/core/chat/rows';
 import { threadOf } from '@friends/core/chat/views';
 import { activeMembers } from '@friends/core/groups/rows';
+import { isPairHome } from '@friends/core/homes';
+import { MAX_MEMBERS } from '@friends/core/limits';
 import type { NewAttachment } from '@friends/core/sync/files';
 import { useState } from 'react';
 import { useSession } from '../../../session/contexts';
@@ -45,10 +47,12 @@ export function useDraft(chat: ChatRef): DraftControls {
   function wordsOf({ text, mentions: picked = [] }: Writing): Pick<Content, 'text' | 'mentions'> {
     const others = activeMembers(session.view, chat.groupId)
       .map(({ data: { personId, name } }): Mention => ({ personId, name }))
-      .filter(
-        ({ personId, name }) => personId !== session.personId && !picked.some((each) => each.name === name),
-      );
-    const mentions = mentionsIn(text, [...picked, ...others]);
+      .filter(({ personId }) => personId !== session.personId);
+    const typed = others.filter(({ name }) => !picked.some((each) => each.name === name));
+    const everyone = isPairHome(chat.groupId)
+      ? []
+      : others.map(({ personId }) => ({ personId, name: EVERYONE }));
+    const mentions = mentionsIn(text, [...everyone, ...picked, ...typed]).slice(0, MAX_MEMBERS);
     return { text, mentions: mentions.length > 0 ? mentions : undefined };
   }
 

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@friends/core/chat/mentions';
 import type { Person } from '@friends/core/people/person';
 import { useState } from 'react';
 import { useSession } from '../../../session/contexts';
@@ -19,9 +20,11 @@ function endOfChange(before: string, after: string): number {
   return after.length - tail;
 }
 
+export type Suggestion = Person | typeof EVERYONE;
+
 interface Mentioning {
-  suggested: Person[];
-  pick: (person: Person) => void;
+  suggested: Suggestion[];
+  pick: (suggestion: Suggestion) => void;
   type: (text: string) => void;
 }
 
@@ -38,15 +41,19 @@ export function useMentions(
   const begun = BEGUN.exec(before);
   const typed = begun?.[1] ?? '';
   const fits = ({ id, name }: Person): boolean => id !== me && ` ${plain(name)}`.includes(` ${plain(typed)}`);
+  const all: Suggestion[] = members.length > 2 && EVERYONE.startsWith(plain(typed)) ? [EVERYONE] : [];
 
   return {
-    suggested: begun ? members.filter(fits).slice(0, MAX_SUGGESTIONS) : [],
-    pick({ id: personId, name }) {
+    suggested: begun ? [...members.filter(fits).slice(0, MAX_SUGGESTIONS), ...all] : [],
+    pick(suggestion) {
+      const { id: personId, name } = suggestion === EVERYONE ? { id: undefined, name: EVERYONE } : suggestion;
       const start = `${before.slice(0, before.length - typed.length)}${name} `;
       setCaret(start.length);
       write({
         text: start + text.slice(caret).replace(/^ /, ''),
-        mentions: [...mentions.filter((mention) => mention.personId !== personId), { personId, name }],
+        mentions: personId
+          ? [...mentions.filter((mention) => mention.personId !== personId), { personId, name }]
+          : mentions,
       });
     },
     type(next) {

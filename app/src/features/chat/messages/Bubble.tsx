@@ -5,7 +5,7 @@ import { Emoji } from '@friends/core/text';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../ui/Text';
-import { space, themedStyles } from '../../../ui/theme';
+import { radius, space, themedStyles } from '../../../ui/theme';
 import { LiveCard } from '../../cards/LiveCard';
 import { Attachments, useAttachmentWidth } from '../../media/Attachments';
 import { BurstMessage } from '../emoji/BurstMessage';
@@ -36,6 +36,15 @@ export function Bubble({ message, isMine, isRefused, showMenu }: BubbleProps): R
     );
   if (burst) return <BurstMessage message={message} onLongPress={showMenu} />;
   if (poll) return <PollCard message={message} poll={poll} isRefused={isRefused} onLongPress={showMenu} />;
+
+  const liveCard = card && <LiveCard groupId={cardHome(groupId, card)} card={card} onLongPress={showMenu} />;
+  if (liveCard && replyTo && !text && !attachments)
+    return (
+      <View style={[styles.body, styles.quoteOnCard]}>
+        <Quote of={replyTo} ink="text" onLongPress={showMenu} />
+        {liveCard}
+      </View>
+    );
 
   const hasWords = text !== '' || replyTo !== undefined;
   const isLoneEmoji = !replyTo && !attachments && Emoji.safeParse(text).success;
@@ -82,7 +91,7 @@ export function Bubble({ message, isMine, isRefused, showMenu }: BubbleProps): R
   return (
     <View style={[styles.body, styles.withCard]}>
       {bubble}
-      <LiveCard groupId={cardHome(groupId, card)} card={card} onLongPress={showMenu} />
+      {liveCard}
     </View>
   );
 }
@@ -99,5 +108,6 @@ const useStyles = themedStyles(({ colors }) => ({
   mine: { borderColor: colors.accent, backgroundColor: colors.accent },
   theirs: { backgroundColor: colors.surface },
   refused: { borderColor: colors.bad, borderStyle: 'dashed', backgroundColor: colors.surface },
+  quoteOnCard: { width: 288, borderRadius: radius.card, backgroundColor: colors.sunken },
   withCard: { gap: space.xs },
 }));

@@ -6,6 +6,7 @@ import { homeOf } from '@friends/core/sync/space';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Forward from 'lucide-react-native/icons/forward';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useLive } from '../../../session/useLive';
@@ -13,17 +14,18 @@ import { type Glyph, Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import type { Entry } from '../reading/timeline';
-import { nameIn } from '../wording';
+import { shortNameIn } from '../wording';
 
-/** The small print under a message: edited, pending, sent or seen. */
+/** The small print under a message: forwarded, edited, pending, sent or seen. */
 export function Delivery({ message, isMine, isLastSent, style }: Entry & { style: ViewStyle }): ReactNode {
-  const { edited, deleted } = message.data;
+  const { edited, forwarded, deleted } = message.data;
   // A reaction or a vote changes the row too, and is not what "Pending" would be taken to mean.
   const isPending = message.pending === 'new' || (message.pending && (deleted ?? (isMine && edited)));
   const showsReaders = isLastSent && !isPending && !deleted;
-  if (!edited && !isPending && !showsReaders) return null;
+  if (!edited && !forwarded && !isPending && !showsReaders) return null;
   return (
     <View style={[styles.line, isMine && styles.mine, style]}>
+      {forwarded && <Note icon={Forward} words="Forwarded" />}
       {edited && <Note words="Edited" />}
       {isPending && <Note icon={Clock} words="Pending" />}
       {showsReaders && <SentOrSeen message={message} />}
@@ -36,7 +38,7 @@ function wordReaders(session: Session, message: MessageRow): string {
   const seen = readers.filter(({ hasSeen }) => hasSeen);
   if (seen.length > 1 && seen.length === readers.length) return 'everyone';
   if (seen.length > 2) return `${seen.length} of ${readers.length}`;
-  return seen.map(({ personId }) => nameIn(session, homeOf(message.space), personId)).join(' and ');
+  return seen.map(({ personId }) => shortNameIn(session, homeOf(message.space), personId)).join(' and ');
 }
 
 function SentOrSeen({ message }: { message: MessageRow }): ReactNode {

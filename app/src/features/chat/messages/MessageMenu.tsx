@@ -7,6 +7,7 @@ import { chatRefOf } from '@friends/core/chat/views';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
@@ -20,16 +21,20 @@ import { useRun } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
 import { MenuBody, useDialog } from '../../../ui/dialogs';
 import { Text } from '../../../ui/Text';
+import { useCopyToAlbum } from '../../albums/useCopyToAlbum';
 import { afterClosing, type OpenPerson } from '../../friends/useOpenPerson';
+import { isVisual } from '../../media/useFile';
 import { useReport } from '../../reports/useReport';
 import { EmojiPicker } from '../emoji/EmojiPicker';
 import { QuickReactions } from '../emoji/QuickReactions';
 import { useSendBurst } from '../emoji/useSendBurst';
+import { useDeleteFile } from '../files/useDeleteFile';
 import { useMayWrite } from '../useChats';
 import { useCurrent } from '../useCurrent';
 import { PIN_EMBLEM } from '../usePins';
 import { nameIn } from '../wording';
 import { Readers } from './Readers';
+import { useForward } from './useForward';
 
 interface MessageMenuProps {
   of: MessageRow;
@@ -53,6 +58,13 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
   const mayWrite = useMayWrite(chat.groupId);
   const { view, personId: me } = session;
   const { data } = message;
+  const files = data.attachments ?? [];
+  // A picture is deleted where it can be seen, in the viewer.
+  const documents = files.length > 1 ? files.filter((file) => !isVisual(file)) : [];
+  const forward = useForward(message);
+  const copyToAlbum = useCopyToAlbum(chat.groupId, message, files);
+  const deleteFile = useDeleteFile();
+  const mayDelete = mayWrite && mayModerate(view, message, me);
   const ids = { groupId: chat.groupId, messageId: message.id };
   const mine = data.reactions?.find(({ personId }) => personId === me)?.emoji;
   const isPinned = view.get(Pin, message.space, message.id) !== undefined;
@@ -74,6 +86,18 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
       render: () => <Readers of={message} onOpen={afterClosing(close, openPerson)} />,
     });
 
+  function askWhichFile(): void {
+    show({
+      type: 'menu',
+      title: 'Delete which file?',
+      actions: documents.map((file) => ({
+        key: file.id,
+        label: file.name,
+        onPress: () => deleteFile(message, file),
+      })),
+    });
+  }
+
   function askToDelete(): void {
     show({
       type: 'confirm',
@@ -87,7 +111,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
   return (
     <>
       <View>
-        <Text variant="detail" color="muted" numberOfLines={1}>
+        <Text variant="detail" color="muted">
           {`${nameIn(session, chat.groupId, data.authorId)} · ${dates.span(data.at)}`}
         </Text>
         <Text numberOfLines={2}>{gistOf(data)}</Text>
@@ -97,6 +121,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
         close={close}
         actions={[
           mayWrite && { label: 'Reply', icon: Reply, onPress: () => reply(message) },
+          forward,
           data.text !== '' && { label: 'Copy text', icon: Copy, onPress: () => copy(data.text) },
           mayWrite &&
             data.authorId === me &&
@@ -106,16 +131,23 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
             icon: isPinned ? PinOff : PIN_EMBLEM.icon,
             onPress: () => run(pinMessage, { ...ids, isPinned: !isPinned }),
           },
+          copyToAlbum !== undefined && { label: 'Add to album', icon: ImagePlus, onPress: copyToAlbum },
           ...cardMakers(message),
           mayWrite && { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
           data.authorId !== me && { label: 'Report', icon: Flag, onPress: () => report({ message }) },
-          mayWrite &&
-            mayModerate(view, message, me) && {
-              label: 'Delete message',
+          mayDelete &&
+            documents.length > 0 && {
+              label: 'Delete one file',
               icon: Trash,
               isDestructive: true,
-              onPress: askToDelete,
+              onPress: askWhichFile,
             },
+          mayDelete && {
+            label: 'Delete message',
+            icon: Trash,
+            isDestructive: true,
+            onPress: askToDelete,
+          },
         ]}
       />
     </>

@@ -7,6 +7,8 @@ import { useLive } from '../../../session/useLive';
 import { Text } from '../../../ui/Text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { Picture } from '../../media/Picture';
+import { isShowable } from '../../media/useFile';
 import { useReading } from '../reading/Reading';
 import { nameIn, wordFound } from '../wording';
 
@@ -39,6 +41,7 @@ export function Quote({ of: { id, sort }, ink, onLongPress }: QuoteProps): React
     </View>
   );
   if (typeof found === 'string') return <View style={style}>{words}</View>;
+  const picture = found.data.attachments?.find(isShowable);
   return (
     <Touchable
       aria-label={`In reply to ${author}: ${wordFound(found)}`}
@@ -47,6 +50,11 @@ export function Quote({ of: { id, sort }, ink, onLongPress }: QuoteProps): React
       style={style}
     >
       {words}
+      {picture && (
+        <View style={styles.thumbnail}>
+          <Picture attachment={picture} version="thumb" isQuiet />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -54,6 +62,9 @@ export function Quote({ of: { id, sort }, ink, onLongPress }: QuoteProps): React
 const useStyles = themedStyles(({ colors }) => ({
   quote: {
     minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     margin: 3,
     paddingVertical: 6,
     paddingHorizontal: 10,
@@ -61,5 +72,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   onAccent: { backgroundColor: colors.softAccent },
-  words: { paddingStart: space.sm, borderStartWidth: 2, borderColor: colors.accent },
+  thumbnail: { width: 36, height: 36, overflow: 'hidden', borderRadius: space.sm },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingStart: space.sm,
+    borderStartWidth: 2,
+    borderColor: colors.accent,
+  },
 }));

@@ -100,7 +100,7 @@ function Day({ message }: OfMessage): ReactNode {
 function Notice({ message }: OfMessage): ReactNode {
   return (
     <Text variant="detail" color="muted" centered style={useStyles().notice}>
-      {useLive((session) => wordMessage(session, message), [message])}
+      {useLive((session) => wordMessage(session, message, nameIn), [message])}
     </Text>
   );
 }
@@ -111,15 +111,22 @@ function Byline({ message, isMine }: OfMessage & { isMine: boolean }): ReactNode
   const time = useDates().time(message.data.at);
   const name = useLive((session) => nameIn(session, homeOf(message.space), message.data.authorId), [message]);
   return (
-    <Text
-      variant="detail"
-      color="muted"
-      numberOfLines={1}
-      onPress={isMine ? undefined : () => openPerson(message.data.authorId)}
-      style={[styles.caption, styles.byline, isMine && styles.end]}
-    >
-      {isMine ? time : `${name} · ${time}`}
-    </Text>
+    <View style={[styles.caption, styles.byline, isMine && styles.end]}>
+      {!isMine && (
+        <Text
+          variant="detail"
+          color="muted"
+          numberOfLines={1}
+          onPress={() => openPerson(message.data.authorId)}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+      )}
+      <Text variant="detail" color="muted" style={styles.time}>
+        {isMine ? time : ` · ${time}`}
+      </Text>
+    </View>
   );
 }
 
@@ -148,7 +155,9 @@ const useStyles = themedStyles(({ colors }) => ({
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
   },
   caption: { paddingStart: AVATAR + space.sm + space.md, paddingEnd: space.xs },
-  byline: { alignSelf: 'flex-start', maxWidth: '100%', paddingTop: space.sm },
+  name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  byline: { flexDirection: 'row', alignSelf: 'flex-start', maxWidth: '100%', paddingTop: space.sm },
   avatarTarget: { margin: (AVATAR - size.target) / 2 },
   avatar: { width: AVATAR, marginEnd: space.sm, justifyContent: 'flex-end' },
   // The pill overlaps its bubble, and its target reaches past it both ways.

@@ -15,12 +15,16 @@ import { useGo } from '../../../navigation/useGo';
 import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
+import type { Action } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
 import { overPicture } from '../../../ui/overPicture';
 import { Heading, Text } from '../../../ui/Text';
 import { size, space, ThemeContext, themes } from '../../../ui/theme';
+import { useToastsAbove } from '../../../ui/toastOffset';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
 import { useSaveFiles } from '../useSaveFiles';
+import { Caption } from './Caption';
 import { FullScreen } from './FullScreen';
 import { Gestures, type Scene } from './Gestures';
 import { type Pages, Stage } from './Stage';
@@ -34,7 +38,10 @@ interface ViewerProps {
   credit: { groupId: string; personId: PersonId; at: number };
   /** From 0. */
   place: number;
-  count: number;
+  /** Such as "2 of 5". */
+  position: string;
+  caption?: string;
+  actions?: readonly Action[];
   onTurn: (direction: 1 | -1) => void;
   onDelete?: () => void;
   /** Not offered for one's own. */
@@ -42,10 +49,21 @@ interface ViewerProps {
 }
 
 /** One photo or video of many, on the whole screen. Each gesture also has a button and a key. */
-export function Viewer({ files, credit, place, count, onTurn, onDelete, onReport }: ViewerProps): ReactNode {
+export function Viewer({
+  files,
+  credit,
+  place,
+  position,
+  caption,
+  actions,
+  onTurn,
+  onDelete,
+  onReport,
+}: ViewerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const save = useSaveFiles();
+  const keepToastsAbove = useToastsAbove();
   const dates = useDates();
   const { back: onClose } = useGo();
   const [previous, file, next] = files;
@@ -95,7 +113,6 @@ export function Viewer({ files, credit, place, count, onTurn, onDelete, onReport
             styles.viewer,
             {
               paddingTop: insets.top,
-              paddingBottom: insets.bottom,
               paddingLeft: insets.left,
               paddingRight: insets.right,
             },
@@ -118,25 +135,39 @@ export function Viewer({ files, credit, place, count, onTurn, onDelete, onReport
 
           <Stage files={files} gestures={gestures} onPlaced={setStage} />
 
-          <View style={[styles.bar, styles.controls]}>
-            <IconButton label="Zoom out" icon={ZoomOut} disabled={!isZoomed} onPress={zoomOut} />
-            {count > 1 && (
-              <View style={styles.pager}>
-                <IconButton
-                  label="Previous"
-                  icon={ChevronLeft}
-                  disabled={!previous}
-                  onPress={() => onTurn(-1)}
-                />
-                <Text
-                  aria-live="polite"
-                  variant="detail"
-                  weight="semibold"
-                >{`${place + 1} of ${count}`}</Text>
-                <IconButton label="Next" icon={ChevronRight} disabled={!next} onPress={() => onTurn(1)} />
+          {caption ? <Caption key={caption} text={caption} /> : null}
+          <View onLayout={keepToastsAbove} style={{ paddingBottom: insets.bottom }}>
+            {actions && (
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Chip key={action.label} {...action} />
+                ))}
               </View>
             )}
-            <IconButton label="Zoom in" icon={ZoomIn} disabled={!scene.picture} onPress={zoomIn} />
+            <View style={[styles.bar, styles.controls]}>
+              <IconButton label="Zoom out" icon={ZoomOut} disabled={!isZoomed} onPress={zoomOut} />
+              {(previous ?? next) && (
+                <View style={styles.pager}>
+                  <IconButton
+                    label="Previous"
+                    icon={ChevronLeft}
+                    disabled={!previous}
+                    onPress={() => onTurn(-1)}
+                  />
+                  <Text
+                    aria-live="polite"
+                    centered
+                    style={styles.position}
+                    variant="detail"
+                    weight="semibold"
+                  >
+                    {position}
+                  </Text>
+                  <IconButton label="Next" icon={ChevronRight} disabled={!next} onPress={() => onTurn(1)} />
+                </View>
+              )}
+              <IconButton label="Zoom in" icon={ZoomIn} disabled={!scene.picture} onPress={zoomIn} />
+            </View>
           </View>
         </View>
       </FullScreen>
@@ -149,5 +180,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: size.row, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   words: { flex: 1, paddingStart: space.xs },
   controls: { width: '100%', maxWidth: size.form, alignSelf: 'center', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm },
+  position: { minWidth: size.target },
   pager: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
