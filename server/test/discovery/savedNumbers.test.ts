@@ -27,9 +27,11 @@ test.each([
   expect(readPhoneNumber(dialledPart(saved), country)).toBe(number);
 });
 
-test('in every country a contact in national form is read by one’s own number, and its notes stay behind', () => {
-  // Tristan da Cunha's four digits can't be told from a PIN.
-  const country = fc.constantFrom(...getCountries().filter((code) => code !== 'TA'));
+test('a contact in national form is read by one’s own number, and its notes stay behind', () => {
+  // The four digits of a few islands can't be told from a PIN, so they need their country code.
+  const country = fc.constantFrom(
+    ...getCountries().filter((code) => getExampleNumber(code, examples).nationalNumber.length > 4),
+  );
   const before = fc.constantFrom('', 'Mum ', 'Mobile 2: ', 'мама ');
   const after = fc.constantFrom('', ' (work)', ',,482913#', ' ext. 12', ' 自宅');
   const property = fc.property(country, country, before, after, (home, region, label, note) => {
