@@ -72,7 +72,7 @@ test('a repeating event is made, stepped through, and changed or cancelled in pa
   await button(page, /^Repeat/).click();
   await radio(page, 'Custom…').click();
   await choose(page, 'More weeks');
-  await radio(page, 'After a number').click();
+  await radio(page, 'After…').click();
   await field(page, 'Number of times').fill('4');
   await choose(page, 'Done');
   await expect(button(page, 'Repeat: Every other Tuesday, until 14 Aug 2040')).toBeVisible();
@@ -81,7 +81,8 @@ test('a repeating event is made, stepped through, and changed or cancelled in pa
   await field(page, 'City or country').fill('sao paulo');
   await radio(page, /^Sao Paulo/).click();
   await button(page, 'Create event').click();
-  await expect(shown(page, 'Every other Thursday, until 16 Aug 2040')).toBeVisible();
+  await expect(shown(page, 'Every other Thursday')).toBeVisible();
+  await expect(shown(page, 'Until 16 Aug 2040')).toBeVisible();
   await expect(shown(page, /^Thu 19:00 Sao Paulo time\sReminder 1 hour before$/)).toBeVisible();
   await expect(button(page, 'Previous date')).toBeDisabled();
 

@@ -60,3 +60,13 @@ test('whoever claims a placeholder keeps its answer and its seat, until they ans
   answer(samira, DAY, 'no');
   expect(lines()).toEqual(['01-12T19:00 Ana Bo']);
 });
+
+test('a seat passes on when its holder leaves the group, and is not theirs again when they come back', () => {
+  const { run, answer, lines, newId, ana, bo, cleo } = setCalendar(timeOf('2027-01-12T19:00'), { seats: 2 });
+  for (const person of [bo, cleo]) answer(person, '2027-01-12');
+  expect(run(bo, leaveGroup).news).toContainEqual(expect.objectContaining({ type: 'seated', to: [cleo] }));
+  const inviteId = newId();
+  run(ana, openInvite, { inviteId, withHistory: false });
+  run(bo, joinGroup, { inviteId });
+  expect(lines()).toEqual(['01-12T19:00 Ana Cleo Bo…']);
+});

@@ -8,16 +8,7 @@ import { homeOf } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { HOUR } from '../time/durations';
 import { inGroupCalendar, mayChangeEvent, OfOccurrence } from './access';
-import {
-  answersOf,
-  type Gathering,
-  type Guest,
-  guestsOf,
-  idsOf,
-  isGoing,
-  speakersFor,
-  turnOf,
-} from './guests';
+import { answersOf, type Gathering, type Guest, guestsOf, idsOf, isGoing, speakersFor } from './guests';
 import { Answer, Event, eventOf, MAX_PLUS_ONES, Rsvp, rsvpId } from './rows';
 import { Series } from './Series';
 
@@ -51,7 +42,7 @@ export const answerEvent = defineCommand({
     const own = before.find(({ person }) => person.id === personId);
     const plusOnes = answer === 'no' ? 0 : (input.plusOnes ?? own?.plusOnes ?? 0);
     if (answer === 'going' && 1 + plusOnes > (occurrence.seats ?? Infinity)) return 'event_full';
-    const turn = own?.answer === answer ? turnOf(own) : tx.head(event.space) + 1;
+    const turn = own?.answer === answer ? own.turn : tx.head(event.space) + 1;
     const id = rsvpId(eventId, occurrence.key, personId);
     if (answer)
       tx.put(Rsvp, event.space, {

@@ -1,4 +1,4 @@
-import { isPresent, Member, memberOf } from '../groups/rows';
+import { isPresent, Member, memberOf, type MemberRow } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { Person } from '../people/person';
@@ -14,6 +14,8 @@ export interface Guest {
   plusOnes: number;
   /** They said that they are going, and there is no seat for them yet. */
   isWaiting: boolean;
+  /** Those with a lower one get a seat first. */
+  turn: number;
   rsvp?: RsvpRow;
 }
 
@@ -32,7 +34,11 @@ export const headCount = (guests: readonly Guest[]): number =>
 export const seatsLeft = ({ seats }: Occurrence, guests: readonly Guest[]): number =>
   guests.some(({ isWaiting }) => isWaiting) ? 0 : (seats ?? Infinity) - headCount(guests);
 
-export const turnOf = ({ rsvp }: Pick<Guest, 'rsvp'>): number => rsvp?.data.turn ?? rsvp?.born ?? 0;
+/** Someone who left the group and came back queues from then, or they would take back a seat that has passed on. */
+function turnOf(rsvp: RsvpRow, { personId, joinedSeq }: MemberRow['data']): number {
+  const isFromBefore = !rsvp.pending && rsvp.data.personId === personId && rsvp.seq <= joinedSeq;
+  return isFromBefore ? joinedSeq + 1 : (rsvp.data.turn ?? rsvp.born);
+}
 
 /** A person's own answer, and then those given for a child or placeholder that they have claimed. */
 export function answersOf(
@@ -58,13 +64,15 @@ export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Gues
     answer ? Answer.options.indexOf(answer) : Answer.options.length;
   const guests = members
     .filter(isPresent)
-    .map(({ data: { personId } }): Guest => {
+    .map(({ data: member }): Guest => {
+      const { personId } = member;
       const [rsvp] = answersOf(reader, { event, occurrence }, personId, claimed);
       const plusOnes = occurrence.allowsPlusOnes ? (rsvp?.data.plusOnes ?? 0) : 0;
       const person = personIn(reader, homeOf(event.space), personId);
-      return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, rsvp };
+      const turn = rsvp ? turnOf(rsvp, member) : 0;
+      return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, turn, rsvp };
     })
-    .sort((a, b) => rank(a) - rank(b) || turnOf(a) - turnOf(b));
+    .sort((a, b) => rank(a) - rank(b) || a.turn - b.turn);
 
   let wanted = 0;
   for (const guest of guests.filter(({ answer }) => answer === 'going'))

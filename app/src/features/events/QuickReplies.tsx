@@ -2,6 +2,7 @@ import { deleteMessage } from '@friends/core/chat/commands';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { answerEvent } from '@friends/core/events/answers';
 import { QUICK_REPLIES, QuickReply, sendQuickReply } from '@friends/core/events/eventChat';
+import { isGoing } from '@friends/core/events/guests';
 import { isOver, type Plan } from '@friends/core/events/views';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { useClient } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
+import { useDialog } from '../../ui/dialogs';
 import { size, space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useChatPlan } from './useEventChat';
@@ -24,12 +26,24 @@ export function QuickReplies({ chat }: { chat: ChatRef }): ReactNode {
 function Replies({ plan }: { plan: Plan }): ReactNode {
   const client = useClient();
   const run = useRun();
-  const { me } = useRsvp(plan);
+  const show = useDialog();
+  const { guests, me } = useRsvp(plan);
   const ref = refOf(plan);
 
-  function send(reply: QuickReply): void {
+  function send(reply: QuickReply, messageId = client.newId()): boolean {
+    return run(sendQuickReply, { ...ref, messageId, reply });
+  }
+
+  function decline(): void {
+    if (me && isGoing(me) && guests.some(({ isWaiting }) => isWaiting))
+      return show({
+        type: 'confirm',
+        title: 'Give up your place?',
+        body: 'It goes to the next on the waiting list, so this can’t be undone.',
+        action: { label: QUICK_REPLIES.cantMakeIt, onPress: () => send('cantMakeIt') },
+      });
     const messageId = client.newId();
-    if (!run(sendQuickReply, { ...ref, messageId, reply }) || reply !== 'cantMakeIt') return;
+    if (!send('cantMakeIt', messageId)) return;
     showToast('Your answer is now No', () => {
       run(deleteMessage, { groupId: ref.groupId, messageId });
       run(answerEvent, { ...ref, answer: me?.answer ?? null, plusOnes: me?.plusOnes });
@@ -45,7 +59,11 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
       contentContainerStyle={styles.replies}
     >
       {QuickReply.options.map((reply) => (
-        <Chip key={reply} label={QUICK_REPLIES[reply]} onPress={() => send(reply)} />
+        <Chip
+          key={reply}
+          label={QUICK_REPLIES[reply]}
+          onPress={reply === 'cantMakeIt' ? decline : () => send(reply)}
+        />
       ))}
     </ScrollView>
   );

@@ -26,7 +26,7 @@ const UNITS: readonly Option<Repeat['unit']>[] = [
 const ENDS: readonly Option<CustomDraft['ends']>[] = [
   { value: 'never', label: 'Never' },
   { value: 'until', label: 'On a date' },
-  { value: 'times', label: 'After a number' },
+  { value: 'times', label: 'After…' },
 ];
 
 interface CustomRepeatProps {

@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useGo } from '../../../navigation/useGo';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
+import { ChoicePills } from '../../../ui/Choice';
 import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { AlbumStrip } from '../../albums/AlbumStrip';
@@ -16,12 +17,12 @@ import { MessageText } from '../../chat/messages/MessageText';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
 import { PERSONAL } from '../useCalendars';
-import { usePlan } from '../usePlans';
+import { ANSWERS, usePlan, useRsvp } from '../usePlans';
 import { AnswersForOthers } from './AnswersForOthers';
 import { EventLinks } from './EventLinks';
 import { Facts } from './Facts';
 import { Guests } from './Guests';
-import { MyAnswer } from './MyAnswer';
+import { Places } from './Places';
 import { useEventMenu } from './useEventMenu';
 
 export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
@@ -43,6 +44,8 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
     ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
     [groupId, organiserId],
   );
+  const { myAnswer, answer } = useRsvp(plan);
+  const takesAnswers = group && !occurrence.cancelled;
   const whose = group ? `${group.data.name} · by ${organiser}` : 'Only you see this';
 
   return (
@@ -64,17 +67,20 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
         />
       }
     >
-      {group && !occurrence.cancelled && <MyAnswer plan={plan} />}
+      {takesAnswers && (
+        <ChoicePills label="Your answer" options={ANSWERS} value={myAnswer} onChange={answer} />
+      )}
       <Facts plan={plan} onStep={onStep} />
+      {takesAnswers && <Places plan={plan} />}
       {occurrence.description ? (
         <Card padded>
           <MessageText text={occurrence.description} ink="text" style={styles.description} />
         </Card>
       ) : null}
+      {takesAnswers && <AnswersForOthers plan={plan} />}
       {group && (
         <>
           <Guests plan={plan} />
-          {!occurrence.cancelled && <AnswersForOthers plan={plan} />}
           <AlbumStrip groupId={groupId} albumId={event.id} />
           <EventLinks group={group} eventId={event.id} />
         </>

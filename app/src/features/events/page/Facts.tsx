@@ -94,7 +94,12 @@ function Steps({ plan: { event, occurrence }, onStep }: FactsProps): ReactNode {
   );
   return (
     <Row
-      title={occurrence.repeat ? wordRepeat(occurrence.repeat, dates) : 'The last of a series'}
+      title={
+        occurrence.repeat
+          ? wordRepeat({ ...occurrence.repeat, until: undefined }, dates)
+          : 'The last of a series'
+      }
+      detail={occurrence.repeat?.until && `Until ${dates.dateAs('dateWithYear', occurrence.repeat.until)}`}
       leading={<Tile emblem={{ icon: Repeat, hue: 'green' }} />}
       controls={
         <>
