@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { passOnSeats } from '../events/passOnSeats';
 import { blockOf, friendOf } from '../friends/rows';
 import { InGroup, members } from '../groups/access';
 import { addManaged, releaseLoneChildren } from '../groups/membership';
@@ -158,7 +159,7 @@ export const refreshChildMembership = defineCommand({
       guardians: child.guardians,
       avatar: mayAttach ? child.avatar : undefined,
     });
-    releaseLoneChildren(tx, groupId);
+    passOnSeats(tx, groupId, () => releaseLoneChildren(tx, groupId));
   },
 });
 

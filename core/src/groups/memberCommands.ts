@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { passOnSeats } from '../events/passOnSeats';
 import { participants } from '../chat/access';
 import { isPairHome } from '../homes';
 import { PersonId } from '../ids';
@@ -32,7 +33,7 @@ export const removeMember = defineCommand({
     const member = memberOf(tx, groupId, personId);
     if (member?.data.status !== 'active') return 'not_found';
     if (personId === tx.actor) return 'not_allowed';
-    endMembership(tx, groupId, member, 'removed');
+    passOnSeats(tx, groupId, () => endMembership(tx, groupId, member, 'removed'));
   },
 });
 
@@ -45,7 +46,7 @@ export const leaveGroup = defineCommand({
   run({ groupId }, tx) {
     const member = memberOf(tx, groupId, tx.actor);
     if (!member) return 'not_found';
-    endMembership(tx, groupId, member, 'left');
+    passOnSeats(tx, groupId, () => endMembership(tx, groupId, member, 'left'));
   },
 });
 
@@ -79,7 +80,9 @@ export const forgetMember = defineCommand({
     const member = memberOf(tx, groupId, personId);
     if (!member || member.data.type === 'placeholder' || member.data.sameAs) return 'not_found';
     if (isPresent(member) && !isPairHome(groupId))
-      endMembership(tx, groupId, member, personId === tx.actor ? 'left' : 'removed');
+      passOnSeats(tx, groupId, () =>
+        endMembership(tx, groupId, member, personId === tx.actor ? 'left' : 'removed'),
+      );
     tx.update(Member, member, {
       name: DELETED_NAME,
       type: 'deleted',

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { passOnSeats } from '../events/passOnSeats';
 import { isFreeHome } from '../homes';
 import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
@@ -49,7 +50,9 @@ export const removeManaged = defineCommand({
   homes: groupHome,
   allow: members,
   run: (input, tx) =>
-    changeManaged(tx, input, (member) => endMembership(tx, input.groupId, member, 'removed')),
+    changeManaged(tx, input, (member) =>
+      passOnSeats(tx, input.groupId, () => endMembership(tx, input.groupId, member, 'removed')),
+    ),
 });
 
 function changeManaged(
