@@ -104,5 +104,5 @@ function offer(tx: Transaction, { groupId, pollId }: OfPoll, times: readonly Eve
     if (!tx.get(DateOffer, space, id))
       tx.put(DateOffer, space, { id, parent: pollId, data: { time, offeredBy: tx.actor } });
   }
-  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'invalid';
+  if (tx.list(DateOffer, space, pollId).length > MAX_POLL_TIMES) return 'too_many_times';
 }
