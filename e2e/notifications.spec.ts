@@ -196,5 +196,5 @@ test('notification settings reach the person’s other devices, and signing out 
   await button(page, 'Sign out').click();
   await choose(page, 'Sign out');
   await expect.poll(tray).toEqual([]);
-  expect(await countTargets(server)).toBe(0);
+  await expect.poll(() => countTargets(server)).toBe(0);
 });

@@ -1,0 +1,57 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { SCREENS } from '../src/navigation/screens';
+import { launch, see, server, tap, type } from './phone';
+
+/** For each parameter of an address, something in the demo that Ana can open. */
+async function seedParameters() {
+  const from = (path: string) => host.import(`@friends/${path}`);
+  await (await from('dev/demo/seedDemo')).seedDemo(server.origin, server.inbox);
+  const { model } = await from('core/features');
+  const { view } = await server.signIn('Ana');
+  const [child] = view.all(model.kinds.get('child'));
+  const rowsOf = (kind: string) => view.all(model.kinds.get(kind));
+  const named = (parameter: string, { space, id }) => ({ groupId: space.split('/')[0], [parameter]: id });
+  const event = rowsOf('event').find(({ data }) => data.time.repeat);
+  const placeholder = rowsOf('member').find(({ data }) => data.type === 'placeholder');
+  const { groupId } = named('eventId', event);
+  return (path: string) => ({
+    ...named('eventId', event),
+    chatId: groupId,
+    albumId: groupId,
+    occurrence: event.data.firstOccurrence,
+    childId: child.id,
+    personId: rowsOf('friend')[0].id,
+    channel: 'email',
+    tab: 'calendar',
+    ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
+    ...(path.includes('invite/') && named('personId', placeholder)),
+  });
+}
+
+test('every screen that the demo has an address for draws without an error', async () => {
+  const parametersFor = await seedParameters();
+  await launch();
+  await type('E-mail address', 'ana@example.com');
+  await tap('Send code');
+  await see('Check your e-mail');
+  await type('Code', server.inbox.codes[0].code);
+  await tap('Sign in');
+  await see('Your groups');
+
+  const passedOver = [];
+  for (const { path, Screen } of Object.values(SCREENS)) {
+    const address = path.replace(/:(\w+)\??/g, (_, name) => parametersFor(path)[name] ?? ':');
+    if (address.includes(':')) {
+      passedOver.push(path);
+      continue;
+    }
+    const url = `friendgroup://${address}`;
+    await act(async () =>
+      jest.mocked(Linking.addEventListener).mock.calls.forEach(([, hear]) => hear({ url })),
+    );
+    expect([path, screen.UNSAFE_queryAllByType(Screen).length > 0]).toEqual([path, true]);
+  }
+  expect(passedOver.filter((path) => !/:(token|itemId|messageId)/.test(path))).toEqual([]);
+});
