@@ -3,7 +3,6 @@ import { parse, stringify } from 'uuid';
 import { openToken, signToken } from '../signedTokens';
 
 const ID_BYTES = 16;
-/** At this length base64 ends in a letter or digit. Messengers cut a last - or _ off a link. */
 const NUMBER_BYTES = 3;
 
 interface Link {
