@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -8,15 +8,26 @@ import { Touchable } from './Touchable';
 
 /** A small button. `about` tells a screen reader which of several alike it is. */
 export function Chip({ label, icon, onPress, about }: Action & { about?: string }): ReactNode {
+  return (
+    <ChipShape aria-label={about ? `${label} ${about}` : label} onPress={onPress}>
+      {icon && <Icon glyph={icon} size={14} />}
+      <Text variant="detail" weight="semibold">
+        {label}
+      </Text>
+    </ChipShape>
+  );
+}
+
+/** A low pill within a target of full height. `style` is the pill's. */
+export function ChipShape({
+  style,
+  children,
+  ...target
+}: ComponentProps<typeof Touchable> & { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={about ? `${label} ${about}` : label} onPress={onPress} style={styles.target}>
-      <View style={styles.chip}>
-        {icon && <Icon glyph={icon} size={14} />}
-        <Text variant="detail" weight="semibold">
-          {label}
-        </Text>
-      </View>
+    <Touchable {...target} style={styles.target}>
+      <View style={[styles.chip, style]}>{children}</View>
     </Touchable>
   );
 }
@@ -24,8 +35,10 @@ export function Chip({ label, icon, onPress, about }: Action & { about?: string 
 const useStyles = themedStyles(({ colors }) => ({
   target: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.pill },
   chip: {
+    minWidth: size.target,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

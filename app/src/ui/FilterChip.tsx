@@ -1,10 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ChipShape } from './Chip';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, size, space, themedStyles } from './theme';
-import { Touchable } from './Touchable';
+import { themedStyles } from './theme';
 
 interface FilterChipProps {
   label: string;
@@ -19,36 +18,22 @@ export function FilterChip({ label, isOn, type, onPress }: FilterChipProps): Rea
   const styles = useStyles();
   const color = isOn ? 'background' : 'text';
   return (
-    <Touchable
+    <ChipShape
       role={type}
       aria-checked={type === 'button' ? undefined : isOn}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.chip, isOn && styles.on]}
     >
-      <View style={[styles.chip, isOn && styles.on]}>
-        <Text variant="detail" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
-        {type === 'button' && <Icon glyph={ChevronDown} size={14} color={color} />}
-      </View>
-    </Touchable>
+      <Text variant="detail" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {type === 'button' && <Icon glyph={ChevronDown} size={14} color={color} />}
+    </ChipShape>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { minHeight: size.target, maxWidth: 240, justifyContent: 'center', borderRadius: radius.pill },
-  chip: {
-    minWidth: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
+  chip: { maxWidth: 240 },
   on: { borderColor: colors.text, backgroundColor: colors.text },
   label: { flexShrink: 1 },
 }));

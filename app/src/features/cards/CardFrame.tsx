@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/Icon';
+import { Chevron } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 const WIDTH = 288;
 
@@ -12,6 +14,25 @@ export function CardFrame({ label, children }: { label: string; children: ReactN
     <View role="group" aria-label={label} style={[styles.frame, styles.full]}>
       {children}
     </View>
+  );
+}
+
+interface CardHeadProps {
+  tile: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+  children: ReactNode;
+}
+
+/** A card's top, which opens what it shows. */
+export function CardHead({ tile, children, ...presses }: CardHeadProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...presses} style={styles.head}>
+      {tile}
+      <View style={styles.headWords}>{children}</View>
+      <Chevron />
+    </Touchable>
   );
 }
 
@@ -37,6 +58,14 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   full: { width: WIDTH },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  headWords: { flex: 1 },
   note: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
   words: { flexShrink: 1 },
 }));

@@ -1,17 +1,13 @@
 import { datePollOf, type DatePollRow } from '@friends/core/datePolls/rows';
 import { eventOf } from '@friends/core/events/rows';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
-import { Chevron } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, space } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
-import { Touchable } from '../../ui/Touchable';
 import { counted } from '../../wording/counts';
-import { CardFrame, CardNote } from '../cards/CardFrame';
+import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { eventCard } from '../events/card';
 import { DATE_POLL } from './emblem';
@@ -44,18 +40,14 @@ function OpenPoll({ poll, onLongPress }: Pick<CardProps, 'onLongPress'> & { poll
   const open = (): void => go.to('DatePoll', refOf(poll));
   return (
     <CardFrame label={`Date poll: ${poll.data.title}`}>
-      <Touchable onPress={open} onLongPress={onLongPress} style={styles.head}>
-        <Tile emblem={DATE_POLL} />
-        <View style={styles.words}>
-          <Text variant="row" numberOfLines={2}>
-            {poll.data.title}
-          </Text>
-          <Text variant="detail" color="muted">
-            {offers.length > 0 ? 'When can you?' : 'No time on offer'}
-          </Text>
-        </View>
-        <Chevron />
-      </Touchable>
+      <CardHead tile={<Tile emblem={DATE_POLL} />} onPress={open} onLongPress={onLongPress}>
+        <Text variant="row" numberOfLines={2}>
+          {poll.data.title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {offers.length > 0 ? 'When can you?' : 'No time on offer'}
+        </Text>
+      </CardHead>
       {offers.slice(0, TIMES_SHOWN).map((offer) => (
         <OfferRow key={offer.key} offer={offer} />
       ))}
@@ -65,14 +57,3 @@ function OpenPoll({ poll, onLongPress }: Pick<CardProps, 'onLongPress'> & { poll
     </CardFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.card,
-  },
-  words: { flex: 1 },
-});

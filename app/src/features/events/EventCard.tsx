@@ -5,12 +5,10 @@ import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { AvatarStack } from '../../ui/Avatar';
 import { ChoicePills } from '../../ui/Choice';
-import { Chevron } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, space } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { DateTile } from '../../ui/Tile';
-import { Touchable } from '../../ui/Touchable';
-import { CardFrame, CardNote } from '../cards/CardFrame';
+import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
 import { ANSWERS, refOf, usePlan, useRsvp } from './usePlans';
@@ -29,23 +27,23 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
   const { guests, going, me, myAnswer, answer } = useRsvp(plan);
   return (
     <CardFrame label={`Event: ${title}`}>
-      <Touchable onPress={() => go.to('Event', refOf(plan))} onLongPress={onLongPress} style={styles.head}>
-        <DateTile {...dates.tile(plan.when.startsAt)} />
-        <View style={styles.words}>
-          <Text variant="row" color={cancelled ? 'muted' : 'text'} numberOfLines={2}>
-            {title}
+      <CardHead
+        tile={<DateTile {...dates.tile(plan.when.startsAt)} />}
+        onPress={() => go.to('Event', refOf(plan))}
+        onLongPress={onLongPress}
+      >
+        <Text variant="row" color={cancelled ? 'muted' : 'text'} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {wordWhen(plan.when, dates)}
+        </Text>
+        {placeName ? (
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {placeName}
           </Text>
-          <Text variant="detail" color="muted">
-            {wordWhen(plan.when, dates)}
-          </Text>
-          {placeName ? (
-            <Text variant="detail" color="muted" numberOfLines={1}>
-              {placeName}
-            </Text>
-          ) : null}
-        </View>
-        <Chevron />
-      </Touchable>
+        ) : null}
+      </CardHead>
       <View style={styles.body}>
         {cancelled ? (
           <Text variant="detail" weight="semibold" color="bad">
@@ -82,13 +80,6 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.card,
-  },
   words: { flex: 1 },
   body: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
   // As high with avatars as without, so that an answer doesn't move the chat.
