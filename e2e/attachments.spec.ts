@@ -7,7 +7,7 @@ import { isMentioned, messagesOf } from '@friends/core/chat/views';
 import { makeGroup, write } from '@friends/dev/harness/circle';
 import { HEIC } from '../server/test/files/samples';
 import { expectPicture, pick, portrait } from './mediaSteps';
-import { act, button, chatPath, choose, expect, field, messages, send, shown, test } from './steps';
+import { act, button, chatPath, choose, expect, field, messages, send, shown, test, title } from './steps';
 
 /** Half a second from Chromium's own test camera. */
 async function film(page) {
@@ -78,6 +78,15 @@ test('a photo, a video, a file and a voice note reach a friend, who plays and sa
     await expect(shown(anas, 'Discard your voice note?')).toBeVisible();
     await choose(anas, 'Cancel');
   }
+  // What the service worker says when an alert from another chat is tapped.
+  const data = { type: 'open', path: chatPath(await makeGroup(ana, [], 'Choir')) };
+  await anas.evaluate(
+    (data) => navigator.serviceWorker.dispatchEvent(new MessageEvent('message', { data })),
+    data,
+  );
+  await expect(title(anas)).toHaveText('Choir');
+  await button(anas, 'Back').click();
+  await expect(button(anas, 'Stop recording')).toBeDisabled();
   await button(anas, 'Send voice note').click();
   await button(anas, 'Send voice note again').click();
   await anas.context().unrouteAll();

@@ -110,7 +110,12 @@ test('a second chat is made, muted, renamed and deleted', async ({ server, openA
 
   await button(bo, /^Bills · Flat/).click();
   await button(bo, 'Chat options').click();
-  await expect(bo.getByRole('dialog').getByRole('button')).toHaveText(['', 'Open the group', 'Mute']);
+  await expect(bo.getByRole('dialog').getByRole('button')).toHaveText([
+    '',
+    'Open the group',
+    'Photos and files',
+    'Mute',
+  ]);
   await choose(bo, 'Mute', 'For 8 hours');
   await button(bo, 'Back').click();
   await send(ana, 'Rent is due');

@@ -23,6 +23,13 @@ export interface Go {
   back: () => void;
 }
 
+const chatIn = (params: object | undefined): unknown =>
+  params && 'chatId' in params ? params.chatId : undefined;
+
+/** Navigating would reuse the open chat's screen, and lose a recording there without a question. */
+const isOtherChat = (from: object | undefined, to: object | undefined): boolean =>
+  chatIn(from) !== undefined && chatIn(to) !== undefined && chatIn(from) !== chatIn(to);
+
 export function useGo(): Go {
   const navigation = useNavigation();
   const isInListPane = use(InListPaneContext);
@@ -37,7 +44,9 @@ export function useGo(): Go {
               index: 1,
               routes: [...focused.routes.slice(0, 1), { name, params }],
             })
-          : CommonActions.navigate(name, params),
+          : isOtherChat(focused.routes[focused.index]?.params, params)
+            ? StackActions.push(name, params)
+            : CommonActions.navigate(name, params),
       );
     }
     return {

@@ -65,6 +65,8 @@ export function ChatFilesScreen({ route }: ScreenProps<'ChatFiles'>): ReactNode 
 }
 
 function Shared({ holding, ...scope }: Routes['ChatFiles'] & { holding: Holding }): ReactNode {
+  const go = useGo();
+  const open = scope.chatId ? go.backTo : go.to;
   const search = useMessageSearch('', holding, scope);
   const { found, status, findMore } = search;
   const list = {
@@ -72,7 +74,13 @@ function Shared({ holding, ...scope }: Routes['ChatFiles'] & { holding: Holding 
     onEndReached: () => status === 'hasMore' && findMore(),
     footer: <End {...search} holding={holding} />,
   };
-  if (holding === 'files') return <SharedFileList {...list} />;
+  if (holding === 'files')
+    return (
+      <SharedFileList
+        {...list}
+        onShow={({ groupId, chatId, sort }) => open('Chat', { groupId, chatId, at: String(sort) })}
+      />
+    );
   return (
     <AlbumGrid
       {...list}

@@ -86,7 +86,8 @@ export function MessageViewerScreen({ route: { params } }: ScreenProps<'MessageV
         {
           label: 'Show in chat',
           icon: MessageCircle,
-          onPress: () => go.backTo('Chat', { groupId, chatId, at: String(hit.sort) }),
+          onPress: () =>
+            (listOf === 'group' ? go.onTo : go.backTo)('Chat', { groupId, chatId, at: String(hit.sort) }),
         },
         ...(copyToAlbum ? [{ label: 'Add to album', icon: ImagePlus, onPress: copyToAlbum }] : []),
       ]}

@@ -1,8 +1,8 @@
+import type { Hit } from '@friends/core/search/messages';
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGo } from '../../../navigation/useGo';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
@@ -17,14 +17,15 @@ interface SharedFileListProps {
   items: readonly SharedFile[];
   onEndReached: () => void;
   footer: ReactElement;
+  onShow: (message: Hit) => void;
 }
 
-export function SharedFileList({ items, onEndReached, footer }: SharedFileListProps): ReactNode {
+export function SharedFileList({ items, onEndReached, footer, onShow }: SharedFileListProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <LegendList
       data={items}
-      renderItem={({ item }) => <SharedFileCard {...item} />}
+      renderItem={({ item }) => <SharedFileCard {...item} onShow={onShow} />}
       keyExtractor={({ id }) => id}
       onEndReached={onEndReached}
       ListFooterComponent={footer}
@@ -34,18 +35,19 @@ export function SharedFileList({ items, onEndReached, footer }: SharedFileListPr
   );
 }
 
-function SharedFileCard({ file, message: { groupId, chatId, sort, authorId, at } }: SharedFile): ReactNode {
-  const go = useGo();
+function SharedFileCard({
+  file,
+  message,
+  onShow,
+}: SharedFile & Pick<SharedFileListProps, 'onShow'>): ReactNode {
+  const { groupId, authorId, at } = message;
   const dates = useDates();
   const author = useLive((session) => shortNameIn(session, groupId, authorId), [authorId, groupId]);
   return (
     <View style={styles.column}>
       <Card>
         <FileRow attachment={file} ink="text" />
-        <Touchable
-          onPress={() => go.backTo('Chat', { groupId, chatId, at: String(sort) })}
-          style={styles.origin}
-        >
+        <Touchable onPress={() => onShow(message)} style={styles.origin}>
           <Text variant="detail" color="muted" style={styles.fill}>{`${author} · ${dates.stamp(at)}`}</Text>
           <Text variant="detail" weight="semibold" color="accentText">
             Show in chat
