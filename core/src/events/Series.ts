@@ -8,7 +8,7 @@ import { EventChange, type EventChangeRow, type EventDetails, type EventRow, typ
 import { type EventTime, movedBy } from './time';
 
 /** Zones differ by up to 26 hours, so a date here can be two days from the same moment's date elsewhere. */
-const ZONE_MARGIN_DAYS = 2;
+export const ZONE_MARGIN_DAYS = 2;
 
 export interface Occurrence extends EventDetails {
   /** The date that it was first planned for. It stays when the occurrence is moved, and so do its answers. */

@@ -2,12 +2,12 @@ import { groupOf, type GroupRow } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
-import type { Days } from '../time/days';
+import { addDays, type Days } from '../time/days';
 import { HOUR } from '../time/durations';
 import { dateOf, PlainDate } from '../time/localTime';
 import { type Gathering, guestsOf } from './guests';
-import { type Answer, Event, eventOf, type EventRow } from './rows';
-import { isListed, type Occurrence, Series } from './Series';
+import { type Answer, Event, EventChange, eventOf, type EventRow } from './rows';
+import { isListed, type Occurrence, Series, ZONE_MARGIN_DAYS } from './Series';
 import { type When, whenIn } from './time';
 
 /** How long an event without an end counts as still going on. */
@@ -31,11 +31,25 @@ function planFor(reader: Reader, event: EventRow, occurrence: Occurrence, zone: 
 const eventsIn = (reader: Reader, homes: readonly string[]): EventRow[] =>
   homes.flatMap((home) => reader.list(Event, mainSpace(home)));
 
+/** Leaves out those whose own dates show that they are nowhere near these days, which is most. */
+function eventsNear(reader: Reader, homes: readonly string[], days: Days): EventRow[] {
+  const [from, to] = [addDays(days.from, -ZONE_MARGIN_DAYS), addDays(days.to, ZONE_MARGIN_DAYS + 1)];
+  return homes.map(mainSpace).flatMap((space) => {
+    const changed = new Set(reader.list(EventChange, space).map(({ parent }) => parent));
+    return reader
+      .list(Event, space)
+      .filter(
+        ({ id, data: { time } }) =>
+          changed.has(id) || (time.start < to && (time.repeat ?? (time.end ?? time.start) >= from)),
+      );
+  });
+}
+
 const earliestFirst = (plans: Plan[]): Plan[] => plans.sort((a, b) => a.when.startsAt - b.when.startsAt);
 
 /** The occurrences in these groups' or people's calendars that touch these days. Earliest first. */
 export function plansOn(reader: Reader, homes: readonly string[], days: Days, zone: string): Plan[] {
-  const plans = eventsIn(reader, homes).flatMap((event) =>
+  const plans = eventsNear(reader, homes, days).flatMap((event) =>
     new Series(reader, event)
       .around(days)
       .filter(isListed)

@@ -1,5 +1,6 @@
 import { RRuleTemporal } from 'rrule-temporal';
 import { Temporal } from 'temporal-polyfill';
+import { getOrCreate } from '../collections';
 import { addDays, type Days } from '../time/days';
 import type { Repeat } from './repeat';
 import { ruleOf } from './rule';
@@ -19,9 +20,16 @@ export function recurrence(rule: string, start: string, zone: string): RRuleTemp
   return new RRuleTemporal({ rruleString, dtstart, includeDtstart: isSkipped, maxIterations: MAX_PERIODS });
 }
 
-// In UTC, where every day exists: by the RFC, a time that the clocks skip would lose its date too.
-const onPlainDates = (repeat: Repeat, first: string): RRuleTemporal =>
-  recurrence(ruleOf(repeat), first, 'UTC');
+// Reading a rule costs more than asking it for dates, and a repeat never changes in place.
+const rules = new WeakMap<Repeat, Map<string, RRuleTemporal>>();
+
+function onPlainDates(repeat: Repeat, first: string): RRuleTemporal {
+  const byFirst = rules.get(repeat) ?? new Map<string, RRuleTemporal>();
+  rules.set(repeat, byFirst);
+  // In UTC, where every day exists: by the RFC, a time that the clocks skip would lose its date too.
+  return getOrCreate(byFirst, first, () => recurrence(ruleOf(repeat), first, 'UTC'));
+}
+
 const dateAt = ({ epochMilliseconds }: { epochMilliseconds: number }): string =>
   new Date(epochMilliseconds).toISOString().slice(0, 10);
 

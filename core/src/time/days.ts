@@ -12,6 +12,7 @@ const midnightOf = (date: string): number => Date.parse(date.slice(0, 10));
 
 /** A local time keeps its time of day. */
 export function addDays(dateOrTime: string, days: number): string {
+  if (days === 0) return dateOrTime;
   return new Date(midnightOf(dateOrTime) + days * DAY).toISOString().slice(0, 10) + dateOrTime.slice(10);
 }
 
