@@ -112,7 +112,7 @@ test('the longest names push nothing off a 320-wide screen', async ({ server, op
   const screens = [
     { opener: 'Group settings', content: button(page, 'Leave group') },
     { opener: /6 Jul 2040/, content: shown(page, 'Guests') },
-    { opener: /W…: W/, content: shown(messages(page), long) },
+    { opener: /W…: W/, content: shown(messages(page), long).last() },
   ];
   for (const { opener, content } of screens) {
     await button(page, opener).click();
