@@ -150,4 +150,5 @@ test.each([
   ['Anastasia Wolfeschlegel', 'Anastasia'],
   ['Dr Bo Smith-Jones', 'Dr Bo'],
   ['Wolfeschlegelsteinhausen', 'Wolfeschleg…'],
+  ['Deleted person', 'Deleted person'],
 ])('%s is %s before a message', (name, short) => expect(shortName(name)).toBe(short));

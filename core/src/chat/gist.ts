@@ -1,3 +1,4 @@
+import { DELETED_NAME } from '../groups/memberCommands';
 import type { Attachment } from '../sync/files';
 import type { MessageRow } from './rows';
 
@@ -20,7 +21,7 @@ const SHORT_NAME_LENGTH = 12;
 
 /** Leaves room for what the person said: a long name's first word, cut if that is long too. */
 export function shortName(name: string): string {
-  if (Array.from(name).length <= SHORT_NAME_LENGTH) return name;
+  if (name === DELETED_NAME || Array.from(name).length <= SHORT_NAME_LENGTH) return name;
   // "Dr" or "El" alone names nobody.
   const first = Array.from(/^.{3,}?(?=[\s-])/u.exec(name)?.[0] ?? name);
   return first.length <= SHORT_NAME_LENGTH
