@@ -33,6 +33,12 @@ function endsAfterStart({ start, end }: { start: string; end: string | null }): 
   return end === null || (end.length === start.length && (isAllDay({ start }) ? end >= start : end > start));
 }
 
+/** The first time after `start` that the clock shows this: after 19:00, 01:00 is on the next day. */
+export function endAt(timeOfDay: string, start: string): string {
+  const sameDay = `${dateOf(start)}T${timeOfDay}`;
+  return sameDay > start ? sameDay : addDays(sameDay, 1);
+}
+
 /** An hour before, or for whole days on the morning of the day before. */
 export const defaultReminders = (time: EventTime): number[] => [isAllDay(time) ? 24 * 60 : 60];
 

@@ -1,4 +1,4 @@
-import type { EventTime } from '@friends/core/events/time';
+import { endAt, type EventTime } from '@friends/core/events/time';
 import { addDays } from '@friends/core/time/days';
 
 /** What each picked day is offered with: hours on the clock, or a number of whole days. */
@@ -10,10 +10,10 @@ export interface UsualTime {
 
 export const EVENING: UsualTime = { from: '19:00', to: null, wholeDays: 0 };
 
-/** An end that is not after the start is on the next day. */
 export function timeOn(day: string, { from, to, wholeDays }: UsualTime, zone: string): EventTime {
   if (wholeDays > 0) return { start: day, end: wholeDays > 1 ? addDays(day, wholeDays - 1) : null, zone };
-  return { start: `${day}T${from}`, end: to && `${addDays(day, Number(to <= from))}T${to}`, zone };
+  const start = `${day}T${from}`;
+  return { start, end: to && endAt(to, start), zone };
 }
 
 export const twoHoursAfter = (time: string): string =>

@@ -1,4 +1,5 @@
 import { type EventTime, isAllDay } from '@friends/core/events/time';
+import { dateOf } from '@friends/core/time/localTime';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +8,15 @@ import { Chip } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { space } from '../../ui/theme';
 import { ToggleChip } from '../../ui/ToggleChip';
-import { asWholeDays, isPicked, withStart, withSuggestedEnd, withTimesOf } from './editorTime';
+import {
+  asWholeDays,
+  isPicked,
+  lastsDays,
+  withEndHour,
+  withStart,
+  withSuggestedEnd,
+  withTimesOf,
+} from './editorTime';
 
 interface WhenFieldProps {
   value: EventTime;
@@ -20,12 +29,20 @@ export function WhenField({ value, onChange, errors }: WhenFieldProps): ReactNod
   const [lastPickedStart, setLastPickedStart] = useState(value.start);
   if (value.start !== lastPickedStart && isPicked(value.start)) setLastPickedStart(value.start);
   const [timed, setTimed] = useState<EventTime>();
+  const [isEndDayChosen, setIsEndDayChosen] = useState(false);
   const end = isAllDay(value) ? 'last day' : 'end time';
 
   function switchAllDay(isOn: boolean): void {
     const picked = { ...value, start: lastPickedStart };
     if (isOn) setTimed(picked);
     onChange(isOn ? asWholeDays(picked) : withTimesOf(timed, picked));
+  }
+
+  function pickEnd(picked: string): void {
+    const isNewDay = isAllDay(value) || dateOf(picked) !== dateOf(value.end ?? picked);
+    const isDayChosen = isEndDayChosen || isNewDay || lastsDays(value);
+    setIsEndDayChosen(isDayChosen);
+    onChange(isNewDay ? { ...value, end: picked } : withEndHour(value, picked, isDayChosen));
   }
 
   return (
@@ -41,7 +58,7 @@ export function WhenField({ value, onChange, errors }: WhenFieldProps): ReactNod
           label={isAllDay(value) ? 'Last day' : 'Ends'}
           value={value.end}
           error={errors?.end}
-          onChange={(picked) => onChange({ ...value, end: picked })}
+          onChange={pickEnd}
         />
       )}
       <View style={styles.chips}>

@@ -1,4 +1,4 @@
-import { type EventTime, isAllDay } from '@friends/core/events/time';
+import { endAt, type EventTime, isAllDay } from '@friends/core/events/time';
 import { addDays } from '@friends/core/time/days';
 import { DAY, HOUR } from '@friends/core/time/durations';
 import { dateOf, LocalTime, PlainDate, toInstant, toLocalTime } from '@friends/core/time/localTime';
@@ -24,6 +24,16 @@ export function suggestedTime(now: number, zone: string, wish = ''): EventTime {
 export function withStart(time: EventTime, start: string, lastPickedStart: string): EventTime {
   if (time.end === null || ![time.end, start].every(isPicked)) return { ...time, start };
   return { ...time, start, end: later(start, onClock(time.end) - onClock(lastPickedStart)) };
+}
+
+export const lastsDays = ({ start, end }: EventTime): boolean =>
+  end !== null && [start, end].every(isPicked) && onClock(end) - onClock(start) > DAY;
+
+/** A new hour for the end finds its own day, unless someone chose a later one than the start's. */
+export function withEndHour(time: EventTime, end: string, isDayChosen: boolean): EventTime {
+  const { start } = time;
+  const keepsDay = ![start, end].every(isPicked) || (isDayChosen && dateOf(end) !== dateOf(start));
+  return { ...time, end: keepsDay ? end : endAt(end.slice(-5), start) };
 }
 
 export function withSuggestedEnd(time: EventTime): EventTime {
