@@ -1,6 +1,7 @@
 import { answerEvent } from '../src/events/answers';
 import { createEvent, editEvent } from '../src/events/commands';
 import { guestsOf } from '../src/events/guests';
+import { answerFollowing } from '../src/events/standingAnswers';
 import { plansOn } from '../src/events/views';
 import { setTable } from './table';
 
@@ -27,6 +28,8 @@ export function setCalendar(time, details = {}) {
     plans,
     answer: (person, occurrence, answer = 'going', more = {}) =>
       run(person, answerEvent, { occurrence, answer, ...more }),
+    answerFrom: (person, occurrence, answer = 'going', more = {}) =>
+      run(person, answerFollowing, { occurrence, answer, ...more }),
     edit: (occurrence, scope, changes) => run(ana, editEvent, { occurrence, scope, changes }),
     /** Such as "01-12T19:00 Ana Bo". */
     lines: (to) =>
@@ -40,4 +43,11 @@ export function setCalendar(time, details = {}) {
         ].join(' '),
       ),
   };
+}
+
+/** The same, with Ana going only to the first date. */
+export function setDateByDate(time, details = {}) {
+  const calendar = setCalendar(time, details);
+  calendar.answerFrom(calendar.ana, time.start.slice(0, 10), null);
+  return calendar;
 }

@@ -7,6 +7,7 @@ import {
   withdrawTime,
 } from '../src/datePolls/commands';
 import { chooseTime, markTime } from '../src/datePolls/deciding';
+import { nudgeDatePoll } from '../src/datePolls/nudge';
 import { DateMark, datePollOf, timeKey } from '../src/datePolls/rows';
 import { bestOf, talliesOf } from '../src/datePolls/views';
 import { answerEvent, gatheringOf } from '../src/events/answers';
@@ -15,6 +16,7 @@ import { guestsOf } from '../src/events/guests';
 import { Event } from '../src/events/rows';
 import { removeMember } from '../src/groups/memberCommands';
 import { addPlaceholder } from '../src/groups/placeholders';
+import { alertFor } from '../src/notifications/rules';
 import { mainSpace } from '../src/sync/space';
 import { addDays } from '../src/time/days';
 import { NOW, setTable } from './table';
@@ -136,4 +138,16 @@ test('anyone offers times, each once and up to a limit, and a withdrawn one come
   expect(act(cleo, offerTimes, { times: times.slice(1) })).toBeUndefined();
   act(bo, deleteDatePoll);
   expect(reader.list(DateMark, mainSpace(groupId))).toEqual([]);
+});
+
+test('a nudge asks those who have marked nothing, once in a while, until they do', () => {
+  const { reader, run, act, mark, pollId, ana, bo, cleo } = setPoll();
+  for (const person of [ana, bo]) mark(person, FRIDAY, 'no');
+  const [news] = run(bo, nudgeDatePoll, { pollId }).news;
+  const alert = () => alertFor(reader, news, cleo, { now: NOW, toolsOff: [] });
+  expect(news.to).toEqual([cleo]);
+  expect(alert().body).toBe('Bo asks: when can you come?');
+  expect(act(bo, nudgeDatePoll, {})).toBe('nudged_lately');
+  mark(cleo, SATURDAY, 'yes');
+  expect(alert()).toBeUndefined();
 });

@@ -7,7 +7,7 @@ import { alertFor } from '../src/notifications/rules';
 import { NO_ONE } from '../src/reminders/alarms';
 import { ringAlarm } from '../src/reminders/ringAlarm';
 import { HOUR } from '../src/time/durations';
-import { setCalendar, timeOf, TUESDAYS, ZONE } from './calendar';
+import { setDateByDate, timeOf, TUESDAYS, ZONE } from './calendar';
 import { NOW } from './table';
 
 const [FIRST, SECOND] = ['2027-01-12', '2027-01-19'];
@@ -15,7 +15,7 @@ const DUE = Date.parse('2027-01-12T17:00Z');
 
 /** Bo's device is known to be in the event's zone and Cleo's in Auckland. Ana's has not said. */
 function setChoir(details = {}, time = timeOf(`${FIRST}T19:00`, TUESDAYS)) {
-  const choir = setCalendar(time, { placeName: 'The hall', reminders: [60], ...details });
+  const choir = setDateByDate(time, { placeName: 'The hall', reminders: [60], ...details });
   choir.run(choir.bo, editAlertSettings, { zone: ZONE });
   choir.run(choir.cleo, editAlertSettings, { zone: 'Pacific/Auckland' });
   const alarm = choir.created.jobs.find(({ name }) => name === 'ringAlarm').payload;
@@ -78,12 +78,14 @@ test('a nudge asks a guardian about their child too, and its button answers', ()
   expect(alert(nudged, cleo)).toBeUndefined();
 });
 
-test('a higher limit tells those who waited for any occurrence, while they still have the place', () => {
+test('a new limit tells those who get or lose a place on any date, while that still holds', () => {
   const { answer, edit, alert, ana, bo } = setChoir({ seats: 1 });
   for (const person of [ana, bo]) answer(person, SECOND);
   const raised = edit(FIRST, 'all', { seats: 2 });
   expect(alert(raised, bo).body).toBe('A place came free for you. Tue 19 Jan, 19:00 · The hall');
-  edit(FIRST, 'all', { seats: 1 });
+  expect(alert(edit(FIRST, 'all', { seats: 1 }), bo).body).toBe(
+    'Ana changed how many can come, which puts you on the waiting list. Tue 19 Jan, 19:00 · The hall',
+  );
   expect(alert(raised, bo)).toBeUndefined();
 });
 
@@ -92,7 +94,11 @@ test('a changed time or place tells those coming what it is now', () => {
   answer(bo, FIRST);
   const moved = edit(FIRST, 'one', { time: timeOf('2027-01-14T20:00'), placeName: 'The church' });
   expect(alert(moved, bo).body).toBe(
-    'Ana changed the time or place of Choir: now Thu 14 Jan, 20:00 · The church',
+    'Ana changed the time and place of Choir: now Thu 14 Jan, 20:00 · The church',
   );
   expect(alert(moved, cleo)).toBeUndefined();
+  expect(alert(edit(FIRST, 'one', { placeName: 'The pub' }), bo).body).toMatch(/^Ana changed the place of/);
+  expect(alert(edit(FIRST, 'one', { time: timeOf('2027-01-14T21:00') }), bo).body).toMatch(
+    /^Ana changed the time of/,
+  );
 });

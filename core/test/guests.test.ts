@@ -2,10 +2,14 @@ import { expect, test } from 'vitest';
 import { addChild, addChildToGroup } from '../src/children/commands';
 import { nudgeGuests } from '../src/events/answers';
 import { sendQuickReply } from '../src/events/eventChat';
+import { seatingsIn, unseatedBy } from '../src/events/seating';
+import { Series } from '../src/events/Series';
+import { stakeOf } from '../src/events/stakes';
 import { joinGroup, openInvite } from '../src/groups/inviteCommands';
 import { leaveGroup } from '../src/groups/memberCommands';
 import { addPlaceholder } from '../src/groups/placeholders';
 import { setCalendar, timeOf } from './calendar';
+import { NOW } from './table';
 
 const DAY = '2027-01-12';
 const setDinner = (details) => setCalendar(timeOf(`${DAY}T19:00`), details);
@@ -69,4 +73,23 @@ test('a seat passes on when its holder leaves the group, and is not theirs again
   run(ana, openInvite, { inviteId, withHistory: false });
   run(bo, joinGroup, { inviteId });
   expect(lines()).toEqual(['01-12T19:00 Ana Cleo Bo…']);
+});
+
+test('what an answer or a lower limit would give away is known beforehand', () => {
+  const { reader, plans, answer, admit, ana, bo, cleo } = setDinner({ seats: 3, allowsPlusOnes: true });
+  const seatings = () =>
+    seatingsIn(reader, new Series(reader, plans()[0].event), { scope: 'all', occurrence: DAY }, NOW);
+  const stake = (personId, given, plusOnes?) => stakeOf(seatings(), { personId, answer: given, plusOnes });
+  const dev = admit('Dev');
+  answer(bo, DAY, 'going', { plusOnes: 1 });
+  expect(stake(bo, 'no')).toBeUndefined();
+  for (const person of [cleo, dev]) answer(person, DAY);
+  expect([ana, cleo, dev].map((person) => stake(person, 'maybe'))).toEqual(['place', 'turn', undefined]);
+  expect([stake(bo, null), stake(bo, 'going', 0), stake(bo, 'going')]).toEqual([
+    'place',
+    'plusOne',
+    undefined,
+  ]);
+  const losers = (seats) => unseatedBy(reader, seatings(), { seats }).map(({ person }) => person.name);
+  expect([2, 4, null].map(losers)).toEqual([['Bo'], [], []]);
 });

@@ -6,12 +6,12 @@ import { Series } from '../src/events/Series';
 import { nextPlan, planNear } from '../src/events/views';
 import { repeatsFrom } from '../src/repeats/choices';
 import { addDays } from '../src/time/days';
-import { setCalendar, timeOf, TUESDAYS, ZONE } from './calendar';
+import { setDateByDate, timeOf, TUESDAYS, ZONE } from './calendar';
 
 const instants = (plans) => plans.map(({ when }) => new Date(when.startsAt).toISOString().slice(5, 16));
 
 function setChoir(repeat = TUESDAYS) {
-  const calendar = setCalendar(timeOf('2027-01-12T19:00', repeat));
+  const calendar = setDateByDate(timeOf('2027-01-12T19:00', repeat));
   calendar.answer(calendar.bo, '2027-01-19');
   calendar.answer(calendar.cleo, '2027-01-26');
   return calendar;
@@ -19,13 +19,13 @@ function setChoir(repeat = TUESDAYS) {
 
 test('a repeat keeps its wall-clock time when the clocks change, and its day when they skip that time', () => {
   const daily = (time) =>
-    setCalendar(timeOf(`2027-03-27T${time}`, { unit: 'day', every: 1 })).plans('2027-03-28');
+    setDateByDate(timeOf(`2027-03-27T${time}`, { unit: 'day', every: 1 })).plans('2027-03-28');
   expect(instants(daily('07:30'))).toEqual(['03-27T06:30', '03-28T05:30']);
   expect(instants(daily('02:30'))).toEqual(['03-27T01:30', '03-28T01:30']);
 });
 
 test('Tuesdays at 21:00 in Chicago stay on Tuesday there, and are on Wednesday in Amsterdam', () => {
-  const { reader, groupId, eventId, plans } = setCalendar(
+  const { reader, groupId, eventId, plans } = setDateByDate(
     timeOf('2027-01-12T21:00', TUESDAYS, 'America/Chicago'),
   );
   const next = nextPlan(reader, eventOf(reader, groupId, eventId), Date.parse('2027-01-13T07:00Z'), ZONE);
@@ -34,7 +34,7 @@ test('Tuesdays at 21:00 in Chicago stay on Tuesday there, and are on Wednesday i
 });
 
 test('whole days are the same dates in Honolulu and Auckland', () => {
-  const { plans } = setCalendar({ start: '2027-01-15', end: '2027-01-17', zone: ZONE });
+  const { plans } = setDateByDate({ start: '2027-01-15', end: '2027-01-17', zone: ZONE });
   for (const zone of ['Pacific/Honolulu', 'Pacific/Auckland'])
     expect(plans('2027-01-15', zone)).toMatchObject([
       { when: { firstDay: '2027-01-15', lastDay: '2027-01-17' } },
@@ -71,7 +71,7 @@ test('answers to dates that a new repeat leaves out count again when those come 
 
 test('answers follow from the second Tuesday to the second Wednesday, also where that is six days earlier', () => {
   const second = (weekday) => ({ unit: 'month', every: 1, on: { nth: 2, weekday } });
-  const { edit, answer, lines, bo } = setCalendar(timeOf('2027-08-10T19:00', second(2)));
+  const { edit, answer, lines, bo } = setDateByDate(timeOf('2027-08-10T19:00', second(2)));
   answer(bo, '2027-09-14');
   edit('2027-08-10', 'all', { time: timeOf('2027-08-11T19:00', second(3)) });
   expect(lines('2027-09-30')).toEqual(['08-11T19:00 Ana', '09-08T19:00 Bo']);
@@ -119,7 +119,7 @@ test('after any edits, the edited occurrence is at its new time with its answer,
   });
   fc.assert(
     fc.property(fc.array(anyEdit, { minLength: 1, maxLength: 5 }), (edits) => {
-      const { edit, answer, plans, lines, bo } = setCalendar(timeOf('2027-03-30T19:00', TUESDAYS));
+      const { edit, answer, plans, lines, bo } = setDateByDate(timeOf('2027-03-30T19:00', TUESDAYS));
       for (const [index, { which, scope, days, repeat }] of edits.entries()) {
         const before = plans('2027-08-31');
         const { key, time } = before[which % before.length]?.occurrence ?? {};
@@ -145,7 +145,7 @@ test('after any edits, the edited occurrence is at its new time with its answer,
 });
 
 test('a new hour for all, given at an occurrence that was moved, leaves the others on their dates', () => {
-  const { edit, answer, lines, bo } = setCalendar(
+  const { edit, answer, lines, bo } = setDateByDate(
     timeOf('2027-01-12T19:00', { ...TUESDAYS, until: '2027-01-26' }),
   );
   answer(bo, '2027-01-19');
@@ -156,7 +156,7 @@ test('a new hour for all, given at an occurrence that was moved, leaves the othe
 });
 
 test('stepping visits each listed occurrence both ways, and a stale link leads to the nearest', () => {
-  const { reader, groupId, eventId, edit, run, plans, ana } = setCalendar(
+  const { reader, groupId, eventId, edit, run, plans, ana } = setDateByDate(
     timeOf('2027-01-12T19:00', TUESDAYS),
   );
   edit('2027-01-26', 'following', { time: timeOf('2027-01-28T19:00', { unit: 'day', every: 3 }) });

@@ -95,6 +95,8 @@ export const TOUR = [
   }),
   step('answerEvent', 'member', { eventId, occurrence, answer: 'maybe' }),
   step('answerEvent', 'nobody', { eventId, occurrence, answer: 'going', personId: ana }),
+  step('answerFollowing', 'member', { eventId, occurrence, answer: 'maybe' }),
+  step('answerFollowing', 'nobody', { eventId, occurrence, answer: null, personId: ana }),
   step('nudgeGuests', 'nobody', { eventId, occurrence }),
   step('startEventChat', 'member', { eventId }),
   step('sendQuickReply', 'member', { eventId, occurrence, messageId: newId(), reply: 'cantMakeIt' }),
@@ -120,6 +122,7 @@ export const TOUR = [
   step('offerTimes', 'member', { pollId: datePollId, times: [DINNER.time] }),
   step('markTime', 'member', { pollId: datePollId, timeKey, mark: 'maybe' }),
   step('markTime', 'nobody', { pollId: datePollId, timeKey, mark: 'yes', personId: ana }),
+  step('nudgeDatePoll', 'nobody', { pollId: datePollId }),
   step('chooseTime', 'nobody', { pollId: datePollId, timeKey }),
   step('deleteDatePoll', 'nobody', { pollId: sparePollId }),
 

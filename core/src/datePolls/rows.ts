@@ -38,7 +38,11 @@ export const markId = (pollId: string, key: string, personId: PersonId): string 
 /** In a group's main space. The event that it becomes has the same id. */
 export const DatePoll = defineKind({
   name: 'datePoll',
-  schema: EventWords.extend({ organiserId: PersonId, chosen: TimeKey.nullable() }),
+  schema: EventWords.extend({
+    organiserId: PersonId,
+    chosen: TimeKey.nullable(),
+    nudgedAt: z.int().optional(),
+  }),
   children: [DateOffer, DateMark],
 });
 export type DatePollRow = RowOf<typeof DatePoll>;

@@ -44,6 +44,10 @@ export function markOf({ people }: Tally, personId: PersonId): Mark | null {
   return Mark.options.find((mark) => people[mark].some(({ id }) => id === personId)) ?? null;
 }
 
+/** Those who have marked none of these times. */
+export const silentIn = (tallies: readonly Tally[]): Person[] =>
+  tallies[0]?.people.unmarked.filter(({ id }) => tallies.every((tally) => !markOf(tally, id))) ?? [];
+
 /** Those ahead that most people can make, and of these the ones with most yeses. */
 export function bestOf(tallies: readonly Tally[], now: number): Tally[] {
   const able = ({ people }: Tally): number => people.yes.length + people.maybe.length;

@@ -23,6 +23,10 @@ const aboutEvent =
 
 export const eventTellers = {
   eventCreated: aboutEvent('planned'),
+  eventTimeChanged: aboutEvent('changed the time of', 'now '),
+  eventPlaceChanged: aboutEvent('changed the place of', 'now '),
+  eventTimeAndPlaceChanged: aboutEvent('changed the time and place of', 'now '),
+  // For stored rows that don't say which.
   eventChanged: aboutEvent('changed the time or place of', 'now '),
   eventCancelled: aboutEvent('cancelled'),
   eventRestored: aboutEvent('restored'),

@@ -1,4 +1,5 @@
 import { listed } from '../activity/views';
+import { datePollNudge } from '../datePolls/alerts';
 import { personIn } from '../groups/views';
 import type { NewsType, Wording } from '../notifications/wording';
 import { eventPath } from '../paths';
@@ -75,9 +76,17 @@ const seated = toGuests(isGoing, ({ names }) => ({
   body: `A place came free for ${names}.`,
 }));
 
+const unseated = toGuests(
+  ({ isWaiting }) => isWaiting,
+  ({ actor, names }) => ({
+    kind: 'events',
+    body: `${actor} changed how many can come, which puts ${names} on the waiting list.`,
+  }),
+);
+
 const nudge = toGuests(
   ({ answer }) => !answer,
   ({ actor, names }) => ({ kind: 'events', body: `${actor} asks: can ${names} come?` }),
 );
 
-export const eventNews = { eventReminder, seated, nudge };
+export const eventNews = { eventReminder, seated, unseated, nudge, datePollNudge };

@@ -4,15 +4,17 @@ import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
-import { homeOf } from '../sync/space';
-import type { Transaction } from '../sync/transaction';
 import { HOUR } from '../time/durations';
 import { inGroupCalendar, mayChangeEvent, OfOccurrence } from './access';
-import { answersOf, type Gathering, type Guest, guestsOf, idsOf, isGoing, speakersFor } from './guests';
+import { answersOf, type Gathering, guestsOf, tellGuests } from './guests';
 import { Answer, Event, eventOf, MAX_PLUS_ONES, Rsvp, rsvpId } from './rows';
+import { tellSeatMoves, unseated } from './seating';
 import { Series } from './Series';
 
 export const NUDGE_PAUSE_MS = 12 * HOUR;
+
+export const isNudgedLately = (nudgedAt: number | undefined, now: number): boolean =>
+  now < (nudgedAt ?? -Infinity) + NUDGE_PAUSE_MS;
 
 export function gatheringOf(reader: Reader, input: z.infer<typeof OfOccurrence>): Gathering | undefined {
   const event = eventOf(reader, input.groupId, input.eventId);
@@ -52,30 +54,12 @@ export const answerEvent = defineCommand({
       });
     else for (const rsvp of answersOf(tx, gathering, personId)) tx.remove(Rsvp, rsvp);
 
-    const waiting = idsOf(guestsOf(tx, gathering).filter(({ isWaiting }) => isWaiting));
+    if (!occurrence.seats) return;
     // A plus-one never takes the seat of someone who has one.
-    if (idsOf(before.filter(isGoing)).some((seated) => waiting.includes(seated))) return 'event_full';
-    tellNewlySeated(tx, gathering, before);
+    if (unseated(before, guestsOf(tx, gathering)).length > 0) return 'event_full';
+    tellSeatMoves(tx, [{ ...gathering, guests: before }]);
   },
 });
-
-export function tellNewlySeated(tx: Transaction, gathering: Gathering, before: readonly Guest[]): void {
-  const waited = idsOf(before.filter(({ isWaiting }) => isWaiting));
-  const seated = guestsOf(tx, gathering).filter(
-    (guest) => isGoing(guest) && waited.includes(guest.person.id),
-  );
-  tellGuests(tx, 'seated', gathering, seated);
-}
-
-export function tellGuests(
-  tx: Transaction,
-  type: string,
-  { event, occurrence }: Gathering,
-  guests: readonly Guest[],
-): void {
-  const to = speakersFor(tx, homeOf(event.space), idsOf(guests));
-  if (to.length > 0) tx.tell(type, Event, event.space, event.id, to, occurrence.key);
-}
 
 /** Asks those who have not answered. */
 export const nudgeGuests = defineCommand({
@@ -88,7 +72,7 @@ export const nudgeGuests = defineCommand({
     const { event, occurrence } = gathering;
     if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
     if (occurrence.cancelled) return 'event_cancelled';
-    if (tx.now < (event.data.nudgedAt ?? -Infinity) + NUDGE_PAUSE_MS) return 'nudged_lately';
+    if (isNudgedLately(event.data.nudgedAt, tx.now)) return 'nudged_lately';
     tx.update(Event, event, { nudgedAt: tx.now });
     tellGuests(
       tx,

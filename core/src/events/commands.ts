@@ -2,7 +2,6 @@ import type { z } from 'zod';
 import { type ActivityType, recordActivity } from '../activity/rows';
 import { eraseChat } from '../chat/chatCommands';
 import { DatePoll, datePollOf } from '../datePolls/rows';
-import { currentId } from '../groups/rows';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
 import { isSameRepeat } from '../repeats/choices';
@@ -11,14 +10,15 @@ import { homeOf, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { dateOf, PlainDate } from '../time/localTime';
 import { inAnyCalendar, mayChangeEvent, OfEvent } from './access';
-import { answerEvent, gatheringOf, tellNewlySeated } from './answers';
+import { answerEvent } from './answers';
 import { changeSeries, ontoRepeat, putChange, type Reach, timeAfterEdit } from './changeSeries';
-import { guestsOf, speakersFor } from './guests';
+import { guestsOf, idsOf, speakersFor } from './guests';
 import { eventReminder } from './reminder';
-import { Event, EventDetails, eventOf, Rsvp, Scope } from './rows';
+import { Event, EventDetails, eventOf, Scope } from './rows';
+import { seatingsIn, tellSeatMoves } from './seating';
 import { type Occurrence, Series } from './Series';
-import { type EventTime, whenIn } from './time';
-import { isOver } from './views';
+import { answerFollowing, putStanding } from './standingAnswers';
+import type { EventTime } from './time';
 
 /** Without the last two, all of the event. */
 const OfPart = OfEvent.extend({ occurrence: PlainDate.optional(), scope: Scope.optional() });
@@ -40,7 +40,10 @@ export const createEvent = defineCommand({
     setAlarm(tx, eventReminder, { space, id: eventId });
     if (groupId === tx.actor) return;
     recordActivity(tx, groupId, { type: 'eventCreated', subjectId: eventId });
-    return answerEvent.run({ groupId, eventId, occurrence, answer: 'going' }, tx);
+    return (time.repeat ? answerFollowing : answerEvent).run(
+      { groupId, eventId, occurrence, answer: 'going' },
+      tx,
+    );
   },
 });
 
@@ -53,19 +56,13 @@ export const editEvent = defineCommand({
     changeEvent(tx, input, (series, reach, was) => {
       const time = changes.time && timeAfterEdit(series, reach, changes.time);
       if (changes.time && !time) return 'invalid';
-      const before = answeredInReach(tx, series, reach).map((occurrence) => ({
-        key: occurrence.key,
-        guests: guestsOf(tx, { event: series.event, occurrence }),
-      }));
-      const isMoved =
-        (time && !isSameTime(time, { ...was.time, repeat: was.repeat })) ||
-        (changes.placeName ?? was.placeName) !== was.placeName;
-      if (isMoved) tellThoseComing(tx, 'eventChanged', series, reach);
+      const before = seatingsIn(tx, series, reach, tx.now);
+      const move = moveOf(was, time, changes.placeName);
+      if (move) tellThoseComing(tx, move, series, reach);
       changeSeries(tx, series, reach, { ...changes, time });
-      for (const { key, guests } of before) {
-        const changed = gatheringOf(tx, { ...input, occurrence: key });
-        if (changed) tellNewlySeated(tx, changed, guests);
-      }
+      tellSeatMoves(tx, before);
+      if (time?.repeat && !series.repeats() && isGoingOrganiser(tx, series, was))
+        putStanding(tx, { event: series.event, occurrence: was }, tx.actor, 'going');
     }),
 });
 
@@ -113,34 +110,34 @@ export const deleteEvent = defineCommand({
 const isSameTime = (a: EventTime, b: EventTime): boolean =>
   a.start === b.start && a.end === b.end && a.zone === b.zone && isSameRepeat(a.repeat, b.repeat);
 
+function moveOf(was: Occurrence, time?: EventTime, placeName = was.placeName): ActivityType | undefined {
+  const hasNewTime = time && !isSameTime(time, { ...was.time, repeat: was.repeat });
+  if (placeName !== was.placeName) return hasNewTime ? 'eventTimeAndPlaceChanged' : 'eventPlaceChanged';
+  return hasNewTime ? 'eventTimeChanged' : undefined;
+}
+
+const isGoingOrganiser = (tx: Transaction, { event }: Series, occurrence: Occurrence): boolean =>
+  event.data.organiserId === tx.actor &&
+  guestsOf(tx, { event, occurrence }).some(
+    ({ person, answer }) => person.id === tx.actor && answer === 'going',
+  );
+
 function setCancelled(tx: Transaction, series: Series, reach: Reach, cancelled: boolean): void {
   const { scope, occurrence } = reach;
   if (scope === 'all') tx.update(Event, series.event, { cancelled, cancelledOn: occurrence });
   else putChange(tx, series.event, { scope, occurrence }, { cancelled });
-  tellThoseComing(tx, cancelled ? 'eventCancelled' : 'eventRestored', series, reach);
+  if (cancelled) return tellThoseComing(tx, 'eventCancelled', series, reach);
+  const restored = tx.get(Event, series.event.space, series.event.id) ?? series.event;
+  tellThoseComing(tx, 'eventRestored', new Series(tx, restored), reach);
 }
 
-/** The named occurrence, and the others in reach that have answers and are not over. */
-function answeredInReach(tx: Transaction, series: Series, reach: Reach): Occurrence[] {
-  const { space, id } = series.event;
-  const answered = tx
-    .list(Rsvp, space, id)
-    .map(({ data }) => data.occurrence)
-    .filter((key) => reach.scope === 'all' || (reach.scope === 'following' && key > reach.occurrence));
-  return [...new Set([reach.occurrence, ...answered])]
-    .flatMap((key) => series.at(key) ?? [])
-    .filter(({ key, time }) => key === reach.occurrence || !isOver(whenIn(time.zone, time), tx.now));
-}
-
-/** Everyone who said going or maybe to one of those. */
+/** Everyone who said going or maybe to the named occurrence, or to another in reach that is not over. */
 function tellThoseComing(tx: Transaction, type: ActivityType, series: Series, reach: Reach): void {
   const { space, id } = series.event;
   const groupId = homeOf(space);
   if (groupId === tx.actor) return;
-  const answers = tx.list(Rsvp, space, id).filter(({ data }) => data.answer !== 'no');
-  const keys = answeredInReach(tx, series, reach).map(({ key }) => key);
-  const coming = answers.flatMap(({ data }) =>
-    keys.includes(data.occurrence) ? currentId(tx, groupId, data.personId) : [],
+  const coming = seatingsIn(tx, series, reach, tx.now).flatMap(({ guests }) =>
+    idsOf(guests.filter(({ answer }) => answer && answer !== 'no')),
   );
   recordActivity(
     tx,

@@ -2,10 +2,11 @@ import type { Feature } from '../sync/model';
 import { answerEvent, nudgeGuests } from './answers';
 import { cancelEvent, createEvent, deleteEvent, editEvent, restoreEvent } from './commands';
 import { sendQuickReply, startEventChat } from './eventChat';
-import { Event, EventChange, Rsvp } from './rows';
+import { Event, EventChange, Rsvp, StandingRsvp } from './rows';
+import { answerFollowing } from './standingAnswers';
 
 export const events: Feature = {
-  kinds: [Event, EventChange, Rsvp],
+  kinds: [Event, EventChange, Rsvp, StandingRsvp],
   commands: [
     createEvent,
     editEvent,
@@ -13,6 +14,7 @@ export const events: Feature = {
     restoreEvent,
     deleteEvent,
     answerEvent,
+    answerFollowing,
     nudgeGuests,
     startEventChat,
     sendQuickReply,

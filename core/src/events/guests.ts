@@ -1,10 +1,21 @@
-import { isPresent, Member, memberOf, type MemberRow } from '../groups/rows';
+import { groupBy } from '../collections';
+import { currentId, isPresent, Member, memberOf, type MemberRow } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { Person } from '../people/person';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
-import { Answer, type EventRow, Rsvp, rsvpId, type RsvpRow } from './rows';
+import type { Transaction } from '../sync/transaction';
+import {
+  Answer,
+  Event,
+  type EventRow,
+  Rsvp,
+  rsvpId,
+  type RsvpRow,
+  StandingRsvp,
+  type StandingRsvpRow,
+} from './rows';
 import type { Occurrence } from './Series';
 
 export interface Guest {
@@ -16,7 +27,9 @@ export interface Guest {
   isWaiting: boolean;
   /** Those with a lower one get a seat first. */
   turn: number;
-  rsvp?: RsvpRow;
+  /** The answer that counts: that to this date, or else the standing one. */
+  rsvp?: RsvpRow | StandingRsvpRow;
+  standing?: StandingRsvpRow;
 }
 
 export interface Gathering {
@@ -35,7 +48,7 @@ export const seatsLeft = ({ seats }: Occurrence, guests: readonly Guest[]): numb
   guests.some(({ isWaiting }) => isWaiting) ? 0 : (seats ?? Infinity) - headCount(guests);
 
 /** Someone who left the group and came back queues from then, or they would take back a seat that has passed on. */
-function turnOf(rsvp: RsvpRow, { personId, joinedSeq }: MemberRow['data']): number {
+function turnOf(rsvp: RsvpRow | StandingRsvpRow, { personId, joinedSeq }: MemberRow['data']): number {
   const isFromBefore = !rsvp.pending && rsvp.data.personId === personId && rsvp.seq <= joinedSeq;
   return isFromBefore ? joinedSeq + 1 : (rsvp.data.turn ?? rsvp.born);
 }
@@ -53,6 +66,17 @@ export function answersOf(
   );
 }
 
+/** Each person's, by their first date. One's own goes over that given for the child or placeholder one was. */
+export function standingAnswersTo(reader: Reader, { space, id }: EventRow): Map<PersonId, StandingRsvpRow[]> {
+  const rows = reader
+    .list(StandingRsvp, space, id)
+    .sort((a, b) => a.data.occurrence.localeCompare(b.data.occurrence) || a.seq - b.seq);
+  return groupBy(rows, ({ data }) => currentId(reader, homeOf(space), data.personId));
+}
+
+export const standingOn = (rows: readonly StandingRsvpRow[], key: string): StandingRsvpRow | undefined =>
+  rows.findLast(({ data }) => data.occurrence <= key);
+
 /**
  * Everyone in the group, in the order going, waiting, maybe, no, unanswered. Seats are not stored: they go
  * in the order of saying "going", so one that comes free, however it does, is the next person's at once.
@@ -60,17 +84,19 @@ export function answersOf(
 export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Guest[] {
   const members = reader.list(Member, event.space);
   const claimed = members.filter(({ data }) => data.sameAs);
+  const standingAnswers = standingAnswersTo(reader, event);
   const rank = ({ answer }: Guest): number =>
     answer ? Answer.options.indexOf(answer) : Answer.options.length;
   const guests = members
     .filter(isPresent)
     .map(({ data: member }): Guest => {
       const { personId } = member;
-      const [rsvp] = answersOf(reader, { event, occurrence }, personId, claimed);
+      const standing = standingOn(standingAnswers.get(personId) ?? [], occurrence.key);
+      const [rsvp = standing] = answersOf(reader, { event, occurrence }, personId, claimed);
       const plusOnes = occurrence.allowsPlusOnes ? (rsvp?.data.plusOnes ?? 0) : 0;
       const person = personIn(reader, homeOf(event.space), personId);
       const turn = rsvp ? turnOf(rsvp, member) : 0;
-      return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, turn, rsvp };
+      return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, turn, rsvp, standing };
     })
     .sort((a, b) => rank(a) - rank(b) || a.turn - b.turn);
 
@@ -86,3 +112,13 @@ export function speakersFor(reader: Reader, groupId: string, people: readonly Pe
 }
 
 export const idsOf = (guests: readonly Guest[]): PersonId[] => guests.map(({ person }) => person.id);
+
+export function tellGuests(
+  tx: Transaction,
+  type: string,
+  { event, occurrence }: Gathering,
+  guests: readonly Guest[],
+): void {
+  const to = speakersFor(tx, homeOf(event.space), idsOf(guests));
+  if (to.length > 0) tx.tell(type, Event, event.space, event.id, to, occurrence.key);
+}

@@ -32,19 +32,25 @@ export type EventDetails = z.infer<typeof EventDetails>;
 export const Answer = z.enum(['going', 'maybe', 'no']);
 export type Answer = z.infer<typeof Answer>;
 
-/** One person's answer to one occurrence, under its event. */
-export const Rsvp = defineKind({
-  name: 'rsvp',
-  schema: z.object({
-    occurrence: PlainDate,
-    personId: PersonId,
-    answer: Answer,
-    plusOnes: z.int().optional(),
-    /** Orders those who are going, for the seats. The row's `born` if absent. */
-    turn: z.int().optional(),
-  }),
+const GivenAnswer = z.object({
+  occurrence: PlainDate,
+  personId: PersonId,
+  answer: Answer,
+  plusOnes: z.int().optional(),
+  /** Orders those who are going, for the seats. The row's `born` if absent. */
+  turn: z.int().optional(),
 });
+
+/** One person's answer to one occurrence, under its event. */
+export const Rsvp = defineKind({ name: 'rsvp', schema: GivenAnswer });
 export type RsvpRow = RowOf<typeof Rsvp>;
+
+/** One person's answer to an occurrence and all later ones, up to their next such row. An `Rsvp` goes over it. */
+export const StandingRsvp = defineKind({
+  name: 'standingRsvp',
+  schema: GivenAnswer.extend({ answer: Answer.nullable() }),
+});
+export type StandingRsvpRow = RowOf<typeof StandingRsvp>;
 
 export const rsvpId = (eventId: string, occurrence: string, personId: PersonId): string =>
   `${eventId}/${occurrence}/${personId}`;
@@ -79,7 +85,7 @@ export const Event = defineKind({
     cancelledOn: PlainDate.optional(),
     nudgedAt: z.int().optional(),
   }),
-  children: [Rsvp, EventChange, AlbumItem, AlbumLink, AlbumTally],
+  children: [Rsvp, StandingRsvp, EventChange, AlbumItem, AlbumLink, AlbumTally],
 });
 export type EventRow = RowOf<typeof Event>;
 

@@ -1,4 +1,6 @@
+import { nudgeDatePoll } from '@friends/core/datePolls/nudge';
 import { datePollOf, type DatePollRow } from '@friends/core/datePolls/rows';
+import { silentIn } from '@friends/core/datePolls/views';
 import { mayChangeEvent } from '@friends/core/events/access';
 import { eventOf } from '@friends/core/events/rows';
 import { mayActFor } from '@friends/core/groups/access';
@@ -16,6 +18,7 @@ import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
+import { useRun } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FilterChip } from '../../ui/FilterChip';
@@ -26,6 +29,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
+import { Nudge } from '../events/Nudge';
 import { PURPOSES, TOOLS } from '../groups/emblems';
 import { PeopleGrid } from '../groups/PeopleGrid';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
@@ -57,6 +61,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
   const { title, placeName, description, organiserId } = poll.data;
   const { personId: me } = useSession();
   const go = useGo();
+  const run = useRun();
   const { zone } = useDates();
   const { everyone, markedFor, organiser, mayChange } = useLive(
     ({ view }) => {
@@ -74,9 +79,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
   const other = markedFor.find(({ id }) => id === pickedId);
   const offers = useBallot(poll, other?.id);
   const { showMenu, showOffer, askWhich } = usePollSheets(poll, offers, mayChange);
-  const silent = everyone.filter(({ id }) =>
-    offers.every(({ people }) => people.unmarked.some((each) => each.id === id)),
-  );
+  const silent = silentIn(offers);
   const notes = [
     offers.some(({ clashes }) => clashes.length > 0) && 'Only you see your clashes.',
     offers.some(({ offer, when }) => !when.isAllDay && offer.data.time.zone !== zone) &&
@@ -147,6 +150,13 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
       {offers.length > 0 && silent.length > 0 && (
         <Section title="Waiting for">
           <PeopleGrid label="Waiting for" people={silent} />
+          {mayChange && (
+            <Nudge
+              silent={silent}
+              nudgedAt={poll.data.nudgedAt}
+              onNudge={() => run(nudgeDatePoll, refOf(poll))}
+            />
+          )}
         </Section>
       )}
     </Screen>

@@ -2,7 +2,6 @@ import { deleteMessage } from '@friends/core/chat/commands';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { answerEvent } from '@friends/core/events/answers';
 import { QUICK_REPLIES, QuickReply, sendQuickReply } from '@friends/core/events/eventChat';
-import { isGoing } from '@friends/core/events/guests';
 import { isOver, type Plan } from '@friends/core/events/views';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -10,9 +9,9 @@ import { useClient } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
-import { useDialog } from '../../ui/dialogs';
 import { size, space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useAskIfFinal } from './useAnswer';
 import { useChatPlan } from './useEventChat';
 import { refOf, useRsvp } from './usePlans';
 
@@ -26,8 +25,8 @@ export function QuickReplies({ chat }: { chat: ChatRef }): ReactNode {
 function Replies({ plan }: { plan: Plan }): ReactNode {
   const client = useClient();
   const run = useRun();
-  const show = useDialog();
-  const { guests, me } = useRsvp(plan);
+  const askIfFinal = useAskIfFinal(plan);
+  const { me } = useRsvp(plan);
   const ref = refOf(plan);
 
   function send(reply: QuickReply, messageId = client.newId()): boolean {
@@ -35,13 +34,7 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
   }
 
   function decline(): void {
-    if (me && isGoing(me) && guests.some(({ isWaiting }) => isWaiting))
-      return show({
-        type: 'confirm',
-        title: 'Give up your place?',
-        body: 'It goes to the next on the waiting list, so this can’t be undone.',
-        action: { label: QUICK_REPLIES.cantMakeIt, onPress: () => send('cantMakeIt') },
-      });
+    if (askIfFinal('no', () => send('cantMakeIt'))) return;
     const messageId = client.newId();
     if (!send('cantMakeIt', messageId)) return;
     showToast('Your answer is now No', () => {

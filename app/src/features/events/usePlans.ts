@@ -1,22 +1,21 @@
 import type { CardRef } from '@friends/core/chat/rows';
 import { mayChangeEvent } from '@friends/core/events/access';
-import { answerEvent } from '@friends/core/events/answers';
-import { type Answer, Event, type EventRow } from '@friends/core/events/rows';
+import { Answer, Event, type EventRow } from '@friends/core/events/rows';
 import { type Plan, planNear, type PlanRef } from '@friends/core/events/views';
 import { type Guest, guestsOf, isGoing } from '@friends/core/events/guests';
 import type { Person } from '@friends/core/people/person';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
-import { useRun } from '../../session/useRun';
 import type { Option } from '../../ui/Choice';
+import { type GiveAnswer, useAnswer } from './useAnswer';
 import { useCalendars } from './useCalendars';
+import { ANSWER_WORDS } from './wording';
 
-export const ANSWERS: readonly Option<Answer>[] = [
-  { value: 'going', label: 'Going' },
-  { value: 'maybe', label: 'Maybe' },
-  { value: 'no', label: 'No' },
-];
+export const ANSWERS: readonly Option<Answer>[] = Answer.options.map((value) => ({
+  value,
+  label: ANSWER_WORDS[value],
+}));
 
 /** Names a plan, both in an address and in a command. */
 export const refOf = ({ groupId, event, occurrence }: Plan): PlanRef => ({
@@ -51,12 +50,12 @@ interface Rsvp {
   going: Person[];
   me: Guest | undefined;
   myAnswer: Answer | null;
-  answer: (answer: Answer) => void;
+  answer: GiveAnswer;
 }
 
 export function useRsvp(plan: Plan): Rsvp {
   const { personId } = useSession();
-  const run = useRun();
+  const answer = useAnswer(plan);
   const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
   const me = guests.find(({ person }) => person.id === personId);
   return {
@@ -64,6 +63,6 @@ export function useRsvp(plan: Plan): Rsvp {
     me,
     going: guests.filter(isGoing).map(({ person }) => person),
     myAnswer: plan.group ? (me?.answer ?? null) : 'going',
-    answer: (answer) => run(answerEvent, { ...refOf(plan), answer }),
+    answer,
   };
 }

@@ -1,9 +1,12 @@
 import { type Guest, headCount } from '@friends/core/events/guests';
+import type { Answer } from '@friends/core/events/rows';
 import { type EventTime, isAllDay, type When } from '@friends/core/events/time';
 import { DAY, MINUTE } from '@friends/core/time/durations';
 import { dateOf, MORNING, toInstant } from '@friends/core/time/localTime';
 import { cityOf, ordinal, wordMinutes } from '@friends/core/time/words';
 import type { Dates } from '../../wording/dates';
+
+export const ANSWER_WORDS: Record<Answer, string> = { going: 'Going', maybe: 'Maybe', no: 'No' };
 
 /** "Tomorrow, 19:00–22:00", "Saturday, all day" or "Fri 5 Mar – Sun 7 Mar". */
 export function wordWhen({ isAllDay, startsAt, endsAt, firstDay, lastDay }: When, dates: Dates): string {

@@ -1,26 +1,26 @@
-import { answerEvent } from '@friends/core/events/answers';
-import { type Guest, guestsOf } from '@friends/core/events/guests';
-import type { Answer } from '@friends/core/events/rows';
+import type { Guest } from '@friends/core/events/guests';
+import { answerFrom } from '@friends/core/events/standingAnswers';
 import type { Plan } from '@friends/core/events/views';
 import { mayActFor } from '@friends/core/groups/access';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { useSession } from '../../../session/contexts';
 import { useLive } from '../../../session/useLive';
-import { useRun } from '../../../session/useRun';
 import { Avatar } from '../../../ui/Avatar';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { useDialog } from '../../../ui/dialogs';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { ANSWERS, refOf } from '../usePlans';
-import { wordWaiting } from '../wording';
+import { ANSWERS, useRsvp } from '../usePlans';
+import { ANSWER_WORDS, wordWaiting } from '../wording';
+import { hasLaterDates } from './LaterDates';
 
 /** For my children, and for those who haven't joined. */
 export function AnswersForOthers({ plan }: { plan: Plan }): ReactNode {
-  const run = useRun();
+  const session = useSession();
   const show = useDialog();
-  const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
+  const { guests, answer: give } = useRsvp(plan);
   const others = useLive(
     ({ view, personId }) =>
       guests
@@ -32,15 +32,22 @@ export function AnswersForOthers({ plan }: { plan: Plan }): ReactNode {
   );
   if (others.length === 0) return null;
 
-  function ask({ person, answer: given }: Guest): void {
-    const give = (answer: Answer | null): boolean =>
-      run(answerEvent, { ...refOf(plan), personId: person.id, answer });
+  function ask({ person: { id: personId, name }, answer, standing }: Guest): void {
+    const isStanding = answerFrom(session.view, plan, personId) === answer;
     show({
       type: 'menu',
-      title: `Is ${person.name} going?`,
+      title: `Is ${name} going?`,
       actions: [
-        ...ANSWERS.map(({ value, label }) => ({ label, onPress: () => give(value) })),
-        given !== null && { label: 'No answer yet', onPress: () => give(null) },
+        ...ANSWERS.map(({ value, label }) => ({ label, onPress: () => give(value, { personId }) })),
+        answer !== null &&
+          !standing?.data.answer && { label: 'No answer yet', onPress: () => give(null, { personId }) },
+        answer !== null &&
+          hasLaterDates(session.view, plan) && {
+            label: isStanding
+              ? 'Answer later dates one by one'
+              : `${ANSWER_WORDS[answer]} on later dates too`,
+            onPress: () => give(isStanding ? null : answer, { personId, isStanding: true }),
+          },
       ],
     });
   }
@@ -59,7 +66,7 @@ export function AnswersForOthers({ plan }: { plan: Plan }): ReactNode {
               leading={<Avatar person={person} />}
               controls={
                 <Chip
-                  label={ANSWERS.find(({ value }) => value === answer)?.label ?? 'Answer'}
+                  label={answer ? ANSWER_WORDS[answer] : 'Answer'}
                   about={`for ${person.name}`}
                   icon={ChevronDown}
                   onPress={() => ask(guest)}

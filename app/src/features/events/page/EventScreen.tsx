@@ -19,9 +19,10 @@ import { useMayInvite } from '../../groups/useGroups';
 import { PERSONAL } from '../useCalendars';
 import { ANSWERS, usePlan, useRsvp } from '../usePlans';
 import { AnswersForOthers } from './AnswersForOthers';
-import { EventLinks } from './EventLinks';
+import { ChatLink } from './ChatLink';
 import { Facts } from './Facts';
 import { Guests } from './Guests';
+import { LaterDates } from './LaterDates';
 import { Places } from './Places';
 import { useEventMenu } from './useEventMenu';
 
@@ -70,6 +71,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
       {takesAnswers && (
         <ChoicePills label="Your answer" options={ANSWERS} value={myAnswer} onChange={answer} />
       )}
+      {takesAnswers && <LaterDates plan={plan} />}
       <Facts plan={plan} onStep={onStep} />
       {takesAnswers && <Places plan={plan} />}
       {occurrence.description ? (
@@ -82,7 +84,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
         <>
           <Guests plan={plan} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
-          <EventLinks group={group} eventId={event.id} />
+          <ChatLink group={group} eventId={event.id} />
         </>
       )}
     </Screen>

@@ -1,17 +1,15 @@
-import { NUDGE_PAUSE_MS, nudgeGuests } from '@friends/core/events/answers';
+import { nudgeGuests } from '@friends/core/events/answers';
 import { type Guest, isGoing } from '@friends/core/events/guests';
 import { isOver, type Plan } from '@friends/core/events/views';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
-import { Chip } from '../../../ui/Chip';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { PeopleGrid } from '../../groups/PeopleGrid';
+import { Nudge } from '../Nudge';
 import { refOf, useMayChange, useRsvp } from '../usePlans';
 import { wordTurnout } from '../wording';
 
@@ -45,41 +43,27 @@ export function Guests({ plan }: { plan: Plan }): ReactNode {
           );
         })}
       </View>
-      <Nudge plan={plan} guests={guests} />
+      <NudgeGuests plan={plan} guests={guests} />
     </Section>
   );
 }
 
-function Nudge({ plan, guests }: { plan: Plan; guests: readonly Guest[] }): ReactNode {
+function NudgeGuests({ plan, guests }: { plan: Plan; guests: readonly Guest[] }): ReactNode {
   const { event, occurrence, when } = plan;
-  const { nudgedAt = 0 } = event.data;
-  const { personId } = useSession();
   const run = useRun();
-  const dates = useDates();
+  const { now } = useDates();
   const mayChange = useMayChange(event);
-  const isAnyoneSilent = guests.some(
-    ({ person, answer }) => !answer && person.id !== personId && person.type !== 'placeholder',
-  );
-  if (!mayChange || !isAnyoneSilent || occurrence.cancelled || isOver(when, dates.now)) return null;
+  if (!mayChange || occurrence.cancelled || isOver(when, now)) return null;
   return (
-    <View aria-live="polite" style={styles.nudge}>
-      {dates.now < nudgedAt + NUDGE_PAUSE_MS ? (
-        <Text variant="detail" color="muted">
-          {`Nudged at ${dates.time(nudgedAt)}. You can again from ${dates.time(nudgedAt + NUDGE_PAUSE_MS)}.`}
-        </Text>
-      ) : (
-        <Chip
-          label="Nudge those who haven’t answered"
-          icon={BellRing}
-          onPress={() => run(nudgeGuests, refOf(plan))}
-        />
-      )}
-    </View>
+    <Nudge
+      silent={guests.flatMap(({ person, answer }) => (answer ? [] : person))}
+      nudgedAt={event.data.nudgedAt}
+      onNudge={() => run(nudgeGuests, refOf(plan))}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   kinds: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: 18 },
   kind: { maxWidth: '100%', gap: space.sm },
-  nudge: { alignItems: 'flex-start', marginTop: space.sm },
 });

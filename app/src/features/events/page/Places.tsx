@@ -1,4 +1,3 @@
-import { answerEvent } from '@friends/core/events/answers';
 import { type Guest, seatsLeft } from '@friends/core/events/guests';
 import { MAX_PLUS_ONES } from '@friends/core/events/rows';
 import { isOver, type Plan } from '@friends/core/events/views';
@@ -7,21 +6,19 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useDates } from '../../../session/useDates';
-import { useRun } from '../../../session/useRun';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Stepper } from '../../../ui/Stepper';
 import { Tile } from '../../../ui/Tile';
 import { counted } from '../../../wording/counts';
-import { refOf, useRsvp } from '../usePlans';
+import { useRsvp } from '../usePlans';
 import { wordWaiting } from '../wording';
 
 /** The places that are left, mine among them, and whom I bring. */
 export function Places({ plan }: { plan: Plan }): ReactNode {
   const { seats, allowsPlusOnes } = plan.occurrence;
-  const run = useRun();
   const { now } = useDates();
-  const { guests, me } = useRsvp(plan);
+  const { guests, me, answer } = useRsvp(plan);
   const left = seatsLeft(plan.occurrence, guests);
   const mayBring = allowsPlusOnes && me?.answer === 'going';
   if (!me || !(seats || mayBring) || isOver(plan.when, now)) return null;
@@ -52,7 +49,7 @@ export function Places({ plan }: { plan: Plan }): ReactNode {
               value={me.plusOnes}
               min={0}
               max={Math.min(MAX_PLUS_ONES, seats && me.isWaiting ? seats - 1 : me.plusOnes + left)}
-              onChange={(plusOnes) => run(answerEvent, { ...refOf(plan), answer: 'going', plusOnes })}
+              onChange={(plusOnes) => answer('going', { plusOnes })}
             />
           }
         />
