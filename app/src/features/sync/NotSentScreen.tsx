@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
-import { useSignal } from '../../session/useLive';
+import { useLive, useSignal } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -17,6 +17,7 @@ import { space } from '../../ui/theme';
 import { wordError } from '../../wording/errors';
 import { describeNotSent } from './describeNotSent';
 import { NotSentActions } from './NotSentActions';
+import { subjectOf } from './subjectOf';
 
 export function NotSentScreen(): ReactNode {
   const go = useGo();
@@ -42,10 +43,15 @@ export function NotSentScreen(): ReactNode {
 function NotSentCard({ entry }: { entry: NotSent }): ReactNode {
   const dates = useDates();
   const { title, text } = describeNotSent(entry);
+  const subject = useLive(
+    ({ view, personId }) => subjectOf(view, personId, entry.input, dates),
+    [dates, entry],
+  );
   return (
     <Card padded>
       <View style={styles.entry}>
         <Text variant="detail" color="muted">{`${title} · ${dates.span(entry.at)}`}</Text>
+        {subject ? <Text variant="row">{subject}</Text> : null}
         {text ? (
           <Text variant="message" selectable>
             {text}

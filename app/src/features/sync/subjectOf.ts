@@ -1,0 +1,54 @@
+import { placeOf } from '@friends/core/chat/place';
+import { childOf } from '@friends/core/children/rows';
+import { datePollOf, Mark } from '@friends/core/datePolls/rows';
+import { QUICK_REPLIES, QuickReply } from '@friends/core/events/eventChat';
+import { Answer, eventOf } from '@friends/core/events/rows';
+import { friendOf } from '@friends/core/friends/rows';
+import { groupOf, memberOf } from '@friends/core/groups/rows';
+import { PersonId, Uuid } from '@friends/core/ids';
+import type { Reader } from '@friends/core/sync/source';
+import { dateOf, PlainDate } from '@friends/core/time/localTime';
+import { z } from 'zod';
+import type { Dates } from '../../wording/dates';
+import { ANSWER_WORDS } from '../events/wording';
+
+/** The fields by which any command's input says what it is about. */
+const Names = z
+  .object({
+    groupId: Uuid,
+    chatId: Uuid,
+    eventId: Uuid,
+    albumId: Uuid,
+    pollId: Uuid,
+    childId: Uuid,
+    personId: PersonId,
+    occurrence: PlainDate,
+    timeKey: z.string().transform(dateOf).pipe(PlainDate),
+    answer: Answer.nullable(),
+    mark: Mark.nullable(),
+    reply: QuickReply,
+  })
+  .partial();
+
+const MARK_WORDS: Record<Mark, string> = { ...ANSWER_WORDS, yes: 'Yes' };
+
+/** Such as "Flat · Dinner · Friday · Going", as far as the device still knows those. */
+export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: Dates): string {
+  const named = Names.safeParse(input).data ?? {};
+  const { groupId = me, chatId, eventId = named.albumId, pollId, childId, personId } = named;
+  const date = named.occurrence ?? named.timeKey;
+  const parts = [
+    groupOf(reader, groupId)?.data.name,
+    chatId && placeOf(reader, { groupId, chatId }, me)?.title,
+    eventId && eventOf(reader, groupId, eventId)?.data.title,
+    pollId && datePollOf(reader, groupId, pollId)?.data.title,
+    childId && childOf(reader, childId)?.data.name,
+    personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
+    date && dates.date(date),
+    named.answer && ANSWER_WORDS[named.answer],
+    named.mark && MARK_WORDS[named.mark],
+    named.reply && QUICK_REPLIES[named.reply],
+  ];
+  // A group's first chat has the group's name.
+  return [...new Set(parts.filter(Boolean))].join(' · ');
+}
