@@ -1,7 +1,10 @@
+import { Event } from '@friends/core/events/rows';
+import { mainSpace } from '@friends/core/sync/space';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
+import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TitleHeader } from '../../ui/Header';
@@ -10,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { ComingUp } from '../agenda/ComingUp';
 import { useNewEvent } from '../events/useNewEvent';
 import { FriendRequests } from '../friends/FriendRequests';
+import { useFriendCount } from '../friends/useFriends';
 import { PRODUCT_EMBLEMS } from '../groups/emblems';
 import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';
@@ -27,24 +31,25 @@ export function HomeScreen(): ReactNode {
   const groups = useGroups();
   const search = useSearchAction();
   const newEvent = useNewEvent();
+  const friends = useFriendCount('friends');
+  const ownEvents = useLive(({ view, personId }) => view.list(Event, mainSpace(personId)).length, []);
+  const isNew = groups.length + friends + ownEvents === 0;
   const actions = [
     search,
     newEvent !== undefined && { label: 'New event', icon: CalendarPlus, onPress: newEvent },
   ];
   return (
-    <Screen
-      header={<TitleHeader title="Home" actions={groups.length > 0 ? actions : []} />}
-      onRefresh={() => session.refresh()}
-    >
+    <Screen header={<TitleHeader title="Home" actions={actions} />} onRefresh={() => session.refresh()}>
       <DeletedGroups lately />
       <FriendRequests />
       <MyApplications />
       {groups.map((group) => (
         <JoinRequests key={group.id} group={group} />
       ))}
+      {groups.length === 0 && !isNew && <ComingUp />}
       {groups.length === 0 ? (
         <EmptyState
-          isLarge
+          isLarge={isNew}
           emblems={PRODUCT_EMBLEMS}
           title={'Your people,\nin one place'}
           body="A group keeps your chat and your plans together. Friends join with a link."
