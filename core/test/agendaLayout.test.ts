@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { clashesAmong } from '../src/agenda/clashes';
-import { barsOn, blocksOn, fillsDays } from '../src/agenda/layout';
+import { barsOn, blocksOn, fillsDays, hoursFor, isAboveHours } from '../src/agenda/layout';
 import { eachDay, monthOf, shifted, weekOf, weeksOf } from '../src/agenda/periods';
 import { whenIn } from '../src/events/time';
 import { addDays, weekdayOf } from '../src/time/days';
@@ -124,4 +124,17 @@ test('a month is the fewest whole weeks that hold it, whichever day they start o
     }),
     SEEDED,
   );
+});
+
+test('the hours open near the first start, whatever runs on past midnight', () => {
+  const party = entryAt('2027-01-15T22:00', '2027-01-16T03:00');
+  const ferry = entryAt('2027-01-15T23:00', '2027-01-16T11:00');
+  const brunch = entryAt('2027-01-16T10:30', null);
+  expect(hoursFor([party], ZONE, 6)).toEqual([16, 17, 18, 19, 20, 21, 22, 23]);
+  expect(hoursFor([party], ZONE, 0)).toEqual([21, 22, 23]);
+  expect(hoursFor([party, ferry, brunch], ZONE, 6)[0]).toBe(9);
+  expect(blocksOn([party, ferry], '2027-01-16', ZONE, 9)).toMatchObject([
+    { from: 9 * 60, to: 11 * 60, lanes: 1 },
+  ]);
+  expect(isAboveHours(party, { from: '2027-01-16', to: '2027-01-16' })).toBe(true);
 });

@@ -7,6 +7,8 @@ import { type Entry, isOff, isOnDay } from './entry';
 const DAY_MINUTES = 24 * 60;
 /** What is shorter is drawn this long, so that it can be read and tapped. */
 const SHORTEST_MINUTES = 60;
+const FEWEST_HOURS = 8;
+const USUAL_FIRST_HOUR = 12;
 
 /** From `from` up to `to`, in days or in minutes. Those that overlap are in different lanes. */
 export interface Placed<Shown extends Entry = Entry> {
@@ -56,20 +58,44 @@ export function barsOn<Shown extends Entry>(entries: readonly Shown[], days: Day
   return intoClusters(spans).flatMap(({ placed }) => placed);
 }
 
-/** These are drawn as bars above the hours. */
 export const fillsDays = ({ when }: Entry): boolean =>
   when.isAllDay || busyUntil(when) - when.startsAt >= DAY;
 
-/** A day's other entries, counted in minutes on the clock. */
+/** Whole days, and the end of a night that began before these days. */
+export const isAboveHours = (entry: Entry, days: Days): boolean =>
+  fillsDays(entry) || entry.when.firstDay < days.from;
+
+/**
+ * From an hour before the earliest start, so that no empty night has to be scrolled past. A late start gets
+ * more hours before it to fill the screen, but at most `room`.
+ */
+export function hoursFor(entries: readonly Entry[], zone: string, room: number): number[] {
+  const hourOf = ({ when }: Entry, at: number): number => minuteOn(when.firstDay, at, zone) / 60;
+  const starts = entries.map((entry) => Math.floor(hourOf(entry, entry.when.startsAt)));
+  const ends = entries.map((entry) =>
+    Math.max(
+      hourOf(entry, busyUntil(entry.when)),
+      hourOf(entry, entry.when.startsAt) + SHORTEST_MINUTES / 60,
+    ),
+  );
+  const earliest = starts.length > 0 ? Math.min(...starts) : USUAL_FIRST_HOUR + 1;
+  const first = Math.max(0, Math.min(earliest - 1, Math.max(earliest - room, 24 - FEWEST_HOURS)));
+  const end = Math.min(24, Math.ceil(Math.max(first + FEWEST_HOURS, ...ends)));
+  return Array.from({ length: end - first }, (_, index) => first + index);
+}
+
+/** What a day holds from `firstHour` on, whole days aside, counted in minutes on the clock. */
 export function blocksOn<Shown extends Entry>(
   entries: readonly Shown[],
   day: string,
   zone: string,
+  firstHour = 0,
 ): Cluster<Shown>[] {
   const spans = entries
     .filter((entry) => isOnDay(entry, day) && !fillsDays(entry))
+    .filter(({ when }) => minuteOn(day, busyUntil(when), zone) > firstHour * 60 || when.firstDay === day)
     .map((entry) => {
-      const start = Math.max(0, minuteOn(day, entry.when.startsAt, zone));
+      const start = Math.max(firstHour * 60, minuteOn(day, entry.when.startsAt, zone));
       const from = Math.min(start, DAY_MINUTES - SHORTEST_MINUTES);
       const end = Math.min(DAY_MINUTES, minuteOn(day, busyUntil(entry.when), zone));
       return { entry, from, to: Math.max(end, from + SHORTEST_MINUTES) };

@@ -1,5 +1,5 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
-import { blocksOn, type Cluster, minuteOn } from '@friends/core/agenda/layout';
+import { blocksOn, type Cluster, hoursFor, isAboveHours, minuteOn } from '@friends/core/agenda/layout';
 import { eachDay } from '@friends/core/agenda/periods';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -18,30 +18,23 @@ import { wordEntry, wordHours } from './wording';
 export const HOUR_LABEL_WIDTH = 40;
 const HOUR_HEIGHT = 46;
 const LINE_MINUTES = 20;
-const FEWEST_HOURS = 8;
-const USUAL_FIRST_HOUR = 12;
+/** What the bars above and below the hours take of the window, with room for one block. */
+const TAKEN_HEIGHT = 560;
 /** A narrower block can't be read or hit. */
 const NARROWEST_BLOCK = 36;
 const WIDTH_WITH_DETAIL = 80;
-
-/** From an hour before the first entry to the end of the last, so that no empty night has to be scrolled past. */
-function hoursAround(clusters: readonly Cluster[]): number[] {
-  const earliest =
-    clusters.length > 0 ? Math.min(...clusters.map(({ from }) => from)) / 60 - 1 : USUAL_FIRST_HOUR;
-  const first = Math.max(0, Math.min(Math.floor(earliest), 24 - FEWEST_HOURS));
-  const end = Math.max(first + FEWEST_HOURS, ...clusters.map(({ to }) => Math.ceil(to / 60)));
-  return Array.from({ length: end - first }, (_, index) => first + index);
-}
 
 /** A column of hours for each day, with overlapping entries side by side. */
 export function Hours({ entries, days, showsGroup, onAdd }: PeriodProps): ReactNode {
   const styles = useStyles();
   const dates = useDates();
   const hourHeight = HOUR_HEIGHT * useGridScale();
-  const columns = eachDay(days).map((day) => ({ day, clusters: blocksOn(entries, day, dates.zone) }));
-  const [measured, setMeasured] = useState(Math.min(useWindowDimensions().width, size.column));
+  const window = useWindowDimensions();
+  const timed = entries.filter((entry) => !isAboveHours(entry, days));
+  const hours = hoursFor(timed, dates.zone, Math.floor((window.height - TAKEN_HEIGHT) / hourHeight));
+  const columns = eachDay(days).map((day) => ({ day, clusters: blocksOn(timed, day, dates.zone, hours[0]) }));
+  const [measured, setMeasured] = useState(Math.min(window.width, size.column));
   const width = (measured - HOUR_LABEL_WIDTH) / columns.length;
-  const hours = hoursAround(columns.flatMap(({ clusters }) => clusters));
   const topOf = (minute: number): number => (minute / 60 - (hours[0] ?? 0)) * hourHeight;
 
   function drawHour(hour: number): ReactNode {

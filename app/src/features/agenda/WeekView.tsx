@@ -1,5 +1,5 @@
 import { isOnDay } from '@friends/core/agenda/entry';
-import { fillsDays } from '@friends/core/agenda/layout';
+import { isAboveHours } from '@friends/core/agenda/layout';
 import { eachDay } from '@friends/core/agenda/periods';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +36,7 @@ export function WeekView(props: PeriodProps): ReactNode {
           ))}
         </View>
         <View aria-hidden style={styles.bars}>
-          <Bars entries={entries.filter(fillsDays)} {...days} />
+          <Bars entries={entries.filter((entry) => isAboveHours(entry, days))} {...days} />
         </View>
       </View>
       <Hours {...props} />

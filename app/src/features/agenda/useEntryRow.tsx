@@ -1,5 +1,7 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import { type Entry, isOff } from '@friends/core/agenda/entry';
+import { fillsDays } from '@friends/core/agenda/layout';
+import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import type { RowProps } from '../../ui/Row';
@@ -8,6 +10,9 @@ import { DateTile, Tile } from '../../ui/Tile';
 import { wordWhen } from '../events/wording';
 import { emblemOf } from './entryKinds';
 import { STATES, wordHours } from './wording';
+
+/** Below this, a tile and a button leave the words of a row too little room. */
+const ROOMY_WIDTH = 360;
 
 export interface RowSetting {
   /** The day under whose heading the row stands. Without it the row names its own. */
@@ -30,13 +35,16 @@ export function useEntryRow(
   const { key, title, when, group, state, path } = entry;
   const go = useGo();
   const dates = useDates();
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= ROOMY_WIDTH;
   const clash = clashes?.get(key);
+  const linesWithClash = isRoomy ? undefined : 3;
   const hours = wordHours(when, dates, day);
-  const start = when.isAllDay ? wordWhen(when, dates) : dates.span(when.startsAt);
+  const start = fillsDays(entry) ? wordWhen(when, dates) : dates.span(when.startsAt);
   const details = [
     state && isOff(entry) && STATES[state],
     day ? hours : start,
-    showsGroup && group?.data.name,
+    showsGroup && (isRoomy || !clash) && group?.data.name,
     ...notes,
   ];
   return {
@@ -49,9 +57,9 @@ export function useEntryRow(
         )}
       </>
     ),
-    maxLines: clash ? undefined : 2,
+    maxLines: clash ? linesWithClash : 2,
     color: isOff(entry) ? 'muted' : 'text',
-    leading: day ? <Tile emblem={emblemOf(entry)} /> : <DateTile {...dates.tile(when.startsAt)} />,
+    leading: day ? isRoomy && <Tile emblem={emblemOf(entry)} /> : <DateTile {...dates.tile(when.startsAt)} />,
     onPress: () => go.toPath(path),
   };
 }
