@@ -70,7 +70,7 @@ test('three people in three zones go from a poll to answers, a quick reply and a
   await expect(button(ana, /^Chat.*Can’t make it/)).toBeVisible();
 
   await pick(button(cleo, 'Add photos'), await portrait('table.jpg'));
-  await button(ana, /^Album 1 /).click();
+  await button(ana, 'Album').click();
   await expectPicture(ana.getByRole('group', { name: 'Album' }), /thumb/);
 });
 

@@ -40,10 +40,15 @@ test('an event in another zone shows both times, and an edit sends only what was
   // A date that is half typed is empty.
   await page.getByLabel('Starts, date').clear();
   await page.getByLabel('Starts, date').fill('2040-07-08');
-  await page.getByLabel('Ends, time').fill('18:00');
+  await page.getByLabel('Ends, time').fill('01:00');
+  await expect(page.getByLabel('Ends, date')).toHaveValue('2040-07-09');
+  await page.getByLabel('Ends, time').fill('23:00');
+  await expect(page.getByLabel('Ends, date')).toHaveValue('2040-07-08');
+  await page.getByLabel('Ends, date').fill('2040-07-07');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('The end must be after the start.');
 
+  await page.getByLabel('Ends, date').fill('2040-07-08');
   await page.getByLabel('Ends, time').fill('20:30');
   await button(page, 'Save').click();
   await expect(shown(page, '8 Jul 2040, 20:00–21:30')).toBeVisible();
@@ -87,7 +92,9 @@ test('a repeating event is made, stepped through, and changed or cancelled in pa
   await expect(button(page, 'Previous date')).toBeDisabled();
 
   await button(page, 'Next date').click();
+  await expect(radio(page, 'Going')).toBeChecked();
   await radio(page, 'Maybe').click();
+  await page.getByRole('switch', { name: 'Your usual answer is Going' }).click();
   await pick(page, 'Edit event');
   await page.getByLabel('Starts, date').fill('2040-07-21');
   await button(page, 'Save').click();
@@ -114,6 +121,7 @@ test('a repeating event is made, stepped through, and changed or cancelled in pa
 
   await page.goto(page.url().replace(/[\d-]+$/, '2040-08-10'));
   await expect(shown(page, '10 Aug 2040, 00:00')).toBeVisible();
+  await expect(radio(page, 'Maybe')).toBeChecked();
 });
 
 test('a duplicate becomes a personal event of several days, without the group’s parts', async ({
@@ -172,6 +180,16 @@ test('a guest waits for a place, brings someone, answers for another and replies
   await button(page, 'Open the event').click();
   await button(page, 'Answer for Sam').click();
   await choose(page, 'Going');
+  await radio(page, 'Maybe').click();
+  await expect(shown(page, 'Give up your place?')).toBeVisible();
+  await choose(page, 'Cancel');
+  await button(page, 'Fewer plus-ones').click();
+  await choose(page, 'Give it up');
+  await pick(page, 'Edit event');
+  await field(page, 'Limit on guests').fill('1');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Move Sam to the waiting list?')).toBeVisible();
+  await choose(page, 'Move and save');
   await guest(page, 'Waiting list', 'Sam').click();
   await expect(page).toHaveURL(new RegExp(`/people/${sam}`));
 });

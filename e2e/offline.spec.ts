@@ -113,6 +113,9 @@ test('refused messages stay whole in their chat, to retry or edit', async ({ ser
   await page.context().setOffline(false);
   await expect(button(page, /3 changes not sent/)).toBeVisible();
   await bo.act(restoreGroup, { groupId });
+  await button(page, /3 changes not sent/).click();
+  await expect(shown(page, /^Flat$/)).toHaveCount(3);
+  await button(page, 'Back').click();
 
   const reasons = shown(messages(page), 'Not sent. This group was deleted.');
   await expect(reasons).toHaveCount(3);
