@@ -1,9 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type Color, font, typography, useTheme } from './theme';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { type Color, font, themedStyles, typography } from './theme';
 
-// In a browser, a text that fills a row would never get narrower than its longest word.
-const MAY_SHRINK = { minWidth: 0 };
+// Made ahead, since a browser works out a plain style object anew for every text that has one.
+const sheetOf = <Value,>(
+  values: Record<string, Value>,
+  styleOf: (value: Value) => TextStyle,
+): Record<string, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(values).map(([name, value]) => [name, styleOf(value)])),
+  );
+
+const variants = sheetOf<TextStyle>(typography, (style) => ({ ...style }));
+const weights = sheetOf(font, (fontFamily) => ({ fontFamily }));
+const useInks = themedStyles(({ colors }) => sheetOf(colors, (color) => ({ color })));
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // In a browser, a text that fills a row would never get narrower than its longest word.
+  mayShrink: { minWidth: 0 },
+});
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -20,16 +40,16 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
       style={[
-        StyleSheet.flatten(style)?.flex === 1 && MAY_SHRINK,
-        typography[variant],
-        { color: colors[color] },
-        weight && { fontFamily: font[weight] },
-        centered && { textAlign: 'center' },
+        StyleSheet.flatten(style)?.flex === 1 && styles.mayShrink,
+        variants[variant],
+        inks[color],
+        weight && weights[weight],
+        centered && styles.centered,
         style,
       ]}
     />
