@@ -13,6 +13,31 @@ const runId = (process.env.E2E_RUN_ID ??= String(process.pid));
 
 export const webRoot = join(import.meta.dirname, `../app/.cache/web-${runId}`);
 
+// Chromium takes only one such list, so this replaces Playwright's own.
+const FEATURES_OFF = [
+  // The address bar's pages, which cost every window a second of CPU.
+  [
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxFullPopup',
+    'InitialWebUI',
+    'WebUIReloadButton',
+    'PreloadTopChromeWebUI',
+  ],
+  // These reach beyond the machine.
+  [
+    'MediaRouter',
+    'OptimizationHints',
+    'NetworkTimeServiceQuerying',
+    'PreconnectToSearch',
+    'AimEnabled',
+    'LensOverlay',
+  ],
+  // These upset a browser that is being driven.
+  ['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'PaintHolding', 'DestroyProfileOnBrowserClose'],
+  ['AvoidUnnecessaryBeforeUnloadCheckSync', 'AvoidCorsURLLoaderRestartOnRedirect'],
+].flat();
+
 export default defineConfig({
   globalSetup: './buildWebApp.ts',
   outputDir: `./test-results/${runId}`,
@@ -33,6 +58,7 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${FEATURES_OFF.join()}`,
         '--disable-quic',
         '--disable-sync',
         // Nothing leaves the machine. `plain.test` is loopback as a browser treats another device's address.

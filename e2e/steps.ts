@@ -1,3 +1,5 @@
+import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/endpoints';
+import { pullEndpoint } from '@friends/core/sync/wire';
 import { expect, test as base } from './fixtures';
 
 export const emailOf = (name) => `${name.toLowerCase()}@example.com`;
@@ -69,11 +71,19 @@ export const test = base.extend({
     }),
 
   /** A fresh browser at `path`, signed in as someone whom `server.signIn` has made. */
-  openAs: ({ newPage, signIn }, provide) =>
+  openAs: ({ newPage, codeFor }, provide) =>
     provide(async (name, path = '/', options = {}) => {
       const page = await newPage(options);
-      await page.goto(path);
-      await signIn(page, name);
+      const address = { channel: 'email', address: emailOf(name) };
+      const post = (endpoint, data) => page.request.post(endpoint.path, { data, failOnStatusCode: true });
+      await post(requestCodeEndpoint, address);
+      const code = await codeFor(address.address);
+      await post(verifyCodeEndpoint, { ...address, code, deviceName: 'Web browser', keepIn: 'cookie' });
+      await Promise.all([
+        page.waitForResponse((answer) => answer.url().includes(pullEndpoint.path)),
+        page.goto(path),
+      ]);
+      await field(page, 'E-mail address').waitFor({ state: 'hidden' });
       await page.getByRole('main').getByRole('heading').first().waitFor();
       return page;
     }),
