@@ -31,6 +31,7 @@ export function ChoiceList<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label}>
       <Card>
@@ -42,7 +43,7 @@ export function ChoiceList<Value extends string>({
             title={option.label}
             detail={option.detail}
             leading={option.leading}
-            trailing={option.value === value && <Icon glyph={Check} color="accentText" />}
+            trailing={<View style={[styles.ring, option.value === value && styles.ringChosen]} />}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -90,6 +91,8 @@ export function ChoicePills<Value extends string>({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  ring: { width: 22, height: 22, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.muted },
+  ringChosen: { borderWidth: 7, borderColor: colors.accent },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pill: {
     flexGrow: 1,

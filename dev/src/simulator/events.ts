@@ -11,6 +11,7 @@ import { QuickReply, sendQuickReply, startEventChat } from '@friends/core/events
 import { Answer, Event, type EventDetails, Scope } from '@friends/core/events/rows';
 import { Series } from '@friends/core/events/Series';
 import { type EventTime, movedBy } from '@friends/core/events/time';
+import { answerFollowing } from '@friends/core/events/standingAnswers';
 import type { PlanRef } from '@friends/core/events/views';
 import { everyoneIn } from '@friends/core/groups/rows';
 import { repeatsFrom } from '@friends/core/repeats/choices';
@@ -84,6 +85,13 @@ export const eventMoves: Move[] = [
       ...ref,
       messageId: randomUUID(),
       reply: random.pick(QuickReply.options) ?? 'onMyWay',
+    })),
+  ],
+  [
+    3,
+    on(answerFollowing, (ref, { random }) => ({
+      ...ref,
+      answer: random.pick([...Answer.options, null]) ?? null,
     })),
   ],
   [

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DOWNLOAD_PATH, mayDownloadEndpoint, signOutOthersEndpoint } from '@friends/core/account/endpoints';
 import { react } from '@friends/core/chat/commands';
-import { answerEvent } from '@friends/core/events/answers';
 import { createEvent } from '@friends/core/events/commands';
+import { answerFollowing } from '@friends/core/events/standingAnswers';
 import { model } from '@friends/core/features';
 import { editGroup } from '@friends/core/groups/groupCommands';
 import { leaveGroup } from '@friends/core/groups/memberCommands';
@@ -32,7 +32,7 @@ test('the download holds what is the person’s and nothing of anyone else’s, 
   await bo.act(editAbout, { changes: { bio: 'HIS bio' } });
   await bo.act(react, { groupId, messageId, emoji: '🦊' });
   await ana.session.refresh();
-  ana.run(answerEvent, { groupId, eventId, occurrence: DINNER_DATE, answer: 'maybe' });
+  ana.run(answerFollowing, { groupId, eventId, occurrence: DINNER_DATE, answer: 'maybe' });
   await ana.act(react, { groupId, messageId: his, emoji: '👍' });
   const former = await makeGroup(bo, [ana], 'Choir');
   await say(ana, former, 'goodbye');
@@ -64,6 +64,7 @@ test('the download holds what is the person’s and nothing of anyone else’s, 
     { text: 'just between us', at: new Date(clock.now()).toISOString() },
   ]);
   expect(read('Groups/Flat/answers to events')).toMatchObject([{ in: 'Dinner', answer: 'maybe' }]);
+  expect(read('Groups/Flat/answers to later dates')).toMatchObject([{ in: 'Dinner', answer: 'maybe' }]);
   expect(read('Groups/Flat/photos')).toMatchObject([{ file: { path: 'Files/beach.jpg' } }]);
   const messages = read('Groups/Flat/messages');
   expect(messages.flatMap(({ text }) => text || [])).toEqual(['hello all', ...many]);

@@ -3,7 +3,7 @@ import { AlbumItem, AlbumLink, AlbumTally } from '@friends/core/albums/rows';
 import { Chat, Message, Mute, Pin, ReadMarker } from '@friends/core/chat/rows';
 import { Child } from '@friends/core/children/rows';
 import { DateMark, DateOffer, DatePoll } from '@friends/core/datePolls/rows';
-import { Event, EventChange, Rsvp } from '@friends/core/events/rows';
+import { Event, EventChange, Rsvp, StandingRsvp } from '@friends/core/events/rows';
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
@@ -88,6 +88,7 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Event, 'events', startedBy('organiserId')),
   rule(EventChange, 'event changes', (change, { ownsParent }) => ownsParent && change),
   rule(Rsvp, 'answers to events', by('personId')),
+  rule(StandingRsvp, 'answers to later dates', by('personId')),
   rule(DatePoll, 'date polls', startedBy('organiserId')),
   rule(DateOffer, 'dates offered', by('offeredBy')),
   rule(DateMark, 'answers to date polls', by('personId')),
