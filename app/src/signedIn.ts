@@ -4,6 +4,6 @@ import { model } from '@friends/core/features';
 
 // All that lies behind sign-in, as one download. Code that two downloads share would be loaded up front.
 
-export { Navigation } from './navigation/Navigation';
+export { SignedInApp } from './features/signIn/SignedInApp';
 
 export const openProductSession: SessionOpener = (...parts) => openSession(model, ...parts);

@@ -1,24 +1,19 @@
 import { personalTokenIn } from '@friends/core/discovery/personalLinks';
 import { tokenInText } from '@friends/core/groups/inviteLinks';
-import { profileOf } from '@friends/core/people/rows';
 import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { SessionContext, useClient, useDevice, useSession } from '../../session/contexts';
-import { useLive, useSignal } from '../../session/useLive';
+import { SessionContext, useClient, useDevice } from '../../session/contexts';
+import { useSignal } from '../../session/useLive';
 import { SignedOutNote } from '../account/SignedOutNote';
-import { DiscoveryStep } from '../discovery/DiscoveryStep';
 import { PersonalLinkCard } from '../discovery/PersonalLinkCard';
 import { AcceptedInviteContext } from '../invites/acceptedInvite';
 import { InviteCard } from '../invites/InviteCard';
-import { MediaProvider } from '../media/MediaProvider';
 import { useForgetPictures } from '../media/useForgetPictures';
-import { FirstLoad } from './FirstLoad';
-import { NameStep } from './NameStep';
 import { SignInSteps } from './SignInSteps';
 import { WelcomeFrame } from './WelcomeFrame';
 
 // Someone who opens an invite link downloads none of the screens behind sign-in.
-const Navigation = lazy(async () => ({ default: (await import('../../signedIn')).Navigation }));
+const SignedInApp = lazy(async () => ({ default: (await import('../../signedIn')).SignedInApp }));
 
 interface SignInGateProps {
   openingLink: string | null;
@@ -67,31 +62,9 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
     );
   return (
     <SessionContext key={session.personId} value={session}>
-      <MediaProvider>
-        <Onboarding invite={invite}>
-          <AcceptedInviteContext value={acceptedToken}>
-            <Navigation openingLink={link} />
-          </AcceptedInviteContext>
-        </Onboarding>
-      </MediaProvider>
+      <AcceptedInviteContext value={acceptedToken}>
+        <SignedInApp invite={invite} openingLink={link} />
+      </AcceptedInviteContext>
     </SessionContext>
-  );
-}
-
-function Onboarding({ invite, children }: { invite: ReactNode; children: ReactNode }): ReactNode {
-  const isLoaded = useSignal(useSession().isLoaded);
-  const hasName = useLive(({ view, personId }) => profileOf(view, personId) !== undefined, []);
-  const hasChosen = useLive(
-    ({ view, personId }) => Boolean(profileOf(view, personId)?.data.discoverableBy),
-    [],
-  );
-  // Only someone who has just given their name is asked. Anyone else who never chose has the safe choice.
-  const [isNew, setIsNew] = useState(false);
-  if (hasName && (hasChosen || !isNew)) return children;
-  if (!isLoaded) return <FirstLoad />;
-  return (
-    <WelcomeFrame invite={invite}>
-      {hasName ? <DiscoveryStep /> : <NameStep onNaming={() => setIsNew(true)} />}
-    </WelcomeFrame>
   );
 }
