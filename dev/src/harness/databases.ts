@@ -9,7 +9,7 @@ export const localDatabaseUrl = process.env.DATABASE_URL || 'postgres://localhos
 export const databaseName = (url: string): string => new pg.Client({ connectionString: url }).database ?? '';
 const withName = (url: string, name: string): string => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
-async function runAt(url: string, statement: string): Promise<void> {
+export async function runAt(url: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: url });
   await client.connect();
   await client.query(statement).finally(() => client.end());
