@@ -101,6 +101,7 @@ export function PlanningScreen(): ReactNode {
       <PlanningFilters filter={filter} onChange={setFilter} />
       <View role="group" aria-label="What lies ahead" style={styles.list}>
         <LegendList
+          recycleItems={false}
           key={JSON.stringify(filter)}
           data={lines}
           extraData={clashes}

@@ -24,6 +24,7 @@ export function SharedFileList({ items, onEndReached, footer, onShow }: SharedFi
   const { bottom } = useSafeAreaInsets();
   return (
     <LegendList
+      recycleItems={false}
       data={items}
       renderItem={({ item }) => <SharedFileCard {...item} onShow={onShow} />}
       keyExtractor={({ id }) => id}
