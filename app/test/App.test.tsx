@@ -61,6 +61,7 @@ test('signs up, makes a group, looks through its tabs and settings, and shares a
   await tap('Invite people');
   await screen.findByLabelText('QR code of the invite link');
   await tap('Share');
+  await waitFor(() => expect(share).toHaveBeenCalled());
   const bo = await server.signIn('Bo');
   await bo.client.call(joinEndpoint, { token: tokenInText(share.mock.calls[0][0].message) });
 
