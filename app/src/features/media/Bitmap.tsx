@@ -12,8 +12,14 @@ export interface BitmapProps {
   onError: () => void;
 }
 
+/** Another device made the hash, and iOS's decoder crashes on one that is too short or has no width. */
+function placeholderOf(thumbhash = ''): { thumbhash: string } | undefined {
+  const bytes = atob(thumbhash).padEnd(32, '\0');
+  return bytes.charCodeAt(3) & 7 ? { thumbhash: btoa(bytes) } : undefined;
+}
+
 export function Bitmap({ source, thumbhash, fit, onError }: BitmapProps): ReactNode {
-  const placeholder = useMemo(() => (thumbhash ? { thumbhash } : undefined), [thumbhash]);
+  const placeholder = useMemo(() => placeholderOf(thumbhash), [thumbhash]);
   return (
     <Image
       aria-hidden

@@ -1,11 +1,14 @@
 import { SECOND } from '@friends/core/time/durations';
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet, View } from 'react-native';
 import { size } from '../../ui/theme';
 import { wordDuration } from './wording';
 
 const STEP_MS = 5 * SECOND;
 const STEPS: Record<string, number> = { ArrowLeft: -1, decrement: -1, ArrowRight: 1, increment: 1 };
+// iOS gives the role `slider` no meaning.
+const ROLE =
+  Platform.OS === 'web' ? ({ role: 'slider' } as const) : ({ accessibilityRole: 'adjustable' } as const);
 
 interface ScrubberProps {
   positionMs: number;
@@ -35,7 +38,7 @@ export function Scrubber({ positionMs, durationMs, onSeek, children }: ScrubberP
       {...keyboard}
       accessible
       tabIndex={0}
-      role="slider"
+      {...ROLE}
       aria-label="Position"
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs / SECOND)}
@@ -44,6 +47,8 @@ export function Scrubber({ positionMs, durationMs, onSeek, children }: ScrubberP
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      // Or dragging back would count as a swipe on the message around it.
+      onTouchStart={(event) => event.stopPropagation()}
       onStartShouldSetResponder={() => true}
       onResponderMove={(event) => setDragged(shareAt(event))}
       // The list took the touch, to scroll.

@@ -10,7 +10,7 @@ const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
 
 /** Someone else chose the name, so it must not lead out of the folder. */
 function safeName(name: string): string {
-  const plain = Array.from(name.replaceAll(/[^\p{L}\p{M}\p{N} ().,_-]/gu, '_'));
+  const plain = Array.from(name.replaceAll(/[^\p{L}\p{M}\p{N} ()._-]/gu, '_'));
   return plain.slice(-MAX_NAME_CHARACTERS).join('').replace(/^\.*$/, 'File');
 }
 
@@ -41,9 +41,16 @@ export async function save({ uri, headers, name, isForLibrary }: Download): Prom
   if (uri.startsWith('file:')) await new File(uri).copy(file);
   else await File.downloadFileAsync(uri, file, { headers });
 
+  // The library refuses some formats, and a name without an extension.
+  const isInLibrary =
+    isForLibrary &&
+    (await Asset.create(file.uri).then(
+      () => true,
+      () => false,
+    ));
   // The app that gets a shared file may read it later, so that one stays.
-  if (!isForLibrary) return shareAsync(file.uri);
-  await Asset.create(file.uri).finally(() => release(file.uri));
+  if (isInLibrary) release(file.uri);
+  else await shareAsync(file.uri);
 }
 
 export function forgetDownloads(): void {

@@ -6,6 +6,7 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { PermissionDenied, type Recording, type Sound, type SoundListener, type Source } from '../services';
 
@@ -29,6 +30,8 @@ export async function record(): Promise<Recording> {
   await setMode(true);
   const recorder = new AudioModule.AudioRecorder(VOICE);
   await recorder.prepareToRecordAsync();
+  // A recording ends when the screen locks.
+  await activateKeepAwakeAsync('recording');
   recorder.record();
 
   return {
@@ -40,7 +43,7 @@ export async function record(): Promise<Recording> {
         return { uri: recorder.uri, name: 'Voice note.m4a', mimeType: 'audio/mp4' };
       } finally {
         recorder.release();
-        await setMode(false);
+        await Promise.allSettled([setMode(false), deactivateKeepAwake('recording')]);
       }
     },
   };
