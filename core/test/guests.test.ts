@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 import { addChild, addChildToGroup } from '../src/children/commands';
+import { claimChild, openChildLink, takeOverMembership } from '../src/children/handOver';
 import { nudgeGuests } from '../src/events/answers';
 import { sendQuickReply } from '../src/events/eventChat';
 import { seatingsIn, unseatedBy } from '../src/events/seating';
 import { Series } from '../src/events/Series';
 import { stakeOf } from '../src/events/stakes';
 import { joinGroup, openInvite } from '../src/groups/inviteCommands';
-import { leaveGroup } from '../src/groups/memberCommands';
+import { answerJoinRequest, leaveGroup } from '../src/groups/memberCommands';
 import { addPlaceholder } from '../src/groups/placeholders';
-import { setCalendar, timeOf } from './calendar';
+import { setCalendar, timeOf, TUESDAYS } from './calendar';
 import { NOW } from './table';
 
 const DAY = '2027-01-12';
@@ -73,6 +74,40 @@ test('a seat passes on when its holder leaves the group, and is not theirs again
   run(ana, openInvite, { inviteId, withHistory: false });
   run(bo, joinGroup, { inviteId });
   expect(lines()).toEqual(['01-12T19:00 Ana Cleo Bo…']);
+});
+
+test('a seat that passed on while a handed-over child waited for approval stays where it is', () => {
+  const { run, answer, lines, newId, signUp, ana, bo, cleo } = setDinner({ seats: 2 });
+  const [childId, linkId, kim] = [newId(), newId(), signUp('Kimberley')];
+  run(bo, addChild, { childId, name: 'Kim', birthday: null });
+  run(bo, addChildToGroup, { childId });
+  answer(bo, DAY, 'going', { personId: childId });
+  run(bo, openChildLink, { childId, linkId });
+  run(kim, claimChild, { childId, linkId });
+  run(kim, takeOverMembership, { childId, guardianId: bo });
+  answer(cleo, DAY);
+  run(ana, answerJoinRequest, { personId: kim, approve: true });
+  expect(lines()).toEqual(['01-12T19:00 Ana Cleo Kimberley…']);
+});
+
+test('someone’s own standing answer goes over that of a placeholder they claim', () => {
+  const { run, answerFrom, lines, newId, ana, bo } = setCalendar(timeOf(`${DAY}T19:00`, TUESDAYS));
+  const [personId, inviteId] = [newId(), newId()];
+  run(ana, addPlaceholder, { personId, name: 'Bob' });
+  answerFrom(ana, '2027-01-26', 'going', { personId });
+  answerFrom(bo, '2027-01-19', 'no');
+  run(ana, openInvite, { inviteId, withHistory: false, claims: personId });
+  run(bo, joinGroup, { inviteId });
+  expect(lines().at(-1)).toBe('02-02T19:00 Ana');
+});
+
+test('a standing answer that counts again after a No queues behind whoever took the seat', () => {
+  const { answer, answerFrom, lines, bo, cleo } = setCalendar(timeOf(`${DAY}T19:00`, TUESDAYS), { seats: 2 });
+  answerFrom(bo, DAY);
+  answer(bo, '2027-01-19', 'no');
+  answer(cleo, '2027-01-19');
+  answer(bo, '2027-01-19', null);
+  expect(lines('2027-01-19')).toEqual(['01-12T19:00 Ana Bo', '01-19T19:00 Ana Cleo Bo…']);
 });
 
 test('what an answer or a lower limit would give away is known beforehand', () => {

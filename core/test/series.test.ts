@@ -77,6 +77,21 @@ test('answers follow from the second Tuesday to the second Wednesday, also where
   expect(lines('2027-09-30')).toEqual(['08-11T19:00 Ana', '09-08T19:00 Bo']);
 });
 
+test('when Tuesdays become Mondays, answers stay in their week', () => {
+  const { edit, lines } = setChoir();
+  edit('2027-01-12', 'all', { time: timeOf('2027-01-12T19:00', { ...TUESDAYS, weekdays: [1] }) });
+  expect(lines()).toEqual(['01-11T19:00 Ana', '01-18T19:00 Bo', '01-25T19:00 Cleo', '02-01T19:00']);
+});
+
+test('a cancellation can still be undone after a new repeat has left out its first date', () => {
+  const { run, edit, lines, ana } = setChoir({ ...TUESDAYS, weekdays: [2, 4] });
+  run(ana, cancelEvent, { occurrence: '2027-01-21', scope: 'following' });
+  edit('2027-01-12', 'all', { time: timeOf('2027-01-12T19:00', { ...TUESDAYS, weekdays: [2, 5] }) });
+  expect(lines().slice(2)).toEqual(['01-19T19:00 Bo', '01-22T19:00 ✗']);
+  run(ana, restoreEvent, { occurrence: '2027-01-22' });
+  expect(lines().slice(3, 5)).toEqual(['01-22T19:00', '01-26T19:00 Cleo']);
+});
+
 test('a change to all goes over earlier changes of the same field, and of no other', () => {
   const { edit, plans } = setChoir();
   edit('2027-01-19', 'one', { title: 'Concert', placeName: 'Church' });

@@ -1,11 +1,10 @@
 import { listed } from '../activity/views';
-import { speakersFor } from '../events/guests';
+import { everyoneIn } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { NewsType } from '../notifications/wording';
 import { datePollPath } from '../paths';
 import { homeOf } from '../sync/space';
-import { DatePoll } from './rows';
-import { silentIn, talliesOf } from './views';
+import { DateMark, DateOffer, DatePoll, markId, timeKey } from './rows';
 
 /** For those who have still marked nothing, or their guardians, while no time is chosen. */
 export const datePollNudge: NewsType = {
@@ -13,9 +12,16 @@ export const datePollNudge: NewsType = {
     const groupId = homeOf(space);
     const poll = reader.get(DatePoll, space, pollId);
     if (!poll || poll.data.chosen) return undefined;
-    const names = silentIn(talliesOf(reader, poll, 'UTC'))
-      .filter(({ id }) => speakersFor(reader, groupId, [id]).includes(me))
-      .map(({ id, name }) => (id === me ? 'you' : name));
+    // Only their own marks: tallying the whole poll for each reader takes seconds in a large group.
+    const keys = reader.list(DateOffer, space, pollId).map(({ data }) => timeKey(data.time));
+    const names = everyoneIn(reader, groupId)
+      .map(({ data }) => data)
+      .filter(({ personId, guardians = [personId] }) => guardians.includes(me))
+      .filter(
+        ({ personId }) =>
+          !keys.some((key) => reader.get(DateMark, space, markId(pollId, key, personId))?.data.mark),
+      )
+      .map(({ personId, name }) => (personId === me ? 'you' : name));
     if (names.length === 0) return undefined;
     return {
       kind: 'events',

@@ -97,8 +97,8 @@ export class Series {
     ]);
   }
 
-  /** The listed occurrence that was planned just before (-1) or just after (1) this date. */
-  beside(key: string, direction: -1 | 1): Occurrence | undefined {
+  /** Each stretch's key just before (-1) or just after (1) this date, listed or not. */
+  keysBeside(key: string, direction: -1 | 1): string[] {
     const keys = this.stretches.flatMap((stretch) => {
       const { endKey = key, shift } = stretch;
       return keysOf(stretch, (repeat, first) =>
@@ -107,6 +107,12 @@ export class Series {
           : lastDateBefore(repeat, first, addDays(endKey < key ? endKey : key, shift)),
       );
     });
+    return keys.filter((other) => daysBetween(key, other) * direction > 0);
+  }
+
+  /** The listed occurrence that was planned just before or just after this date. */
+  beside(key: string, direction: -1 | 1): Occurrence | undefined {
+    const keys = this.keysBeside(key, direction);
     const { cancelled, cancelledOn, firstOccurrence } = this.event.data;
     const cancellations = this.changes.flatMap(({ data }) => (data.cancelled ? data.occurrence : []));
     return [...keys, ...cancellations, ...(cancelled ? [cancelledOn ?? firstOccurrence] : [])]

@@ -55,8 +55,12 @@ export const answerEvent = defineCommand({
     else for (const rsvp of answersOf(tx, gathering, personId)) tx.remove(Rsvp, rsvp);
 
     if (!occurrence.seats) return;
-    // A plus-one never takes the seat of someone who has one.
-    if (unseated(before, guestsOf(tx, gathering)).length > 0) return 'event_full';
+    if (unseated(before, guestsOf(tx, gathering)).length > 0) {
+      // A plus-one never takes someone's seat. Nor does a standing answer that counts again: it queues anew.
+      if (answer) return 'event_full';
+      const data = { occurrence: occurrence.key, personId, answer: 'going', plusOnes, turn } as const;
+      tx.put(Rsvp, event.space, { id, parent: eventId, data });
+    }
     tellSeatMoves(tx, [{ ...gathering, guests: before }]);
   },
 });

@@ -20,6 +20,7 @@ import { type EventTime, movedBy } from './time';
 
 /** How far an answer follows its occurrence when the repeat changes. */
 const FOLLOWED_DAYS = 15;
+const NEARBY_DAYS = [1, -1, 2, -2, 3, -3];
 
 /** Which occurrences a change is for. */
 export interface Reach {
@@ -37,6 +38,7 @@ export function ontoRepeat(time: EventTime): EventTime | undefined {
 /**
  * The time that an edit gives the named occurrence. If the series can't follow it to that date, as when it
  * was moved on its own before, it goes back to its planned date rather than dragging the others along.
+ * If the new repeat leaves that out too, it takes a new date nearby, or else ceases to be an occurrence.
  */
 export function timeAfterEdit(
   series: Series,
@@ -45,9 +47,14 @@ export function timeAfterEdit(
 ): EventTime | undefined {
   const stretch = series.stretchOf(occurrence);
   if (scope === 'one') return { ...time, repeat: stretch?.time.repeat };
-  const planned = movedBy(time, daysBetween(time.start, addDays(occurrence, stretch?.shift ?? 0)));
-  const candidates = stretch?.time.repeat ? [time, planned] : [];
-  return candidates.find((each) => ontoRepeat(each) === each) ?? ontoRepeat(time);
+  if (!stretch?.time.repeat) return ontoRepeat(time);
+  const planned = movedBy(time, daysBetween(time.start, addDays(occurrence, stretch.shift)));
+  const nearby = NEARBY_DAYS.filter((days) => !series.at(addDays(occurrence, days))).map((days) =>
+    movedBy(planned, days),
+  );
+  return (
+    [time, planned, ...nearby].find((each) => ontoRepeat(each) === each) ?? (ontoRepeat(planned) && planned)
+  );
 }
 
 export function putChange(
@@ -92,7 +99,9 @@ export function changeSeries(
       ...details,
       ...(details.time && fromTheStart(event, occurrence, details.time)),
     });
-  if (details.time) carryOver(tx, series, reach);
+  if (!details.time) return;
+  carryOver(tx, series, reach);
+  keepCancellationsInSight(tx, tx.get(Event, event.space, event.id) ?? event);
 }
 
 /** A last date that was left as it was moves with the occurrences, or the last of them would be lost. */
@@ -125,7 +134,7 @@ function fromTheStart(
   const date = dateOf(time.start);
   let first = repeat ? addDays(date, daysBetween(key, data.firstOccurrence)) : date;
   // "Every other week" counts from the start, which must be in step with this occurrence.
-  while (repeat && first < date && nextDates(repeat, first, date)[0] !== date)
+  while (repeat && first < date && nextDates(repeat, first, date)[0] !== nextDates(repeat, date, date)[0])
     first = Temporal.PlainDate.from(first)
       .add({ [`${repeat.unit}s`]: 1 })
       .toString();
@@ -159,6 +168,22 @@ function carryOver(tx: Transaction, before: Series, reach: Reach): void {
       tx.remove(EventChange, single);
     }
   }
+}
+
+/** A run of cancelled dates is listed, and undone, at its first. If that has gone, the next takes its part. */
+function keepCancellationsInSight(tx: Transaction, event: EventRow): void {
+  const series = new Series(tx, event);
+  const heirOf = (key: string): string | undefined =>
+    series.at(key) ? undefined : series.keysBeside(key, 1)[0];
+  for (const { data } of series.changes) {
+    const heir = data.scope === 'following' && data.cancelled && heirOf(data.occurrence);
+    if (!heir) continue;
+    putChange(tx, event, data, { cancelled: false });
+    putChange(tx, event, { scope: 'following', occurrence: heir }, { cancelled: true });
+  }
+  const { cancelled, cancelledOn = event.data.firstOccurrence } = event.data;
+  const heir = cancelled && heirOf(cancelledOn);
+  if (heir) tx.update(Event, event, { cancelledOn: heir });
 }
 
 function nearestNewKey(

@@ -47,9 +47,13 @@ export const headCount = (guests: readonly Guest[]): number =>
 export const seatsLeft = ({ seats }: Occurrence, guests: readonly Guest[]): number =>
   guests.some(({ isWaiting }) => isWaiting) ? 0 : (seats ?? Infinity) - headCount(guests);
 
-/** Someone who left the group and came back queues from then, or they would take back a seat that has passed on. */
-function turnOf(rsvp: RsvpRow | StandingRsvpRow, { personId, joinedSeq }: MemberRow['data']): number {
-  const isFromBefore = !rsvp.pending && rsvp.data.personId === personId && rsvp.seq <= joinedSeq;
+/**
+ * An answer that was someone's before they last joined queues from then, or it would take back a seat that has
+ * passed on. One given for a child or placeholder became theirs when they claimed it.
+ */
+function turnOf(rsvp: RsvpRow | StandingRsvpRow, joinedSeq: number, claimed: readonly MemberRow[]): number {
+  const theirsSince = (claimed.find(({ id }) => id === rsvp.data.personId) ?? rsvp).seq;
+  const isFromBefore = !rsvp.pending && theirsSince <= joinedSeq;
   return isFromBefore ? joinedSeq + 1 : (rsvp.data.turn ?? rsvp.born);
 }
 
@@ -71,7 +75,16 @@ export function standingAnswersTo(reader: Reader, { space, id }: EventRow): Map<
   const rows = reader
     .list(StandingRsvp, space, id)
     .sort((a, b) => a.data.occurrence.localeCompare(b.data.occurrence) || a.seq - b.seq);
-  return groupBy(rows, ({ data }) => currentId(reader, homeOf(space), data.personId));
+  const byPerson = groupBy(rows, ({ data }) => currentId(reader, homeOf(space), data.personId));
+  for (const [personId, theirs] of byPerson) {
+    const firstOwn = theirs.findIndex(({ data }) => data.personId === personId);
+    if (firstOwn >= 0)
+      byPerson.set(
+        personId,
+        theirs.filter(({ data }, index) => index < firstOwn || data.personId === personId),
+      );
+  }
+  return byPerson;
 }
 
 export const standingOn = (rows: readonly StandingRsvpRow[], key: string): StandingRsvpRow | undefined =>
@@ -95,7 +108,7 @@ export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Gues
       const [rsvp = standing] = answersOf(reader, { event, occurrence }, personId, claimed);
       const plusOnes = occurrence.allowsPlusOnes ? (rsvp?.data.plusOnes ?? 0) : 0;
       const person = personIn(reader, homeOf(event.space), personId);
-      const turn = rsvp ? turnOf(rsvp, member) : 0;
+      const turn = rsvp ? turnOf(rsvp, member.joinedSeq, claimed) : 0;
       return { person, answer: rsvp?.data.answer ?? null, plusOnes, isWaiting: false, turn, rsvp, standing };
     })
     .sort((a, b) => rank(a) - rank(b) || a.turn - b.turn);

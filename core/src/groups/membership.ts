@@ -49,9 +49,11 @@ export function admit(
   groupId: string,
   { claims, ...applicant }: MemberData,
 ): Refusal | void {
+  // From before the claim, whose answers then keep their seats.
+  const joinedSeq = tx.head(mainSpace(groupId));
   if (claims) claim(tx, groupId, claims, applicant.personId);
   const chatFloor = tx.head(chatSpace(groupId));
-  const refusal = seat(tx, groupId, { ...applicant, status: 'active', chatFloor });
+  const refusal = seat(tx, groupId, { ...applicant, status: 'active', chatFloor, joinedSeq });
   if (refusal) return refusal;
   const application = applicationOf(tx, groupId, applicant.personId);
   if (application) tx.remove(Application, application);
@@ -68,13 +70,17 @@ export function addManaged(
   person: Pick<MemberData, 'personId' | 'name' | 'type' | 'guardians' | 'addedBy'>,
 ): Refusal | void {
   recordActivity(tx, groupId, { type: 'personAdded', subjectId: person.personId }, NOBODY);
-  return seat(tx, groupId, { ...NEWCOMER, ...person, status: 'managed' });
+  return seat(tx, groupId, {
+    ...NEWCOMER,
+    ...person,
+    status: 'managed',
+    joinedSeq: tx.head(mainSpace(groupId)),
+  });
 }
 
 function seat(tx: Transaction, groupId: string, member: MemberData): Refusal | void {
   if (everyoneIn(tx, groupId).length >= MAX_MEMBERS) return 'group_full';
-  const space = mainSpace(groupId);
-  tx.put(Member, space, { id: member.personId, data: { ...member, joinedSeq: tx.head(space) } });
+  tx.put(Member, mainSpace(groupId), { id: member.personId, data: member });
 }
 
 /** From now on, all that names a child or placeholder counts for this account. Nothing if that is taken. */
