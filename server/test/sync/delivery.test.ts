@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createEvent, deleteEvent, editEvent } from '@friends/core/events/commands';
 import { Event } from '@friends/core/events/rows';
 import { createGroup, editGroup } from '@friends/core/groups/groupCommands';
+import { removeMember } from '@friends/core/groups/memberCommands';
 import { myGroups } from '@friends/core/groups/views';
 import { HEARTBEAT_MS, pullEndpoint } from '@friends/core/sync/wire';
 import { DINNER, say, write } from '@friends/dev/harness/circle';
@@ -59,6 +60,16 @@ test('a restored database is noticed even after new writes have passed the old c
   await reconnect(bo);
   expect(textsIn(bo, groupId)).toEqual(['backed up', 'new 1', 'new 2', 'queued']);
   expect(await diskOf(bo)).not.toContain('lost in the restore');
+});
+
+test('a removal whose word was lost is noticed at the next heartbeat', async () => {
+  const { ana, bo, clock, groupId } = await startWorld();
+  await say(bo, groupId, 'still here');
+  bo.network.deliver = (text) => (text.includes('"heartbeat"') ? [text] : []);
+  await ana.act(removeMember, { groupId, personId: bo.personId });
+  expect(textsIn(bo, groupId)).toEqual(['still here']);
+  clock.advance(HEARTBEAT_MS);
+  await expect.poll(() => textsIn(bo, groupId)).toEqual([]);
 });
 
 test('a lost last frame is made up for by the next heartbeat', async () => {
