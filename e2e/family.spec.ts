@@ -1,4 +1,5 @@
 import { makeGroup } from '@friends/dev/harness/circle';
+import { befriend } from '@friends/dev/harness/friends';
 import { button, choose, expect, field, groupCard, shown, test, title } from './steps';
 
 test('a child and a placeholder join a group, and each is taken over by an account', async ({
@@ -7,7 +8,9 @@ test('a child and a placeholder join a group, and each is taken over by an accou
   signUp,
   page: teen,
 }) => {
-  const groupId = await makeGroup(await server.signIn('Ana'), [await server.signIn('Bo')]);
+  const [anasPhone, bosPhone] = [await server.signIn('Ana'), await server.signIn('Bo')];
+  const groupId = await makeGroup(anasPhone, [bosPhone]);
+  await befriend(anasPhone, bosPhone, groupId);
   const ana = await openAs('Ana', '/children');
   await button(ana, 'Add a child').click();
   await field(ana, 'Child’s name').fill('Kim');

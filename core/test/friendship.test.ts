@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { sendMessage } from '../src/chat/commands';
 import { fullTitleOf } from '../src/chat/place';
 import { chatSummaries, isListed } from '../src/chat/views';
+import { addChild, addGuardian } from '../src/children/commands';
 import { createEvent } from '../src/events/commands';
 import { startEventChat } from '../src/events/eventChat';
 import { model } from '../src/features';
@@ -16,7 +17,7 @@ import {
   unblockPerson,
   unfriend,
 } from '../src/friends/commands';
-import { startPairChat } from '../src/friends/pairs';
+import { leavePairChat, startPairChat } from '../src/friends/pairs';
 import { blockOf, friendOf, pairOf } from '../src/friends/rows';
 import { forgetMember } from '../src/groups/memberCommands';
 import { pairHome } from '../src/homes';
@@ -134,6 +135,32 @@ test('a chat is named by its place, and a friend’s or an event’s is listed o
     unread: 0,
     latest: { data: { text: 'Goodbye' } },
   });
+});
+
+test('a message written offline reaches the new chat of two who had both deleted theirs', () => {
+  const { reader, run, newId, ana, bo } = setTable();
+  const home = pairHome(ana, bo);
+  function makeUp() {
+    run(ana, askFriend, { personId: bo });
+    for (const command of [acceptFriend, startPairChat]) run(bo, command, { personId: ana });
+  }
+  makeUp();
+  run(ana, unfriend, { personId: bo });
+  for (const person of [ana, bo]) run(person, leavePairChat, { groupId: home });
+  makeUp();
+  run(bo, sendMessage, { groupId: home, chatId: home, messageId: newId(), text: 'Sorry' });
+  expect(chatSummaries(reader, [{ id: home }], ana)).toMatchObject([{ latest: { data: { text: 'Sorry' } } }]);
+});
+
+test('naming a guardian does not tell a block from an ended friendship', () => {
+  for (const ending of [blockPerson, unfriend]) {
+    const { run, newId, ana, bo } = setTable();
+    const childId = newId();
+    run(ana, askFriend, { personId: bo });
+    for (const command of [acceptFriend, ending]) run(bo, command, { personId: ana, name: 'Ana' });
+    run(ana, addChild, { childId, name: 'Kim', birthday: null });
+    expect(run(ana, addGuardian, { childId, personId: bo }).refusal).toBe('not_friends');
+  }
 });
 
 test('interests are read as people type them', () => {

@@ -9,6 +9,7 @@ import {
 } from '../src/children/commands';
 import { claimChild, openChildLink, takeOverMembership } from '../src/children/handOver';
 import { childOf } from '../src/children/rows';
+import { acceptFriend, askFoundFriend } from '../src/friends/commands';
 import { groupGrants } from '../src/groups/access';
 import { editGroup } from '../src/groups/groupCommands';
 import { joinGroup, openInvite } from '../src/groups/inviteCommands';
@@ -24,6 +25,10 @@ test('in any order of events, a child in a group has a guardian there, and a pla
     const { reader, run, newId, signUp, groupId, ana, bo, cleo } = setTable();
     const people = [ana, bo, cleo, signUp('Dev')];
     const [childId, sam] = [newId(), newId()];
+    for (const personId of [ana, cleo, people[3]]) {
+      run(bo, askFoundFriend, { personId });
+      expect(run(personId, acceptFriend, { personId: bo }).refusal).toBeUndefined();
+    }
     run(bo, addChild, { childId, name: 'Kim', birthday: null });
     run(bo, addChildToGroup, { childId });
     run(cleo, addPlaceholder, { personId: sam, name: 'Sam' });

@@ -147,6 +147,8 @@ export const TOUR = [
   step('removeManaged', 'nobody', { personId: sam }),
   ...[childId, twinId].map((id) => step('addChild', 'own', { childId: id, name: 'Kim', birthday: null })),
   step('editChild', 'nobody', { childId, changes: { name: 'Kimi' } }),
+  step('askFriend', 'member', { personId: cleo }),
+  step('acceptFriend', 'nobody', { personId: ana }, cleo),
   step('addGuardian', 'nobody', { childId, personId: cleo }),
   step('removeGuardian', 'nobody', { childId, personId: cleo }),
   step('addChildToGroup', 'nobody', { childId }),

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { pairOf } from '../friends/rows';
+import { pairChatOf, pairOf } from '../friends/rows';
 import { groupHome, InGroup, isAdmin, members } from '../groups/access';
 import { chatFloorOf, memberOf } from '../groups/rows';
 import { isPairHome } from '../homes';
@@ -17,6 +17,10 @@ export const OfMessage = InGroup.extend({ messageId: Uuid });
 export function chatOf(reader: Reader, { groupId, chatId }: ChatRef): ChatRow | undefined {
   return reader.get(Chat, mainSpace(groupId), chatId);
 }
+
+/** Two people have one chat, whose id a device that started it offline can only guess. */
+export const chatMeant = (reader: Reader, chat: ChatRef): ChatRef =>
+  (isPairHome(chat.groupId) && pairChatOf(reader, chat.groupId)) || chat;
 
 /** Two people's chat is closed while they are not friends. It can still be read. */
 export const isClosed = (reader: Reader, home: string): boolean =>

@@ -7,7 +7,7 @@ import type { DataOf } from '../sync/row';
 import { chatSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { Emoji, hasSomethingVisible } from '../text';
-import { chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
+import { chatMeant, chatMembers, InChat, inChats, mayModerate, messageFor, OfMessage } from './access';
 import { cardHome, mayShowCard } from './cards';
 import { mentionsIn } from './mentions';
 import { raiseMarker } from './readMarkers';
@@ -40,11 +40,9 @@ export const sendMessage = defineCommand({
     .refine(({ burst, text }) => !burst || Emoji.safeParse(text).success),
   ...inChats,
   homes: ({ groupId, card }) => (card ? [...new Set([groupId, cardHome(groupId, card)])] : [groupId]),
-  allow: chatMembers,
-  run(
-    { groupId, chatId, messageId, text, attachments, replyToId, mentions, poll, card, burst, forwarded },
-    tx,
-  ) {
+  allow: (input, tx) => chatMembers(chatMeant(tx, input), tx),
+  run({ messageId, text, attachments, replyToId, mentions, poll, card, burst, forwarded, ...chat }, tx) {
+    const { groupId, chatId } = chatMeant(tx, chat);
     if (card && !mayShowCard(tx, groupId, card)) return 'not_found';
     const data: DataOf<typeof Message> = { authorId: tx.actor, at: tx.now, text };
     // What was written is worth sending even if what it answers never arrived.

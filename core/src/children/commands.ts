@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { passOnSeats } from '../events/passOnSeats';
-import { blockOf, friendOf } from '../friends/rows';
+import { friendOf } from '../friends/rows';
 import { InGroup, members } from '../groups/access';
 import { addManaged, releaseLoneChildren } from '../groups/membership';
 import { isPresent, Member, memberOf } from '../groups/rows';
 import { isFreeHome } from '../homes';
-import { PersonId, Uuid } from '../ids';
+import { PersonId } from '../ids';
 import { profileOf } from '../people/rows';
 import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
@@ -76,19 +76,16 @@ export const editChild = defineCommand({
   run: ({ childId, changes }, tx) => changeEverywhere(tx, childId, changes),
 });
 
-/** A friend, or with `groupId` another member of that group. */
+/** Only a friend, who has agreed to that much. A block ends a friendship, so the refusal gives none away. */
 export const addGuardian = defineCommand({
   name: 'addGuardian',
-  input: OfChild.extend({ personId: PersonId, groupId: Uuid.optional() }),
-  homes: ({ childId, personId, groupId }, actor) => [childId, actor, personId, groupId ?? actor],
+  input: OfChild.extend({ personId: PersonId }),
+  homes: ({ childId, personId }, actor) => [childId, actor, personId],
   allow: guardians,
-  run({ childId, personId, groupId }, tx) {
-    const isKnown = groupId
-      ? !members({ groupId }, tx) && memberOf(tx, groupId, personId)?.data.status === 'active'
-      : friendOf(tx, tx.actor, personId)?.data.status === 'friends';
+  run({ childId, personId }, tx) {
     const child = childOf(tx, childId)?.data;
-    if (blockOf(tx, tx.actor, personId)) return 'blocked_by_you';
-    if (!child || !isKnown || blockOf(tx, personId, tx.actor)) return 'not_found';
+    if (!child) return 'not_found';
+    if (friendOf(tx, tx.actor, personId)?.data.status !== 'friends') return 'not_friends';
     changeEverywhere(tx, childId, {
       guardians: [...new Set([...child.guardians, personId])],
       guardianNames: { ...child.guardianNames, ...named(tx, personId) },

@@ -20,7 +20,7 @@ function describe(device: Device, changes: AboutDetails): Promise<void> {
 }
 
 export async function seedFriends({ ana, bo, cleo, dev, eli, oldFriends: groupId }: Circle): Promise<void> {
-  for (const friend of [bo, cleo, dev]) await befriend(ana, friend, groupId);
+  for (const friend of [cleo, dev]) await befriend(ana, friend, groupId);
   await befriend(bo, cleo, groupId);
   await eli.act(askFriend, { groupId, personId: ana.personId });
   await ana.act(setCloseFriend, { personId: cleo.personId, isClose: true });

@@ -2,6 +2,7 @@ import { addGuardian } from '@friends/core/children/commands';
 import { makeGroup } from '../harness/circle';
 import type { Device } from '../harness/Device';
 import { makeChild, makePlaceholder } from '../harness/family';
+import { befriend } from '../harness/friends';
 
 export type Cast = Record<'ana' | 'bo' | 'cleo' | 'dev' | 'eli', Device>;
 
@@ -19,7 +20,8 @@ export async function seedGroups(cast: Cast): Promise<Circle> {
     month: 5,
     day: 14,
   });
-  await ana.act(addGuardian, { childId, personId: bo.personId, groupId: flat });
+  await befriend(ana, bo, flat);
+  await ana.act(addGuardian, { childId, personId: bo.personId });
   await makePlaceholder(ana, flat, 'Finn');
   return { ...cast, flat, oldFriends, lisbon };
 }

@@ -57,7 +57,7 @@ function changeChild({ device, other: { personId }, groupId, random }: Turn): vo
   run(addChild, { childId, name: 'Kim', birthday: null });
   random.pick([
     () => run(addChildToGroup, { groupId, childId }),
-    () => run(addGuardian, { groupId, childId, personId }),
+    () => run(addGuardian, { childId, personId }),
     () => run(editChild, { childId, changes: { name: `Kim ${random.below(99)}` } }),
     () => (random.chance(0.5) ? run(removeGuardian, { childId, personId }) : run(deleteChild, { childId })),
   ])?.();

@@ -61,13 +61,13 @@ export async function startLife() {
     ana.run(addChildToGroup, { childId, groupId });
   }
   ana.run(editChild, { childId: mia, changes: { avatar: miasAvatar } });
-  ana.run(addGuardian, { childId: mia, personId: bo.personId, groupId });
   ana.run(createEvent, { groupId, eventId, details: DINNER });
   await ana.act(askFriend, { groupId, personId: bo.personId });
   await bo.session.refresh();
   bo.run(acceptFriend, { personId: ana.personId });
   await bo.act(startPairChat, { personId: ana.personId });
   await ana.session.refresh();
+  ana.run(addGuardian, { childId: mia, personId: bo.personId });
   const pair = pairHome(ana.personId, bo.personId);
   await say(ana, pair, 'just between us');
   const messageId = await say(ana, groupId, 'hello all');

@@ -19,6 +19,7 @@ import { invite, join, makeGroup, say } from '@friends/dev/harness/circle';
 import { textsIn } from '@friends/dev/harness/contents';
 import { Device } from '@friends/dev/harness/Device';
 import { handOver, inviteAs, makeChild, makePlaceholder } from '@friends/dev/harness/family';
+import { befriend } from '@friends/dev/harness/friends';
 import { expect, test } from 'vitest';
 import { pushDirectly, startWorld } from '../sync/world';
 import { answersOn, ENDED, groupsOn, planDinner } from './steps';
@@ -180,11 +181,8 @@ test('a child’s link needs the age of 13, ends when revoked or old, and lends 
   const second = await handOver(ana, childId);
   expect(await claimChild(teen, first)).toBe('invite_ended');
 
-  await ana.act(addGuardian, {
-    childId,
-    personId: eli.personId,
-    groupId: await makeGroup(ana, [eli], 'Parents'),
-  });
+  await befriend(ana, eli, await makeGroup(ana, [eli], 'Parents'));
+  await ana.act(addGuardian, { childId, personId: eli.personId });
   const twinsLink = await handOver(ana, await makeChild(ana, 'Twin'));
   expect(await claimChild(teen, await handOver(eli, childId))).toBeUndefined();
   expect([await groupsOn(teen), await claimChild(teen, second)]).toEqual([[], 'invite_ended']);

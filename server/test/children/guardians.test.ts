@@ -15,6 +15,7 @@ import { personIn } from '@friends/core/groups/views';
 import { invite, join, makeGroup, say } from '@friends/dev/harness/circle';
 import { handOver, makeChild } from '@friends/dev/harness/family';
 import { fetchFile, keepBytes, untilReady } from '@friends/dev/harness/files';
+import { befriend } from '@friends/dev/harness/friends';
 import { expect, test } from 'vitest';
 import { photo } from '../files/samples';
 import { tracesOf } from '../files/sending';
@@ -28,9 +29,9 @@ async function startFamily() {
   const world = await startWorld();
   const { server, ana, bo, groupId, signIn } = world;
   const eli = await signIn('Eli');
-  const parents = await makeGroup(bo, [eli], 'Parents');
+  await befriend(bo, eli, await makeGroup(bo, [eli], 'Parents'));
   const childId = await makeChild(bo, 'Kimberley', [groupId], BIRTHDAY);
-  await bo.act(addGuardian, { childId, personId: eli.personId, groupId: parents });
+  await bo.act(addGuardian, { childId, personId: eli.personId });
   await eli.session.refresh();
   const avatar = { type: 'photo', name: 'portrait.jpg', ...(await keepBytes(eli, await photo('jpeg'))) };
   await eli.act(editChild, { childId, changes: { avatar } });
@@ -61,7 +62,7 @@ test('a group sees only a child’s name and picture, and a guardian outside it 
       ana,
       forChild,
       [editChild, { childId, changes: { name: 'Mine' } }],
-      [addGuardian, { childId, personId: ana.personId, groupId }],
+      [addGuardian, { childId, personId: ana.personId }],
       [setRole, { groupId, personId: childId, role: 'admin' }],
     ),
   ).toEqual(['not_allowed', 'not_found', 'not_found', 'not_found']);
@@ -70,13 +71,14 @@ test('a group sees only a child’s name and picture, and a guardian outside it 
     'not_found',
   ]);
   expect(await pushDirectly(bo, [addGuardian, { childId, personId: stranger.personId }])).toEqual([
-    'not_found',
+    'not_friends',
   ]);
 });
 
 test('a removed guardian loses the child at once, and their link with it', async () => {
   const { server, ana, bo, eli, groupId, childId, dinner } = await startFamily();
-  await bo.act(addGuardian, { childId, personId: ana.personId, groupId });
+  await befriend(bo, ana, groupId);
+  await bo.act(addGuardian, { childId, personId: ana.personId });
   const token = await handOver(bo, childId);
   await eli.session.refresh();
   const guardians = guardiansOf(eli.view, eli.personId, childOf(eli.view, childId));

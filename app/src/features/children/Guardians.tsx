@@ -1,6 +1,6 @@
 import { addGuardian, removeGuardian } from '@friends/core/children/commands';
 import { MAX_GUARDIANS } from '@friends/core/children/rows';
-import { guardiansOf, type PossibleGuardian, possibleGuardians } from '@friends/core/children/views';
+import { guardiansOf, possibleGuardians } from '@friends/core/children/views';
 import type { Person } from '@friends/core/people/person';
 import { type ReactNode, useState } from 'react';
 import { useGo } from '../../navigation/useGo';
@@ -79,13 +79,13 @@ export function Guardians({ child }: OfChild): ReactNode {
 /** In two steps, since a slip of the thumb would give the child's profile to the wrong person. */
 function GuardianPicker({ child, close }: OfChild & { close: () => void }): ReactNode {
   const save = useSave();
-  const [picked, setPicked] = useState<PossibleGuardian>();
+  const [picked, setPicked] = useState<Person>();
   const [failure, setFailure] = useState<string>();
   const { personId: childId, name } = child.data;
   const people = useLive(({ view, personId }) => possibleGuardians(view, personId, child), [child]);
 
-  function add({ id: personId, groupId }: PossibleGuardian): void {
-    const refusal = save(addGuardian, { childId, personId, groupId });
+  function add({ id: personId }: Person): void {
+    const refusal = save(addGuardian, { childId, personId });
     if (refusal) setFailure(refusal);
     else close();
   }
@@ -101,23 +101,24 @@ function GuardianPicker({ child, close }: OfChild & { close: () => void }): Reac
         <Button variant="secondary" label="Cancel" onPress={close} />
       </>
     );
-  if (people.length === 0)
-    return (
-      <Text color="muted">
-        There is nobody to add yet. Add them as a friend first, or invite them to one of your groups.
-      </Text>
-    );
   return (
-    <Card>
-      {people.map((person) => (
-        <Row
-          key={person.id}
-          title={person.name}
-          leading={<Avatar person={person} />}
-          trailing={<Chevron />}
-          onPress={() => setPicked(person)}
-        />
-      ))}
-    </Card>
+    <>
+      <Text color="muted">
+        Only a friend can be a guardian. If someone is missing, add them as a friend first.
+      </Text>
+      {people.length > 0 && (
+        <Card>
+          {people.map((person) => (
+            <Row
+              key={person.id}
+              title={person.name}
+              leading={<Avatar person={person} />}
+              trailing={<Chevron />}
+              onPress={() => setPicked(person)}
+            />
+          ))}
+        </Card>
+      )}
+    </>
   );
 }
