@@ -15,8 +15,8 @@ const Erased = z.object({ home: Uuid, thread: ThreadAddress.optional() });
 
 /** Drops the references of an erased home or thread, which may be too many for its own commit. */
 export const dropRefsJob = defineJob({ name: 'dropFileRefs', payload: Erased });
-/** Only says that there is something to erase, once that is committed. */
-export const eraseFilesJob = defineJob({ name: 'eraseFiles', payload: z.object({}) });
+/** After a commit that locked files: the worker passed those over, and may now have some to erase. */
+export const wakeWorkerJob = defineJob({ name: 'wakeFileWorker', payload: z.object({}) });
 
 const addJob = prepared('addFileJob', 'select graphile_worker.add_job($1, $2)');
 
@@ -64,12 +64,9 @@ export function keepRefs({ clock }: Engine): CommitHook {
       expectFiles(connection, ids, now),
       changeRefs(connection, JSON.stringify(changes), ids),
       named.length > 0 ? queueSettling(connection, named, SETTLING_PRIORITY.named) : Promise.resolve(),
+      addJob(connection, wakeWorkerJob.name, '{}'),
     ]);
-    if (unnamed.length > 0)
-      await Promise.all([
-        removeUnnamed(connection, unnamed, now),
-        addJob(connection, eraseFilesJob.name, '{}'),
-      ]);
+    if (unnamed.length > 0) await removeUnnamed(connection, unnamed, now);
   };
 }
 

@@ -3,7 +3,7 @@ import type { FileId } from '@friends/core/sync/files';
 import type { RowRef } from '@friends/core/sync/row';
 import type { Engine } from '../sync/Engine';
 import { giveUp } from './fileEnds';
-import { eraseFilesJob } from './keepRefs';
+import { wakeWorkerJob } from './keepRefs';
 
 const SLICE = 100;
 
@@ -43,5 +43,5 @@ export async function giveUpAllOf(engine: Engine, uploader: PersonId): Promise<v
       engine,
       rows.splice(-SLICE).map(({ id }) => id),
     );
-  await engine.pool.query('select graphile_worker.add_job($1)', [eraseFilesJob.name]);
+  await engine.pool.query('select graphile_worker.add_job($1)', [wakeWorkerJob.name]);
 }

@@ -5,7 +5,7 @@ import { StartupProblem } from '../StartupProblem';
 import { eraseFile, prepareUpload } from './chores';
 import { pruneFiles } from './fileEnds';
 import { FileWorker, PREPARED_AT_ONCE } from './FileWorker';
-import { dropRefs, dropRefsJob, eraseFilesJob, keepRefs } from './keepRefs';
+import { dropRefs, dropRefsJob, keepRefs, wakeWorkerJob } from './keepRefs';
 import { PreparePool } from './prepare/PreparePool';
 import { serveArchives } from './serveArchives';
 import { serveFiles } from './serveFiles';
@@ -41,7 +41,7 @@ export async function startFiles(services: Services): Promise<Duties> {
     jobs: {
       ...handle(settleRowsJob, ({ fileId }) => settleRows(services, fileId)),
       ...handle(dropRefsJob, (erased) => dropRefs(engine, erased).then(wake)),
-      ...handle(eraseFilesJob, async () => wake()),
+      ...handle(wakeWorkerJob, async () => wake()),
     },
     prune: () => pruneFiles(engine).then(wake),
     async close() {
