@@ -1,3 +1,4 @@
+import { WithToken } from '../groups/inviteLinks';
 import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import type { Person } from '../people/person';
@@ -7,8 +8,6 @@ export type Found = Pick<Person, 'id' | 'name'>;
 
 export const PersonalLink = z.object({ token: z.string(), linkNumber: z.int() });
 export type PersonalLink = z.infer<typeof PersonalLink>;
-
-const WithToken = z.object({ token: z.string().max(200) });
 
 export const myLinkEndpoint = defineEndpoint('/api/discovery/link', z.object({})).answers<PersonalLink>();
 

@@ -1,8 +1,9 @@
+import { utcDateAt } from '../time/days';
 import { groupOf } from '../groups/rows';
 import type { Due, Reminder } from '../reminders/alarms';
 import { homeOf } from '../sync/space';
 import { HOUR, MINUTE } from '../time/durations';
-import { dateOf, MORNING, toInstant } from '../time/localTime';
+import { MORNING, toInstant } from '../time/localTime';
 import { gatheringOf } from './answers';
 import { type Guest, guestsOf, tellGuests } from './guests';
 import { Event } from './rows';
@@ -38,7 +39,7 @@ export const eventReminder: Reminder = {
     );
     return [...leads]
       .flatMap((minutes) =>
-        [...series.ahead(dateOf(new Date(after + minutes * MINUTE).toISOString())), ...laterStarts]
+        [...series.ahead(utcDateAt(after + minutes * MINUTE)), ...laterStarts]
           .filter(({ cancelled, reminders }) => !cancelled && reminders?.includes(minutes))
           .map(({ key, time }): Due => {
             const anchor = anchorOf(time);

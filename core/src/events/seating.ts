@@ -1,6 +1,6 @@
+import { utcDateAt } from '../time/days';
 import type { Reader } from '../sync/source';
 import type { Transaction } from '../sync/transaction';
-import { dateOf } from '../time/localTime';
 import type { Reach } from './changeSeries';
 import { type Gathering, type Guest, guestsOf, idsOf, isGoing, tellGuests } from './guests';
 import { Event, type EventDetails, Rsvp, StandingRsvp } from './rows';
@@ -38,7 +38,7 @@ function datesThatDiffer(reader: Reader, series: Series, named: string, now: num
     .filter((each) => isAhead(each, now));
   if (standing.length === 0) return marked;
   const firstsOfRuns = [
-    ...series.ahead(dateOf(new Date(now).toISOString())),
+    ...series.ahead(utcDateAt(now)),
     ...marked.flatMap(({ key }) => series.beside(key, 1) ?? []),
   ];
   return [...marked, ...firstsOfRuns.filter((each) => isAhead(each, now))];

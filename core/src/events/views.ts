@@ -2,9 +2,9 @@ import { groupOf, type GroupRow } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
-import { addDays, type Days } from '../time/days';
+import { addDays, type Days, utcDateAt } from '../time/days';
 import { HOUR } from '../time/durations';
-import { dateOf, PlainDate } from '../time/localTime';
+import { PlainDate } from '../time/localTime';
 import { type Gathering, guestsOf } from './guests';
 import { type Answer, Event, EventChange, eventOf, type EventRow } from './rows';
 import { isListed, type Occurrence, Series, ZONE_MARGIN_DAYS } from './Series';
@@ -64,7 +64,7 @@ export function isOver({ startsAt, endsAt }: When, now: number): boolean {
 
 /** An event's first occurrence that is neither over nor cancelled. */
 export function nextPlan(reader: Reader, event: EventRow, now: number, zone: string): Plan | undefined {
-  const ahead = new Series(reader, event).ahead(dateOf(new Date(now).toISOString()));
+  const ahead = new Series(reader, event).ahead(utcDateAt(now));
   const plans = ahead.filter(({ cancelled }) => !cancelled).map((each) => planFor(reader, event, each, zone));
   return earliestFirst(plans).find(({ when }) => !isOver(when, now));
 }
@@ -77,9 +77,7 @@ export function upcomingPlans(reader: Reader, homes: readonly string[], now: num
 /** The occurrence that is on or next. Without one, the nearest to today. */
 export function nearestPlan(reader: Reader, event: EventRow, now: number, zone: string): Plan | undefined {
   const next = nextPlan(reader, event, now, zone);
-  const occurrence = next
-    ? undefined
-    : new Series(reader, event).nearest(dateOf(new Date(now).toISOString()));
+  const occurrence = next ? undefined : new Series(reader, event).nearest(utcDateAt(now));
   return occurrence ? planFor(reader, event, occurrence, zone) : next;
 }
 

@@ -1,6 +1,7 @@
+import { atHome } from '../people/commands';
 import { z } from 'zod';
 import { InGroup, members } from '../groups/access';
-import { anyone, defineCommand } from '../sync/command';
+import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { alertKinds } from './alert';
@@ -9,16 +10,14 @@ import { AlertChoices, AlertLevel, AlertSettings, alertSettingsOf, GroupAlerts }
 export const editAlertSettings = defineCommand({
   name: 'editAlertSettings',
   input: AlertChoices.partial(),
-  homes: (_, actor) => [actor],
-  allow: anyone,
+  ...atHome,
   run: (changes, tx) => changeSettings(tx, changes),
 });
 
 export const switchAlertKind = defineCommand({
   name: 'switchAlertKind',
   input: z.object({ kind: z.enum(alertKinds), isOn: z.boolean() }),
-  homes: (_, actor) => [actor],
-  allow: anyone,
+  ...atHome,
   run({ kind, isOn }, tx) {
     const others = alertSettingsOf(tx, tx.actor).kindsOff.filter((each) => each !== kind);
     changeSettings(tx, { kindsOff: isOn ? others : [...others, kind] });

@@ -1,3 +1,4 @@
+import { utcDateAt } from '../time/days';
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import { YOUNGEST_AGE } from '../limits';
@@ -33,6 +34,6 @@ export function ageOn(date: string, birthday: Birthday): number | undefined {
 }
 
 export function isTooYoung(birthday: Birthday | null | undefined, now: number): boolean {
-  const age = birthday ? ageOn(new Date(now).toISOString().slice(0, 10), birthday) : undefined;
+  const age = birthday ? ageOn(utcDateAt(now), birthday) : undefined;
   return age !== undefined && age < YOUNGEST_AGE;
 }

@@ -1,7 +1,7 @@
 import { RRuleTemporal } from 'rrule-temporal';
 import { Temporal } from 'temporal-polyfill';
 import { getOrCreate } from '../collections';
-import { addDays, type Days } from '../time/days';
+import { addDays, type Days, utcDateAt } from '../time/days';
 import type { Repeat } from './repeat';
 import { ruleOf } from './rule';
 import { tidyRule } from './tidyRule';
@@ -30,8 +30,7 @@ function onPlainDates(repeat: Repeat, first: string): RRuleTemporal {
   return getOrCreate(byFirst, first, () => recurrence(ruleOf(repeat), first, 'UTC'));
 }
 
-const dateAt = ({ epochMilliseconds }: { epochMilliseconds: number }): string =>
-  new Date(epochMilliseconds).toISOString().slice(0, 10);
+const dateAt = ({ epochMilliseconds }: { epochMilliseconds: number }): string => utcDateAt(epochMilliseconds);
 
 /** The dates within `days` of a repeat that counts from `first`. */
 export function datesOf(repeat: Repeat, first: string, { from, to }: Days): string[] {

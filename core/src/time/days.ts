@@ -10,10 +10,12 @@ export interface Days {
 
 const midnightOf = (date: string): number => Date.parse(date.slice(0, 10));
 
+export const utcDateAt = (at: number): string => new Date(at).toISOString().slice(0, 10);
+
 /** A local time keeps its time of day. */
 export function addDays(dateOrTime: string, days: number): string {
   if (days === 0) return dateOrTime;
-  return new Date(midnightOf(dateOrTime) + days * DAY).toISOString().slice(0, 10) + dateOrTime.slice(10);
+  return utcDateAt(midnightOf(dateOrTime) + days * DAY) + dateOrTime.slice(10);
 }
 
 export const daysBetween = (from: string, to: string): number => (midnightOf(to) - midnightOf(from)) / DAY;
