@@ -10,6 +10,15 @@ export interface Answer<Value> {
   retry: () => void;
 }
 
+/** For code that is loaded when first needed, which a browser may fail to fetch. */
+export const loading =
+  <Module>(load: () => Promise<Module>): Ask<Module> =>
+  () =>
+    load().then(
+      (value) => ({ ok: true, value }),
+      () => ({ ok: false, error: 'unavailable' }),
+    );
+
 /** For the few reads that need the server. Asks anew when `ask` changes, so memoise it. */
 export function useAnswer<Value>(ask: Ask<Value>): Answer<Value> {
   const device = useDevice();

@@ -8,7 +8,17 @@ import type { Action } from './Button';
 import { IconButton } from './IconButton';
 import { overPicture } from './overPicture';
 import { Heading, Text } from './Text';
-import { type Hue, size, space, type Theme, ThemeContext, themedStyles, themes, useTheme } from './theme';
+import {
+  column,
+  type Hue,
+  size,
+  space,
+  type Theme,
+  ThemeContext,
+  themedStyles,
+  themes,
+  useTheme,
+} from './theme';
 
 interface HeaderProps {
   title: string;
@@ -134,7 +144,7 @@ function Actions({ actions, hue }: Pick<HeaderProps, 'actions'> & { hue?: Hue })
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  column,
   bar: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   titleBar: { paddingStart: space.gutter, paddingTop: 20 },
   lined: { borderBottomWidth: 1, borderColor: colors.line },

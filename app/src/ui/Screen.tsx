@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, themedStyles, useTheme } from './theme';
+import { column, space, themedStyles, useTheme } from './theme';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -51,7 +51,7 @@ export function Screen({ header, footer, onRefresh, holdsList, children }: Scree
 
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.gutter },
+  column: { ...column, paddingHorizontal: space.gutter },
   content: { flexGrow: 1, gap: space.gutter, paddingVertical: space.gutter },
   footer: { gap: space.sm, paddingTop: space.sm },
 }));

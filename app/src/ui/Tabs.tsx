@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChoiceProps } from './Choice';
 import { Text } from './Text';
-import { size, space, themedStyles } from './theme';
+import { column, size, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /** `areMany` spaces out tabs that are too many to share the width anyway. */
@@ -49,7 +49,7 @@ export function Tabs<Value extends string>({
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.line },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  column,
   grow: { flexGrow: 1 },
   tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xs, outlineOffset: -2 },

@@ -4,7 +4,21 @@ import { StyleSheet } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
 export const radius = { tile: 12, card: 16, sheet: 24, pill: 999 } as const;
-export const size = { target: 44, button: 48, row: 60, tile: 40, form: 440, column: 720 } as const;
+export const size = {
+  target: 44,
+  button: 48,
+  row: 60,
+  tile: 40,
+  chatCard: 288,
+  form: 440,
+  column: 720,
+} as const;
+
+/** Keeps content to a readable width, in the middle of a wide window. */
+export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
+
+/** The same for a row of a virtualised list, which in a browser has no flex parent to align in. */
+export const listColumn = { ...column, marginHorizontal: 'auto' } as const;
 
 export const font = {
   regular: 'Figtree_400Regular',

@@ -17,7 +17,7 @@ import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { size, space } from '../../ui/theme';
+import { listColumn, space } from '../../ui/theme';
 import { type OfGroup, useGroup } from '../groups/useGroups';
 import { FeedRow } from './FeedRow';
 import { useFeed, useFeedHistory } from './useFeed';
@@ -109,11 +109,5 @@ function DayOfFeed({ day: [title, lines] }: { day: Day }): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    marginHorizontal: 'auto',
-    paddingHorizontal: space.gutter,
-    paddingTop: space.gutter,
-  },
+  column: { ...listColumn, paddingHorizontal: space.gutter, paddingTop: space.gutter },
 });

@@ -4,7 +4,7 @@ import { useSession } from '../../session/contexts';
 import { ChoiceList, type Option } from '../../ui/Choice';
 import { useDialog } from '../../ui/dialogs';
 import { FilterChip } from '../../ui/FilterChip';
-import { size, space } from '../../ui/theme';
+import { column, space } from '../../ui/theme';
 import { useGroups } from '../groups/useGroups';
 import { ENTRY_KINDS } from './entryKinds';
 import type { PlanningFilter } from './usePlanning';
@@ -100,6 +100,6 @@ function PickOne<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  strip: { ...column, flexGrow: 0, flexShrink: 0 },
   chips: { gap: 6, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 });

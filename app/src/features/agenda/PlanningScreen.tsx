@@ -12,7 +12,7 @@ import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
-import { radius, size, space, themedStyles } from '../../ui/theme';
+import { listColumn, radius, space, themedStyles } from '../../ui/theme';
 import { PollList } from '../datePolls/PollList';
 import { useNewEvent } from '../events/useNewEvent';
 import { TOOLS } from '../groups/emblems';
@@ -127,13 +127,7 @@ export function PlanningScreen(): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   list: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    marginHorizontal: 'auto',
-    paddingHorizontal: space.gutter,
-  },
+  column: { ...listColumn, paddingHorizontal: space.gutter },
   polls: { paddingVertical: space.sm },
   day: { paddingTop: space.sm, paddingBottom: 10 },
   line: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, backgroundColor: colors.surface },

@@ -9,7 +9,7 @@ import { Chip } from '../../ui/Chip';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { size, space } from '../../ui/theme';
+import { column, size, space } from '../../ui/theme';
 import { TOOLS } from '../groups/emblems';
 import { AlbumGrid } from './AlbumGrid';
 import { AlbumTile } from './AlbumTile';
@@ -132,10 +132,8 @@ function AlbumEnd({
 
 const styles = StyleSheet.create({
   bar: {
-    width: '100%',
-    maxWidth: size.column,
+    ...column,
     minHeight: size.row,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { Heading } from '../../ui/Text';
-import { size, space, typography } from '../../ui/theme';
+import { listColumn, size, space, typography } from '../../ui/theme';
 import { type GridRow, gridRows, type Period } from './gridRows';
 
 const GAP = 2;
@@ -124,7 +124,7 @@ export function AlbumGrid<Item extends Position>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1, outlineOffset: -2 },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', marginHorizontal: 'auto' },
+  column: listColumn,
   heading: { justifyContent: 'flex-end', paddingHorizontal: space.gutter, paddingBottom: space.sm },
   footer: { paddingTop: space.lg },
   tiles: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },

@@ -14,7 +14,7 @@ import { Chevron, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { radius, size, space, themedStyles } from '../../ui/theme';
+import { listColumn, radius, space, themedStyles } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { Touchable } from '../../ui/Touchable';
 import { TOOLS } from '../groups/emblems';
@@ -120,5 +120,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   list: { flex: 1 },
-  row: { width: '100%', maxWidth: size.column, marginHorizontal: 'auto', paddingHorizontal: space.xs },
+  row: { ...listColumn, paddingHorizontal: space.xs },
 }));

@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Chevron } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, space, themedStyles } from '../../ui/theme';
+import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-
-const WIDTH = 288;
 
 export function CardFrame({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -57,7 +55,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  full: { width: WIDTH },
+  full: { width: size.chatCard },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

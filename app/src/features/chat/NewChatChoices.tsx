@@ -1,3 +1,4 @@
+import { ListSection } from '../../ui/ListSection';
 import type { GroupRow } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import type { ReactNode } from 'react';
@@ -5,7 +6,6 @@ import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { PeopleSection } from '../friends/PersonLink';
 import { useFriends } from '../friends/useFriends';
 import { useNameFilter } from '../friends/useNameFilter';
 import { GroupTile } from '../groups/GroupTile';
@@ -21,7 +21,7 @@ export function NewChatChoices({ groups, onFriend, onGroup }: NewChatChoicesProp
   return (
     <>
       {field}
-      <PeopleSection title="With a friend" people={found}>
+      <ListSection title="With a friend" items={found}>
         {(person) => (
           <Row
             key={person.id}
@@ -30,7 +30,7 @@ export function NewChatChoices({ groups, onFriend, onGroup }: NewChatChoicesProp
             onPress={() => onFriend(person.id)}
           />
         )}
-      </PeopleSection>
+      </ListSection>
       {groups.length > 0 && (
         <Section title="In a group">
           <Card>

@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { size, space, themedStyles } from '../../ui/theme';
+import { column, size, space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { Touchable } from '../../ui/Touchable';
 import { type Reading, useReading } from './reading/Reading';
@@ -84,7 +84,7 @@ function PinList({ reading, close }: { reading: Reading; close: () => void }): R
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', flexDirection: 'row', paddingEnd: 6 },
+  column: { ...column, flexDirection: 'row', paddingEnd: 6 },
   pin: {
     flex: 1,
     minHeight: size.target,

@@ -1,3 +1,4 @@
+import { ListSection } from '../../ui/ListSection';
 import { type PollSummary, summaryOf, undecidedPolls } from '@friends/core/datePolls/views';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
@@ -8,8 +9,6 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { useDialog } from '../../ui/dialogs';
 import { Chevron, Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
-import { ShowMore } from '../../ui/ShowMore';
 import { Tile } from '../../ui/Tile';
 import { counted } from '../../wording/counts';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
@@ -47,19 +46,10 @@ export function PollList({
   polls: readonly ListedPoll[];
   showsGroup?: boolean;
 }): ReactNode {
-  if (polls.length === 0) return null;
   return (
-    <Section title="Finding a date">
-      <ShowMore items={polls}>
-        {(shown) => (
-          <Card>
-            {shown.map((summary) => (
-              <PollRow key={summary.poll.id} summary={summary} showsGroup={showsGroup} />
-            ))}
-          </Card>
-        )}
-      </ShowMore>
-    </Section>
+    <ListSection title="Finding a date" items={polls}>
+      {(summary) => <PollRow key={summary.poll.id} summary={summary} showsGroup={showsGroup} />}
+    </ListSection>
   );
 }
 

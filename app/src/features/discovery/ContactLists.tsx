@@ -1,12 +1,10 @@
+import { ListSection } from '../../ui/ListSection';
 import type { Unchecked } from '@friends/core/discovery/numbers';
 import { matches, parseQuery } from '@friends/core/search/match';
 import { type ReactNode, useState } from 'react';
-import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
-import { ShowMore } from '../../ui/ShowMore';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import type { CheckedContact } from './checkedContacts';
@@ -56,12 +54,12 @@ export function ContactLists({ contacts }: { contacts: CheckedContact[] }): Reac
           reaches them too.
         </Text>
       )}
-      <ContactSection title="Already here" contacts={here}>
+      <ListSection title="Already here" note={String(here.length)} items={here}>
         {({ key, found, numbers: [number], name }) =>
           found && <FoundRow key={key} found={found} number={number} savedAs={name} />
         }
-      </ContactSection>
-      <ContactSection title="Invite with your link" contacts={others}>
+      </ListSection>
+      <ListSection title="Invite with your link" note={String(others.length)} items={others}>
         {(contact) => (
           <Row
             key={contact.key}
@@ -70,22 +68,7 @@ export function ContactLists({ contacts }: { contacts: CheckedContact[] }): Reac
             controls={<Chip label="Invite" about={contact.name} onPress={() => invite(contact)} />}
           />
         )}
-      </ContactSection>
+      </ListSection>
     </>
-  );
-}
-
-interface ContactSectionProps {
-  title: string;
-  contacts: CheckedContact[];
-  children: (contact: CheckedContact) => ReactNode;
-}
-
-function ContactSection({ title, contacts, children }: ContactSectionProps): ReactNode {
-  if (contacts.length === 0) return null;
-  return (
-    <Section title={title} note={String(contacts.length)}>
-      <ShowMore items={contacts}>{(shown) => <Card>{shown.map(children)}</Card>}</ShowMore>
-    </Section>
   );
 }

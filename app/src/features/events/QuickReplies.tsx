@@ -9,7 +9,7 @@ import { useClient } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
-import { size, space } from '../../ui/theme';
+import { column, space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useAskIfFinal } from './useAnswer';
 import { useChatPlan } from './useEventChat';
@@ -63,6 +63,6 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  bar: { ...column, flexGrow: 0, flexShrink: 0 },
   replies: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

@@ -53,6 +53,12 @@ interface Rsvp {
   answer: GiveAnswer;
 }
 
+/** For the parts of an event's page, which works out its guests once. */
+export interface WithRsvp {
+  plan: Plan;
+  rsvp: Rsvp;
+}
+
 export function useRsvp(plan: Plan): Rsvp {
   const { personId } = useSession();
   const answer = useAnswer(plan);

@@ -1,17 +1,18 @@
+import { ListSection } from '../../ui/ListSection';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
-import { type OfPerson, PeopleSection, PersonLink } from './PersonLink';
+import { type OfPerson, PersonLink } from './PersonLink';
 import { useFriends } from './useFriends';
 import { useFriendship } from './useFriendship';
 
 /** Nothing unless someone waits for my answer. */
 export function FriendRequests(): ReactNode {
   return (
-    <PeopleSection title="Friend requests" people={useFriends('askedMe')}>
+    <ListSection title="Friend requests" items={useFriends('askedMe')}>
       {(person) => <Request key={person.id} person={person} />}
-    </PeopleSection>
+    </ListSection>
   );
 }
 

@@ -1,3 +1,4 @@
+import { ListSection } from '../../ui/ListSection';
 import { blockedBy } from '@friends/core/friends/views';
 import type { Person } from '@friends/core/people/person';
 import { statusOf } from '@friends/core/people/rows';
@@ -19,7 +20,7 @@ import { countedPeople } from '../../wording/counts';
 import { TOOLS } from '../groups/emblems';
 import { BLOCKED, FRIENDS } from './emblems';
 import { FriendRequests } from './FriendRequests';
-import { type OfPerson, PeopleSection, PersonLink } from './PersonLink';
+import { type OfPerson, PersonLink } from './PersonLink';
 import { useFriends, useMessageFriend } from './useFriends';
 import { useFriendship } from './useFriendship';
 import { useNameFilter } from './useNameFilter';
@@ -43,15 +44,15 @@ export function FriendsScreen(): ReactNode {
     >
       <FriendRequests />
       {field}
-      <PeopleSection title="Close friends" note="Only you see this list" people={close}>
+      <ListSection title="Close friends" note="Only you see this list" items={close}>
         {friendRow}
-      </PeopleSection>
-      <PeopleSection title={close.length > 0 ? 'Other friends' : 'Your friends'} people={others}>
+      </ListSection>
+      <ListSection title={close.length > 0 ? 'Other friends' : 'Your friends'} items={others}>
         {friendRow}
-      </PeopleSection>
-      <PeopleSection title="Waiting for an answer" people={sent}>
+      </ListSection>
+      <ListSection title="Waiting for an answer" items={sent}>
         {(person) => <SentRequest key={person.id} person={person} />}
-      </PeopleSection>
+      </ListSection>
       {friends.length === 0 && (
         <EmptyState
           emblems={[FRIENDS]}

@@ -1,6 +1,5 @@
 import { type Birthday, birthdayIn } from '@friends/core/people/birthday';
 import type { AboutRow } from '@friends/core/people/rows';
-import { dateOf, toLocalTime } from '@friends/core/time/localTime';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -72,9 +71,8 @@ export function ProfileCard({
 
 function BirthdayLine({ birthday }: { birthday: Birthday }): ReactNode {
   const styles = useStyles();
-  const { now, zone } = useDates();
+  const { today } = useDates();
   const words = wordBirthday(birthday, useDevice().locale.languageTag);
-  const today = dateOf(toLocalTime(now, zone));
   const isToday = birthdayIn(Number(today.slice(0, 4)), birthday) === today;
   const color = isToday ? 'accentText' : 'muted';
   return (

@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import { inviteLink, type SignedLink } from '@friends/core/groups/inviteLinks';
 import type { Row } from '@friends/core/sync/row';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,7 +10,6 @@ import { useDevice } from '../../session/contexts';
 import type { Answer } from '../../session/useAnswer';
 import { useCopy } from '../../session/useCopy';
 import { useDates } from '../../session/useDates';
-import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState, Loading } from '../../ui/EmptyState';
@@ -23,7 +23,7 @@ export const INVITING: Emblem = { icon: UserPlus, hue: 'amber' };
 
 /** The server can't sign a link to something that it has not yet heard of. */
 export function OnceSent({ row, children }: { row: Row<unknown>; children: ReactNode }): ReactNode {
-  const isOffline = useLive(({ connection }) => connection.value === 'offline', []);
+  const isOffline = useIsOffline();
   if (!isOffline) return row.pending ? <Loading /> : children;
   return (
     <EmptyState

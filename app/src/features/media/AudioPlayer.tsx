@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import type { Attachment } from '@friends/core/sync/files';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
@@ -14,7 +15,7 @@ import { Touchable } from '../../ui/Touchable';
 import { waveformOf } from './loudness';
 import { useMedia } from './MediaProvider';
 import { Scrubber } from './Scrubber';
-import { useIsOffline, useOriginal, useTransit } from './useFile';
+import { useOriginal, useTransit } from './useFile';
 import { useSaveFiles } from './useSaveFiles';
 import { useStuckUpload } from './useStuckUpload';
 import { Waveform } from './Waveform';

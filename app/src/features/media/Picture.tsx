@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import type { Attachment } from '@friends/core/sync/files';
 import { SECOND } from '@friends/core/time/durations';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,7 +9,7 @@ import { useDevice, useSession } from '../../session/contexts';
 import { useLive } from '../../session/useLive';
 import { Bitmap } from './Bitmap';
 import { OverPicture } from './OverPicture';
-import { isShowable, serverSource, useIsOffline } from './useFile';
+import { isShowable, serverSource } from './useFile';
 
 const RETRY_MS = 3 * SECOND;
 const MAX_RETRIES = 3;

@@ -34,8 +34,6 @@ export function useOriginal({ id, state }: Attachment): Source | undefined {
   }, [id, localUri, session, state]);
 }
 
-export const useIsOffline = (): boolean => useLive(({ connection }) => connection.value === 'offline', []);
-
 /** Why a file is not there for everyone yet. */
 export interface Transit {
   words: string;

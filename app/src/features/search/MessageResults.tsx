@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import type { ApiError } from '@friends/core/api/endpoint';
 import { fullTitleOf } from '@friends/core/chat/place';
 import { chatPath } from '@friends/core/paths';
@@ -8,7 +9,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
-import { useSignal } from '../../session/useLive';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -68,7 +68,7 @@ function OnlyOnDevice({
   isEmpty: boolean;
   retry: () => void;
 }): ReactNode {
-  const isOffline = useSignal(useSession().connection) === 'offline';
+  const isOffline = useIsOffline();
   const outcome = isEmpty
     ? 'No message on this device matches.'
     : 'Only messages on this device were searched.';

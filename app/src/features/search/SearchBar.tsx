@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ValueFieldProps } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
-import { radius, size, space, themedStyles, typography, useTheme } from '../../ui/theme';
+import { column, radius, size, space, themedStyles, typography, useTheme } from '../../ui/theme';
 
 /** The search screen's header. */
 export function SearchBar({
@@ -59,10 +59,8 @@ export function SearchBar({
 const useStyles = themedStyles(({ colors }) => ({
   lined: { borderBottomWidth: 1, borderColor: colors.line },
   bar: {
-    width: '100%',
-    maxWidth: size.column,
+    ...column,
     minHeight: 64,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: 6,

@@ -1,6 +1,6 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session/contexts';
-import { useSignal } from '../../session/useLive';
 import { Loading } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { CallFailed } from '../sync/CallFailed';
@@ -8,7 +8,7 @@ import { CallFailed } from '../sync/CallFailed';
 /** Between signing in and the first rows, when it is not yet known whether the person is new. */
 export function FirstLoad(): ReactNode {
   const session = useSession();
-  const isOffline = useSignal(session.connection) === 'offline';
+  const isOffline = useIsOffline();
   return (
     <Screen>
       {isOffline ? (

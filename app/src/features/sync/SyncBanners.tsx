@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../session/useIsOffline';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -18,7 +19,7 @@ import { useHasTransfers, useTransfers } from '../media/useTransfers';
 export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const go = useGo();
-  const isOffline = useLive(({ connection }) => connection.value === 'offline', []);
+  const isOffline = useIsOffline();
   const notSentCount = useLive(({ notSent }) => notSent.value.length, []);
   const hasUnsaved = useSignal(useSession().hasUnsaved);
   const hasTransfers = useHasTransfers();

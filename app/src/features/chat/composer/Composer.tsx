@@ -10,7 +10,7 @@ import { type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorText } from '../../../ui/Field';
 import { IconButton } from '../../../ui/IconButton';
-import { size, space, themedStyles, typography, useTheme } from '../../../ui/theme';
+import { column, size, space, themedStyles, typography, useTheme } from '../../../ui/theme';
 import { useToastsAbove } from '../../../ui/toastOffset';
 import { AttachmentTray } from '../../media/AttachmentTray';
 import { useAttachments } from '../../media/useAttachments';
@@ -123,14 +123,7 @@ export function Composer({ chat }: { chat: ChatRef }): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: 10,
-  },
+  column: { ...column, gap: space.sm, paddingHorizontal: space.sm, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
   input: {
     ...typography.message,

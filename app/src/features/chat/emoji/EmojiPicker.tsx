@@ -1,8 +1,7 @@
-import type { Result } from '@friends/core/api/endpoint';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '../../../session/contexts';
-import { useAnswer } from '../../../session/useAnswer';
+import { loading, useAnswer } from '../../../session/useAnswer';
 import { useLive } from '../../../session/useLive';
 import { Loading } from '../../../ui/EmptyState';
 import { Tabs } from '../../../ui/Tabs';
@@ -29,11 +28,7 @@ const TONES = ['✋', '✋🏻', '✋🏼', '✋🏽', '✋🏾', '✋🏿'] as 
 const TONE_NAME = 'skinTone';
 const FIRST_SCREEN = 63;
 
-const loadCatalogue = (): Promise<Result<typeof Catalogue>> =>
-  import('./catalogue').then(
-    (value) => ({ ok: true, value }),
-    () => ({ ok: false, error: 'unavailable' }),
-  );
+const loadCatalogue = loading(() => import('./catalogue'));
 
 export function EmojiPicker(choice: EmojiChoice): ReactNode {
   const { local } = useSession();

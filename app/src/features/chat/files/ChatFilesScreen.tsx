@@ -1,3 +1,4 @@
+import { useIsOffline } from '../../../session/useIsOffline';
 import type { Holding } from '@friends/core/search/messages';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -13,10 +14,9 @@ import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { Segments } from '../../../ui/Segments';
 import { Text } from '../../../ui/Text';
-import { size, space } from '../../../ui/theme';
+import { column, space } from '../../../ui/theme';
 import { AlbumGrid } from '../../albums/AlbumGrid';
 import { TOOLS } from '../../groups/emblems';
-import { useIsOffline } from '../../media/useFile';
 import { chatsIn } from '../../search/MessageSearch';
 import { type FoundMessages, useMessageSearch } from '../../search/useMessageSearch';
 import { SharedFileList } from './SharedFileList';
@@ -115,13 +115,6 @@ function End({
 }
 
 const styles = StyleSheet.create({
-  kinds: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
-  },
+  kinds: { ...column, flexDirection: 'row', paddingHorizontal: space.gutter, paddingVertical: space.md },
   note: { alignItems: 'center', padding: space.gutter },
 });

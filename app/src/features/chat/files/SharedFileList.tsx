@@ -7,7 +7,7 @@ import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { size, space } from '../../../ui/theme';
+import { listColumn, size, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { FileRow } from '../../media/FileRow';
 import { shortNameIn } from '../wording';
@@ -61,13 +61,7 @@ function SharedFileCard({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    marginHorizontal: 'auto',
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.md,
-  },
+  column: { ...listColumn, paddingHorizontal: space.gutter, paddingBottom: space.md },
   origin: {
     minHeight: size.target,
     flexDirection: 'row',

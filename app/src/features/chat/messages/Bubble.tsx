@@ -5,9 +5,10 @@ import { Emoji } from '@friends/core/text';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from '../../../ui/Text';
-import { radius, space, themedStyles } from '../../../ui/theme';
+import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { LiveCard } from '../../cards/LiveCard';
 import { Attachments, useAttachmentWidth } from '../../media/Attachments';
+import { isVisual } from '../../media/useFile';
 import { BurstMessage } from '../emoji/BurstMessage';
 import { PollCard } from '../polls/PollCard';
 import { useReading } from '../reading/Reading';
@@ -48,7 +49,7 @@ export function Bubble({ message, isMine, isRefused, showMenu }: BubbleProps): R
 
   const hasWords = text !== '' || replyTo !== undefined;
   const isLoneEmoji = !replyTo && !attachments && Emoji.safeParse(text).success;
-  const isPicturesAlone = !hasWords && attachments?.every(({ type }) => type === 'photo' || type === 'video');
+  const isPicturesAlone = !hasWords && attachments?.every(isVisual);
   const look = isRefused ? 'refused' : isMine ? 'mine' : 'theirs';
   const ink = look === 'mine' ? 'onAccent' : 'text';
   const words = text !== '' && (
@@ -108,6 +109,6 @@ const useStyles = themedStyles(({ colors }) => ({
   mine: { borderColor: colors.accent, backgroundColor: colors.accent },
   theirs: { backgroundColor: colors.surface },
   refused: { borderColor: colors.bad, borderStyle: 'dashed', backgroundColor: colors.surface },
-  quoteOnCard: { width: 288, borderRadius: radius.card, backgroundColor: colors.sunken },
+  quoteOnCard: { width: size.chatCard, borderRadius: radius.card, backgroundColor: colors.sunken },
   withCard: { gap: space.xs },
 }));

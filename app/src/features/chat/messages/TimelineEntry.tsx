@@ -7,7 +7,7 @@ import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { ErrorText } from '../../../ui/Field';
 import { Text } from '../../../ui/Text';
-import { radius, size, space, themedStyles } from '../../../ui/theme';
+import { listColumn, radius, size, space, themedStyles } from '../../../ui/theme';
 import { counted } from '../../../wording/counts';
 import { wordError } from '../../../wording/errors';
 import { AvatarLink } from '../../friends/AvatarLink';
@@ -139,7 +139,7 @@ function Author({ message }: OfMessage): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  entry: { width: '100%', maxWidth: size.column, marginHorizontal: 'auto', paddingHorizontal: space.gutter },
+  entry: { ...listColumn, paddingHorizontal: space.gutter },
   day: { paddingTop: space.gutter, paddingBottom: space.xs },
   notice: { paddingVertical: 6 },
   unread: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingTop: space.md },

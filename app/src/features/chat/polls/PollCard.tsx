@@ -142,7 +142,7 @@ function Tally({ option, count, of, isChosen, control }: TallyProps): ReactNode 
 const useStyles = themedStyles(({ colors }) => ({
   card: {
     ...FOR_TOUCH,
-    width: 288,
+    width: size.chatCard,
     flexShrink: 1,
     gap: space.xs,
     paddingTop: space.md,

@@ -1,9 +1,8 @@
-import type { Result } from '@friends/core/api/endpoint';
 import { toLocalTime } from '@friends/core/time/localTime';
 import { cityOf } from '@friends/core/time/words';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnswer } from '../../../session/useAnswer';
+import { loading, useAnswer } from '../../../session/useAnswer';
 import { useDates } from '../../../session/useDates';
 import { ChoiceList } from '../../../ui/Choice';
 import { useDialog } from '../../../ui/dialogs';
@@ -12,18 +11,13 @@ import { PickerField } from '../../../ui/PickerField';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { CallFailed } from '../../sync/CallFailed';
-import type * as Cities from './cities';
 
 interface ZoneFieldProps {
   value: string;
   onChange: (zone: string) => void;
 }
 
-const loadCities = (): Promise<Result<typeof Cities>> =>
-  import('./cities').then(
-    (value) => ({ ok: true, value }),
-    () => ({ ok: false, error: 'unavailable' }),
-  );
+const loadCities = loading(() => import('./cities'));
 
 export function ZoneField({ value, onChange }: ZoneFieldProps): ReactNode {
   const show = useDialog();

@@ -1,6 +1,5 @@
 import type { Guest } from '@friends/core/events/guests';
 import { answerFrom } from '@friends/core/events/standingAnswers';
-import type { Plan } from '@friends/core/events/views';
 import { mayActFor } from '@friends/core/groups/access';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
@@ -12,15 +11,15 @@ import { Chip } from '../../../ui/Chip';
 import { useDialog } from '../../../ui/dialogs';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { ANSWERS, useRsvp } from '../usePlans';
+import { ANSWERS, type WithRsvp } from '../usePlans';
 import { ANSWER_WORDS, wordWaiting } from '../wording';
 import { hasLaterDates } from './LaterDates';
 
 /** For my children, and for those who haven't joined. */
-export function AnswersForOthers({ plan }: { plan: Plan }): ReactNode {
+export function AnswersForOthers({ plan, rsvp }: WithRsvp): ReactNode {
   const session = useSession();
   const show = useDialog();
-  const { guests, answer: give } = useRsvp(plan);
+  const { guests, answer: give } = rsvp;
   const others = useLive(
     ({ view, personId }) =>
       guests

@@ -45,7 +45,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
     ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
     [groupId, organiserId],
   );
-  const { myAnswer, answer } = useRsvp(plan);
+  const rsvp = useRsvp(plan);
   const takesAnswers = group && !occurrence.cancelled;
   const whose = group ? `${group.data.name} · by ${organiser}` : 'Only you see this';
 
@@ -69,20 +69,20 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
       }
     >
       {takesAnswers && (
-        <ChoicePills label="Your answer" options={ANSWERS} value={myAnswer} onChange={answer} />
+        <ChoicePills label="Your answer" options={ANSWERS} value={rsvp.myAnswer} onChange={rsvp.answer} />
       )}
-      {takesAnswers && <LaterDates plan={plan} />}
+      {takesAnswers && <LaterDates plan={plan} rsvp={rsvp} />}
       <Facts plan={plan} onStep={onStep} />
-      {takesAnswers && <Places plan={plan} />}
+      {takesAnswers && <Places plan={plan} rsvp={rsvp} />}
       {occurrence.description ? (
         <Card padded>
           <MessageText text={occurrence.description} ink="text" style={styles.description} />
         </Card>
       ) : null}
-      {takesAnswers && <AnswersForOthers plan={plan} />}
+      {takesAnswers && <AnswersForOthers plan={plan} rsvp={rsvp} />}
       {group && (
         <>
-          <Guests plan={plan} />
+          <Guests plan={plan} rsvp={rsvp} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
           <ChatLink group={group} eventId={event.id} />
         </>

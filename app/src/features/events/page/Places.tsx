@@ -1,6 +1,6 @@
 import { type Guest, seatsLeft } from '@friends/core/events/guests';
 import { MAX_PLUS_ONES } from '@friends/core/events/rows';
-import { isOver, type Plan } from '@friends/core/events/views';
+import { isOver } from '@friends/core/events/views';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -11,14 +11,14 @@ import { Row } from '../../../ui/Row';
 import { Stepper } from '../../../ui/Stepper';
 import { Tile } from '../../../ui/Tile';
 import { counted } from '../../../wording/counts';
-import { useRsvp } from '../usePlans';
+import type { WithRsvp } from '../usePlans';
 import { wordWaiting } from '../wording';
 
 /** The places that are left, mine among them, and whom I bring. */
-export function Places({ plan }: { plan: Plan }): ReactNode {
+export function Places({ plan, rsvp }: WithRsvp): ReactNode {
   const { seats, allowsPlusOnes } = plan.occurrence;
   const { now } = useDates();
-  const { guests, me, answer } = useRsvp(plan);
+  const { guests, me, answer } = rsvp;
   const left = seatsLeft(plan.occurrence, guests);
   const mayBring = allowsPlusOnes && me?.answer === 'going';
   if (!me || !(seats || mayBring) || isOver(plan.when, now)) return null;

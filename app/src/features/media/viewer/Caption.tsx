@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { overPicture } from '../../../ui/overPicture';
 import { Text } from '../../../ui/Text';
-import { size, space } from '../../../ui/theme';
+import { column, space } from '../../../ui/theme';
 
 export function Caption({ text }: { text: string }): ReactNode {
   return (
@@ -16,11 +16,5 @@ export function Caption({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   box: { flexGrow: 0, maxHeight: '20%', backgroundColor: overPicture.stage },
-  words: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.sm,
-  },
+  words: { ...column, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

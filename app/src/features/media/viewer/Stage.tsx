@@ -1,9 +1,10 @@
+import { useIsOffline } from '../../../session/useIsOffline';
 import type { Attachment } from '@friends/core/sync/files';
 import { type ReactNode, useRef, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { OverPicture } from '../OverPicture';
 import { Picture } from '../Picture';
-import { isVisual, useIsOffline, useOriginal, useTransit } from '../useFile';
+import { isVisual, useOriginal, useTransit } from '../useFile';
 import { NO_PICTURE, NOUNS } from '../wording';
 import type { Gestures, Scene } from './Gestures';
 import { Video } from './Video';

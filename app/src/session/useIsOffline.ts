@@ -1,0 +1,3 @@
+import { useLive } from './useLive';
+
+export const useIsOffline = (): boolean => useLive(({ connection }) => connection.value === 'offline', []);
