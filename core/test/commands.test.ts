@@ -5,19 +5,8 @@ import { model } from '../src/features';
 import { activeMembers } from '../src/groups/rows';
 import { Reader } from '../src/sync/source';
 import { homeOf, mainSpace } from '../src/sync/space';
-import {
-  ana,
-  applicant,
-  attempt,
-  bo,
-  cleo,
-  former,
-  groupId,
-  play,
-  stranger,
-  strangersGroup,
-  TOUR,
-} from './tour';
+import { attempt, play, TOUR } from './tour';
+import { ana, applicant, bo, cleo, former, groupId, stranger, strangersGroup } from './tours/cast';
 
 /** From this step on, everyone is what their name says. */
 const CAST_COMPLETE = TOUR.findIndex(({ name }) => name === 'editGroup');

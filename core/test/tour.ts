@@ -5,26 +5,28 @@ import { pairHome } from '../src/homes';
 import { runCommand } from '../src/sync/command';
 import { Layer } from '../src/sync/layer';
 import { NOW } from './table';
+import {
+  ana,
+  applicant,
+  bo,
+  cleo,
+  former,
+  groupId,
+  newId,
+  newIds,
+  photo,
+  server,
+  step,
+  stranger,
+  strangersGroup,
+} from './tours/cast';
 
-let count = 0;
-const newId = () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`;
-const newIds = () => Array.from({ length: 12 }, newId);
-
-export const [groupId, ana, bo, cleo, former, applicant, stranger, strangersGroup] = newIds();
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
 const [datePollId, sparePollId] = newIds();
 const timeKey = '2027-07-06T19:00//Europe/Amsterdam';
 
-const photo = (actor) => ({ id: `${actor}_${itemId}`, type: 'photo', name: '', bytes: 1 });
-const step = (name, needs, input = {}, actor = ana) => ({ name, needs, input, actor });
-const server = (name, input, actor) => step(name, 'server', input, actor);
-
-/**
- * Every command at least once, in an order in which each is accepted. Ana is the admin and runs it unless
- * another is named; Bo is a plain member. `needs` is who else may: any `member` of the group, `nobody`, anyone
- * on their `own` things, or only the `server`.
- */
+/** Every command at least once, in an order in which each is accepted. */
 export const TOUR = [
   ...Object.entries({ ana, bo, cleo, former, applicant, stranger, teen, guest }).map(([name, id]) =>
     step('setName', 'own', { name }, id),

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
+import { CalendarPane } from '../features/agenda/MyCalendar';
 import { ChatsScreen, PickAChat } from '../features/chat/ChatsScreen';
 import { FirstGroup } from '../features/home/FirstGroup';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { NearbyScreen } from '../features/nearby/NearbyScreen';
-import { CalendarPane, TodoScreen } from '../features/todo/TodoScreen';
+import { TodoScreen } from '../features/todo/TodoScreen';
 import { SettingsPage } from '../features/you/SettingsScreen';
 import { YouScreen } from '../features/you/YouScreen';
 import { useIsWide } from '../ui/useIsWide';

@@ -5,6 +5,8 @@ import { column, space, themedStyles, useTheme } from './theme';
 
 interface ScreenProps {
   header?: ReactNode;
+  /** It is a part of another screen, which has the header. */
+  isUnderHeader?: boolean;
   /** Stays in view below the content, such as a form's button. */
   footer?: ReactNode;
   onRefresh?: () => Promise<void>;
@@ -14,7 +16,14 @@ interface ScreenProps {
 }
 
 /** A header above a scrolling column. */
-export function Screen({ header, footer, onRefresh, holdsList, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  isUnderHeader,
+  footer,
+  onRefresh,
+  holdsList,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -27,7 +36,7 @@ export function Screen({ header, footer, onRefresh, holdsList, children }: Scree
   }
 
   return (
-    <View style={[styles.screen, !header && { paddingTop: top }]}>
+    <View style={[styles.screen, !header && !isUnderHeader && { paddingTop: top }]}>
       {header}
       {holdsList ? (
         children

@@ -4,9 +4,9 @@ import { monthOf, type Period, weekOf } from '@friends/core/agenda/periods';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
+import { useRemembered } from '../../session/useRemembered';
 import { IconButton } from '../../ui/IconButton';
 import { Segments } from '../../ui/Segments';
 import { space } from '../../ui/theme';
@@ -46,14 +46,10 @@ interface CalendarProps {
 
 /** An agenda as a list, or by day, week or month. It goes in a `Screen`. */
 export function Calendar({ outlook, name, initial, omitsList, addLabel, onAdd }: CalendarProps): ReactNode {
-  const { local } = useSession();
   const { today } = useDates();
   const [picked, setPicked] = useState<string>();
-  const key = `calendar/${name}`;
-  const stored = useLive(() => local.get(key), [key, local]);
   const options = LAYOUTS.filter(({ value }) => !omitsList || value !== 'list');
-  const layout = options.find(({ value }) => value === stored)?.value ?? initial;
-  const choose = (chosen: Layout): void => void local.set(key, chosen);
+  const [layout = initial, choose] = useRemembered<Layout>(`calendar/${name}`, options);
 
   function openDay(day: string): void {
     setPicked(day);

@@ -18,6 +18,7 @@ import { ManagedRow } from './managed/ManagedRow';
 import { useAddPeople } from './managed/useAddPeople';
 import { useManaged } from './managed/useManaged';
 import { PeopleGrid } from './PeopleGrid';
+import { ToolTiles } from './ToolTiles';
 import { type OfGroup, useMembers } from './useGroups';
 
 export function GroupOverview({ group }: OfGroup): ReactNode {
@@ -44,6 +45,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
           </EmptyState>
         </Card>
       )}
+      <ToolTiles group={group} />
       {chats.length > 0 && (
         <Section title="Chat">
           <ChatList chats={chats} />

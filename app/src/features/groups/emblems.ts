@@ -1,14 +1,21 @@
 import type { Purpose, Tool } from '@friends/core/groups/tools';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
+import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plane from 'lucide-react-native/icons/plane';
 import Shapes from 'lucide-react-native/icons/shapes';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import Star from 'lucide-react-native/icons/star';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { Emblem } from '../../ui/Tile';
 
 type Labelled = Emblem & { label: string };
@@ -21,12 +28,19 @@ export const PURPOSES: Record<Purpose, Labelled & { detail: string }> = {
   other: { label: 'Other', detail: 'Just the basics', icon: Shapes, hue: 'pink' },
 };
 
-export const TOOLS = {
+export const TOOLS: Record<Tool, Labelled> = {
   chat: { label: 'Chats', icon: MessageCircle, hue: 'violet' },
   calendar: { label: 'Calendar', icon: Calendar, hue: 'coral' },
   tasks: { label: 'Tasks', icon: CircleCheck, hue: 'green' },
   photos: { label: 'Photos', icon: Image, hue: 'blue' },
+  kids: { label: 'Points and rewards', icon: Star, hue: 'amber' },
+  lists: { label: 'Lists', icon: ShoppingCart, hue: 'blue' },
+  menu: { label: 'Week menu', icon: Utensils, hue: 'coral' },
+  notes: { label: 'Notes', icon: StickyNote, hue: 'amber' },
+  expenses: { label: 'Expenses', icon: Wallet, hue: 'green' },
   nearby: { label: 'Nearby', icon: MapPin, hue: 'blue' },
-} satisfies Partial<Record<Tool, Labelled>>;
+  draws: { label: 'Gift draws', icon: Gift, hue: 'pink' },
+  trip: { label: 'Trips', icon: Luggage, hue: 'violet' },
+};
 
-export const PRODUCT_EMBLEMS: readonly Emblem[] = [TOOLS.chat, TOOLS.calendar, TOOLS.tasks, TOOLS.photos];
+export const PRODUCT_EMBLEMS: readonly Emblem[] = [TOOLS.chat, TOOLS.calendar, TOOLS.tasks, TOOLS.lists];

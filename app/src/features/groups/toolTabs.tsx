@@ -1,3 +1,4 @@
+import type { Tool } from '@friends/core/groups/tools';
 import type { ComponentType, ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupPhotos } from '../albums/GroupPhotos';
@@ -7,14 +8,14 @@ import { TOOLS } from './emblems';
 import type { OfGroup } from './useGroups';
 
 interface ToolTab {
-  tool: keyof typeof TOOLS;
+  tool: Tool;
   /** Its part of the address. */
   path: string;
   Content: ComponentType<OfGroup>;
   holdsList?: boolean;
 }
 
-/** The group page's tabs after Overview. Each has a switch in the group's settings. */
+/** The group page's tabs after Overview. The other tools are tiles on Overview. */
 export const TOOL_TABS: readonly ToolTab[] = [
   { tool: 'chat', path: 'chats', Content: GroupChats },
   { tool: 'calendar', path: 'calendar', Content: GroupCalendar },

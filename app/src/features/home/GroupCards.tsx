@@ -2,11 +2,9 @@ import type { GroupRow } from '@friends/core/groups/rows';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { Badge } from '../../ui/Badge';
-import { Text } from '../../ui/Text';
 import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
-import { Touchable } from '../../ui/Touchable';
+import { TileCard, TileGrid } from '../../ui/TileCard';
 import { useIsWide } from '../../ui/useIsWide';
 import { countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
@@ -18,13 +16,8 @@ import { Picture } from '../media/Picture';
 /** A strip to swipe on a phone. In a wide window they wrap, since a mouse can't swipe. */
 export function GroupCards({ groups }: { groups: readonly GroupRow[] }): ReactNode {
   const styles = useStyles();
-  const isGrid = useIsWide() || groups.length <= 2;
-  const cards = groups.map((group) => (
-    <View key={group.id} style={isGrid ? styles.inGrid : styles.inStrip}>
-      <GroupCard group={group} />
-    </View>
-  ));
-  if (isGrid) return <View style={styles.grid}>{cards}</View>;
+  const cards = groups.map((group) => <GroupCard key={group.id} group={group} />);
+  if (useIsWide() || groups.length <= 2) return <TileGrid>{cards}</TileGrid>;
   return (
     <ScrollView
       horizontal
@@ -32,7 +25,11 @@ export function GroupCards({ groups }: { groups: readonly GroupRow[] }): ReactNo
       style={styles.bleed}
       contentContainerStyle={styles.strip}
     >
-      {cards}
+      {cards.map((card) => (
+        <View key={card.key} style={styles.inStrip}>
+          {card}
+        </View>
+      ))}
     </ScrollView>
   );
 }
@@ -45,10 +42,11 @@ function GroupCard({ group }: OfGroup): ReactNode {
   const { name, purpose } = group.data;
   const cover = coverOf(group);
   return (
-    <Touchable
-      aria-label={`${name}, ${people}${unread > 0 ? `, ${unread} unread` : ''}`}
+    <TileCard
+      title={name}
+      detail={people}
+      unread={unread}
       onPress={() => go.to('Group', { groupId: group.id })}
-      style={styles.card}
     >
       {cover ? (
         <View style={styles.cover}>
@@ -57,34 +55,14 @@ function GroupCard({ group }: OfGroup): ReactNode {
       ) : (
         <Tile emblem={PURPOSES[purpose]} />
       )}
-      <Text variant="row" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="detail" color="muted">
-        {people}
-      </Text>
-      <View style={styles.badge}>
-        <Badge count={unread} of="unread" />
-      </View>
-    </Touchable>
+    </TileCard>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
-  inGrid: { width: '50%', padding: 5 },
   bleed: { marginHorizontal: -space.gutter },
   strip: { gap: 10, paddingHorizontal: space.gutter },
   inStrip: { width: 136 },
-  card: {
-    flexGrow: 1,
-    padding: space.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-    outlineOffset: -2,
-  },
   // Ends where the tile would, so that names line up across cards.
   cover: {
     height: space.md + size.tile,
@@ -95,6 +73,4 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: radius.card - 1,
     backgroundColor: colors.sunken,
   },
-  name: { marginTop: space.sm },
-  badge: { position: 'absolute', top: space.md, end: space.md },
 }));

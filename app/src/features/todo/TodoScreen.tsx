@@ -1,50 +1,40 @@
+import type { Tool } from '@friends/core/groups/tools';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
-import { Header, TitleHeader } from '../../ui/Header';
+import { useSignal } from '../../session/useLive';
+import { useRemembered } from '../../session/useRemembered';
+import { TitleHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { useIsWide } from '../../ui/useIsWide';
-import { Calendar } from '../agenda/Calendar';
-import { Upcoming } from '../agenda/Upcoming';
-import { useOutlook } from '../agenda/useAgenda';
-import { useNewEvent } from '../events/useNewEvent';
+import { Tabs } from '../../ui/Tabs';
+import { MyCalendarPage } from '../agenda/MyCalendar';
+import { TOOLS } from '../groups/emblems';
 import { useSearchAction } from '../search/useSearchAction';
 
+/** Each shows my own things and all my groups'. */
+const PARTS: readonly { tool: Tool; Page: ComponentType }[] = [{ tool: 'calendar', Page: MyCalendarPage }];
+
 export function TodoScreen(): ReactNode {
-  const session = useSession();
   const go = useGo();
-  const outlook = useOutlook();
+  const toolsOff = useSignal(useSession().toolsOff);
   const search = useSearchAction();
   const planning = { label: 'Planning', icon: CalendarRange, onPress: () => go.to('Planning') };
+  const parts = PARTS.filter(({ tool }) => !toolsOff.includes(tool));
+  const options = parts.map(({ tool }) => ({ value: tool, label: TOOLS[tool].label }));
+  const [chosen, choose] = useRemembered('todo', options);
+  const shown = parts.find(({ tool }) => tool === chosen) ?? parts[0];
   return (
     <Screen
-      header={<TitleHeader title="To-do" actions={[search, planning]} />}
-      onRefresh={() => session.refresh()}
+      holdsList
+      header={
+        <>
+          <TitleHeader title="To-do" actions={[search, planning]} />
+          {shown && <Tabs label="To-do" options={options} value={shown.tool} onChange={choose} />}
+        </>
+      }
     >
-      {useIsWide() ? <Upcoming outlook={outlook} /> : <MyCalendar />}
+      {shown && <shown.Page />}
     </Screen>
-  );
-}
-
-/** Beside the list in a wide window. */
-export function CalendarPane(): ReactNode {
-  return (
-    <Screen header={<Header title="Calendar" />}>
-      <MyCalendar omitsList />
-    </Screen>
-  );
-}
-
-function MyCalendar({ omitsList }: { omitsList?: boolean }): ReactNode {
-  return (
-    <Calendar
-      outlook={useOutlook()}
-      name="mine"
-      initial={omitsList ? 'month' : 'list'}
-      omitsList={omitsList}
-      addLabel="New event"
-      onAdd={useNewEvent()}
-    />
   );
 }

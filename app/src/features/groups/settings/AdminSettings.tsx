@@ -1,6 +1,6 @@
 import { editGroup, setCover, switchTool } from '@friends/core/groups/groupCommands';
 import { GroupName } from '@friends/core/groups/rows';
-import { Purpose } from '@friends/core/groups/tools';
+import { Purpose, Tool } from '@friends/core/groups/tools';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useSession } from '../../../session/contexts';
@@ -15,7 +15,6 @@ import { Tile } from '../../../ui/Tile';
 import { Picture } from '../../media/Picture';
 import { useChangePicture } from '../../media/useChangePicture';
 import { PURPOSES, TOOLS } from '../emblems';
-import { TOOL_TABS } from '../toolTabs';
 import type { OfGroup } from '../useGroups';
 
 export function About({ group: { id: groupId, data } }: OfGroup): ReactNode {
@@ -113,15 +112,17 @@ export function ToolSwitches({ group: { id: groupId, data } }: OfGroup): ReactNo
   return (
     <Section title="Tools" note="Hiding one deletes nothing">
       <Card>
-        {TOOL_TABS.filter(({ tool }) => !toolsOff.includes(tool)).map(({ tool }) => (
-          <SwitchRow
-            key={tool}
-            title={TOOLS[tool].label}
-            leading={<Tile emblem={TOOLS[tool]} />}
-            isOn={data.tools.includes(tool)}
-            onChange={(on) => run(switchTool, { groupId, tool, on })}
-          />
-        ))}
+        {Tool.options
+          .filter((tool) => !toolsOff.includes(tool))
+          .map((tool) => (
+            <SwitchRow
+              key={tool}
+              title={TOOLS[tool].label}
+              leading={<Tile emblem={TOOLS[tool]} />}
+              isOn={data.tools.includes(tool)}
+              onChange={(on) => run(switchTool, { groupId, tool, on })}
+            />
+          ))}
       </Card>
     </Section>
   );
