@@ -9,6 +9,7 @@ import { Share } from 'react-native';
 import { createContacts } from './contacts/createContacts';
 import { createFilePort } from './files/createFilePort';
 import { readLocale } from './locale';
+import { createLocation } from './location/createLocation';
 import { createMedia } from './media/createMedia';
 import { createNetwork } from './network';
 import { createPush } from './push/createPush';
@@ -42,6 +43,7 @@ export function createDevice(): DeviceServices {
     },
     serverUrl,
     media: createMedia(),
+    location: createLocation(),
     contacts: createContacts(),
     push: createPush(),
     linkPrefixes: [createURL(''), serverUrl],

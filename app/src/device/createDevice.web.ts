@@ -5,6 +5,7 @@ import { createContacts } from './contacts/createContacts';
 import { createFilePort } from './files/createFilePort';
 import { createIndexedDbStore } from './indexedDbStore';
 import { readLocale } from './locale';
+import { createLocation } from './location/createLocation';
 import { createMedia } from './media/createMedia';
 import { createNetwork } from './network';
 import { createPush } from './push/createPush';
@@ -32,6 +33,7 @@ export function createDevice(): DeviceServices {
     },
     serverUrl,
     media: createMedia(),
+    location: createLocation(),
     contacts: createContacts(),
     push: createPush(),
     linkPrefixes: [serverUrl],

@@ -1,5 +1,6 @@
 import type { ClientPorts } from '@friends/client/ports';
 import type { ContactServices } from './contacts/services';
+import type { LocationServices } from './location/services';
 import type { MediaServices } from './media/services';
 import type { PushServices } from './push/services';
 
@@ -7,6 +8,7 @@ import type { PushServices } from './push/services';
 export interface DeviceServices {
   ports: ClientPorts;
   media: MediaServices;
+  location: LocationServices;
   contacts?: ContactServices;
   push?: PushServices;
   /** The server's origin, such as `https://friends.example`. Invite links start with it. */
