@@ -5,7 +5,16 @@ import { radius, size, space, themedStyles, typography, useTheme } from './theme
 
 export type InputOptions = Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'>;
 
-export function TextField({
+export function TextField(props: ValueFieldProps & InputOptions): ReactNode {
+  return (
+    <Field label={props.label} error={props.error}>
+      <TextBox {...props} />
+    </Field>
+  );
+}
+
+/** The box alone, for where its label and error are drawn by what holds it. */
+export function TextBox({
   label,
   error,
   onChange,
@@ -15,17 +24,15 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   return (
-    <Field label={label} error={error}>
-      <TextInput
-        {...input}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        onChangeText={onChange}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={scheme}
-        style={[styles.input, input.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
-      />
-    </Field>
+    <TextInput
+      {...input}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      onChangeText={onChange}
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={scheme}
+      style={[styles.input, input.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+    />
   );
 }
 

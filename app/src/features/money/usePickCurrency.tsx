@@ -1,0 +1,68 @@
+import {
+  countriesOf,
+  CURRENCIES,
+  type Currency,
+  currencyOfRegion,
+  nameOfCurrency,
+} from '@friends/core/money/currency';
+import { fold, matches, parseQuery } from '@friends/core/search/match';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../session/contexts';
+import { ChoiceList } from '../../ui/Choice';
+import { useDialog } from '../../ui/dialogs';
+import { ShowMore } from '../../ui/ShowMore';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+const COMMON = ['EUR', 'USD', 'GBP'];
+
+type OnPick = (currency: Currency) => void;
+
+export function usePickCurrency(): (title: string, current: Currency, onPick: OnPick) => void {
+  const show = useDialog();
+  return (title, current, onPick) =>
+    show({
+      type: 'custom',
+      title,
+      render: (close) => (
+        <CurrencySearch
+          current={current}
+          onPick={(currency) => {
+            close();
+            onPick(currency);
+          }}
+        />
+      ),
+    });
+}
+
+function CurrencySearch({ current, onPick }: { current: Currency; onPick: OnPick }): ReactNode {
+  const { region } = useDevice().locale;
+  const [typed, setTyped] = useState('');
+  const query = parseQuery(typed);
+  const isFound = (code: Currency): boolean =>
+    query.length === 0 || matches(query, fold([code, nameOfCurrency(code), ...countriesOf(code)].join()));
+  const typedCode = CURRENCIES.filter((code) => code === typed.trim().toUpperCase());
+  const options = [...new Set([...typedCode, current, currencyOfRegion(region), ...COMMON, ...CURRENCIES])]
+    .filter(isFound)
+    .map((code) => ({ value: code, label: nameOfCurrency(code), detail: code }));
+
+  return (
+    <>
+      <TextField label="Currency or country" autoCorrect={false} value={typed} onChange={setTyped} />
+      <View style={styles.results}>
+        {options.length > 0 ? (
+          <ShowMore items={options}>
+            {(shown) => <ChoiceList label="Currency" options={shown} value={current} onChange={onPick} />}
+          </ShowMore>
+        ) : (
+          <Text color="muted">No currency has that name. Try its three letters, such as CHF.</Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+// So that the sheet doesn't jump with each letter typed.
+const styles = StyleSheet.create({ results: { minHeight: 600 } });

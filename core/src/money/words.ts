@@ -1,0 +1,31 @@
+import { getOrCreate } from '../collections';
+import { type Currency, digitsOf, type MinorUnits, scaleOf } from './currency';
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+/** Prices in a low-value currency are written without decimals, unless they have some. */
+function decimalsShown(amount: MinorUnits, currency: Currency): number {
+  const digits = digitsOf(currency);
+  return amount % 10 ** digits === 0 && scaleOf(currency) >= 100 ? 0 : digits;
+}
+
+/** "€1,234.50", the same on every screen and in every alert. */
+export function wordAmount(amount: MinorUnits, currency: Currency): string {
+  const decimals = decimalsShown(amount, currency);
+  return getOrCreate(
+    formatters,
+    `${currency}${decimals}`,
+    () =>
+      new Intl.NumberFormat('en', {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      }),
+  ).format(amount / 10 ** digitsOf(currency));
+}
+
+/** "1234.50", to fill a field with. */
+export const plainAmount = (amount: MinorUnits, currency: Currency): string =>
+  (amount / 10 ** digitsOf(currency)).toFixed(decimalsShown(amount, currency));
