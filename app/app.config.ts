@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    '@maplibre/maplibre-react-native',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-contacts', { contactsPermission }],
     'expo-font',

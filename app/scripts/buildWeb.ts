@@ -1,12 +1,15 @@
-import { resolve } from 'node:path';
+import { cp } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 import { APP_DIRECTORY, runExpo } from './expo';
+import { MAPLIBRE_FILES } from './mapLibreFiles';
 
 // Expo writes only inside the app's directory.
 const output = resolve(APP_DIRECTORY, process.argv[2] ?? 'dist');
 
 await runExpo(['export', '--platform', 'web', '--output-dir', output]);
+await Promise.all(MAPLIBRE_FILES.map(({ file, address }) => cp(file, join(output, address))));
 
 await build({
   entryPoints: [resolve(APP_DIRECTORY, 'worker/index.ts')],

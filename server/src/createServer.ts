@@ -14,6 +14,7 @@ import { serveInvites } from './groups/routes';
 import { createHttp } from './http/createHttp';
 import { startJobs } from './jobs/startJobs';
 import { deriveKey } from './keys';
+import { serveMapSource } from './map/serveMapSource';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
 import { startReports } from './reports/startReports';
@@ -47,6 +48,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
   const { http, db, clock, engine } = services;
   serveSignIn(http, services);
   serveInvites(http, services);
+  serveMapSource(services);
   return [
     syncDuties(engine),
     { prune: () => pruneSignIn(db, clock.now()) },

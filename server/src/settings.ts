@@ -1,7 +1,9 @@
 import { join } from 'node:path';
+import type { MapSource } from '@friends/core/map/endpoints';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { type FileSettings, readFileSettings } from './files/settings';
+import { readMapSettings } from './map/settings';
 import { type PushSettings, readPushSettings } from './notifications/settings';
 import { Count, listOf, wholeNumber } from './settingTypes';
 import { StartupProblem } from './StartupProblem';
@@ -109,6 +111,7 @@ export type Settings = z.infer<typeof Server> & {
   mail?: MailSettings;
   sms?: SmsSettings;
   files: FileSettings;
+  map: MapSource;
   push: PushSettings;
 };
 
@@ -131,6 +134,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     mail: hasAny('SMTP_') ? read(Mail) : undefined,
     sms: hasAny('TWILIO_') ? read(Sms) : undefined,
     files: readFileSettings({ read, hasAny }),
+    map: readMapSettings({ read, hasAny }),
     push: readPushSettings({ read, hasAny }),
   };
 }

@@ -5,6 +5,7 @@ import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
 import { contactModules } from './contacts';
 import { imitateHermes } from './hermes';
+import { installMap } from './map';
 import { mediaModules } from './media';
 import { ExpoFetchModule, installNetwork } from './network';
 import { notificationModules } from './notifications';
@@ -43,6 +44,7 @@ for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
 for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
   NativeModules[`RNC${picker}Picker`] = { open: jest.fn() };
 
+installMap();
 installNetwork();
 imitateHermes();
 require('../../src/device/prepareRuntime');

@@ -1,6 +1,8 @@
 import replyFrom from '@fastify/reply-from';
+import { MAPLIBRE_FILES } from '@friends/app/scripts/mapLibreFiles';
 import { isApiAddress } from '@friends/server/http/createHttp';
 import type { FastifyInstance } from 'fastify';
+import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createWebSocketStream, WebSocket } from 'ws';
 
@@ -31,6 +33,10 @@ export async function proxyToMetro(http: FastifyInstance, metroHost: string): Pr
     },
   });
   http.get('/sw.js', (_request, reply) => reply.type('text/javascript').send(RETIRING_WORKER));
+  for (const { address, file } of MAPLIBRE_FILES) {
+    const type = file.endsWith('.css') ? 'text/css' : 'text/javascript';
+    http.get(address, (_request, reply) => reply.type(type).send(createReadStream(file)));
+  }
   // Turns an error's stack into lines of source.
   http.post('/symbolicate', (_request, reply) => reply.from());
 }

@@ -9,6 +9,7 @@ import { createAlertInbox } from '../alertInbox';
 import { createCodeInbox } from '../codeInbox';
 import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
 import { createDatabaseIfMissing, databaseName, localDatabaseUrl } from '../harness/databases';
+import { serveStandInMap, standInMapSettings } from '../standInMap';
 import { serveDevPage } from './devPage';
 import { proxyToMetro } from './proxyToMetro';
 import type { Listening } from './superviseServer';
@@ -24,7 +25,12 @@ const DEFAULTS = {
 };
 
 async function serve(metroHost: string): Promise<Listening> {
-  const settings = readSettings({ ...DEFAULTS, ...process.env, DATABASE_URL: localDatabaseUrl });
+  const settings = readSettings({
+    ...DEFAULTS,
+    ...process.env,
+    ...standInMapSettings(process.env),
+    DATABASE_URL: localDatabaseUrl,
+  });
   await createDatabaseIfMissing(settings.databaseUrl);
 
   let isSeeding = true;
@@ -43,6 +49,7 @@ async function serve(metroHost: string): Promise<Listening> {
   });
   alerts.deliverThrough(server.sockets);
   serveDevPage(server.http, inbox, alerts, server.pool, settings.secret);
+  serveStandInMap(server.http);
   await proxyToMetro(server.http, metroHost);
   const origin = await server.listen();
 

@@ -15,6 +15,7 @@ import type { CodeSender } from '@friends/server/signIn/CodeSender';
 import type { Pool } from 'pg';
 import { type AlertInbox, createAlertInbox } from '../alertInbox';
 import { type CodeInbox, createCodeInbox } from '../codeInbox';
+import { serveStandInMap, standInMapSettings } from '../standInMap';
 import { createScratchDatabase, databaseName, dropDatabase } from './databases';
 import { Device, type DeviceOptions } from './Device';
 
@@ -60,6 +61,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     CODES_PER_CALLER_PER_HOUR: '1000000',
     CODES_PER_ADDRESS_PER_HOUR: '1000000',
     ...env,
+    ...standInMapSettings(env),
   });
   const inbox = createCodeInbox();
   const alerts = createAlertInbox();
@@ -82,6 +84,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       model,
     );
     alerts.deliverThrough(server.sockets);
+    serveStandInMap(server.http);
     if (webRoot) await serveWebApp(server.http, webRoot);
     origin = await server.listen();
     settings.port = Number(new URL(origin).port);
