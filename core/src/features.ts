@@ -4,6 +4,7 @@ import { albums } from './albums/feature';
 import { chat } from './chat/feature';
 import { children } from './children/feature';
 import { datePolls } from './datePolls/feature';
+import { draws } from './draws/feature';
 import { events } from './events/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
@@ -22,6 +23,7 @@ export const features: readonly Feature[] = [
   events,
   datePolls,
   albums,
+  draws,
   activity,
   notifications,
   reminders,

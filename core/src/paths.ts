@@ -12,6 +12,10 @@ export const eventPath = (groupId: string, eventId: string, occurrence: string):
 export const albumPath = (groupId: string, albumId: string): string =>
   `${groupPath(groupId)}/albums/${albumId}`;
 
+export const drawsPath = (groupId: string): string => `${groupPath(groupId)}/draws`;
+
+export const drawPath = (groupId: string, drawId: string): string => `${drawsPath(groupId)}/${drawId}`;
+
 export const datePollPath = (groupId: string, pollId: string): string =>
   `${groupPath(groupId)}/date-polls/${pollId}`;
 

@@ -20,6 +20,7 @@ import {
   stranger,
   strangersGroup,
 } from './tours/cast';
+import { DRAWS_TOUR } from './tours/draws';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -143,6 +144,8 @@ export const TOUR = [
   step('blockPerson', 'own', { personId: cleo, name: 'Cleo' }),
   step('unblockPerson', 'own', { personId: cleo }),
   server('askFoundFriend', { personId: guest }),
+
+  ...DRAWS_TOUR,
 
   step('addPlaceholder', 'member', { personId: sam, name: 'Sam' }),
   step('renamePlaceholder', 'nobody', { personId: sam, name: 'Samira' }),

@@ -8,6 +8,7 @@ import { startChildren } from './children/startChildren';
 import { checkSecret } from './database/checkSecret';
 import { connectDatabase } from './database/connect';
 import { startDiscovery } from './discovery/startDiscovery';
+import { startDraws } from './draws/startDraws';
 import { startFiles } from './files/startFiles';
 import { groupJobs } from './groups/jobs';
 import { serveInvites } from './groups/routes';
@@ -56,6 +57,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     { jobs: groupJobs(services) },
     startChildren(services),
     startDiscovery(services),
+    startDraws(services),
     startAccount(services),
     startReports(services),
     { jobs: reminderJobs(services) },

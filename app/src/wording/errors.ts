@@ -1,5 +1,6 @@
 import type { ApiError } from '@friends/core/api/endpoint';
 import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
+import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 
 const WORDS: Record<ApiError, string> = {
@@ -23,6 +24,18 @@ const WORDS: Record<ApiError, string> = {
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
   too_many_times: `A date poll holds ${MAX_POLL_TIMES} times. Withdraw one first.`,
+  too_many_draws: `A group holds ${MAX_DRAWS} gift draws. Delete an old one first.`,
+  too_many_wishes: `A wish list holds ${MAX_WISHES} wishes. Remove one first.`,
+  too_many_exclusions: `A draw’s exclusions hold ${MAX_EXCLUDED} names in all. Remove one first.`,
+  too_few_to_draw: `A draw needs at least ${MIN_PARTICIPANTS} people.`,
+  draw_impossible: 'With these exclusions, not everyone can get a name.',
+  already_drawn: 'The names have already been drawn.',
+  seat_link_ended:
+    'This link has ended. Ask the organiser for a new one, or sign in if you have joined the group.',
+  seat_opened_elsewhere:
+    'This link was opened in another browser, and works only there. If that wasn’t you, ask the organiser for a new one.',
+  seat_of_another: 'This link is for someone else’s seat. Send it to them: it hasn’t been used up.',
+  cookies_needed: 'This link needs a cookie to remember your browser. Allow cookies and reload the page.',
   not_friends: 'You need to be friends for this.',
   blocked_by_you: 'You have blocked this person. Unblock them first.',
   too_many_friends: `You can have ${MAX_FRIENDS} friends and open requests. Remove one first.`,

@@ -4,7 +4,7 @@ import type { NewsType } from '../notifications/wording';
 import { Activity } from './rows';
 import { storyOf } from './views';
 
-const KINDS: Partial<Record<Tool, AlertKind>> = { calendar: 'events', photos: 'photos' };
+const KINDS: Partial<Record<Tool, AlertKind>> = { calendar: 'events', photos: 'photos', draws: 'draws' };
 
 const activity: NewsType = {
   word(reader, { space, id }, me) {

@@ -1,6 +1,7 @@
 import { albumTellers } from '../albums/activity';
 import { chatTellers } from '../chat/activity';
 import { datePollTellers } from '../datePolls/activity';
+import { drawTellers } from '../draws/activity';
 import { eventTellers } from '../events/activity';
 import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
@@ -14,6 +15,7 @@ import type { Story, Teller } from './story';
 const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...groupTellers,
   ...chatTellers,
+  ...drawTellers,
   ...eventTellers,
   ...datePollTellers,
   ...albumTellers,
@@ -28,9 +30,9 @@ export const activityThread = (groupId: string): Thread => ({
 const NAMES_LISTED = 3;
 
 /** "Bo", "Bo, Cleo and you" or "Bo, Cleo and 4 others". */
-export function listed(names: readonly string[]): string {
-  const first = names.slice(0, Math.min(names.length, NAMES_LISTED) - 1);
-  const last = names.length > NAMES_LISTED ? `${names.length - first.length} others` : names.at(-1);
+export function listed(names: readonly string[], most = NAMES_LISTED): string {
+  const first = names.slice(0, Math.min(names.length, most) - 1);
+  const last = names.length > most ? `${names.length - first.length} others` : names.at(-1);
   return [first.join(', '), last].filter(Boolean).join(' and ');
 }
 

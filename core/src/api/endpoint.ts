@@ -16,6 +16,7 @@ export type ApiError =
   | 'device_full'
   | 'file_removed'
   | 'file_unreadable'
+  | 'cookies_needed'
   | 'bad_email'
   | 'bad_phone'
   | 'phone_not_supported'

@@ -15,6 +15,7 @@ const ATTACHMENTS: Record<Attachment['type'], [sign: string, one: string, many: 
 const CARDS = new Map([
   ['event', '📅 Event'],
   ['datePoll', '📅 Date poll'],
+  ['draw', '🎁 Gift draw'],
 ]);
 
 const SHORT_NAME_LENGTH = 12;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { passOnSeats } from '../events/passOnSeats';
 import { participants } from '../chat/access';
+import { mendDrawsLater } from '../draws/mendLater';
 import { isPairHome } from '../homes';
 import { PersonId } from '../ids';
 import { profileOf } from '../people/rows';
@@ -61,6 +62,7 @@ export const answerJoinRequest = defineCommand({
     if (!approve) {
       const application = applicationOf(tx, groupId, personId);
       if (application) tx.update(Application, application, { declined: true });
+      if (applicant.data.claims) mendDrawsLater(tx, groupId);
       return tx.update(Member, applicant, { status: 'declined' });
     }
     return admit(tx, groupId, applicant.data);
@@ -83,6 +85,7 @@ export const forgetMember = defineCommand({
       passOnSeats(tx, groupId, () =>
         endMembership(tx, groupId, member, personId === tx.actor ? 'left' : 'removed'),
       );
+    if (member.data.claims) mendDrawsLater(tx, groupId);
     tx.update(Member, member, {
       name: DELETED_NAME,
       type: 'deleted',

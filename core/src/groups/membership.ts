@@ -1,6 +1,7 @@
 import { NOBODY, recordActivity } from '../activity/rows';
 import { announce } from '../chat/notices';
 import { markEverythingRead } from '../chat/readMarkers';
+import { mendDrawsLater } from '../draws/mendLater';
 import type { PersonId } from '../ids';
 import { spreadProfileJob } from '../people/commands';
 import { profileOf } from '../people/rows';
@@ -89,14 +90,17 @@ export function claim(tx: Transaction, groupId: string, claimedId: PersonId, sam
   if (claimed?.data.status !== 'managed') return;
   tx.update(Member, claimed, { status: 'claimed', sameAs, avatar: null, guardians: [] });
   recordActivity(tx, groupId, { type: 'personClaimed', subjectId: claimedId }, NOBODY);
+  mendDrawsLater(tx, groupId);
 }
 
 /** A child is in a group only with a guardian, or nobody could answer for it or take its picture back. */
 export function releaseLoneChildren(tx: Transaction, groupId: string): void {
   const isHere = (personId: PersonId): boolean => memberOf(tx, groupId, personId)?.data.status === 'active';
   for (const member of everyoneIn(tx, groupId))
-    if (member.data.type === 'child' && !member.data.guardians?.some(isHere))
+    if (member.data.type === 'child' && !member.data.guardians?.some(isHere)) {
       tx.update(Member, member, { status: 'left', avatar: null });
+      mendDrawsLater(tx, groupId);
+    }
 }
 
 export function endMembership(
@@ -113,6 +117,7 @@ export function endMembership(
   for (const invite of tx.list(Invite, mainSpace(groupId)))
     if (invite.data.createdBy === member.id || invite.data.claims === member.id) tx.remove(Invite, invite);
   releaseLoneChildren(tx, groupId);
+  mendDrawsLater(tx, groupId, member.data.status === 'managed');
   if (member.data.status === 'active') announce(tx, groupId, how, member.data.personId);
   else recordActivity(tx, groupId, { type: 'removed', subjectId: member.id }, NOBODY);
   if (!remaining.some((each) => each.data.role === 'admin'))

@@ -12,6 +12,7 @@ export const ALERT_KINDS = {
   birthdays: 'Birthdays',
   friends: 'Friends',
   photos: 'New photos',
+  draws: 'Gift draws',
   joinRequests: 'Requests to join',
   group: 'Other group news',
 } as const;

@@ -1,5 +1,6 @@
 import { activityNews } from '../activity/alerts';
 import { chatNews } from '../chat/alerts';
+import { drawNews } from '../draws/alerts';
 import { eventNews } from '../events/alerts';
 import { friendNews } from '../friends/alerts';
 import { groupNews } from '../groups/alerts';
@@ -21,6 +22,7 @@ const NEWS_TYPES: Record<string, NewsType> = {
   ...activityNews,
   ...eventNews,
   ...groupNews,
+  ...drawNews,
   ...friendNews,
   ...birthdayNews,
 };

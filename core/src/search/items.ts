@@ -1,5 +1,6 @@
 import { findableChats } from '../chat/search';
 import { findableDatePolls } from '../datePolls/search';
+import { findableDraws } from '../draws/search';
 import { findableEvents } from '../events/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
@@ -13,6 +14,7 @@ const FINDABLES: readonly Findable[] = [
   findablePeople,
   findableEvents,
   findableDatePolls,
+  findableDraws,
 ];
 
 export interface ItemList {

@@ -6,8 +6,8 @@ const NAME = 'friends_device';
 /** The longest that browsers keep a cookie. */
 const LIFETIME = 400 * DAY;
 
-export function setDeviceCookie(reply: FastifyReply, token: string): void {
-  reply.setCookie(NAME, token, { ...cookieOptions(reply.request), maxAge: LIFETIME / SECOND });
+export function setDeviceCookie(reply: FastifyReply, token: string, name = NAME): void {
+  reply.setCookie(name, token, { ...cookieOptions(reply.request), maxAge: LIFETIME / SECOND });
 }
 
 export function clearDeviceCookie(reply: FastifyReply): void {
@@ -15,8 +15,8 @@ export function clearDeviceCookie(reply: FastifyReply): void {
 }
 
 /** SameSite still lets another port or a sibling subdomain send the cookie, so the origin is checked too. */
-export function readDeviceCookie(request: FastifyRequest): string | undefined {
-  return isFromOwnOrigin(request) ? request.cookies[NAME] : undefined;
+export function readDeviceCookie(request: FastifyRequest, name = NAME): string | undefined {
+  return isFromOwnOrigin(request) ? request.cookies[name] : undefined;
 }
 
 function isFromOwnOrigin({ headers, host }: FastifyRequest): boolean {

@@ -3,6 +3,7 @@ import { AlbumItem, AlbumLink, AlbumTally } from '@friends/core/albums/rows';
 import { Chat, Message, Mute, Pin, ReadMarker } from '@friends/core/chat/rows';
 import { Child } from '@friends/core/children/rows';
 import { DateMark, DateOffer, DatePoll } from '@friends/core/datePolls/rows';
+import { Draw, DrawEntry, Exclusion, Slip, Wish } from '@friends/core/draws/rows';
 import { Event, EventChange, Rsvp, StandingRsvp } from '@friends/core/events/rows';
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
@@ -92,6 +93,11 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(DatePoll, 'date polls', startedBy('organiserId')),
   rule(DateOffer, 'dates offered', by('offeredBy')),
   rule(DateMark, 'answers to date polls', by('personId')),
+  rule(Draw, 'gift draws', startedBy('organiserId')),
+  rule(DrawEntry, 'places in gift draws', ({ personId }, { isMe }) => isMe(personId) && { personId }),
+  rule(Exclusion, 'exclusions in gift draws', by('addedBy')),
+  rule(Wish, 'wishes', by('personId')),
+  rule(Slip, 'names drawn', startedBy('accountId')),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
   rule(Activity, 'activity', by('actorId')),

@@ -1,6 +1,7 @@
 import { Chat } from '@friends/core/chat/rows';
 import { childOf } from '@friends/core/children/rows';
 import { DatePoll } from '@friends/core/datePolls/rows';
+import { Draw } from '@friends/core/draws/rows';
 import { Event } from '@friends/core/events/rows';
 import { groupOf, Member } from '@friends/core/groups/rows';
 import { isPairHome } from '@friends/core/homes';
@@ -27,6 +28,7 @@ export function knownHome(reader: Reader, home: string, personId: PersonId): Kno
   for (const { id, data } of reader.list(Chat, space)) parents.set(id, { title: data.name });
   for (const { id, data } of [...reader.list(DatePoll, space), ...reader.list(Event, space)])
     parents.set(id, data);
+  for (const { id, data } of reader.list(Draw, space)) parents.set(id, data);
   const formerSelves = members.filter(({ data }) => data.sameAs === personId).map(({ id }) => id);
   const known = { stillReads: true, selves: new Set([personId, ...formerSelves]), parents };
 

@@ -1,0 +1,103 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import {
+  openSeatEndpoint,
+  previewSeatEndpoint,
+  seatLinkEndpoint,
+  seatWishEndpoint,
+} from '@friends/core/draws/endpoints';
+import { makeSeatLink, openSeat, seatAt, setSeatWish, type Visit } from '@friends/core/draws/heldSeats';
+import { participantIn } from '@friends/core/draws/participants';
+import { drawOf } from '@friends/core/draws/rows';
+import { pageOf, previewOf, refusalAt, type SeatPage, type SeatPreview } from '@friends/core/draws/seatPage';
+import type { PersonId } from '@friends/core/ids';
+import type { Refusal } from '@friends/core/refusal';
+import { MINUTE } from '@friends/core/time/durations';
+import type { FastifyRequest } from 'fastify';
+import { linkToken, readLinkToken } from '../groups/linkTokens';
+import { ApiFailure } from '../http/ApiFailure';
+import { createRateLimits } from '../http/rateLimits';
+import { serve } from '../http/serve';
+import { deriveKey, keyedHash } from '../keys';
+import type { Services } from '../Services';
+import { readDeviceCookie, setDeviceCookie } from '../signIn/deviceCookie';
+import { readRows } from '../sync/readRows';
+
+/** A cookie, because Safari wipes what a script stores after a week without a visit. */
+const COOKIE = 'friends_seat';
+const RATE = { max: 120, period: 10 * MINUTE };
+
+export function serveSeats({ http, db, clock, engine, committer, devices, settings }: Services): void {
+  const linkKey = deriveKey(settings.secret, 'seat links');
+  const cookieKey = deriveKey(settings.secret, 'seat cookies');
+  const rateLimits = createRateLimits({ db, secret: settings.secret, clock });
+
+  async function admit(
+    token: string,
+    request: FastifyRequest,
+    cookie: string | undefined,
+  ): Promise<{ visit: Visit; personId: PersonId; preview: SeatPreview }> {
+    const link = readLinkToken(linkKey, token);
+    if (!link) throw new ApiFailure('seat_link_ended');
+    if (!cookie) throw new ApiFailure('cookies_needed');
+    // With the link's id, so that the group can't tell that two links were opened in one browser.
+    const device = keyedHash(cookieKey, link.id + cookie).toString('base64url');
+    const visit = { groupId: link.home, linkId: link.id, device };
+    const caller = await devices.identify(request);
+    const found = await readRows(engine, (reader) => {
+      const seat = seatAt(reader, visit);
+      if (!seat) return 'seat_link_ended';
+      const refusal = refusalAt(reader, seat, caller?.personId);
+      return refusal ?? { visit, personId: seat.id, preview: previewOf(reader, seat) };
+    });
+    if (typeof found === 'string') throw new ApiFailure(found);
+    return found;
+  }
+
+  /** Runs a command as the seat's person, and gives their page as it is afterwards. */
+  async function act(
+    token: string,
+    request: FastifyRequest,
+    run: (personId: PersonId, visit: Visit) => Promise<Refusal | null>,
+  ): Promise<SeatPage> {
+    const { visit, personId } = await admit(token, request, readDeviceCookie(request, COOKIE));
+    await rateLimits.spend([{ key: `seat ${visit.linkId}`, ...RATE }]);
+    const refusal = await run(personId, visit);
+    if (refusal) throw new ApiFailure(refusal);
+    const page = await readRows(engine, (reader) => {
+      const seat = seatAt(reader, visit);
+      return seat && pageOf(reader, seat);
+    });
+    if (!page) throw new ApiFailure('seat_link_ended');
+    return page;
+  }
+
+  serve(http, seatLinkEndpoint, async (seat, request) => {
+    const caller = await devices.authenticate(request);
+    const refusal = await committer.run(caller.personId, makeSeatLink, { ...seat, linkId: randomUUID() });
+    if (refusal) throw new ApiFailure(refusal);
+    const link = await readRows(engine, (reader) => {
+      const draw = drawOf(reader, seat.groupId, seat.drawId);
+      return draw && participantIn(reader, draw, seat.personId)?.entry.data.link;
+    });
+    if (!link) throw new ApiFailure('not_found');
+    return { token: linkToken(linkKey, { home: seat.groupId, id: link.id }) };
+  });
+
+  serve(http, previewSeatEndpoint, async ({ token }, request, reply) => {
+    const cookie = readDeviceCookie(request, COOKIE) ?? randomBytes(32).toString('base64url');
+    const { preview } = await admit(token, request, cookie);
+    setDeviceCookie(reply, cookie, COOKIE);
+    return preview;
+  });
+
+  serve(http, openSeatEndpoint, ({ token }, request) =>
+    act(token, request, (personId, visit) => committer.run(personId, openSeat, visit)),
+  );
+
+  serve(http, seatWishEndpoint, async ({ token, ...change }, request) => {
+    const page = await act(token, request, (personId, visit) =>
+      committer.run(personId, setSeatWish, { ...visit, ...change }),
+    );
+    return page.wishes;
+  });
+}
