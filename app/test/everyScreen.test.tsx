@@ -23,6 +23,7 @@ async function seedParameters() {
     occurrence: event.data.firstOccurrence,
     childId: child.id,
     personId: rowsOf('friend')[0].id,
+    placeId: 'sample-corner-cafe?name=Corner%20Caf%C3%A9&category=cafe&lat=52.37&lng=4.89',
     channel: 'email',
     tab: 'calendar',
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),

@@ -10,6 +10,7 @@ import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
+import { places } from './places/feature';
 import { reminders } from './reminders/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   datePolls,
   albums,
   draws,
+  places,
   activity,
   notifications,
   reminders,

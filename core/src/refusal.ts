@@ -33,6 +33,7 @@ export type Refusal =
   | 'not_friends'
   | 'blocked_by_you'
   | 'too_many_friends'
+  | 'too_many_tips'
   | 'too_young'
   | 'last_guardian'
   | 'own_link';

@@ -21,6 +21,7 @@ import {
   strangersGroup,
 } from './tours/cast';
 import { DRAWS_TOUR } from './tours/draws';
+import { PLACES_TOUR } from './tours/places';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -68,6 +69,7 @@ export const TOUR = [
   step('setStatus', 'own', { text: 'Chess', audience: 'closeFriends' }),
   step('setDiscovery', 'own', { discoverableBy: 'everyone' }),
   server('replacePersonalLink'),
+  ...PLACES_TOUR,
   step('editAlertSettings', 'own', { quietFrom: '23:00' }),
   step('switchAlertKind', 'own', { kind: 'photos', isOn: false }),
   step('setGroupAlerts', 'member', { level: 'mentions' }),

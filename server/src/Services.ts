@@ -6,6 +6,7 @@ import type { Kysely } from 'kysely';
 import type { Tables } from './database/tables';
 import type { MediaStore } from './files/MediaStore';
 import type { Notifier } from './notifications/Notifier';
+import type { PlaceFinder } from './places/PlaceFinder';
 import type { Operator } from './reports/Operator';
 import type { Settings } from './settings';
 import type { CodeSender } from './signIn/CodeSender';
@@ -20,6 +21,8 @@ export interface Ports {
   mediaStore: MediaStore;
   notifier: Notifier;
   operator: Operator;
+  /** Our own database and the bundled cities unless given. */
+  placeFinder?: PlaceFinder;
   /** Standard output unless given. */
   logStream?: Writable;
 }

@@ -18,6 +18,7 @@ import { deriveKey } from './keys';
 import { serveMapSource } from './map/serveMapSource';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
+import { startPlaces } from './places/startPlaces';
 import { startReports } from './reports/startReports';
 import { reminderJobs } from './reminders/jobs';
 import { startSearch } from './search/startSearch';
@@ -58,6 +59,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     startChildren(services),
     startDiscovery(services),
     startDraws(services),
+    startPlaces(services),
     startAccount(services),
     startReports(services),
     { jobs: reminderJobs(services) },

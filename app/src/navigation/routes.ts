@@ -15,6 +15,7 @@ import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
 import type { MediaRoutes } from '../features/media/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
+import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
 
 export const TAB_NAMES = ['Home', 'Chats', 'Todo', 'Nearby', 'You'] as const;
@@ -39,6 +40,7 @@ export type Routes = {
   FriendRoutes &
   AlbumRoutes &
   MediaRoutes &
+  PlaceRoutes &
   ActivityRoutes &
   SearchRoutes &
   NotificationRoutes;

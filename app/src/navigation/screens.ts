@@ -12,6 +12,7 @@ import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
 import { mediaScreens } from '../features/media/screens';
 import { notificationScreens } from '../features/notifications/screens';
+import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
 import { NotSentScreen } from '../features/sync/NotSentScreen';
 import { SettingsScreen } from '../features/you/SettingsScreen';
@@ -31,6 +32,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...friendScreens,
   ...albumScreens,
   ...mediaScreens,
+  ...placeScreens,
   ...activityScreens,
   ...searchScreens,
   ...notificationScreens,

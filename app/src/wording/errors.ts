@@ -1,7 +1,7 @@
 import type { ApiError } from '@friends/core/api/endpoint';
 import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
-import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
+import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -39,6 +39,7 @@ const WORDS: Record<ApiError, string> = {
   not_friends: 'You need to be friends for this.',
   blocked_by_you: 'You have blocked this person. Unblock them first.',
   too_many_friends: `You can have ${MAX_FRIENDS} friends and open requests. Remove one first.`,
+  too_many_tips: `You can have ${MAX_TIPS} tips. Delete one first.`,
   too_young: `An account is for people of ${YOUNGEST_AGE} and over. A guardian can run a child’s profile.`,
   last_guardian: 'A child needs a guardian. Add another first.',
   own_link: 'This is your own link. Send it to the person that it is for.',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
 import { inGroupCalendar, mayChangeEvent } from '../events/access';
-import { eventOf, EventWords } from '../events/rows';
+import { eventOf, EventWords, withWholePlace } from '../events/rows';
 import type { EventTime } from '../events/time';
 import { InGroup } from '../groups/access';
 import { Uuid } from '../ids';
@@ -38,7 +38,7 @@ export const createDatePoll = defineCommand({
 
 export const editDatePoll = defineCommand({
   name: 'editDatePoll',
-  input: OfPoll.extend({ changes: EventWords.partial() }),
+  input: OfPoll.extend({ changes: EventWords.partial().overwrite(withWholePlace) }),
   ...inGroupCalendar,
   run({ groupId, pollId, changes }, tx) {
     const poll = datePollOf(tx, groupId, pollId);

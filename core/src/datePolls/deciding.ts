@@ -79,12 +79,12 @@ export const chooseTime = defineCommand({
     if (!mayChangeEvent(tx, poll, tx.actor)) return 'not_allowed';
     if (poll.data.chosen) return poll.data.chosen === chosen ? undefined : 'poll_closed';
 
-    const { title, placeName, description, organiserId } = poll.data;
+    const { title, placeName, place, description, organiserId } = poll.data;
     const { time } = tally.offer.data;
     const [occurrence, reminders] = [dateOf(time.start), defaultReminders(time)];
     const refusal =
       createEvent.run(
-        { groupId, eventId, details: { title, placeName, description, time, reminders } },
+        { groupId, eventId, details: { title, placeName, place, description, time, reminders } },
         tx,
       ) ??
       // Whoever makes an event is going to it, but here their own mark decides.

@@ -156,7 +156,8 @@ export class Series {
   }
 
   private occurrence({ time, firstKey }: Stretch, key: string): Occurrence {
-    const { title, placeName, description, seats, allowsPlusOnes, reminders, ...series } = this.event.data;
+    const { title, placeName, place, description, seats, allowsPlusOnes, reminders, ...series } =
+      this.event.data;
     const times = timesByDate.get(time) ?? new Map<string, EventTime>();
     timesByDate.set(time, times);
     const days = daysBetween(firstKey, key);
@@ -165,6 +166,7 @@ export class Series {
       key,
       title,
       placeName,
+      place,
       description,
       seats,
       allowsPlusOnes,

@@ -14,7 +14,7 @@ import { answerEvent } from './answers';
 import { changeSeries, ontoRepeat, putChange, type Reach, timeAfterEdit } from './changeSeries';
 import { guestsOf, idsOf, speakersFor } from './guests';
 import { eventReminder } from './reminder';
-import { Event, EventDetails, eventOf, Scope } from './rows';
+import { Event, EventDetails, eventOf, Scope, withWholePlace } from './rows';
 import { seatingsIn, tellSeatMoves } from './seating';
 import { type Occurrence, Series } from './Series';
 import { answerFollowing, putStanding } from './standingAnswers';
@@ -50,14 +50,14 @@ export const createEvent = defineCommand({
 /** A time in `changes` is that of the named occurrence. */
 export const editEvent = defineCommand({
   name: 'editEvent',
-  input: OfPart.extend({ changes: EventDetails.partial() }),
+  input: OfPart.extend({ changes: EventDetails.partial().overwrite(withWholePlace) }),
   ...inAnyCalendar,
   run: ({ changes, ...input }, tx) =>
     changeEvent(tx, input, (series, reach, was) => {
       const time = changes.time && timeAfterEdit(series, reach, changes.time);
       if (changes.time && !time) return 'invalid';
       const before = seatingsIn(tx, series, reach, tx.now);
-      const move = moveOf(was, time, changes.placeName);
+      const move = moveOf(was, { ...changes, time });
       if (move) tellThoseComing(tx, move, series, reach);
       changeSeries(tx, series, reach, { ...changes, time });
       tellSeatMoves(tx, before);
@@ -110,9 +110,12 @@ export const deleteEvent = defineCommand({
 const isSameTime = (a: EventTime, b: EventTime): boolean =>
   a.start === b.start && a.end === b.end && a.zone === b.zone && isSameRepeat(a.repeat, b.repeat);
 
-function moveOf(was: Occurrence, time?: EventTime, placeName = was.placeName): ActivityType | undefined {
+function moveOf(was: Occurrence, changes: Partial<EventDetails>): ActivityType | undefined {
+  const { time, place, placeName = was.placeName } = changes;
+  // Two branches of a chain have one name.
+  const hasNewPlace = placeName !== was.placeName || (place && was.place?.point && place.id !== was.place.id);
   const hasNewTime = time && !isSameTime(time, { ...was.time, repeat: was.repeat });
-  if (placeName !== was.placeName) return hasNewTime ? 'eventTimeAndPlaceChanged' : 'eventPlaceChanged';
+  if (hasNewPlace) return hasNewTime ? 'eventTimeAndPlaceChanged' : 'eventPlaceChanged';
   return hasNewTime ? 'eventTimeChanged' : undefined;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AlbumItem, AlbumLink, AlbumTally } from '../albums/rows';
 import { PersonId } from '../ids';
+import { Place } from '../places/place';
 import { defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
@@ -16,8 +17,18 @@ const FOUR_WEEKS_IN_MINUTES = 4 * 7 * 24 * 60;
 export const EventWords = z.object({
   title: requiredText(100, 'Give the event a title.'),
   placeName: optionalText(200),
+  /** What `placeName` is the name of, if it was picked. */
+  place: Place.nullish(),
   description: optionalText(4000),
 });
+
+/** An edit to a place or its name sets both. An app from before the picker sends only the name. */
+export function withWholePlace<Changes extends Partial<z.infer<typeof EventWords>>>(
+  changes: Changes,
+): Changes {
+  if (changes.place) return { ...changes, placeName: changes.place.name };
+  return changes.placeName === undefined ? changes : { ...changes, place: null };
+}
 
 export const EventDetails = EventWords.extend({
   time: EventTime,

@@ -54,3 +54,31 @@ export const CATEGORY_LABELS: Record<PlaceCategory, string> = {
   city: 'Town or city',
   other: 'Place',
 };
+
+/** What finds a place besides its name. Servers index these, so a change needs places imported afresh. */
+export const CATEGORY_WORDS: Record<PlaceCategory, string> = {
+  cafe: 'cafe coffee',
+  restaurant: 'restaurant',
+  bar: 'bar pub',
+  supermarket: 'supermarket grocery groceries food shop store',
+  bakery: 'bakery',
+  pharmacy: 'pharmacy chemist drugstore',
+  hardware: 'hardware diy shop store',
+  shop: 'shop store',
+  hotel: 'hotel',
+  museum: 'museum gallery',
+  cinema: 'cinema movies',
+  theatre: 'theatre theater venue',
+  sight: 'sights',
+  park: 'park',
+  sport: 'sports gym',
+  library: 'library',
+  school: 'school',
+  health: 'health',
+  bank: 'bank',
+  station: 'station',
+  fuel: 'fuel petrol gas station',
+  worship: 'worship',
+  city: '',
+  other: '',
+};

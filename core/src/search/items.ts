@@ -5,6 +5,7 @@ import { findableEvents } from '../events/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
 import { findablePeople } from '../people/search';
+import { findableTips } from '../places/search';
 import type { Findable, Item, Looking } from './findable';
 import { fold, matches, type Query } from './match';
 
@@ -15,6 +16,7 @@ const FINDABLES: readonly Findable[] = [
   findableEvents,
   findableDatePolls,
   findableDraws,
+  findableTips,
 ];
 
 export interface ItemList {

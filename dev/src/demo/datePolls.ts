@@ -6,6 +6,7 @@ import { DatePoll, type Mark, timeKey } from '@friends/core/datePolls/rows';
 import { Temporal } from 'temporal-polyfill';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
+import { SAMPLE_PLACES, venue } from './places';
 
 /** Ana has yet to answer, and the first time clashes with her bouldering. */
 export async function seedDatePolls({ bo, cleo, dev, eli, oldFriends: groupId }: Circle): Promise<void> {
@@ -14,7 +15,7 @@ export async function seedDatePolls({ bo, cleo, dev, eli, oldFriends: groupId }:
     const date = Temporal.Now.plainDateISO().add({ days }).toString();
     return { start: `${date}T11:30`, end: `${date}T14:00`, zone: Temporal.Now.timeZoneId() };
   });
-  const details = { title: 'Long brunch', placeName: 'The old boathouse', description: '' };
+  const details = { title: 'Long brunch', ...venue(SAMPLE_PLACES.boathouse), description: '' };
   await eli.act(createDatePoll, { groupId, pollId, details, times });
   const card = { kind: DatePoll.name, id: pollId };
   await eli.act(sendMessage, { groupId, chatId: groupId, messageId: randomUUID(), text: '', card });

@@ -7,6 +7,7 @@ import { addDays, weekdayOf } from '@friends/core/time/days';
 import { Temporal } from 'temporal-polyfill';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
+import { SAMPLE_PLACES, venue } from './places';
 
 interface DemoEvent extends Partial<Omit<EventDetails, 'time'>> {
   title: string;
@@ -45,7 +46,7 @@ export async function seedEvents({
     title: 'Bouldering',
     inDays: 3,
     hours: ['11:00', '13:00'],
-    placeName: 'The climbing hall',
+    ...venue(SAMPLE_PLACES.climbingHall),
     answers: [[dev, 'going']],
   });
   await plan(cleo, lisbon, {

@@ -9,6 +9,7 @@ import { seedFriends } from './friends';
 import { seedGroups } from './groups';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
+import { seedPlaces } from './places';
 
 export async function isDemoSeeded(pool: Pool): Promise<boolean> {
   const { rows } = await pool.query('select from accounts where email = $1', [demoPeople[0]?.email]);
@@ -27,6 +28,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedEvents(circle);
   await seedDatePolls(circle);
   await seedFriends(circle);
+  await seedPlaces(circle);
   await seedDiscovery(circle, inbox);
   await seedPhotos(circle);
   await seedChat(circle);

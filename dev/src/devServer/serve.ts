@@ -2,11 +2,13 @@ import { join } from 'node:path';
 import { systemClock } from '@friends/core/time/clock';
 import { createServer } from '@friends/server/createServer';
 import { createMediaStore } from '@friends/server/files/createMediaStore';
+import { saveListings } from '@friends/server/places/listings';
 import { readSettings } from '@friends/server/settings';
 import { startupAdvice } from '@friends/server/startupAdvice';
 import envPaths from 'env-paths';
 import { createAlertInbox } from '../alertInbox';
 import { createCodeInbox } from '../codeInbox';
+import { SAMPLE_PLACES } from '../demo/places';
 import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
 import { createDatabaseIfMissing, databaseName, localDatabaseUrl } from '../harness/databases';
 import { serveStandInMap, standInMapSettings } from '../standInMap';
@@ -53,6 +55,7 @@ async function serve(metroHost: string): Promise<Listening> {
   await proxyToMetro(server.http, metroHost);
   const origin = await server.listen();
 
+  await saveListings(server.pool, Object.values(SAMPLE_PLACES));
   if (!(await isDemoSeeded(server.pool))) await seedDemo(origin, inbox);
   inbox.codes.length = 0;
   isSeeding = false;

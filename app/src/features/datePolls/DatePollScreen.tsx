@@ -23,14 +23,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FilterChip } from '../../ui/FilterChip';
 import { HeroHeader } from '../../ui/Header';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { Tile } from '../../ui/Tile';
 import { Nudge } from '../events/Nudge';
-import { PURPOSES, TOOLS } from '../groups/emblems';
+import { PURPOSES } from '../groups/emblems';
+import { VenueRow } from '../places/VenueRow';
 import { PeopleGrid } from '../groups/PeopleGrid';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
 import { OfferRow } from './OfferRow';
@@ -101,7 +100,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
     >
       {placeName ? (
         <Card>
-          <Row title={placeName} leading={<Tile emblem={TOOLS.nearby} />} />
+          <VenueRow venue={poll.data} />
         </Card>
       ) : null}
       {description ? (

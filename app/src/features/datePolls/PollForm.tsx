@@ -14,6 +14,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
+import { PlaceField } from '../places/PlaceField';
 import { TimesField } from './TimesField';
 
 export type PollWords = z.infer<typeof EventWords>;
@@ -85,7 +86,7 @@ export function PollForm({
       {only !== 'times' &&
         (hasMore ? (
           <>
-            <TextField label="Place" placeholder="Optional" {...form.field('placeName')} />
+            <PlaceField form={form} />
             <TextField label="Details" placeholder="Optional" multiline {...form.field('description')} />
           </>
         ) : (

@@ -1,3 +1,5 @@
+import { PLACE_TITLES } from '../places/commandTitles';
+
 /** What each command is called under Not sent. A command's name never changes, since outboxes hold it. */
 export const COMMAND_TITLES: Record<string, string> = {
   sendMessage: 'Message',
@@ -32,6 +34,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   markTime: 'Answer to a date poll',
   chooseTime: 'Choosing a time',
   nudgeDatePoll: 'Nudge',
+  ...PLACE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',
   switchTool: 'Switching a tool',

@@ -14,5 +14,5 @@ function typedIn(input: unknown): string[] {
 }
 
 export function describeNotSent({ name, input }: NotSent): { title: string; text: string } {
-  return { title: COMMAND_TITLES[name] ?? 'A change', text: typedIn(input).join('\n') };
+  return { title: COMMAND_TITLES[name] ?? 'A change', text: [...new Set(typedIn(input))].join('\n') };
 }

@@ -10,6 +10,7 @@ import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
+import { Tip, TypedPlace } from '@friends/core/places/rows';
 import { Alarm } from '@friends/core/reminders/alarms';
 import { ErasedThread } from '@friends/core/sync/erasedThreads';
 import type { DataOf, Kind } from '@friends/core/sync/row';
@@ -73,6 +74,8 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(AlertSettings, 'notifications', inOwnHome),
   rule(GroupAlerts, 'notifications by group', inOwnHome),
   rule(Mute, 'muted chats', inOwnHome),
+  rule(Tip, 'tips', inOwnHome),
+  rule(TypedPlace, 'typed places', ({ name }, { isOwnHome }) => isOwnHome && { name }),
   rule(Child, 'child', (child, { isMe }) => child.guardians.some(isMe) && { ...child, link: undefined }),
   rule(Group, 'group', (group, { stillReads }) => stillReads && group),
   rule(

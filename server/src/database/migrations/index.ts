@@ -6,6 +6,7 @@ import * as notifications from './004-notifications';
 import * as people from './005-people';
 import * as discovery from './006-discovery';
 import * as reports from './007-reports';
+import * as places from './010-places';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-people': people,
   '006-discovery': discovery,
   '007-reports': reports,
+  '010-places': places,
 };

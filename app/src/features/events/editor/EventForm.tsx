@@ -20,6 +20,7 @@ import { TextField } from '../../../ui/TextField';
 import { size, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useForm } from '../../../ui/useForm';
+import { PlaceField } from '../../places/PlaceField';
 import { WhenField } from '../WhenField';
 import { isOnOtherClocks, wordWhen } from '../wording';
 import { Draft } from './draft';
@@ -49,15 +50,9 @@ export function EventForm(props: EventFormProps): ReactNode {
     Boolean(initial.description || initial.time.repeat || initial.seats) ||
       isOnOtherClocks(initial.time, zone),
   );
-  const hasErrors = [
-    'title',
-    'time.start',
-    'time.end',
-    'time.repeat',
-    'placeName',
-    'description',
-    'seats',
-  ].some(form.errorAt);
+  const hasErrors = ['title', 'time.start', 'time.end', 'time.repeat', 'description', 'seats'].some(
+    form.errorAt,
+  );
 
   function submit(details: EventDetails): string | void {
     return save(details, allowLeaving);
@@ -110,7 +105,7 @@ export function EventForm(props: EventFormProps): ReactNode {
           </Touchable>
         )}
       </View>
-      <TextField label="Place" placeholder="Optional" {...form.field('placeName')} />
+      <PlaceField form={form} />
       {calendarField}
       {showsMore ? (
         <MoreFields form={form} hasGuests={hasGuests} />

@@ -69,6 +69,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
     ...startingWords(words),
     time,
     placeName: '',
+    place: null,
     seats: '',
     allowsPlusOnes: false,
     reminders: defaultReminders(time),

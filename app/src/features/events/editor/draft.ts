@@ -23,6 +23,7 @@ export function draftOf(occurrence: Occurrence): Draft {
   const {
     title,
     placeName,
+    place = null,
     description,
     time,
     repeat,
@@ -35,6 +36,7 @@ export function draftOf(occurrence: Occurrence): Draft {
   return {
     title,
     placeName,
+    place,
     description,
     time: { ...time, repeat: isPastEnd ? { ...repeat, until: dateOf(time.start) } : repeat },
     seats: String(seats ?? ''),

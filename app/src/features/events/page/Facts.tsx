@@ -4,8 +4,6 @@ import { isOver, type Plan } from '@friends/core/events/views';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useDates } from '../../../session/useDates';
@@ -17,10 +15,10 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { DateTile, Tile } from '../../../ui/Tile';
 import type { Dates } from '../../../wording/dates';
+import { VenueRow } from '../../places/VenueRow';
 import { wordRepeat } from '../../repeats/wording';
 import { refOf, useMayChange } from '../usePlans';
 import { isOnOtherClocks, wordLocalTime, wordReminder, wordWhen } from '../wording';
-import { openPlace } from './openPlace';
 
 interface FactsProps {
   plan: Plan;
@@ -30,7 +28,6 @@ interface FactsProps {
 /** When and where. */
 export function Facts({ plan, onStep }: FactsProps): ReactNode {
   const { event, occurrence, when } = plan;
-  const { placeName } = occurrence;
   const dates = useDates();
   const repeats = useLive(({ view }) => new Series(view, event).repeats(), [event]);
   return (
@@ -42,15 +39,7 @@ export function Facts({ plan, onStep }: FactsProps): ReactNode {
         leading={<DateTile {...dates.tile(when.startsAt)} />}
       />
       {repeats && <Steps plan={plan} onStep={onStep} />}
-      {placeName ? (
-        <Row
-          title={placeName}
-          leading={<Tile emblem={{ icon: MapPin, hue: 'blue' }} />}
-          controls={
-            <IconButton label="Find this place" icon={Navigation} onPress={() => openPlace(placeName)} />
-          }
-        />
-      ) : null}
+      {occurrence.placeName ? <VenueRow venue={occurrence} /> : null}
     </Card>
   );
 }

@@ -1,0 +1,162 @@
+import { knownPerson } from '@friends/core/friends/views';
+import { CATEGORY_LABELS, type PlaceCategory } from '@friends/core/places/categories';
+import { MAX_PLACE_NAME, type Place } from '@friends/core/places/place';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSession } from '../../session/contexts';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { useDialog } from '../../ui/dialogs';
+import { ListSection } from '../../ui/ListSection';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { space } from '../../ui/theme';
+import { useMyPosition } from '../nearby/useMyPosition';
+import { Credit } from './Credit';
+import { PLACE_EMBLEMS } from './emblems';
+import { rememberPlace, useKnownPlaces } from './knownPlaces';
+import { PlaceRow } from './PlaceRow';
+import { TypedName } from './TypedName';
+import { usePlaceSearch } from './usePlaceSearch';
+import { wordFailure, wordNothing } from './wording';
+
+const SHORTCUTS: readonly PlaceCategory[] = ['cafe', 'restaurant', 'bar', 'supermarket', 'pharmacy'];
+
+interface PlacePickerProps {
+  /** What is listed first. `nearby` also leaves the keyboard down. */
+  prefers?: 'nearby' | 'cities';
+  /** For something that few may see: others find a typed name only if its author switches that on. */
+  isPrivate?: boolean;
+  initialText?: string;
+  onPick: (place: Place) => void;
+}
+
+/** Returns how to open the picker in a sheet, which a pick closes. */
+export function usePlacePicker(): (picker: PlacePickerProps & { title: string }) => void {
+  const show = useDialog();
+  return ({ title, onPick, ...picker }) =>
+    show({
+      type: 'custom',
+      title,
+      holdsInput: true,
+      render: (close) => (
+        <PlacePicker
+          {...picker}
+          onPick={(place) => {
+            close();
+            onPick(place);
+          }}
+        />
+      ),
+    });
+}
+
+export function PlacePicker({
+  prefers,
+  isPrivate = false,
+  initialText = '',
+  onPick,
+}: PlacePickerProps): ReactNode {
+  const session = useSession();
+  const { point, permission, ask } = useMyPosition();
+  const [typed, setTyped] = useState(initialText);
+  const text = typed.trim();
+  const known = useKnownPlaces(text);
+  const { found, isWaiting, error, retry } = usePlaceSearch(text, point);
+  // Tall from the start, so that the field stays put as results come and go.
+  const minHeight = useWindowDimensions().height * 0.8;
+
+  const pick = useCallback(
+    (place: Place) => {
+      rememberPlace(session, place);
+      onPick(place);
+    },
+    [onPick, session],
+  );
+
+  function wordAuthor({ id }: Place): string | undefined {
+    const authorId = found.typed.find(({ place }) => place.id === id)?.authorId;
+    const author = authorId && knownPerson(session.view, session.personId, authorId);
+    return author && `Added by ${author.name}`;
+  }
+
+  const ours = {
+    title: text ? 'Yours and your friends’' : 'Recent',
+    items: [...known, ...found.typed.map(({ place }) => place)],
+  };
+  const nearby = { title: text ? 'Places' : 'Nearest', items: found.places };
+  const cities = { title: 'Towns and cities', items: found.cities };
+  const lists = withoutRepeats([...(prefers ? [{ nearby, cities }[prefers]] : []), ours, nearby, cities]);
+
+  return (
+    <View style={[styles.picker, { minHeight }]}>
+      <TextField
+        label="Search or type a name"
+        placeholder={prefers === 'cities' ? 'A city, a hotel, a sight…' : 'A café, a shop, a city…'}
+        role="searchbox"
+        autoFocus={prefers !== 'nearby'}
+        selectTextOnFocus
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_PLACE_NAME}
+        value={typed}
+        onChange={setTyped}
+      />
+      {!text && prefers !== 'cities' && (permission === 'unasked' || found.places.length > 0) && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
+          {permission === 'unasked' ? (
+            <Chip label="Show what’s near me" icon={LocateFixed} onPress={() => void ask()} />
+          ) : (
+            SHORTCUTS.map((category) => (
+              <Chip
+                key={category}
+                label={CATEGORY_LABELS[category]}
+                icon={PLACE_EMBLEMS[category].icon}
+                onPress={() => setTyped(CATEGORY_LABELS[category])}
+              />
+            ))
+          )}
+        </ScrollView>
+      )}
+      {lists.map((list) => (
+        <ListSection key={list.title} {...list}>
+          {(place) => (
+            <PlaceRow key={place.id} place={place} from={point} detail={wordAuthor(place)} onPress={pick} />
+          )}
+        </ListSection>
+      ))}
+      <TypedName text={text} isPrivate={isPrivate} onPick={pick} />
+      <Text role="status" variant="detail" color="muted" centered>
+        {error
+          ? wordFailure(error)
+          : isWaiting
+            ? 'Searching…'
+            : lists.length === 0 && wordNothing(text, permission)}
+      </Text>
+      {error && <Button variant="plain" label="Try again" isBusy={isWaiting} onPress={retry} />}
+      <Credit places={lists.flatMap(({ items }) => items)} />
+    </View>
+  );
+}
+
+/** Each place stays in the first list that has it, and an empty list goes. */
+function withoutRepeats<List extends { items: Place[] }>(lists: List[]): List[] {
+  const seen = new Set<string>();
+  return lists
+    .map((list) => ({ ...list, items: list.items.filter(({ id }) => !seen.has(id) && seen.add(id)) }))
+    .filter(({ items }) => items.length > 0);
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.md },
+  strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -space.xs },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter },
+});

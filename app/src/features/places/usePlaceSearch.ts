@@ -1,0 +1,40 @@
+import type { ApiError } from '@friends/core/api/endpoint';
+import { type FoundPlaces, searchPlacesEndpoint } from '@friends/core/places/endpoints';
+import { metresBetween, type Point } from '@friends/core/places/geo';
+import { useCallback, useEffect, useState } from 'react';
+import { useClient, useDevice } from '../../session/contexts';
+import { useAnswer } from '../../session/useAnswer';
+
+const TYPING_PAUSE_MS = 150;
+/** A position wanders, and the list must not change under a finger for that. */
+const WORTH_ASKING_AGAIN_METRES = 100;
+const NOTHING: FoundPlaces = { places: [], cities: [], typed: [] };
+
+interface Searching {
+  /** The last answer stays until the next is there. */
+  found: FoundPlaces;
+  isWaiting: boolean;
+  error: ApiError | undefined;
+  retry: () => void;
+}
+
+export function usePlaceSearch(typed: string, position: Point | undefined): Searching {
+  const client = useClient();
+  const { clock } = useDevice().ports;
+  const [text, setText] = useState(typed);
+  useEffect(() => clock.after(TYPING_PAUSE_MS, () => setText(typed)), [clock, typed]);
+  const [near, setNear] = useState(position);
+  if (position && (!near || metresBetween(near, position) > WORTH_ASKING_AGAIN_METRES)) setNear(position);
+
+  const { result, retry } = useAnswer(
+    useCallback(() => client.call(searchPlacesEndpoint, { text, near }), [client, near, text]),
+  );
+  const [last, setLast] = useState(result);
+  if (result && result !== last) setLast(result);
+  return {
+    found: last?.ok ? last.value : NOTHING,
+    isWaiting: !result || text !== typed,
+    error: last?.ok ? undefined : last?.error,
+    retry,
+  };
+}
