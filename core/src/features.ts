@@ -8,6 +8,7 @@ import { draws } from './draws/feature';
 import { events } from './events/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
+import { lists } from './lists/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
 import { places } from './places/feature';
@@ -26,6 +27,7 @@ export const features: readonly Feature[] = [
   albums,
   draws,
   places,
+  lists,
   activity,
   notifications,
   reminders,

@@ -19,4 +19,6 @@ export const drawPath = (groupId: string, drawId: string): string => `${drawsPat
 export const datePollPath = (groupId: string, pollId: string): string =>
   `${groupPath(groupId)}/date-polls/${pollId}`;
 
+export const listPath = (groupId: string, listId: string): string => `${groupPath(groupId)}/lists/${listId}`;
+
 export const personPath = (personId: string): string => `/people/${personId}`;

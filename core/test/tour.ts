@@ -22,6 +22,7 @@ import {
 } from './tours/cast';
 import { DRAWS_TOUR } from './tours/draws';
 import { PLACES_TOUR } from './tours/places';
+import { LISTS_TOUR } from './tours/lists';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -93,6 +94,8 @@ export const TOUR = [
   step('muteChat', 'member', { chatId, until: null }),
   step('renameChat', 'nobody', { chatId, name: 'Aside' }),
   step('deleteChat', 'nobody', { chatId }),
+
+  ...LISTS_TOUR,
 
   step('createEvent', 'member', {
     eventId,

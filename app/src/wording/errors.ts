@@ -2,6 +2,7 @@ import type { ApiError } from '@friends/core/api/endpoint';
 import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
+import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -23,6 +24,9 @@ const WORDS: Record<ApiError, string> = {
   nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
+  too_many_lists: `There is room for ${MAX_LISTS} lists here. Delete one first.`,
+  list_full: `A list holds ${MAX_LIST_ITEMS} items. Clear some first.`,
+  already_brought: 'Someone else is already bringing this.',
   too_many_times: `A date poll holds ${MAX_POLL_TIMES} times. Withdraw one first.`,
   too_many_draws: `A group holds ${MAX_DRAWS} gift draws. Delete an old one first.`,
   too_many_wishes: `A wish list holds ${MAX_WISHES} wishes. Remove one first.`,

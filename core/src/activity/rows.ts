@@ -33,6 +33,9 @@ export const ActivityType = z.enum([
   'eventRestored',
   'datePollCreated',
   'timesOffered',
+  'listCreated',
+  'itemsAdded',
+  'goingShopping',
   'photosAdded',
 ]);
 export type ActivityType = z.infer<typeof ActivityType>;

@@ -6,6 +6,7 @@ import { eventTellers } from '../events/activity';
 import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
+import { listTellers } from '../lists/activity';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
@@ -18,6 +19,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...drawTellers,
   ...eventTellers,
   ...datePollTellers,
+  ...listTellers,
   ...albumTellers,
 };
 

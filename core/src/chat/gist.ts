@@ -16,6 +16,7 @@ const CARDS = new Map([
   ['event', '📅 Event'],
   ['datePoll', '📅 Date poll'],
   ['draw', '🎁 Gift draw'],
+  ['list', '🛒 List'],
 ]);
 
 const SHORT_NAME_LENGTH = 12;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { AlbumItem, AlbumLink, AlbumTally } from '../albums/rows';
 import { PersonId } from '../ids';
 import { Place } from '../places/place';
+import { List } from '../lists/rows';
 import { defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
@@ -96,7 +97,7 @@ export const Event = defineKind({
     cancelledOn: PlainDate.optional(),
     nudgedAt: z.int().optional(),
   }),
-  children: [Rsvp, StandingRsvp, EventChange, AlbumItem, AlbumLink, AlbumTally],
+  children: [Rsvp, StandingRsvp, EventChange, AlbumItem, AlbumLink, AlbumTally, List],
 });
 export type EventRow = RowOf<typeof Event>;
 

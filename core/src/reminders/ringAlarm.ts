@@ -1,4 +1,5 @@
 import { eventReminder } from '../events/reminder';
+import { listSweep } from '../lists/sweep';
 import { birthdayReminder } from '../people/birthdayReminder';
 import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
@@ -7,7 +8,7 @@ import { MINUTE } from '../time/durations';
 import { Alarm, alarmAddress, type Reminder, ringAlarmJob, Ringing, setAlarm } from './alarms';
 
 const MAX_SKEW_MS = 10 * MINUTE;
-const REMINDERS: readonly Reminder[] = [eventReminder, birthdayReminder];
+const REMINDERS: readonly Reminder[] = [eventReminder, birthdayReminder, listSweep];
 
 /** Safe to repeat: ringing moves the alarm on in the same commit. */
 export const ringAlarm = defineCommand({

@@ -4,6 +4,7 @@ import { findableDraws } from '../draws/search';
 import { findableEvents } from '../events/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
+import { findableLists } from '../lists/search';
 import { findablePeople } from '../people/search';
 import { findableTips } from '../places/search';
 import type { Findable, Item, Looking } from './findable';
@@ -17,6 +18,7 @@ const FINDABLES: readonly Findable[] = [
   findableDatePolls,
   findableDraws,
   findableTips,
+  findableLists,
 ];
 
 export interface ItemList {

@@ -1,10 +1,11 @@
 import { readAmounts } from './amount';
+import { readItemLines } from './item';
 import { readMedia } from './media';
 import { readPhones } from './phone';
 import type { Reader } from './Reader';
 import { readRepeat } from './repeat';
 
-const readers: Reader[] = [readAmounts, readMedia, readPhones, readRepeat];
+const readers: Reader[] = [readAmounts, readItemLines, readMedia, readPhones, readRepeat];
 
 const [kind, ...args] = process.argv.slice(2);
 const reader = readers.find((known) => known.kind === kind);

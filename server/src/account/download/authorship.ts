@@ -8,6 +8,7 @@ import { Event, EventChange, Rsvp, StandingRsvp } from '@friends/core/events/row
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
+import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
 import { Tip, TypedPlace } from '@friends/core/places/rows';
@@ -103,6 +104,14 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Slip, 'names drawn', startedBy('accountId')),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
+  rule(List, 'lists', startedBy('createdBy')),
+  rule(
+    ListItem,
+    'list items',
+    (item, { isMe, stillReads }) =>
+      stillReads && [item.addedBy, item.claimedBy, item.tick?.by].some((id) => id && isMe(id)) && item,
+  ),
+  rule(KnownItem, 'things bought', inOwnHome),
   rule(Activity, 'activity', by('actorId')),
 ];
 

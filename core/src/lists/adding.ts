@@ -1,0 +1,75 @@
+import { NOBODY, recordActivity } from '../activity/rows';
+import { type Item, itemKey, mergeItems } from '../quantities/item';
+import { ItemsText, linesOf, readItems } from '../quantities/lines';
+import { wholeLine } from '../quantities/readItem';
+import type { Refusal } from '../refusal';
+import { defineCommand } from '../sync/command';
+import type { Transaction } from '../sync/transaction';
+import { inLists, OfList } from './access';
+import { MAX_LIST_ITEMS } from './limits';
+import { startList } from './listCommands';
+import { storeFor } from './memory';
+import {
+  countsThings,
+  derivedId,
+  isOpen,
+  itemsOn,
+  ListItem,
+  type ListItemData,
+  listOf,
+  type ListRef,
+  type ListRow,
+} from './rows';
+
+export const itemIdOn = (list: ListRow, name: string): string =>
+  derivedId(list.id, countsThings(list) ? itemKey(name) : name.toLowerCase());
+
+/** What a text would add. A list that has yet to be started counts things. */
+export const itemsIn = (text: string, list: ListRow | undefined): Item[] =>
+  list && !countsThings(list) ? linesOf(text).map(wholeLine) : readItems(text);
+
+/** Adds to the open item of that name, or takes the place of a ticked or removed one. */
+export function putItem(tx: Transaction, list: ListRow, item: ListItemData): void {
+  const id = itemIdOn(list, item.name);
+  const before = tx.get(ListItem, list.space, id)?.data;
+  const data = before && !before.removedAt ? together(before, item, tx.at) : item;
+  tx.put(ListItem, list.space, { id, parent: list.id, data });
+}
+
+function together(before: ListItemData, item: ListItemData, at: number): ListItemData {
+  const repeats = before.repeats ?? item.repeats;
+  if (!isOpen(before, at)) return { ...item, repeats };
+  if (!isOpen(item, at)) return { ...before, repeats };
+  const claimedBy = before.claimedBy ?? item.claimedBy;
+  return { ...before, ...mergeItems(before, item), order: item.order, tick: null, repeats, claimedBy };
+}
+
+/** For any command that puts things on a list. It starts an event's list or a first shopping list if need be. */
+export function addToList(tx: Transaction, ref: ListRef, items: readonly Item[]): Refusal | void {
+  const refusal = startList.run(ref, tx);
+  const list = listOf(tx, ref);
+  if (refusal || !list) return refusal || 'not_found';
+  const top = tx.head(list.space) + items.length;
+  for (const [index, { name, quantities, note }] of items.entries()) {
+    const storeType = storeFor(tx, list.space, name);
+    putItem(tx, list, { name, quantities, note, storeType, order: top - index, addedBy: tx.actor });
+  }
+  if (itemsOn(tx, list).length > MAX_LIST_ITEMS) return 'list_full';
+}
+
+export const addItems = defineCommand({
+  name: 'addItems',
+  input: OfList.extend({ text: ItemsText }),
+  ...inLists,
+  run({ text, ...ref }, tx) {
+    const items = itemsIn(text, listOf(tx, ref));
+    if (ref.groupId !== tx.actor)
+      recordActivity(
+        tx,
+        ref.groupId,
+        { type: 'itemsAdded', subjectId: ref.listId, count: items.length },
+        NOBODY,
+      );
+    return addToList(tx, ref, items);
+  },
+});

@@ -1,0 +1,61 @@
+import { numericQuantity } from 'numeric-quantity';
+import type { Quantity } from './quantity';
+
+/** Above this, a number is more likely a code than an amount. */
+const MAX_AMOUNT = 100_000;
+
+const WHOLES = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const WORDS = new Map<string, number>([
+  ...WHOLES.map((word, index) => [`${word} and a half`, index + 1.5] as const),
+  ['one half', 1 / 2],
+  ['one third', 1 / 3],
+  ['one quarter', 1 / 4],
+  ['two thirds', 2 / 3],
+  ['three quarters', 3 / 4],
+  ['a half', 1 / 2],
+  ['a third', 1 / 3],
+  ['a quarter', 1 / 4],
+  ['a couple', 2],
+  ['half', 1 / 2],
+  ['quarter', 1 / 4],
+  ['couple', 2],
+  ['fifteen', 15],
+  ['sixteen', 16],
+  ['eighteen', 18],
+  ['twenty four', 24],
+  ['twenty', 20],
+  ['thirty', 30],
+  ...WHOLES.map((word, index) => [word, index + 1] as const),
+]);
+
+const FRACTION = String.raw`(?:[¼-¾⅐-⅞]|[1-9] ?[/⁄] ?(?:1[026]|[2-8])(?!\d))`;
+const THOUSANDS = String.raw`[1-9]\d{0,2},\d{3}(?!\d)`;
+const NUMBER = [
+  String.raw`(?:\d+(?:[ -]| and | & |(?=\D|[13]/[2-4])))?${FRACTION}`,
+  THOUSANDS,
+  String.raw`\d+,\d+|\d*\.\d+|\d+`,
+  ...[...WORDS.keys()].map((words) => String.raw`${words.replaceAll(' ', '[ -]')}\b`),
+].join('|');
+
+export const RANGE_SIGN = '(?:[ -]+(?:to|or)[ -]| ?[-–—] ?)';
+
+/** A pattern for a number or a range. Its two groups are for `amountOf`. */
+export const AMOUNT = `(${NUMBER})(?:${RANGE_SIGN}(${NUMBER}))?`;
+
+const HAS_THOUSANDS = new RegExp(`^${THOUSANDS}`);
+
+function numberOf(text: string): number {
+  const spaced = text.toLowerCase().replaceAll('-', ' ');
+  const figures = spaced
+    .replace(/ (and|&) /, ' ')
+    // Copying "1½" from a page can give "11/2".
+    .replace(/ ?(\d) ?[/⁄] ?/, ' $1/')
+    .replace(',', HAS_THOUSANDS.test(text) ? '' : '.');
+  return WORDS.get(spaced) ?? numericQuantity(figures, { round: false });
+}
+
+export function amountOf(least = '', most = least): Quantity | undefined {
+  const [amount, upTo] = [numberOf(least), numberOf(most)];
+  if (!(amount >= 1 / MAX_AMOUNT && upTo >= amount && upTo <= MAX_AMOUNT)) return undefined;
+  return upTo > amount ? { amount, upTo } : { amount };
+}

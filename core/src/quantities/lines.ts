@@ -1,0 +1,53 @@
+import { hasSomethingVisible, optionalText } from '../text';
+import { type Item, MAX_ITEM_LENGTH } from './item';
+import { readItem } from './readItem';
+import { breaksIn } from './remarks';
+
+const MAX_LINES = 200;
+
+const BULLET = /^(?:(?:[-–—*•·◦▪‣●○▢□☐☑✓✔✅]\ufe0f?|\[[ x]?\]|\d{1,3}[.)] |[+>] ) ?){1,3}/i;
+const HEADING = /:$|^#+ |^(?:ingredients|shopping list)$|^for the \D+$/i;
+
+/** A typed or pasted text's lines, without bullets, numbering, headings and empty rows. */
+export function linesOf(text: string): string[] {
+  const lines = text
+    .split(/[\n\r\u2028\u2029]/)
+    // A spreadsheet's last column of counts arrives behind a tab.
+    .map((line) => line.trim().replace(/\t(?=\d+$)/, ' × '))
+    .map((line) =>
+      line
+        .replaceAll(/[\s\u200b]+/g, ' ')
+        .trim()
+        .replace(BULLET, '')
+        .trim(),
+    )
+    .filter(hasSomethingVisible);
+  return lines.filter((line, index) => index === lines.length - 1 || !HEADING.test(line));
+}
+
+/** One item, or a pasted list. */
+export const ItemsText = optionalText(20_000).superRefine((text, context) => {
+  const lines = linesOf(text);
+  if (lines.length === 0) context.addIssue('Write at least one item.');
+  if (lines.length > MAX_LINES) context.addIssue(`Add at most ${MAX_LINES} lines at a time.`);
+  if (lines.some((line) => line.length > MAX_ITEM_LENGTH))
+    context.addIssue(`Use at most ${MAX_ITEM_LENGTH} characters a line.`);
+});
+
+/** "Milk, 6 eggs" is two things, and "2 onions, sliced" is one. */
+export function phrasesIn(line: string): string[] {
+  const ends = breaksIn(line).flatMap(({ at, startsRemark }) => (startsRemark ? [] : at));
+  const phrases = [-1, ...ends].map((at, index) =>
+    line
+      .slice(at + 1, ends[index])
+      .replace(/^ and /, '')
+      .trim(),
+  );
+  return phrases.some(hasSomethingVisible) ? phrases.filter(hasSomethingVisible) : [line];
+}
+
+/** An item for each line of an `ItemsText` or, if it has only one, for each thing between its commas. */
+export function readItems(text: string): Item[] {
+  const lines = linesOf(text);
+  return (lines.length === 1 ? lines.flatMap(phrasesIn) : lines).map(readItem);
+}

@@ -1,0 +1,22 @@
+import { ItemsText, linesOf } from '@friends/core/quantities/lines';
+import { readItem } from '@friends/core/quantities/readItem';
+import { createInterface } from 'node:readline';
+import type { Reader } from './Reader';
+
+function describe(line: string): object {
+  const { name, quantities, note } = readItem(line);
+  const { amount, unit, upTo, size } = quantities[0] ?? {};
+  return { name, quantity: amount ?? null, unit: unit ?? null, upTo, size, note: note || undefined };
+}
+
+/** Each line as one line of a pasted list. */
+export const readItemLines: Reader = {
+  kind: 'item',
+  parameters: [],
+  async *read() {
+    for await (const text of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+      const error = ItemsText.safeParse(text).error?.issues[0]?.message;
+      yield error ? { error } : describe(linesOf(text).join(' '));
+    }
+  },
+};
