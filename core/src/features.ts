@@ -14,6 +14,7 @@ import { people } from './people/feature';
 import { places } from './places/feature';
 import { reminders } from './reminders/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
+import { tasks } from './tasks/feature';
 
 export const features: readonly Feature[] = [
   people,
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   chat,
   events,
   datePolls,
+  tasks,
   albums,
   draws,
   places,

@@ -9,6 +9,8 @@ export const chatPath = (groupId: string, chatId: string, at?: number): string =
 export const eventPath = (groupId: string, eventId: string, occurrence: string): string =>
   `${groupPath(groupId)}/events/${eventId}/${occurrence}`;
 
+export const taskPath = (groupId: string, taskId: string): string => `${groupPath(groupId)}/tasks/${taskId}`;
+
 export const albumPath = (groupId: string, albumId: string): string =>
   `${groupPath(groupId)}/albums/${albumId}`;
 

@@ -23,6 +23,7 @@ import {
 import { DRAWS_TOUR } from './tours/draws';
 import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
+import { TASKS_TOUR } from './tours/tasks';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -74,6 +75,8 @@ export const TOUR = [
   step('editAlertSettings', 'own', { quietFrom: '23:00' }),
   step('switchAlertKind', 'own', { kind: 'photos', isOn: false }),
   step('setGroupAlerts', 'member', { level: 'mentions' }),
+
+  ...TASKS_TOUR,
 
   step('createChat', 'member', { chatId, name: 'Side' }),
   step('sendMessage', 'member', { chatId, messageId, text: 'Hello' }),

@@ -3,6 +3,7 @@ import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
+import { MAX_COLUMNS, MAX_STEPS } from '@friends/core/tasks/limits';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -21,6 +22,12 @@ const WORDS: Record<ApiError, string> = {
   event_cancelled: 'This event was cancelled.',
   event_full: 'There aren’t that many places left.',
   no_plus_ones: 'This event doesn’t take plus-ones.',
+  already_done: 'Someone else did this task first, or its day has passed.',
+  already_claimed: 'Someone else has this task already.',
+  already_approved: 'This was approved already.',
+  proof_needed: 'This task needs a photo before it counts as done.',
+  too_many_steps: `A task holds ${MAX_STEPS} checklist items and subtasks. Remove one first.`,
+  too_many_columns: `A board holds ${MAX_COLUMNS} columns. Remove one first.`,
   nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,

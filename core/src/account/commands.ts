@@ -10,6 +10,8 @@ import type { Kind, Row, RowRef } from '../sync/row';
 import { homeOf } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { Name, Space } from '../sync/wire';
+import { reviewHandIn } from '../tasks/approval';
+import { Completion, HandIn } from '../tasks/rows';
 
 type Removal = (tx: Transaction, ref: RowRef) => void;
 
@@ -36,6 +38,19 @@ export const PICTURE_REMOVALS: ReadonlyMap<string, Removal> = new Map([
     (tx, item) => {
       tx.remove(AlbumItem, item);
       recount(tx, { groupId: homeOf(item.space), albumId: item.parent }, -1);
+    },
+  ),
+  removal(
+    Completion,
+    ({ proof }) => proof,
+    (tx, completion) => tx.update(Completion, completion, { proof: null }),
+  ),
+  removal(
+    HandIn,
+    ({ proof }) => proof,
+    (tx, handIn) => {
+      tx.update(HandIn, handIn, { proof: null });
+      reviewHandIn(tx, handIn);
     },
   ),
   removal(

@@ -4,7 +4,12 @@ import type { NewsType } from '../notifications/wording';
 import { Activity } from './rows';
 import { storyOf } from './views';
 
-const KINDS: Partial<Record<Tool, AlertKind>> = { calendar: 'events', photos: 'photos', draws: 'draws' };
+const KINDS: Partial<Record<Tool, AlertKind>> = {
+  calendar: 'events',
+  photos: 'photos',
+  draws: 'draws',
+  tasks: 'tasks',
+};
 
 const activity: NewsType = {
   word(reader, { space, id }, me) {

@@ -36,6 +36,9 @@ export const ActivityType = z.enum([
   'listCreated',
   'itemsAdded',
   'goingShopping',
+  'taskAdded',
+  'taskDone',
+  'taskDeleted',
   'photosAdded',
 ]);
 export type ActivityType = z.infer<typeof ActivityType>;
@@ -57,6 +60,8 @@ export const Activity = defineKind({
 });
 export type ActivityRow = RowOf<typeof Activity>;
 
+const activityId = (commandId: string, type: ActivityType): string => `${commandId}/${type}`;
+
 /** Adds to the group's activity, and offers an alert to its members, or to those of them in `to`. */
 export function recordActivity(
   tx: Transaction,
@@ -64,9 +69,20 @@ export function recordActivity(
   happening: z.infer<typeof Happening>,
   to?: readonly PersonId[],
 ): void {
-  const id = `${tx.commandId}/${happening.type}`;
+  const id = activityId(tx.commandId, happening.type);
   tx.create(Activity, mainSpace(groupId), { id, data: { ...happening, actorId: tx.actor, at: tx.now } });
   if (to?.length !== 0) tx.tell('activity', Activity, mainSpace(groupId), id, to);
+}
+
+/** Takes back the line of a command that was undone. */
+export function withdrawActivity(
+  tx: Transaction,
+  groupId: string,
+  commandId: string,
+  type: ActivityType,
+): void {
+  const row = tx.get(Activity, mainSpace(groupId), activityId(commandId, type));
+  if (row) tx.remove(Activity, row);
 }
 
 /** For `recordActivity`: worth a line, but not an alert. */

@@ -10,6 +10,7 @@ import { listTellers } from '../lists/activity';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
+import { taskTellers } from '../tasks/activity';
 import { Activity, type ActivityRow, type ActivityType } from './rows';
 import type { Story, Teller } from './story';
 
@@ -20,6 +21,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...eventTellers,
   ...datePollTellers,
   ...listTellers,
+  ...taskTellers,
   ...albumTellers,
 };
 

@@ -13,6 +13,7 @@ const ATTACHMENTS: Record<Attachment['type'], [sign: string, one: string, many: 
 };
 
 const CARDS = new Map([
+  ['task', '✅ Task'],
   ['event', '📅 Event'],
   ['datePoll', '📅 Date poll'],
   ['draw', '🎁 Gift draw'],

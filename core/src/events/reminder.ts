@@ -13,7 +13,8 @@ import { type EventTime, isAllDay, whenIn } from './time';
 /** How long after its start an event is still worth a reminder that was held up. */
 const LATE_MS = HOUR / 4;
 
-const anchorOf = (time: EventTime): number =>
+/** The instant that reminders count back from. */
+export const anchorOf = (time: EventTime): number =>
   isAllDay(time) ? toInstant(`${time.start}T${MORNING}`, time.zone) : whenIn(time.zone, time).startsAt;
 
 /** Everyone who has not said no, but not those waiting for a seat. */

@@ -7,7 +7,11 @@ import type { Occurrence } from './Series';
 import { type EventTime, isAllDay } from './time';
 
 /** For an alert, such as "Tue 12 Jan, 19:00 · The hall". */
-export function wordTimeAndPlace(reader: Reader, { time, placeName }: Occurrence, me: PersonId): string {
+export function wordTimeAndPlace(
+  reader: Reader,
+  { time, placeName }: Pick<Occurrence, 'time' | 'placeName'>,
+  me: PersonId,
+): string {
   const { zone } = alertSettingsOf(reader, me);
   // UTC is what stands there until a device has told its zone.
   return [wordTime(time, zone === 'UTC' ? undefined : zone), placeName].filter(Boolean).join(' · ');

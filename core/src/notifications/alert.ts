@@ -8,6 +8,7 @@ export const ALERT_KINDS = {
   mentions: 'Mentions and replies',
   reactions: 'Reactions to your messages',
   events: 'Events',
+  tasks: 'Tasks',
   reminders: 'Reminders',
   birthdays: 'Birthdays',
   friends: 'Friends',
@@ -26,7 +27,7 @@ export interface AlertButton {
   placeholder?: string;
 }
 
-export type ButtonSet = 'reply' | 'answer';
+export type ButtonSet = 'reply' | 'answer' | 'done';
 
 /** A phone must know each set of buttons before an alert names it. */
 export const BUTTON_SETS: Record<ButtonSet, AlertButton[]> = {
@@ -36,6 +37,7 @@ export const BUTTON_SETS: Record<ButtonSet, AlertButton[]> = {
     { name: 'maybe', label: 'Maybe' },
     { name: 'no', label: 'No' },
   ],
+  done: [{ name: 'done', label: 'Done' }],
 };
 
 /** The command that a button runs. */

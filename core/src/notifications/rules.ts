@@ -12,6 +12,7 @@ import { birthdayNews } from '../people/alerts';
 import type { News } from '../sync/news';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
+import { taskNews } from '../tasks/alerts';
 import { toLocalTime } from '../time/localTime';
 import type { Alert, AlertKind } from './alert';
 import { type AlertLevel, alertLevelOf, type AlertSettings, alertSettingsOf } from './rows';
@@ -21,6 +22,7 @@ const NEWS_TYPES: Record<string, NewsType> = {
   ...chatNews,
   ...activityNews,
   ...eventNews,
+  ...taskNews,
   ...groupNews,
   ...drawNews,
   ...friendNews,

@@ -4,11 +4,19 @@ import { birthdayReminder } from '../people/birthdayReminder';
 import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
 import { homeOf } from '../sync/space';
+import { taskClearing } from '../tasks/clearing';
+import { taskReminder } from '../tasks/reminder';
 import { MINUTE } from '../time/durations';
 import { Alarm, alarmAddress, type Reminder, ringAlarmJob, Ringing, setAlarm } from './alarms';
 
 const MAX_SKEW_MS = 10 * MINUTE;
-const REMINDERS: readonly Reminder[] = [eventReminder, birthdayReminder, listSweep];
+const REMINDERS: readonly Reminder[] = [
+  eventReminder,
+  birthdayReminder,
+  listSweep,
+  taskReminder,
+  taskClearing,
+];
 
 /** Safe to repeat: ringing moves the alarm on in the same commit. */
 export const ringAlarm = defineCommand({

@@ -7,6 +7,7 @@ import { shownTools } from '../groups/views';
 import { findableLists } from '../lists/search';
 import { findablePeople } from '../people/search';
 import { findableTips } from '../places/search';
+import { findableTasks } from '../tasks/search';
 import type { Findable, Item, Looking } from './findable';
 import { fold, matches, type Query } from './match';
 
@@ -15,6 +16,7 @@ const FINDABLES: readonly Findable[] = [
   findableChats,
   findablePeople,
   findableEvents,
+  findableTasks,
   findableDatePolls,
   findableDraws,
   findableTips,

@@ -2,7 +2,7 @@ import type { Refusal } from '../refusal';
 import type { Command } from './command';
 import { ErasedThread } from './erasedThreads';
 import type { Kind } from './row';
-import { defineSettleFile, type SettleFile } from './settleFile';
+import { defineSettleFile, type OnFileSettled, type SettleFile } from './settleFile';
 import type { Reader } from './source';
 import type { SpaceId } from './space';
 
@@ -18,6 +18,8 @@ export interface Feature {
   commands: readonly Command[];
   /** Who reads what because of this home. Asked again whenever a `grantsAccess` row in it changes. */
   grants?(reader: Reader, home: string): Grant[];
+  /** For a rule that waits for a file. Called in the commit that tells any row what became of one. */
+  onFileSettled?: OnFileSettled;
 }
 
 /** All that the engine knows of the features. */
@@ -30,7 +32,10 @@ export interface Model {
 
 export function defineModel(features: readonly Feature[]): Model {
   const kinds = byName([ErasedThread, ...features.flatMap((feature) => feature.kinds)]);
-  const settleFile = defineSettleFile(kinds);
+  const settleFile = defineSettleFile(
+    kinds,
+    features.flatMap((feature) => feature.onFileSettled ?? []),
+  );
   return {
     kinds,
     commands: byName([settleFile, ...features.flatMap((feature) => feature.commands)]),

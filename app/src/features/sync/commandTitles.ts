@@ -1,4 +1,5 @@
 import { PLACE_TITLES } from '../places/commandTitles';
+import { TASK_TITLES } from '../tasks/commandTitles';
 
 /** What each command is called under Not sent. A command's name never changes, since outboxes hold it. */
 export const COMMAND_TITLES: Record<string, string> = {
@@ -34,6 +35,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   markTime: 'Answer to a date poll',
   chooseTime: 'Choosing a time',
   nudgeDatePoll: 'Nudge',
+  ...TASK_TITLES,
   ...PLACE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',

@@ -15,6 +15,8 @@ import { Tip, TypedPlace } from '@friends/core/places/rows';
 import { Alarm } from '@friends/core/reminders/alarms';
 import { ErasedThread } from '@friends/core/sync/erasedThreads';
 import type { DataOf, Kind } from '@friends/core/sync/row';
+import { Board } from '@friends/core/tasks/board';
+import { ChecklistItem, Completion, HandIn, PointsTotal, Task } from '@friends/core/tasks/rows';
 
 /** How the person who downloads stands to a row. */
 export interface Standing {
@@ -102,6 +104,16 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Exclusion, 'exclusions in gift draws', by('addedBy')),
   rule(Wish, 'wishes', by('personId')),
   rule(Slip, 'names drawn', startedBy('accountId')),
+  rule(Task, 'tasks', startedBy('createdBy')),
+  rule(ChecklistItem, 'checklist items', startedBy('addedBy')),
+  rule(
+    Completion,
+    'tasks done',
+    ({ doerId, title, at, isSkipped, proof, notes }, { isMe, stillReads }) =>
+      isMe(doerId) && { title, at, isSkipped, proof, notes: stillReads ? notes : undefined },
+  ),
+  rule(PointsTotal, 'points', by('personId')),
+  rule(Board, 'task board', inOwnHome),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
   rule(List, 'lists', startedBy('createdBy')),
@@ -116,4 +128,4 @@ export const AUTHORSHIP: readonly Authorship[] = [
 ];
 
 /** What the app keeps for itself, and nobody wrote. */
-export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Knock, Pair];
+export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Knock, Pair, HandIn];

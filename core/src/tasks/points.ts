@@ -1,0 +1,34 @@
+import { currentId } from '../groups/rows';
+import type { PersonId } from '../ids';
+import type { Reader } from '../sync/source';
+import { mainSpace, type SpaceId } from '../sync/space';
+import type { Transaction } from '../sync/transaction';
+import { type Award, PointsTotal } from './rows';
+import type { Todo } from './todo';
+
+/** Each person once: the doer and the assignees in full, and helpers half, rounded up. */
+export function awardsFor(todo: Todo, doerId: PersonId, helperIds: readonly PersonId[]): Award[] {
+  if (todo.points === 0) return [];
+  const inFull = [doerId, ...(todo.isForAnyone ? [] : todo.doerIds)];
+  return [...new Set([...inFull, ...helperIds])].map((personId) => ({
+    personId,
+    points: inFull.includes(personId) ? todo.points : Math.ceil(todo.points / 2),
+  }));
+}
+
+/** A `sign` of -1 takes them back. */
+export function pay(tx: Transaction, space: SpaceId, awards: readonly Award[], sign: 1 | -1 = 1): void {
+  for (const { personId, points } of awards) {
+    const earned = (tx.get(PointsTotal, space, personId)?.data.earned ?? 0) + sign * points;
+    tx.put(PointsTotal, space, { id: personId, data: { personId, earned } });
+  }
+}
+
+/** All that a person has ever earned in a group, also as the child or placeholder that they were. */
+export function lifetimePoints(reader: Reader, groupId: string, personId: PersonId): number {
+  const person = currentId(reader, groupId, personId);
+  return reader
+    .list(PointsTotal, mainSpace(groupId))
+    .filter(({ data }) => currentId(reader, groupId, data.personId) === person)
+    .reduce((sum, { data }) => sum + data.earned, 0);
+}

@@ -1,0 +1,47 @@
+import { speakersFor } from '../events/guests';
+import { anchorOf } from '../events/reminder';
+import type { Reminder } from '../reminders/alarms';
+import { addDays, utcDateAt } from '../time/days';
+import { HOUR, MINUTE } from '../time/durations';
+import { dateOf } from '../time/localTime';
+import { Task, type TaskData } from './rows';
+import { dueFrom } from './schedule';
+import { todoOf } from './todo';
+
+/** How long a reminder that was held up is still worth giving. */
+const LATE_MS = 12 * HOUR;
+
+/** For the open occurrence, and for the series' dates around `after`: a missed one must not silence the rest. */
+function reminderTimes({ due, occurrence, reminders }: TaskData, after: number): number[] {
+  const open = occurrence.changes?.due ?? due;
+  if (!open) return [];
+  const lastOwnDay = dateOf(due && due.start > open.start ? due.start : open.start);
+  return reminders.flatMap((minutes) => {
+    const day = utcDateAt(after + minutes * MINUTE);
+    const days = day < lastOwnDay ? [addDays(lastOwnDay, 1)] : [-1, 0, 1, 2].map((by) => addDays(day, by));
+    const following = days.flatMap((each) => (due && each > lastOwnDay && dueFrom(due, each)) || []);
+    return [open, ...following].map((time) => anchorOf(time) - minutes * MINUTE);
+  });
+}
+
+/** Nothing rings during a snooze, and its end rings. */
+export const taskReminder: Reminder = {
+  type: 'task',
+
+  next(reader, { space, id }, after) {
+    const task = reader.get(Task, space, id)?.data;
+    if (!task || task.isDone || task.isDeleted) return undefined;
+    const snoozedUntil = task.occurrence.snoozedUntil ?? 0;
+    const times = snoozedUntil > after ? [snoozedUntil] : reminderTimes(task, after);
+    const at = Math.min(...times.filter((time) => time > after));
+    return at === Infinity ? undefined : { at, lapsesAt: at + LATE_MS };
+  },
+
+  ring(tx, { space, id }) {
+    const task = tx.get(Task, space, id);
+    if (!task) return;
+    const { groupId, doerIds, round } = todoOf(tx, task, tx);
+    const to = doerIds.length > 0 ? speakersFor(tx, groupId, doerIds) : undefined;
+    tx.tell('taskReminder', Task, space, id, to, String(round));
+  },
+};
