@@ -42,9 +42,13 @@ export class Link {
       },
       onMessage: (text) => {
         if (this.socket !== socket) return;
-        this.failures = 0;
-        this.heard();
-        this.listener.onMessage(JSON.parse(text));
+        const message: ServerMessage = JSON.parse(text);
+        // These come even from a server that can't answer a pull or a push.
+        if (message.type !== 'live') {
+          this.failures = 0;
+          this.heard();
+        }
+        this.listener.onMessage(message);
       },
       onClose: () => {
         if (this.socket === socket) this.drop();

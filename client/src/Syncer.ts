@@ -1,4 +1,10 @@
-import { MAX_PULL_ITEMS, pullEndpoint, pushEndpoint, type ServerMessage } from '@friends/core/sync/wire';
+import {
+  type LiveValues,
+  MAX_PULL_ITEMS,
+  pullEndpoint,
+  pushEndpoint,
+  type ServerMessage,
+} from '@friends/core/sync/wire';
 import type { Clock } from '@friends/core/time/clock';
 import { signal } from '@preact/signals-core';
 import { Cues } from './Cues';
@@ -23,6 +29,7 @@ interface SyncerParts {
 /** Decides when to pull and when to send, over the socket or, without one, over HTTP. */
 export class Syncer {
   readonly connection = signal<'connecting' | 'online' | 'offline'>('connecting');
+  readonly live = signal<ReadonlyMap<string, object>>();
   readonly cues: Cues;
   private readonly link: Link;
   private readonly inFlight: InFlight;
@@ -75,9 +82,19 @@ export class Syncer {
   private hear(message: ServerMessage): void {
     if (message.type === 'typing')
       this.cues.hearTyping(message.thread, message.person, this.parts.replica.lastSort(message.thread));
+    else if (message.type === 'live') this.takeLive(message.values, message.isWhole);
     else if (this.pulling) this.heldBack.push(message);
     else if (this.takeIn(message)) this.send();
     else void this.pull();
+  }
+
+  private takeLive(values: LiveValues, isWhole: boolean): void {
+    const live = new Map(isWhole ? [] : this.live.peek());
+    for (const [id, value] of Object.entries(values)) {
+      if (value) live.set(id, value);
+      else live.delete(id);
+    }
+    this.live.value = live;
   }
 
   /** Returns false if a pull is needed. A kind of message from a newer server needs none. */
@@ -112,9 +129,13 @@ export class Syncer {
       .sort((a, b) => a.order - b.order)
       .slice(0, MAX_PULL_ITEMS)
       .map(({ id }) => id);
-    const pulled = await call(pullEndpoint, { cursors: intake.cursorsToPullFrom(), pending });
+    const withLive = !this.link.isOpen;
+    const pulled = await call(pullEndpoint, { cursors: intake.cursorsToPullFrom(), pending, withLive });
     if (this.isClosed) return;
 
+    // Offline, a device would not hear that a live value was withdrawn.
+    if (!this.link.isOpen && !pulled.ok) this.live.value = undefined;
+    if (!this.link.isOpen && pulled.ok && pulled.value.live) this.takeLive(pulled.value.live, true);
     if (pulled.ok) intake.takePull(pulled.value, fromOtherTabs);
     else this.heldBack.length = 0;
     this.connection.value = pulled.ok ? 'online' : 'offline';

@@ -105,6 +105,7 @@ export async function openSession(
     accessLosses: intake.accessLosses,
     isLoaded: computed(() => toolsOff.value !== undefined),
     connection: syncer.connection,
+    live: syncer.live,
     toolsOff: computed(() => toolsOff.value ?? []),
     pendingCount: computed(() => outbox.waiting.value.filter((entry) => !entry.mergeKey).length),
     notSent: outbox.refused,

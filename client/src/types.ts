@@ -76,6 +76,8 @@ export interface Session {
   /** False until the first pull after signing in, when "no rows" does not yet mean "nothing there". */
   readonly isLoaded: ReadonlySignal<boolean>;
   readonly connection: ReadonlySignal<'connecting' | 'online' | 'offline'>;
+  /** What people show of the moment, by their ids. Undefined while the server can't be reached. */
+  readonly live: ReadonlySignal<ReadonlyMap<string, object> | undefined>;
   /** Tools switched off for the whole server. */
   readonly toolsOff: ReadonlySignal<readonly string[]>;
   /** Commands that wait for the server, bookkeeping aside. */

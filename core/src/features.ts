@@ -9,6 +9,7 @@ import { events } from './events/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { lists } from './lists/feature';
+import { nearby } from './nearby/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
 import { places } from './places/feature';
@@ -20,6 +21,7 @@ export const features: readonly Feature[] = [
   people,
   account,
   friends,
+  nearby,
   children,
   groups,
   chat,

@@ -41,6 +41,7 @@ export type Refusal =
   | 'seat_of_another'
   | 'not_friends'
   | 'blocked_by_you'
+  | 'location_hidden'
   | 'too_many_friends'
   | 'too_many_tips'
   | 'too_young'

@@ -24,6 +24,7 @@ import { DRAWS_TOUR } from './tours/draws';
 import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
 import { TASKS_TOUR } from './tours/tasks';
+import { NEARBY_TOUR } from './tours/nearby';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -70,6 +71,7 @@ export const TOUR = [
   }),
   step('setStatus', 'own', { text: 'Chess', audience: 'closeFriends' }),
   step('setDiscovery', 'own', { discoverableBy: 'everyone' }),
+  ...NEARBY_TOUR,
   server('replacePersonalLink'),
   ...PLACES_TOUR,
   step('editAlertSettings', 'own', { quietFrom: '23:00' }),

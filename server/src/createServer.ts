@@ -16,6 +16,7 @@ import { createHttp } from './http/createHttp';
 import { startJobs } from './jobs/startJobs';
 import { deriveKey } from './keys';
 import { serveMapSource } from './map/serveMapSource';
+import { startNearby } from './nearby/startNearby';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
 import { startPlaces } from './places/startPlaces';
@@ -60,6 +61,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     startDiscovery(services),
     startDraws(services),
     startPlaces(services),
+    startNearby(services),
     startAccount(services),
     startReports(services),
     { jobs: reminderJobs(services) },

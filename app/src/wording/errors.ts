@@ -49,6 +49,7 @@ const WORDS: Record<ApiError, string> = {
   cookies_needed: 'This link needs a cookie to remember your browser. Allow cookies and reload the page.',
   not_friends: 'You need to be friends for this.',
   blocked_by_you: 'You have blocked this person. Unblock them first.',
+  location_hidden: 'You have hidden your location, so this wasn’t shared.',
   too_many_friends: `You can have ${MAX_FRIENDS} friends and open requests. Remove one first.`,
   too_many_tips: `You can have ${MAX_TIPS} tips. Delete one first.`,
   too_young: `An account is for people of ${YOUNGEST_AGE} and over. A guardian can run a child’s profile.`,

@@ -51,11 +51,15 @@ export interface PulledSpace {
   edges: Edge[];
 }
 
+/** What people show of the moment, by their ids. It is in no log and on no disk. Null withdraws one. */
+export type LiveValues = Record<string, object | null>;
+
 export interface Pulled {
   /** Every space that the person may read. */
   spaces: PulledSpace[];
   outcomes: Outcome[];
   toolsOff: string[];
+  live?: LiveValues;
 }
 
 export interface Page {
@@ -93,6 +97,8 @@ export type ServerMessage =
   | Heartbeat
   /** What the person may read has changed. */
   | { type: 'pull' }
+  /** All of them on a new socket, and after that only what changes. */
+  | { type: 'live'; isWhole: boolean; values: LiveValues }
   | { type: 'typing'; thread: Thread; person: PersonId };
 
 /** What a device says of the moment. It goes only by socket, and is neither stored nor answered. */
@@ -111,6 +117,8 @@ export const pushEndpoint = defineEndpoint('/api/sync/push', Push).answers<null>
 export const PullRequest = z.object({
   cursors: z.array(Cursor).max(MAX_PULL_ITEMS),
   pending: z.array(Uuid).max(MAX_PULL_ITEMS),
+  /** For a device without a socket. */
+  withLive: z.boolean().optional(),
 });
 export type PullRequest = z.infer<typeof PullRequest>;
 export const pullEndpoint = defineEndpoint('/api/sync/pull', PullRequest).answers<Pulled>();

@@ -13,6 +13,21 @@ import type { Watchers } from './Watchers';
  */
 export type CommitHook = (connection: PoolClient, batch: BatchResult) => Promise<unknown>;
 
+/** All that these viewers may see, and all that anyone who is watching may see of these subjects. */
+export interface LiveScope {
+  viewers: string[];
+  subjects: string[];
+  isWatching: (person: string) => boolean;
+}
+
+export interface Shown {
+  viewer: string;
+  subject: string;
+  value: object;
+  /** When it may change by time alone. */
+  until: number;
+}
+
 /** What the parts of the sync engine share. */
 export interface Engine {
   pool: Pool;
@@ -21,6 +36,8 @@ export interface Engine {
   cache: RowCache;
   watchers: Watchers;
   commitHooks: CommitHook[];
+  /** Set by the feature that has live values. */
+  liveSource?: (scope: LiveScope) => Promise<Shown[]>;
   clock: Clock;
   log: FastifyBaseLogger;
   /** Tells this process's notifications from those of others on the same database. */

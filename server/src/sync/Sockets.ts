@@ -38,6 +38,10 @@ export class Sockets {
     return [...this.byPerson.keys()];
   }
 
+  has(person: string): boolean {
+    return this.byPerson.has(person);
+  }
+
   add(person: string, deviceId: string, socket: WebSocket): void {
     this.byPerson.set(person, [...this.of(person), { deviceId, socket }]);
     socket.on('close', () => {
@@ -48,7 +52,7 @@ export class Sockets {
   }
 
   publish(commit: Commit): void {
-    for (const [person, frame] of framesOf(commit, (each) => this.byPerson.has(each)))
+    for (const [person, frame] of framesOf(commit, (each) => this.has(each)))
       for (const { socket } of this.of(person)) send(socket, frame);
   }
 

@@ -1,6 +1,7 @@
 import type { PoolClient } from 'pg';
 import { CUE_CHANNEL, type CueRelay } from './CueRelay';
 import type { Engine } from './Engine';
+import { LIVE_CHANNEL, type LiveRelay } from './LiveRelay';
 import type { Sockets } from './Sockets';
 import { type Connection, prepared } from './sql';
 
@@ -32,6 +33,7 @@ export class PeerListener {
     private readonly engine: Engine,
     private readonly sockets: Sockets,
     private readonly cues: CueRelay,
+    private readonly live: LiveRelay,
   ) {}
 
   /** Does nothing while it is listening, so it can be called to recover from a lost connection. */
@@ -45,10 +47,12 @@ export class PeerListener {
         this.engine.log.warn({ err }, 'News from a peer was lost'),
       );
     });
-    await connection.query(`listen ${CUE_CHANNEL}; listen ${CHANNEL}`).catch((error: unknown) => {
-      this.close();
-      throw error;
-    });
+    await connection
+      .query(`listen ${LIVE_CHANNEL}; listen ${CUE_CHANNEL}; listen ${CHANNEL}`)
+      .catch((error: unknown) => {
+        this.close();
+        throw error;
+      });
   }
 
   close(): void {
@@ -57,6 +61,7 @@ export class PeerListener {
   }
 
   private async hear(channel: string, payload: string): Promise<void> {
+    if (channel === LIVE_CHANNEL) return this.live.review(payload);
     if (channel === CUE_CHANNEL) return this.cues.hearFromPeer(payload);
     if (payload.startsWith(this.engine.processId)) return;
     const ids = payload.split(' ').slice(1);

@@ -5,6 +5,7 @@ import type { Caller, Devices } from '../signIn/devices';
 import { Committer } from './Committer';
 import { CueRelay } from './CueRelay';
 import type { Engine } from './Engine';
+import { LiveRelay } from './LiveRelay';
 import { readPage } from './pages';
 import { PeerListener, tellPeers } from './peers';
 import { pull } from './pull';
@@ -19,11 +20,16 @@ export function serveSync(
 ): { committer: Committer; sockets: Sockets } {
   const sockets = new Sockets(engine);
   const cues = new CueRelay(engine, sockets);
+  const live = new LiveRelay(engine, sockets);
   const committer = new Committer(engine, (commit) => sockets.publish(commit));
   const personOf = async (request: FastifyRequest): Promise<Caller['personId']> =>
     (await devices.authenticate(request)).personId;
 
-  serve(http, pullEndpoint, async (input, request) => pull(engine, await personOf(request), input));
+  serve(http, pullEndpoint, async (input, request) => {
+    const person = await personOf(request);
+    const pulled = await pull(engine, person, input);
+    return input.withLive ? { ...pulled, live: await live.valuesFor(person) } : pulled;
+  });
   serve(http, pageEndpoint, async (input, request) => readPage(engine, await personOf(request), input));
   serve(http, pushEndpoint, async ({ commands }, request) => {
     await committer.push(await personOf(request), commands);
@@ -38,6 +44,7 @@ export function serveSync(
     const caller = callers.get(request);
     if (!caller) return socket.terminate();
     sockets.add(caller.personId, caller.deviceId, socket);
+    live.welcome(caller.personId);
     takePushes(socket, caller.personId, committer, cues.from(socket, caller));
   });
 
@@ -47,12 +54,18 @@ export function serveSync(
       engine.log.warn({ err }, 'Peers were not told'),
     );
   });
-  keepBeating(http, engine, sockets, cues);
+  keepBeating(http, engine, sockets, cues, live);
   return { committer, sockets };
 }
 
-function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets, cues: CueRelay): void {
-  const peers = new PeerListener(engine, sockets, cues);
+function keepBeating(
+  http: FastifyInstance,
+  engine: Engine,
+  sockets: Sockets,
+  cues: CueRelay,
+  live: LiveRelay,
+): void {
+  const peers = new PeerListener(engine, sockets, cues, live);
   let cancel: (() => void) | undefined;
   let beating: Promise<void> | undefined;
 
@@ -61,6 +74,7 @@ function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets, cu
     engine.watchers.prune();
     return (beating = peers
       .listen()
+      .finally(() => live.reviewAll())
       .then(() => sockets.heartbeat(sockets.people()))
       .catch((err: unknown) => engine.log.warn({ err }, 'A heartbeat failed')));
   }
@@ -70,5 +84,6 @@ function keepBeating(http: FastifyInstance, engine: Engine, sockets: Sockets, cu
     cancel?.();
     await Promise.all([beating, cues.idle()]);
     peers.close();
+    await live.close();
   });
 }

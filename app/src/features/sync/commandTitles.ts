@@ -1,5 +1,6 @@
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
+import { NEARBY_TITLES } from '../nearby/commandTitles';
 
 /** What each command is called under Not sent. A command's name never changes, since outboxes hold it. */
 export const COMMAND_TITLES: Record<string, string> = {
@@ -69,6 +70,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   removeGuardian: 'Removing a guardian',
   addChildToGroup: 'Adding a child to a group',
   revokeChildLink: 'Revoking a child’s link',
+  ...NEARBY_TITLES,
   addPlaceholder: 'Adding someone by name',
   renamePlaceholder: 'Renaming someone',
   removeManaged: 'Removing someone from a group',

@@ -3,6 +3,7 @@ import type { PersonId } from '@friends/core/ids';
 import { Attachment, type FileId, uploaderOf } from '@friends/core/sync/files';
 import { uniqueNames } from '../../files/downloadHeaders';
 import type { ZipEntry } from '../../files/sendZip';
+import { latestFixOf } from '../../nearby/locations';
 import { childrenOf, homesNaming } from '../../people/homesNaming';
 import type { Services } from '../../Services';
 import { readRows } from '../../sync/readRows';
@@ -50,7 +51,7 @@ export class Download {
       .select(['name', 'created_at as signedInAt', 'last_seen_at as lastSeenAt'])
       .where('person', '=', this.personId)
       .execute();
-    return { ...account, devices };
+    return { ...account, devices, latestLocation: await latestFixOf(this.services.engine, this.personId) };
   }
 
   private async *entriesOf(home: string): AsyncGenerator<ZipEntry> {

@@ -9,6 +9,7 @@ import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
+import { LocationRule, Sharing } from '@friends/core/nearby/rows';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
 import { Tip, TypedPlace } from '@friends/core/places/rows';
@@ -73,6 +74,8 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Status, 'status', inOwnHome),
   rule(Friend, 'friends', inOwnHome),
   rule(Block, 'blocked', inOwnHome),
+  rule(Sharing, 'location sharing', inOwnHome),
+  rule(LocationRule, 'location zones and audiences', inOwnHome),
   rule(Application, 'requests to join', inOwnHome),
   rule(AlertSettings, 'notifications', inOwnHome),
   rule(GroupAlerts, 'notifications by group', inOwnHome),

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 
-const TIME_FIELD = /^(at|since|until)$|At$/;
+const TIME_FIELD = /^(at|since|until)$|(At|Until)$/;
 
 /** Indented, and with times as ISO dates in place of milliseconds. */
 export function asJson(value: unknown): string {

@@ -7,6 +7,7 @@ import * as people from './005-people';
 import * as discovery from './006-discovery';
 import * as reports from './007-reports';
 import * as places from './010-places';
+import * as locations from './011-locations';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006-discovery': discovery,
   '007-reports': reports,
   '010-places': places,
+  '011-locations': locations,
 };

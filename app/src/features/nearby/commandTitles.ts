@@ -1,0 +1,13 @@
+export const NEARBY_TITLES: Record<string, string> = {
+  startSharing: 'Sharing your location',
+  stopSharing: 'Stopping location sharing',
+  shareFromDevice: 'Sharing from this device',
+  hideLocation: 'Hiding your location',
+  stopHiding: 'Showing your location again',
+  startJourney: 'Sharing your way to an event',
+  endJourney: 'Ending the sharing of your way',
+  checkIn: 'Check-in',
+  checkOut: 'Checking out',
+  setLocationRule: 'Who sees your location',
+  removeZone: 'Removing a zone',
+};

@@ -1,0 +1,34 @@
+import type { Feature } from '../sync/model';
+import {
+  checkIn,
+  checkOut,
+  endJourney,
+  hideLocation,
+  removeZone,
+  setLocationRule,
+  shareFromDevice,
+  startJourney,
+  startSharing,
+  stopHiding,
+  stopSharing,
+  tidySharing,
+} from './commands';
+import { LocationRule, Sharing } from './rows';
+
+export const nearby: Feature = {
+  kinds: [Sharing, LocationRule],
+  commands: [
+    startSharing,
+    stopSharing,
+    shareFromDevice,
+    hideLocation,
+    stopHiding,
+    startJourney,
+    endJourney,
+    checkIn,
+    checkOut,
+    tidySharing,
+    setLocationRule,
+    removeZone,
+  ],
+};

@@ -1,0 +1,64 @@
+import { friendOf, sidesOf } from '../friends/rows';
+import { knownPerson } from '../friends/views';
+import type { PersonId } from '../ids';
+import type { Person } from '../people/person';
+import { metresBetween, type Point } from '../places/geo';
+import type { View } from '../sync/source';
+import { MINUTE } from '../time/durations';
+import type { CheckIn } from './rows';
+import { type Sighting, sightingOf, type Subject } from './sightings';
+
+const LAST_SEEN_AFTER_MS = 30 * MINUTE;
+/** Someone whose later point is this far from where they checked in has moved on. */
+const MOVED_ON_METRES = 500;
+
+export interface SeenFriend {
+  person: Person;
+  /** Undefined for a check-in at a place that is only a name. */
+  point: Point | undefined;
+  at: number;
+  /** Undefined unless both of us have a point. */
+  metres: number | undefined;
+  place?: CheckIn['place'];
+  headingTo?: string;
+}
+
+export const isLastSeen = (at: number, now: number): boolean => now - at > LAST_SEEN_AFTER_MS;
+
+function hasMovedOn({ fix, checkIn }: Sighting): boolean {
+  if (!fix || !checkIn?.place.point || checkIn.place.category === 'city') return false;
+  return fix.at > checkIn.at && metresBetween(fix, checkIn.place.point) > MOVED_ON_METRES + fix.accuracy;
+}
+
+/** Those who show me where they are: the nearest first or, without a distance, the latest. */
+export function seenFriends(
+  view: View,
+  me: PersonId,
+  sightings: ReadonlyMap<string, Sighting>,
+  myPoint: Point | undefined,
+): SeenFriend[] {
+  return [...sightings]
+    .flatMap(([id, sighting]): SeenFriend | [] => {
+      const friend = friendOf(view, me, id)?.data;
+      const person = friend?.status === 'friends' && knownPerson(view, me, friend.personId);
+      if (!person) return [];
+      const { fix, headingTo } = sighting;
+      const checkIn = hasMovedOn(sighting) ? undefined : sighting.checkIn;
+      const at = Math.max(fix?.at ?? 0, checkIn?.at ?? 0);
+      const point = at === fix?.at ? fix : (checkIn?.place.point ?? fix);
+      const metres = point && myPoint && metresBetween(point, myPoint);
+      return { person, point, at, metres, place: checkIn?.place, headingTo };
+    })
+    .sort((a, b) => (a.metres ?? Number.MAX_VALUE) - (b.metres ?? Number.MAX_VALUE) || b.at - a.at);
+}
+
+/** By name, each with what they see. */
+export function whoSees(view: View, me: Subject, now: number): { person: Person; sighting: Sighting }[] {
+  return sidesOf(view, me.personId, 'friends')
+    .flatMap(({ data: { personId } }) => {
+      const sighting = sightingOf(view, me, personId, now);
+      const person = sighting && knownPerson(view, me.personId, personId);
+      return sighting && person ? { person, sighting } : [];
+    })
+    .sort((a, b) => a.person.name.localeCompare(b.person.name));
+}
