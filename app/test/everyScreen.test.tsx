@@ -24,9 +24,13 @@ async function seedParameters() {
     childId: child.id,
     personId: rowsOf('friend')[0].id,
     placeId: 'sample-corner-cafe?name=Corner%20Caf%C3%A9&category=cafe&lat=52.37&lng=4.89',
+    from: rowsOf('friend')[0].id,
+    to: rowsOf('expense')[0].data.addedBy,
+    currency: 'EUR',
     channel: 'email',
     tab: 'calendar',
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
+    ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes('invite/') && named('personId', placeholder)),
   });
 }

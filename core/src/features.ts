@@ -6,6 +6,7 @@ import { children } from './children/feature';
 import { datePolls } from './datePolls/feature';
 import { draws } from './draws/feature';
 import { events } from './events/feature';
+import { expenses } from './expenses/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { lists } from './lists/feature';
@@ -27,6 +28,7 @@ export const features: readonly Feature[] = [
   chat,
   events,
   datePolls,
+  expenses,
   tasks,
   albums,
   draws,

@@ -11,6 +11,9 @@ export const eventPath = (groupId: string, eventId: string, occurrence: string):
 
 export const taskPath = (groupId: string, taskId: string): string => `${groupPath(groupId)}/tasks/${taskId}`;
 
+export const expensePath = (groupId: string, expenseId: string): string =>
+  `${groupPath(groupId)}/expenses/${expenseId}`;
+
 export const albumPath = (groupId: string, albumId: string): string =>
   `${groupPath(groupId)}/albums/${albumId}`;
 

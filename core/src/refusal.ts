@@ -17,6 +17,8 @@ export type Refusal =
   | 'event_full'
   | 'no_plus_ones'
   | 'nudged_lately'
+  | 'bill_changed'
+  | 'more_than_owed'
   | 'too_many_chats'
   | 'too_many_times'
   | 'too_many_pins'

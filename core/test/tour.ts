@@ -21,6 +21,7 @@ import {
   strangersGroup,
 } from './tours/cast';
 import { DRAWS_TOUR } from './tours/draws';
+import { EXPENSES_TOUR } from './tours/expenses';
 import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
 import { TASKS_TOUR } from './tours/tasks';
@@ -156,6 +157,7 @@ export const TOUR = [
   server('askFoundFriend', { personId: guest }),
 
   ...DRAWS_TOUR,
+  ...EXPENSES_TOUR,
 
   step('addPlaceholder', 'member', { personId: sam, name: 'Sam' }),
   step('renamePlaceholder', 'nobody', { personId: sam, name: 'Samira' }),

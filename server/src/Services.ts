@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { TaskList } from 'graphile-worker';
 import type { Kysely } from 'kysely';
 import type { Tables } from './database/tables';
+import type { ExchangeRates } from './expenses/ExchangeRates';
 import type { MediaStore } from './files/MediaStore';
 import type { Notifier } from './notifications/Notifier';
 import type { PlaceFinder } from './places/PlaceFinder';
@@ -18,6 +19,7 @@ import type { Engine } from './sync/Engine';
 export interface Ports {
   clock: Clock;
   codeSender: CodeSender;
+  exchangeRates: ExchangeRates;
   mediaStore: MediaStore;
   notifier: Notifier;
   operator: Operator;

@@ -9,6 +9,7 @@ import { checkSecret } from './database/checkSecret';
 import { connectDatabase } from './database/connect';
 import { startDiscovery } from './discovery/startDiscovery';
 import { startDraws } from './draws/startDraws';
+import { serveExpenses } from './expenses/routes';
 import { startFiles } from './files/startFiles';
 import { groupJobs } from './groups/jobs';
 import { serveInvites } from './groups/routes';
@@ -51,6 +52,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
   const { http, db, clock, engine } = services;
   serveSignIn(http, services);
   serveInvites(http, services);
+  serveExpenses(services);
   serveMapSource(services);
   return [
     syncDuties(engine),

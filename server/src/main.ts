@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { systemClock } from '@friends/core/time/clock';
 import { createServer } from './createServer';
+import { frankfurterRates } from './expenses/frankfurter';
 import { createMediaStore } from './files/createMediaStore';
 import { serveWebApp } from './http/webApp';
 import { createNotifier } from './notifications/createNotifier';
@@ -21,6 +22,7 @@ async function run(): Promise<void> {
   const server = await createServer(settings, {
     clock: systemClock,
     codeSender,
+    exchangeRates: frankfurterRates(settings.frankfurterUrl),
     mediaStore: createMediaStore(settings),
     notifier: createNotifier(settings),
     operator: operatorByMail(settings),

@@ -38,6 +38,9 @@ const Server = z
     ).default([]),
     CODES_PER_CALLER_PER_HOUR: Count.default(30),
     CODES_PER_ADDRESS_PER_HOUR: Count.default(5),
+    FRANKFURTER_URL: z
+      .url({ protocol: /^https?$/, error: 'an address such as https://api.frankfurter.dev' })
+      .default('https://api.frankfurter.dev'),
   })
   .transform((env) => ({
     databaseUrl: env.DATABASE_URL,
@@ -49,6 +52,7 @@ const Server = z
     trustedProxies: env.TRUSTED_PROXIES,
     codesPerCallerPerHour: env.CODES_PER_CALLER_PER_HOUR,
     codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,
+    frankfurterUrl: env.FRANKFURTER_URL,
   }));
 
 const Mail = z

@@ -19,6 +19,8 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
   EditProfile: 'You',
   Children: 'You',
   NewChild: 'Children',
+  MyBalances: 'You',
+  FormerGroup: 'MyBalances',
   Friends: 'You',
   AddFriend: 'Friends',
   Contacts: 'AddFriend',

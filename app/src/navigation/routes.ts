@@ -11,6 +11,7 @@ import type { ChildRoutes } from '../features/children/screens';
 import type { AgendaRoutes } from '../features/agenda/screens';
 import type { DatePollRoutes } from '../features/datePolls/screens';
 import type { EventRoutes } from '../features/events/screens';
+import type { ExpenseRoutes } from '../features/expenses/screens';
 import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
 import type { MediaRoutes } from '../features/media/screens';
@@ -32,6 +33,7 @@ export type Routes = {
   InviteRoutes &
   ChatRoutes &
   EventRoutes &
+  ExpenseRoutes &
   DatePollRoutes &
   AgendaRoutes &
   ChildRoutes &

@@ -8,6 +8,7 @@ import { childScreens } from '../features/children/screens';
 import { agendaScreens } from '../features/agenda/screens';
 import { datePollScreens } from '../features/datePolls/screens';
 import { eventScreens } from '../features/events/screens';
+import { expenseScreens } from '../features/expenses/screens';
 import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
 import { mediaScreens } from '../features/media/screens';
@@ -24,6 +25,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...inviteScreens,
   ...chatScreens,
   ...eventScreens,
+  ...expenseScreens,
   ...datePollScreens,
   ...agendaScreens,
   ...childScreens,

@@ -29,6 +29,8 @@ const WORDS: Record<ApiError, string> = {
   too_many_steps: `A task holds ${MAX_STEPS} checklist items and subtasks. Remove one first.`,
   too_many_columns: `A board holds ${MAX_COLUMNS} columns. Remove one first.`,
   nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
+  bill_changed: 'Someone else changed this expense, so the amounts no longer add up. Edit it again.',
+  more_than_owed: 'That is more than is still owed.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
   too_many_lists: `There is room for ${MAX_LISTS} lists here. Delete one first.`,

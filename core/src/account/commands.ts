@@ -3,6 +3,7 @@ import { recount } from '../albums/commands';
 import { AlbumItem } from '../albums/rows';
 import { changeChild } from '../children/commands';
 import { Child } from '../children/rows';
+import { Expense } from '../expenses/rows';
 import { Group, Member } from '../groups/rows';
 import { anyone, defineCommand } from '../sync/command';
 import { type Attachment, uploaderOf } from '../sync/files';
@@ -57,6 +58,11 @@ export const PICTURE_REMOVALS: ReadonlyMap<string, Removal> = new Map([
     Group,
     ({ cover }) => cover,
     (tx, group) => tx.update(Group, group, { cover: null }),
+  ),
+  removal(
+    Expense,
+    ({ receipt }) => receipt,
+    (tx, expense) => tx.update(Expense, expense, { receipt: null }),
   ),
   removal(
     Child,

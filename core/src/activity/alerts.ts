@@ -6,6 +6,7 @@ import { storyOf } from './views';
 
 const KINDS: Partial<Record<Tool, AlertKind>> = {
   calendar: 'events',
+  expenses: 'expenses',
   photos: 'photos',
   draws: 'draws',
   tasks: 'tasks',

@@ -31,6 +31,12 @@ export const ActivityType = z.enum([
   'eventTimeAndPlaceChanged',
   'eventCancelled',
   'eventRestored',
+  'expenseAdded',
+  'expenseChanged',
+  'expenseDeleted',
+  'expenseRestored',
+  'expenseRepeated',
+  'expenseStopped',
   'datePollCreated',
   'timesOffered',
   'listCreated',
@@ -66,11 +72,11 @@ const activityId = (commandId: string, type: ActivityType): string => `${command
 export function recordActivity(
   tx: Transaction,
   groupId: string,
-  happening: z.infer<typeof Happening>,
+  happening: z.infer<typeof Happening> & { actorId?: PersonId },
   to?: readonly PersonId[],
 ): void {
   const id = activityId(tx.commandId, happening.type);
-  tx.create(Activity, mainSpace(groupId), { id, data: { ...happening, actorId: tx.actor, at: tx.now } });
+  tx.create(Activity, mainSpace(groupId), { id, data: { actorId: tx.actor, ...happening, at: tx.now } });
   if (to?.length !== 0) tx.tell('activity', Activity, mainSpace(groupId), id, to);
 }
 

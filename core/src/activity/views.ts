@@ -3,6 +3,7 @@ import { chatTellers } from '../chat/activity';
 import { datePollTellers } from '../datePolls/activity';
 import { drawTellers } from '../draws/activity';
 import { eventTellers } from '../events/activity';
+import { expenseTellers } from '../expenses/activity';
 import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
@@ -19,6 +20,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...chatTellers,
   ...drawTellers,
   ...eventTellers,
+  ...expenseTellers,
   ...datePollTellers,
   ...listTellers,
   ...taskTellers,

@@ -11,7 +11,7 @@ import { mainSpace } from '../sync/space';
 import { DAY } from '../time/durations';
 import { Chat } from '../chat/rows';
 import { admins, groupHome, InGroup, isAdmin, membersOfAnyState } from './access';
-import { Group, GroupName, groupOf, GroupSettings, Member } from './rows';
+import { Group, GroupCurrency, GroupName, groupOf, GroupSettings, Member } from './rows';
 import { Purpose, startingTools, Tool } from './tools';
 
 export const UNDO_DELETE_MS = 30 * DAY;
@@ -23,10 +23,10 @@ export const purgeGroupJob = defineJob({
 
 export const createGroup = defineCommand({
   name: 'createGroup',
-  input: InGroup.extend({ name: GroupName, purpose: Purpose }),
+  input: InGroup.extend({ name: GroupName, purpose: Purpose, currency: GroupCurrency.optional() }),
   homes: ({ groupId }, actor) => [groupId, actor],
   allow: anyone,
-  run({ groupId, name, purpose }, tx) {
+  run({ groupId, name, purpose, currency }, tx) {
     const space = mainSpace(groupId);
     const profile = profileOf(tx, tx.actor);
     if (!profile) return 'name_needed';
@@ -36,6 +36,7 @@ export const createGroup = defineCommand({
       data: {
         name,
         purpose,
+        currency,
         tools: startingTools(purpose),
         needsApproval: false,
         membersCanInvite: false,

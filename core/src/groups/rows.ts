@@ -20,6 +20,9 @@ export const GroupSettings = z.object({
   membersCanInvite: z.boolean(),
 });
 
+/** Only the shape of a code, so that the list of currencies stays out of the first load. */
+export const GroupCurrency = z.string().regex(/^[A-Z]{3}$/);
+
 /** Its id is its home's. */
 export const Group = defineKind({
   name: 'group',
@@ -29,6 +32,8 @@ export const Group = defineKind({
     createdAt: z.int(),
     deleted: z.object({ by: PersonId, at: z.int() }).nullable(),
     cover: Attachment.nullish(),
+    /** A group that was made without one takes that of its first expense. */
+    currency: GroupCurrency.optional(),
   }),
   files: ['cover'],
 });

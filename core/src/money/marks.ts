@@ -43,7 +43,7 @@ const MEANINGS = new Map(
 export function currencyOfMark(written: string, usual: Currency): Currency | undefined {
   const mark = written.toLowerCase().replaceAll(/[\s.]/g, '');
   const singular = mark.replace(/s$/, '');
-  if (nameOfCurrency(usual).toLowerCase().split(' ').includes(singular)) return usual;
+  if (nameOfCurrency(usual).toLowerCase().split(' ').at(-1) === singular) return usual;
   // As in US$ or CN¥.
   const [, country = '', sign = singular] = /^([a-z]{1,3})([$¥£])$/.exec(mark) ?? [];
   const meant =

@@ -62,23 +62,26 @@ function readNumber(number: string, currency: Currency): ReadAmount {
 }
 
 /** Why this can't be the amount of a bill or a budget, if it can't. */
-export function amountProblem(amount: MinorUnits, currency: Currency): string | undefined {
+export function amountProblem(
+  amount: MinorUnits,
+  currency: Currency,
+  cap = capOf(currency),
+): string | undefined {
   if (amount <= 0) return 'The amount must be more than zero.';
-  const cap = capOf(currency);
   return amount > cap ? `The limit is ${wordAmount(cap, currency)}.` : undefined;
 }
 
 /** The amount of a bill or a budget: above zero, and within the currency's cap. */
-export function readAmount(text: string, currency: Currency): ReadAmount {
+export function readAmount(text: string, currency: Currency, cap?: MinorUnits): ReadAmount {
   const read = readAnyAmount(text, currency);
-  const error = read.minor === undefined ? read.error : amountProblem(read.minor, currency);
+  const error = read.minor === undefined ? read.error : amountProblem(read.minor, currency, cap);
   return error ? { error } : read;
 }
 
 /** `readAmount` for a form's schema. */
-export const typedAmount = (currency: Currency, read = readAmount): z.ZodType<MinorUnits, string> =>
+export const typedAmount = (currency: Currency, cap?: MinorUnits): z.ZodType<MinorUnits, string> =>
   z.string().transform((text, context) => {
-    const { minor: amount, error } = read(text, currency);
+    const { minor: amount, error } = readAmount(text, currency, cap);
     if (amount === undefined) context.addIssue(error);
     return amount ?? z.NEVER;
   });

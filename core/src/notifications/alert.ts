@@ -11,6 +11,7 @@ export const ALERT_KINDS = {
   tasks: 'Tasks',
   reminders: 'Reminders',
   birthdays: 'Birthdays',
+  expenses: 'Expenses and payments',
   friends: 'Friends',
   photos: 'New photos',
   draws: 'Gift draws',

@@ -1,4 +1,5 @@
 import { eventReminder } from '../events/reminder';
+import { repeatingBill } from '../expenses/repeats';
 import { listSweep } from '../lists/sweep';
 import { birthdayReminder } from '../people/birthdayReminder';
 import type { Refusal } from '../refusal';
@@ -12,6 +13,7 @@ import { Alarm, alarmAddress, type Reminder, ringAlarmJob, Ringing, setAlarm } f
 const MAX_SKEW_MS = 10 * MINUTE;
 const REMINDERS: readonly Reminder[] = [
   eventReminder,
+  repeatingBill,
   birthdayReminder,
   listSweep,
   taskReminder,

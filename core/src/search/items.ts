@@ -2,6 +2,7 @@ import { findableChats } from '../chat/search';
 import { findableDatePolls } from '../datePolls/search';
 import { findableDraws } from '../draws/search';
 import { findableEvents } from '../events/search';
+import { findableExpenses } from '../expenses/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
 import { findableLists } from '../lists/search';
@@ -18,6 +19,7 @@ const FINDABLES: readonly Findable[] = [
   findableEvents,
   findableTasks,
   findableDatePolls,
+  findableExpenses,
   findableDraws,
   findableTips,
   findableLists,

@@ -2,7 +2,7 @@ import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
 /** `2027-01-08`: the same day everywhere. */
-export const PlainDate = z.iso.date().regex(/^(19|2[01])/, 'Pick a year from 1900 to 2199.');
+export const PlainDate = z.iso.date('Pick a date.').regex(/^(19|2[01])/, 'Pick a year from 1900 to 2199.');
 
 /** `2027-01-08T19:00`: a wall-clock time, which needs a zone to be an instant. Sorts as text. */
 export const LocalTime = z

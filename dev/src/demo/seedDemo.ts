@@ -5,6 +5,7 @@ import { seedChat } from './chat';
 import { seedDatePolls } from './datePolls';
 import { seedDiscovery } from './discovery';
 import { seedEvents } from './events';
+import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
 import { demoPeople } from './people';
@@ -25,6 +26,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   if (!ana || !bo || !cleo || !dev || !eli) throw new Error('The demo needs five people');
 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
+  await seedExpenses(circle);
   await seedEvents(circle);
   await seedDatePolls(circle);
   await seedFriends(circle);

@@ -11,6 +11,7 @@ import { createCodeInbox } from '../codeInbox';
 import { SAMPLE_PLACES } from '../demo/places';
 import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
 import { createDatabaseIfMissing, databaseName, localDatabaseUrl } from '../harness/databases';
+import { sampleRates } from '../sampleRates';
 import { serveStandInMap, standInMapSettings } from '../standInMap';
 import { serveDevPage } from './devPage';
 import { proxyToMetro } from './proxyToMetro';
@@ -45,6 +46,7 @@ async function serve(metroHost: string): Promise<Listening> {
   const server = await createServer(settings, {
     clock: systemClock,
     codeSender: inbox,
+    exchangeRates: sampleRates,
     mediaStore,
     notifier: alerts,
     operator: { tell: async ({ subject }) => console.log(`${subject}: read it on /dev`) },

@@ -5,6 +5,7 @@ import { Writable } from 'node:stream';
 import type { Model } from '@friends/core/sync/model';
 import { type Clock, systemClock } from '@friends/core/time/clock';
 import { createServer, type Server } from '@friends/server/createServer';
+import type { ExchangeRates } from '@friends/server/expenses/ExchangeRates';
 import { createMediaStore } from '@friends/server/files/createMediaStore';
 import type { MediaStore } from '@friends/server/files/MediaStore';
 import { serveWebApp } from '@friends/server/http/webApp';
@@ -15,6 +16,7 @@ import type { CodeSender } from '@friends/server/signIn/CodeSender';
 import type { Pool } from 'pg';
 import { type AlertInbox, createAlertInbox } from '../alertInbox';
 import { type CodeInbox, createCodeInbox } from '../codeInbox';
+import { sampleRates } from '../sampleRates';
 import { serveStandInMap, standInMapSettings } from '../standInMap';
 import { createScratchDatabase, databaseName, dropDatabase } from './databases';
 import { Device, type DeviceOptions } from './Device';
@@ -24,6 +26,7 @@ export interface TestServerOptions {
   env?: Record<string, string | undefined>;
   clock?: Clock;
   codeSender?: CodeSender;
+  exchangeRates?: ExchangeRates;
   mediaStore?: MediaStore;
   notifier?: Notifier;
   operator?: Operator;
@@ -80,7 +83,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   async function start(): Promise<void> {
     server = await createServer(
       settings,
-      { clock, codeSender, mediaStore, notifier, operator, logStream },
+      {
+        clock,
+        codeSender,
+        exchangeRates: options.exchangeRates ?? sampleRates,
+        mediaStore,
+        notifier,
+        operator,
+        logStream,
+      },
       model,
     );
     alerts.deliverThrough(server.sockets);

@@ -14,6 +14,7 @@ import { albumMoves } from './albums';
 import { chatMoves } from './chat';
 import { datePollMoves } from './datePolls';
 import { eventMoves } from './events';
+import { expenseMoves } from './expenses';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 import { peopleMoves } from './people';
@@ -24,6 +25,7 @@ const MOVES = [
   ...peopleMoves,
   ...chatMoves,
   ...eventMoves,
+  ...expenseMoves,
   ...datePollMoves,
   ...albumMoves,
   ...notificationMoves,

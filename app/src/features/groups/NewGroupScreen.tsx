@@ -1,9 +1,10 @@
 import { createGroup } from '@friends/core/groups/groupCommands';
 import { Purpose } from '@friends/core/groups/tools';
+import { currencyOfRegion } from '@friends/core/money/currency';
 import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
-import { useClient } from '../../session/contexts';
+import { useClient, useDevice } from '../../session/contexts';
 import { useSave } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { ChoiceList } from '../../ui/Choice';
@@ -27,6 +28,7 @@ const PURPOSE_OPTIONS = Purpose.options.map((value) => ({
 
 export function NewGroupScreen(): ReactNode {
   const client = useClient();
+  const { region } = useDevice().locale;
   const save = useSave();
   const go = useGo();
   const form = useForm({ schema: NewGroup, initial: BLANK, onSubmit: create });
@@ -34,7 +36,7 @@ export function NewGroupScreen(): ReactNode {
 
   function create(values: typeof BLANK): string | void {
     const groupId = client.newId();
-    const failure = save(createGroup, { groupId, ...values });
+    const failure = save(createGroup, { groupId, ...values, currency: currencyOfRegion(region) });
     if (failure) return failure;
     allowLeaving();
     go.onTo('Group', { groupId });

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
+import { expensesTile } from '../expenses/tile';
 import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [];
+const TILES: readonly ToolTile[] = [expensesTile];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

@@ -1,3 +1,4 @@
+import { EXPENSE_TITLES } from '../expenses/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
@@ -37,6 +38,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   chooseTime: 'Choosing a time',
   nudgeDatePoll: 'Nudge',
   ...TASK_TITLES,
+  ...EXPENSE_TITLES,
   ...PLACE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',

@@ -3,6 +3,9 @@ import { childOf } from '@friends/core/children/rows';
 import { datePollOf, Mark } from '@friends/core/datePolls/rows';
 import { QUICK_REPLIES, QuickReply } from '@friends/core/events/eventChat';
 import { Answer, eventOf } from '@friends/core/events/rows';
+import { Cost } from '@friends/core/expenses/cost';
+import { expenseOf } from '@friends/core/expenses/rows';
+import { wordMoney } from '@friends/core/expenses/words';
 import { friendOf } from '@friends/core/friends/rows';
 import { groupOf, memberOf } from '@friends/core/groups/rows';
 import { PersonId, Uuid } from '@friends/core/ids';
@@ -12,6 +15,8 @@ import { z } from 'zod';
 import type { Dates } from '../../wording/dates';
 import { ANSWER_WORDS } from '../events/wording';
 
+const Priced = z.object({ cost: Cost.optional() });
+
 /** The fields by which any command's input says what it is about. */
 const Names = z
   .object({
@@ -19,6 +24,9 @@ const Names = z
     chatId: Uuid,
     eventId: Uuid,
     albumId: Uuid,
+    expenseId: Uuid,
+    details: Priced,
+    changes: Priced,
     pollId: Uuid,
     childId: Uuid,
     personId: PersonId,
@@ -37,11 +45,14 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
   const named = Names.safeParse(input).data ?? {};
   const { groupId = me, chatId, eventId = named.albumId, pollId, childId, personId } = named;
   const date = named.occurrence ?? named.timeKey;
+  const cost = (named.details ?? named.changes)?.cost;
   const parts = [
     groupOf(reader, groupId)?.data.name,
     chatId && placeOf(reader, { groupId, chatId }, me)?.title,
     eventId && eventOf(reader, groupId, eventId)?.data.title,
     pollId && datePollOf(reader, groupId, pollId)?.data.title,
+    named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
+    cost && wordMoney(cost),
     childId && childOf(reader, childId)?.data.name,
     personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
     date && dates.date(date),

@@ -13,6 +13,7 @@ import { countedPeople } from '../../wording/counts';
 import { CHILDREN } from '../children/emblems';
 import { FRIENDS } from '../friends/emblems';
 import { useFriendCount } from '../friends/useFriends';
+import { TOOLS } from '../groups/emblems';
 import { useEnterInvite } from '../invites/useEnterInvite';
 import { MyProfile } from './MyProfile';
 
@@ -43,6 +44,13 @@ export function YouScreen(): ReactNode {
           leading={<Tile emblem={CHILDREN} />}
           trailing={<Chevron />}
           onPress={() => go.to('Children')}
+        />
+        <Row
+          title="Balances"
+          detail="What you owe and are owed"
+          leading={<Tile emblem={TOOLS.expenses} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('MyBalances')}
         />
         <Row
           title="Settings"

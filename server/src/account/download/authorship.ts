@@ -5,6 +5,8 @@ import { Child } from '@friends/core/children/rows';
 import { DateMark, DateOffer, DatePoll } from '@friends/core/datePolls/rows';
 import { Draw, DrawEntry, Exclusion, Slip, Wish } from '@friends/core/draws/rows';
 import { Event, EventChange, Rsvp, StandingRsvp } from '@friends/core/events/rows';
+import { Expense, ExpenseChange } from '@friends/core/expenses/rows';
+import { everyoneOn } from '@friends/core/expenses/shares';
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
@@ -117,6 +119,13 @@ export const AUTHORSHIP: readonly Authorship[] = [
   ),
   rule(PointsTotal, 'points', by('personId')),
   rule(Board, 'task board', inOwnHome),
+  rule(
+    Expense,
+    'expenses',
+    (expense, { isMe, stillReads }) =>
+      stillReads && [expense.addedBy, ...everyoneOn(expense)].some(isMe) && expense,
+  ),
+  rule(ExpenseChange, 'changes to expenses', by('by')),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
   rule(List, 'lists', startedBy('createdBy')),

@@ -14,10 +14,11 @@ import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { AlbumStrip } from '../../albums/AlbumStrip';
 import { MessageText } from '../../chat/messages/MessageText';
+import { EventExpenses } from '../../expenses/EventExpenses';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
 import { PERSONAL } from '../useCalendars';
-import { ANSWERS, usePlan, useRsvp } from '../usePlans';
+import { ANSWERS, refOf, usePlan, useRsvp } from '../usePlans';
 import { AnswersForOthers } from './AnswersForOthers';
 import { ChatLink } from './ChatLink';
 import { Facts } from './Facts';
@@ -85,6 +86,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
           <Guests plan={plan} rsvp={rsvp} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
           <ChatLink group={group} eventId={event.id} />
+          <EventExpenses {...refOf(plan)} guests={rsvp.guests} />
         </>
       )}
     </Screen>

@@ -15,7 +15,7 @@ import { useDialog } from '../../../ui/dialogs';
 import { CHILDREN } from '../../children/emblems';
 import { NAME_PROMPT } from './namePrompt';
 
-export function useAddByName(groupId: string): Required<Action> {
+export function useAddByName(groupId: string, onAdded?: (personId: PersonId) => void): Required<Action> {
   const client = useClient();
   const save = useSave();
   const show = useDialog();
@@ -28,7 +28,10 @@ export function useAddByName(groupId: string): Required<Action> {
         ...NAME_PROMPT,
         title: label,
         submitLabel: 'Add',
-        onSubmit: (name) => save(addPlaceholder, { groupId, personId: PersonId.parse(client.newId()), name }),
+        onSubmit(name) {
+          const personId = PersonId.parse(client.newId());
+          return save(addPlaceholder, { groupId, personId, name }) ?? onAdded?.(personId);
+        },
       }),
   };
 }

@@ -1,0 +1,44 @@
+import { asSentence } from '@friends/core/expenses/words';
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { Text } from '../../ui/Text';
+import { Tile } from '../../ui/Tile';
+import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
+import type { CardProps } from '../cards/CardType';
+import { TOOLS } from '../groups/emblems';
+import { emblemOf } from './categories';
+import { effectOn } from './Figure';
+import { useExpense, useNameOf, usePeople } from './useLedger';
+import { wordPaid } from './wording';
+
+export const GONE = 'This expense was deleted';
+
+export function ExpenseCard({ group, card, onLongPress }: CardProps): ReactNode {
+  const go = useGo();
+  const { personId } = useSession();
+  const people = usePeople(group.id);
+  const nameOf = useNameOf(people);
+  const bill = useExpense(group.id, card.id)?.data;
+  if (!bill || bill.isDeleted) return <CardNote icon={TOOLS.expenses.icon} text={GONE} />;
+  const { caption, amount, color = 'muted' } = effectOn(personId, bill, people);
+  return (
+    <CardFrame label={`Expense: ${bill.description}`}>
+      <CardHead
+        tile={<Tile emblem={emblemOf(bill)} />}
+        onPress={() => go.to('Expense', { groupId: group.id, expenseId: card.id })}
+        onLongPress={onLongPress}
+      >
+        <Text variant="row" numberOfLines={2}>
+          {bill.description}
+        </Text>
+        <Text variant="detail" color="muted">
+          {asSentence(wordPaid(bill, nameOf))}
+        </Text>
+        <Text variant="detail" weight="semibold" color={color}>
+          {amount ? `${asSentence(caption)} ${amount}` : 'Nothing for you to settle'}
+        </Text>
+      </CardHead>
+    </CardFrame>
+  );
+}

@@ -1,0 +1,66 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { Missing } from '../../navigation/Missing';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { TOOLS } from '../groups/emblems';
+import { type OfGroup, useGroupsWith } from '../groups/useGroups';
+import { Balances } from './balances/Balances';
+import { Overall } from './balances/Overall';
+import { EntryList } from './EntryList';
+import { useExpensesMenu } from './useExpensesMenu';
+import { useLedger } from './useLedger';
+
+export function ExpensesScreen({ route }: ScreenProps<'Expenses'>): ReactNode {
+  const { groupId } = route.params;
+  const [group] = useGroupsWith('expenses', groupId);
+  return group ? <Expenses group={group} /> : <Missing what="page" groupId={groupId} tool="expenses" />;
+}
+
+function Expenses({ group }: OfGroup): ReactNode {
+  const groupId = group.id;
+  const go = useGo();
+  const showMenu = useExpensesMenu(group);
+  const { entries, debts, people } = useLedger(groupId);
+  const buttons = <Button label="Add expense" onPress={() => go.to('NewExpense', { groupId })} />;
+  return (
+    <Screen
+      header={
+        <Header
+          title="Expenses"
+          subtitle={group.data.name}
+          onBack={go.back}
+          actions={[
+            entries.length > 0 && {
+              label: 'Spending',
+              icon: ChartColumn,
+              onPress: () => go.to('Spending', { groupId }),
+            },
+            { label: 'More options', icon: Ellipsis, onPress: showMenu },
+          ]}
+        />
+      }
+    >
+      {entries.length === 0 ? (
+        <EmptyState
+          emblems={[TOOLS.expenses]}
+          title="No expenses yet"
+          body="Add what you paid for, and everyone sees who owes what."
+        >
+          {buttons}
+        </EmptyState>
+      ) : (
+        <>
+          <Overall debts={debts}>{buttons}</Overall>
+          <Balances groupId={groupId} debts={debts} people={people} />
+          <EntryList groupId={groupId} entries={entries} people={people} />
+        </>
+      )}
+    </Screen>
+  );
+}

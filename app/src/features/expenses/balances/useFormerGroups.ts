@@ -1,0 +1,7 @@
+import { FormerGroup, formerGroupsEndpoint } from '@friends/core/expenses/formerGroups';
+import { type KeptAnswer, useKeptAnswer } from '../../discovery/useKeptAnswer';
+
+const FormerGroups = FormerGroup.array();
+
+export const useFormerGroups = (): KeptAnswer<FormerGroup[]> =>
+  useKeptAnswer(formerGroupsEndpoint, FormerGroups);

@@ -1,0 +1,22 @@
+import { entriesOf } from '@friends/core/expenses/ledger';
+import { Expense } from '@friends/core/expenses/rows';
+import { wordMoney } from '@friends/core/expenses/words';
+import type { CardType } from '../cards/CardType';
+import { TOOLS } from '../groups/emblems';
+import { ExpenseCard, GONE } from './ExpenseCard';
+
+export const expenseCard: CardType = {
+  kind: Expense,
+  tool: 'expenses',
+  icon: TOOLS.expenses.icon,
+  words: { name: 'Expense', create: 'New expense', fromMessage: 'Make an expense', gone: GONE },
+  Card: ExpenseCard,
+  choices: (reader, group) =>
+    entriesOf(reader, group.id)
+      .filter(({ data }) => !data.isPayment)
+      .map(({ kind, id, data }) => ({
+        label: `${data.description} · ${wordMoney(data.cost)}`,
+        card: { kind, id },
+      })),
+  openForm: (go, origin) => go.to('NewExpense', origin),
+};

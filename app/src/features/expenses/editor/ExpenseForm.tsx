@@ -1,0 +1,135 @@
+import type { BillDetails } from '@friends/core/expenses/rows';
+import type { Currency } from '@friends/core/money/currency';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useGo } from '../../../navigation/useGo';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { DateTimeField } from '../../../ui/DateTimeField';
+import { ErrorText } from '../../../ui/Field';
+import { Header } from '../../../ui/Header';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { space } from '../../../ui/theme';
+import { useForm } from '../../../ui/useForm';
+import type { OfGroup } from '../../groups/useGroups';
+import { AmountField } from '../../money/AmountField';
+import { useGroupCurrency } from '../useLedger';
+import { CategoryField } from './CategoryField';
+import { ConversionField } from './ConversionField';
+import { convertingTo, type Draft } from './draft';
+import { MoreFields } from './MoreFields';
+import { PayersField } from './PayersField';
+import { TypedBill } from './readDraft';
+import { SplitField } from './SplitField';
+import { useCandidates } from './useCandidates';
+
+const CHECKED = ['description', 'amount', 'conversion', 'date', 'paidBy', 'split', 'repeat', 'note'];
+
+interface ExpenseFormProps extends OfGroup {
+  title: string;
+  submitLabel: string;
+  initial: Draft;
+  /** A later bill of its series has the repeat. */
+  isSuperseded?: boolean;
+  /** Returns words for what went wrong, if anything did. */
+  save: (details: BillDetails) => string | undefined;
+  onSaved: () => void;
+}
+
+export function ExpenseForm(props: ExpenseFormProps): ReactNode {
+  const { group, title, submitLabel, initial, isSuperseded, save, onSaved } = props;
+  const go = useGo();
+  const form = useForm({ schema: TypedBill, initial, onSubmit: submit });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+  const groupCurrency = useGroupCurrency(group);
+  const people = useCandidates(group.id, form.values);
+  const [showsMore, setShowsMore] = useState(Boolean(initial.repeat ?? initial.receipt ?? initial.note));
+  const { currency, conversion } = form.values;
+
+  function submit(details: BillDetails): string | void {
+    const failure = save(details);
+    if (failure) return failure;
+    allowLeaving();
+    onSaved();
+  }
+
+  function setCurrency(picked: Currency): void {
+    form.set('currency', picked);
+    if (conversion && picked !== currency) form.set('conversion', convertingTo(conversion.to, picked));
+  }
+
+  function setDate(date: string): void {
+    form.set('date', date);
+    // A fetched rate follows the date until the bill is saved. From then on it is frozen.
+    if (conversion?.source && !initial.conversion)
+      form.set('conversion', convertingTo(conversion.to, currency));
+  }
+
+  return (
+    <Screen
+      header={<Header title={title} subtitle={group.data.name} onBack={go.back} />}
+      footer={
+        <>
+          <ErrorText error={form.failure} />
+          {CHECKED.some(form.errorAt) && (
+            <Text variant="detail" weight="semibold" color="bad" centered>
+              Not saved yet. Check the marked field.
+            </Text>
+          )}
+          <Button label={submitLabel} onPress={form.submit} />
+        </>
+      }
+    >
+      <TextField
+        label="Description"
+        placeholder="What was it for?"
+        autoFocus={!initial.description}
+        {...form.field('description')}
+      />
+      <AmountField
+        label="Amount"
+        currency={currency}
+        onCurrencyChange={setCurrency}
+        autoFocus={Boolean(initial.description) && !initial.amount}
+        onSubmitEditing={form.submit}
+        {...form.field('amount')}
+      />
+      {(conversion ?? currency !== groupCurrency) && (
+        <ConversionField form={form} to={conversion?.to ?? groupCurrency} />
+      )}
+      <View style={styles.pair}>
+        <View style={styles.half}>
+          <DateTimeField label="Date" {...form.field('date')} onChange={setDate} />
+        </View>
+        <View style={styles.half}>
+          <CategoryField form={form} />
+        </View>
+      </View>
+      <PayersField form={form} people={people} />
+      <SplitField form={form} people={people} groupId={group.id} />
+      {showsMore ? (
+        <MoreFields form={form} mayRepeat={!isSuperseded} />
+      ) : (
+        <Card>
+          <Row
+            title="More"
+            detail={isSuperseded ? 'Receipt, note' : 'Receipt, repeat, note'}
+            trailing={<Icon glyph={ChevronDown} color="muted" />}
+            onPress={() => setShowsMore(true)}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.gutter },
+  half: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,0 +1,77 @@
+import { spendingOf } from '@friends/core/expenses/spending';
+import type { Currency } from '@friends/core/money/currency';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useSession } from '../../../session/contexts';
+import { EmptyState } from '../../../ui/EmptyState';
+import { FilterChip } from '../../../ui/FilterChip';
+import { Segments } from '../../../ui/Segments';
+import { space } from '../../../ui/theme';
+import { TOOLS } from '../../groups/emblems';
+import { ExpensesPage } from '../ExpensesPage';
+import { useLedger } from '../useLedger';
+import { Breakdown } from './Breakdown';
+
+const WHOSE = [
+  { value: 'group', label: 'Whole group' },
+  { value: 'mine', label: 'Your share' },
+];
+
+export function SpendingScreen({ route }: ScreenProps<'Spending'>): ReactNode {
+  const { groupId } = route.params;
+  const { personId } = useSession();
+  const ledger = useLedger(groupId);
+  const [whose, setWhose] = useState('group');
+  const [picked, setPicked] = useState<Currency>();
+  const spending = useMemo(
+    () =>
+      [...spendingOf(ledger, whose === 'mine' ? personId : undefined)].sort(
+        ([, a], [, b]) => b.length - a.length,
+      ),
+    [ledger, personId, whose],
+  );
+  const [currency, outlays] = spending.find(([each]) => each === picked) ?? spending[0] ?? [];
+
+  return (
+    <ExpensesPage groupId={groupId} title="Spending">
+      <View style={styles.line}>
+        <Segments label="Whose spending" options={WHOSE} value={whose} onChange={setWhose} />
+      </View>
+      {spending.length > 1 && (
+        <View role="radiogroup" aria-label="Currency" style={[styles.line, styles.chips]}>
+          {spending.map(([each]) => (
+            <FilterChip
+              key={each}
+              type="radio"
+              label={each}
+              isOn={each === currency}
+              onPress={() => setPicked(each)}
+            />
+          ))}
+        </View>
+      )}
+      {currency && outlays ? (
+        <Breakdown
+          key={currency}
+          groupId={groupId}
+          people={ledger.people}
+          currency={currency}
+          outlays={outlays}
+          caption={whose === 'mine' ? 'your share' : 'in all'}
+        />
+      ) : (
+        <EmptyState
+          emblems={[TOOLS.expenses]}
+          title="Nothing spent yet"
+          body="Expenses are added up here, by month and by category."
+        />
+      )}
+    </ExpensesPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  chips: { flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.sm },
+});

@@ -1,0 +1,42 @@
+import {
+  entriesOf,
+  type Ledger,
+  ledgerFrom,
+  type People,
+  peopleOf,
+  personAmong,
+} from '@friends/core/expenses/ledger';
+import { expenseOf, type ExpenseRow } from '@friends/core/expenses/rows';
+import type { NameOf } from '@friends/core/expenses/words';
+import type { GroupRow } from '@friends/core/groups/rows';
+import { type Currency, currencyOfRegion } from '@friends/core/money/currency';
+import { useMemo } from 'react';
+import { useDevice, useSession } from '../../session/contexts';
+import { useLive } from '../../session/useLive';
+
+export const usePeople = (groupId: string): People =>
+  useLive(({ view }) => peopleOf(view, groupId), [groupId]);
+
+/** Its `people` stay the same object when a bill changes, so that other bills' rows are not drawn again. */
+export function useLedger(groupId: string): Ledger {
+  const people = usePeople(groupId);
+  const entries = useLive(({ view }) => entriesOf(view, groupId), [groupId]);
+  return useMemo(() => ledgerFrom(entries, people), [entries, people]);
+}
+
+export const useExpense = (groupId: string, expenseId: string): ExpenseRow | undefined =>
+  useLive(({ view }) => expenseOf(view, groupId, expenseId), [expenseId, groupId]);
+
+export function useNameOf(people: People): NameOf {
+  const me = useSession().personId;
+  return (personId) => {
+    const { id, name } = personAmong(people, personId);
+    return id === me ? 'you' : name;
+  };
+}
+
+/** Until a group has a currency, everyone is offered that of their own region. */
+export function useGroupCurrency(group: GroupRow): Currency {
+  const { region } = useDevice().locale;
+  return group.data.currency ?? currencyOfRegion(region);
+}

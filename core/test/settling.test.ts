@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { deleteExpense } from '../src/expenses/commands';
+import { bookedAs } from '../src/expenses/cost';
+import { balancesOf } from '../src/expenses/debts';
+import { fewestPayments } from '../src/expenses/fewestPayments';
+import { formerGroupOf, settleFormerGroup } from '../src/expenses/formerGroups';
+import { entriesBetween, ledgerFrom } from '../src/expenses/ledger';
+import { cancelOutDebts } from '../src/expenses/payments';
+import { stakesOf } from '../src/expenses/shares';
+import { deleteGroup } from '../src/groups/groupCommands';
+import { leaveGroup } from '../src/groups/memberCommands';
+import { euros, setBooks, TODAY } from './books';
+
+const SIZE = 6;
+const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
+
+/** A whole in one part for each person, some of them nothing. */
+const partsOf = (whole) =>
+  fc
+    .array(fc.oneof(fc.constantFrom(0, whole, Math.floor(whole / 2)), fc.integer({ min: 0, max: whole })), {
+      minLength: SIZE - 1,
+      maxLength: SIZE - 1,
+    })
+    .map((cuts) =>
+      [...cuts.toSorted((a, b) => a - b), whole].map((cut, at, all) => cut - (all[at - 1] ?? 0)),
+    );
+
+const anyBill = fc
+  .oneof(
+    fc.constantFrom(600, 1200).map(euros),
+    fc.integer({ min: 1, max: 1_000_000 }).map(euros),
+    fc.record({
+      amount: fc.integer({ min: 1e6, max: 1e10 }),
+      currency: fc.constant('IDR'),
+      conversion: fc.constantFrom(undefined, { to: 'EUR', base: 'EUR', rate: '19412.37' }),
+    }),
+  )
+  .chain((cost) =>
+    fc.tuple(
+      fc.constant(cost),
+      fc.oneof(fc.nat(SIZE - 1), partsOf(cost.amount)),
+      fc.oneof(
+        partsOf(SIZE).map((parts) => ['equally', parts.map(Math.sign)]),
+        partsOf(17).map((parts) => ['shares', parts]),
+        partsOf(10_000).map((parts) => ['percentages', parts]),
+        partsOf(cost.amount).map((parts) => ['amounts', parts]),
+      ),
+    ),
+  );
+
+/** Checks `property` on the books of six people after each of many random lists of bills. */
+function forAnyBills(property) {
+  const check = (bills, pick) => {
+    const books = setBooks();
+    const people = [
+      books.ana,
+      books.bo,
+      books.cleo,
+      ...['Dev', 'Eli', 'Finn'].map((name) => books.admit(name)),
+    ];
+    const named = (parts) =>
+      Object.fromEntries(parts.map((part, at) => [people[at], part]).filter(([, part]) => part));
+    for (const [cost, paid, [by, parts]] of bills) {
+      const more = { cost, paidBy: people[paid] ?? named(paid), split: { by, parts: named(parts) } };
+      expect(books.add(books.ana, 0, [], more).refusal).toBeUndefined();
+    }
+    property({ ...books, people }, pick);
+  };
+  fc.assert(fc.property(fc.array(anyBill, { minLength: 1, maxLength: 8 }), fc.nat(), check), {
+    seed: 8,
+    numRuns: 80,
+  });
+}
+
+test('shares sum to the amount, and so does what was paid', () =>
+  forAnyBills(({ ledger }) => {
+    for (const { data } of ledger().entries) {
+      const sides = ['paid', 'share'].map((side) => stakesOf(data).map((stake) => stake[side]));
+      expect(sides.map(sum)).toEqual(Array(2).fill(bookedAs(data.cost).amount));
+      expect(sides.flat().filter((part) => part < 0 || !Number.isInteger(part))).toEqual([]);
+    }
+  }));
+
+test('balances sum to zero, each is what was paid less the shares, and a pair’s is the sum of its entries', () =>
+  forAnyBills(({ ledger, people }) => {
+    const { entries, debts } = ledger();
+    for (const currency of ['EUR', 'IDR']) {
+      const stakes = entries.flatMap(({ data }) =>
+        bookedAs(data.cost).currency === currency ? stakesOf(data) : [],
+      );
+      const balances = people.map(
+        (id) => balancesOf(id, debts).find((each) => each.currency === currency)?.amount ?? 0,
+      );
+      expect(sum(balances)).toBe(0);
+      expect(balances).toEqual(
+        people.map((id) =>
+          sum(stakes.map(({ personId, paid, share }) => (personId === id ? paid - share : 0))),
+        ),
+      );
+    }
+    for (const pair of debts) {
+      const behind = entriesBetween(ledger(), pair).map(
+        ({ debt }) => (debt.from === pair.from ? 1 : -1) * debt.amount,
+      );
+      expect(sum(behind)).toBe(pair.amount);
+    }
+  }));
+
+test('paying the suggestions in any order clears every pair, and no payment changes the others', () =>
+  forAnyBills(({ suggestions, pay, debts }, pick) => {
+    for (const left = suggestions(); left.length > 0;) {
+      pay(left.splice(pick % left.length, 1)[0], true);
+      expect(new Set(suggestions())).toEqual(new Set(left));
+    }
+    expect(debts()).toEqual([]);
+  }));
+
+function setChain() {
+  const books = setBooks();
+  books.add(books.bo, 1000, [books.ana]);
+  books.add(books.cleo, 1000, [books.bo]);
+  return books;
+}
+
+test('if Ana owes Bo and Bo owes Cleo, Ana pays Cleo: that clears both, in parts too, until it is deleted', () => {
+  const { suggestions, worded, pay, run, debts, ana } = setChain();
+  expect(worded(suggestions())).toEqual(['Ana → Cleo 1000 EUR']);
+  const part = pay({ ...suggestions()[0], amount: 400 }, true);
+  expect(debts()).toEqual(['Ana → Cleo 600 EUR']);
+  const rest = pay(suggestions()[0], true);
+  expect(debts()).toEqual([]);
+  for (const { expenseId } of [part, rest]) run(ana, deleteExpense, { expenseId });
+  expect(debts()).toEqual(['Ana → Bo 1000 EUR', 'Bo → Cleo 1000 EUR']);
+});
+
+test('debts that only go round need no payment, and only those can be cancelled out', () => {
+  const { add, suggestions, run, newId, debts, ana, cleo } = setChain();
+  const cancelOut = () => run(ana, cancelOutDebts, { expenseId: newId(), currency: 'EUR', date: TODAY });
+  cancelOut();
+  add(ana, 1000, [cleo]);
+  expect([debts().length, suggestions()]).toEqual([3, []]);
+  cancelOut();
+  expect(debts()).toEqual([]);
+});
+
+test.each([
+  // The largest debt to the largest claim would take four.
+  [[-4, -3, -3, 6, 4], 3],
+  [[-10, -5, 5, 10], 2],
+  [[-1, -2, -3, -4, -5, -6, -7, 7, 6, 5, 4, 3, 2, 1], 7],
+  [[...Array(249).fill(-1), 249], 249],
+])('the fewest payments really are, %#', (balances, count) => {
+  const debts = balances.map((balance, at) => {
+    const [from, to] = balance < 0 ? [`${at}`, 'hub'] : ['hub', `${at}`];
+    return { from, to, ...euros(Math.abs(balance)) };
+  });
+  expect(fewestPayments(debts)).toHaveLength(count);
+});
+
+test('someone who left sees only their own entries, and settles only their own debts, until those are nothing', () => {
+  const { add, pay, admit, signUp, run, reader, newId, groupId, ana, bo, cleo, suggestions } = setBooks();
+  const dev = admit('Dev');
+  add(cleo, 1000, [bo], { description: 'Tickets', note: 'A secret' });
+  add(ana, 1000, [cleo], { description: 'A secret' });
+  add(ana, 777, [dev]);
+  const seenBy = (person) => formerGroupOf(reader, groupId, person);
+  expect([bo, signUp('Stranger')].map(seenBy)).toEqual([undefined, undefined]);
+
+  run(bo, leaveGroup);
+  pay(
+    suggestions().find(({ from }) => from === dev),
+    true,
+  );
+  const { entries, people } = seenBy(bo);
+  expect(ledgerFrom(entries, people).debts).toEqual([{ from: bo, to: ana, ...euros(1000) }]);
+  expect(JSON.stringify(seenBy(bo))).not.toMatch(new RegExp(`secret|777|Dev|${dev}`));
+
+  const settle = (from, to, cents, expenseId = newId()) =>
+    run(bo, settleFormerGroup, { expenseId, from, to, details: { cost: euros(cents), date: TODAY } }).refusal;
+  expect([settle(cleo, ana, 1), settle(bo, cleo, 1), settle(bo, ana, 1001)]).toEqual([
+    'not_found',
+    'more_than_owed',
+    'more_than_owed',
+  ]);
+  const twice = newId();
+  expect([settle(bo, ana, 600, twice), settle(bo, ana, 600, twice), settle(bo, ana, 400)]).toEqual(
+    Array(3).fill(undefined),
+  );
+  expect(seenBy(bo)).toBeUndefined();
+
+  add(ana, 100, [bo]);
+  run(ana, deleteGroup);
+  expect([seenBy(bo), settle(bo, ana, 100)]).toEqual([undefined, 'not_found']);
+});
