@@ -14,7 +14,7 @@ import { ApiFailure } from '../http/ApiFailure';
 import { callerNetwork } from '../http/callerNetwork';
 import { mapInSlices } from '../http/mapInSlices';
 import { serve } from '../http/serve';
-import { Turns } from '../search/Turns';
+import { Turns } from '../http/Turns';
 import { homeCountry, readPhoneNumber } from '../signIn/phoneNumber';
 import { bookSize, removeBook, saveBook } from './books';
 import { spendBudget } from './budget';

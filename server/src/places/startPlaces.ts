@@ -1,7 +1,7 @@
 import { searchPlacesEndpoint } from '@friends/core/places/endpoints';
 import { wordsIn } from '@friends/core/places/words';
 import { serve } from '../http/serve';
-import { Turns } from '../search/Turns';
+import { Turns } from '../http/Turns';
 import type { Duties, Services } from '../Services';
 import { ownPlaceFinder } from './ownPlaceFinder';
 import { searchTyped } from './searchTyped';

@@ -10,7 +10,7 @@ import { invite, join, makeGroup, promisedPhoto, say } from '@friends/dev/harnes
 import { Device, valueOf } from '@friends/dev/harness/Device';
 import { Random } from '@friends/dev/harness/Random';
 import { expect, test } from 'vitest';
-import { MAX_IN_LINE, Turns } from '../../src/search/Turns';
+import { MAX_IN_LINE, Turns } from '../../src/http/Turns';
 import { dumpOf, startWorld } from '../sync/world';
 
 /** The texts of every page. */

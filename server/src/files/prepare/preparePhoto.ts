@@ -1,53 +1,29 @@
 import { readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  MAX_PHOTO_BYTES,
-  MAX_PHOTO_PIXELS,
-  THUMB_SHORT_SIDE,
-  VIEW_LONG_SIDE,
-} from '@friends/core/files/limits';
-import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
+import { MAX_PHOTO_BYTES, THUMB_SHORT_SIDE, VIEW_LONG_SIDE } from '@friends/core/files/limits';
+import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { isoOf, plainExif, readCameraTime } from './exif';
+import { inspectPhoto, madeReadable, upright, within } from './openPhoto';
 import { type Findings, type Task, Unusable } from './Prepared';
 import { stripGif } from './strip/gif';
 import { stripHeif } from './strip/heif';
 import { stripJpeg } from './strip/jpeg';
-import { stripPng, withColourProfile } from './strip/png';
+import { stripPng } from './strip/png';
 import { stripWebp } from './strip/webp';
-
-// Nothing is read twice, and nothing should outlive its file.
-sharp.cache(false);
-
-const within = (side: number): ResizeOptions => ({
-  width: side,
-  height: side,
-  fit: 'inside',
-  withoutEnlargement: true,
-});
-
-// Many cameras' files draw a warning, and show well all the same.
-const upright = (picture: Buffer, animated = false): Sharp =>
-  sharp(picture, { animated, autoOrient: true, failOn: 'truncated', limitInputPixels: MAX_PHOTO_PIXELS });
 
 export async function preparePhoto({ source, folder }: Task, mime: string): Promise<Findings> {
   if ((await stat(source)).size > MAX_PHOTO_BYTES) throw new Unusable('too_large');
   const given = await readFile(source);
-  // A phone's HEIC has more tiles than libheif allows by default. This decodes no pixels.
-  const metadata = await sharp(given, {
-    limitInputPixels: false,
-    unlimited: mime.includes('/hei'),
-  }).metadata();
-  const frames = metadata.format === 'gif' || metadata.format === 'webp' ? (metadata.pages ?? 1) : 1;
-  if (metadata.width * metadata.height * frames > MAX_PHOTO_PIXELS) throw new Unusable('too_many_pixels');
+  const metadata = await inspectPhoto(given, mime);
 
   const time = await readCameraTime(metadata.format === 'tiff' ? given : metadata.exif);
   const original = await strip(given, metadata, await plainExif(metadata.orientation ?? 1, time));
   // Made from the stripped file, which shows that it still opens.
-  const readable = metadata.compression === 'hevc' ? await decodeHeic(original, metadata) : original;
+  const readable = await madeReadable(original, metadata, VIEW_LONG_SIDE);
   const { width, height } = metadata.autoOrient;
   const thumbSide = Math.round((THUMB_SHORT_SIDE * Math.max(width, height)) / Math.min(width, height));
-  const view = await upright(readable, frames > 1)
+  const view = await upright(readable, metadata.frames > 1)
     .resize(within(VIEW_LONG_SIDE))
     .webp({ quality: 82, effort: 2 })
     .toBuffer();
@@ -76,24 +52,6 @@ async function strip(given: Buffer, { format, depth, subifds }: Metadata, exif: 
   return (depth === 'ushort' ? pages.toColourspace('rgb16') : pages)
     .tiff({ compression: 'deflate' })
     .toBuffer();
-}
-
-/** sharp has no HEVC decoder. The result is upright, and no larger than the view. */
-async function decodeHeic(buffer: Buffer, { pagePrimary = 0, icc }: Metadata): Promise<Buffer> {
-  const { default: decode } = await import('heic-decode');
-  const images = await decode.all({ buffer });
-  try {
-    const decoded = await images[pagePrimary]?.decode();
-    if (!decoded) throw new Unusable('damaged');
-    const { data, width, height } = decoded;
-    const png = await sharp(data, { raw: { width, height, channels: 4 } })
-      .resize(within(VIEW_LONG_SIDE))
-      .png({ compressionLevel: 0 })
-      .toBuffer();
-    return icc ? withColourProfile(png, icc) : png;
-  } finally {
-    images.dispose();
-  }
 }
 
 async function thumbhashOf(thumb: Buffer): Promise<string> {

@@ -1,5 +1,5 @@
 import { getOrCreate } from '@friends/core/collections';
-import { ApiFailure } from '../http/ApiFailure';
+import { ApiFailure } from './ApiFailure';
 
 export const MAX_IN_LINE = 8;
 
