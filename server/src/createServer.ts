@@ -21,6 +21,7 @@ import { startNearby } from './nearby/startNearby';
 import { startNotifications } from './notifications/startNotifications';
 import { peopleJobs } from './people/jobs';
 import { startPlaces } from './places/startPlaces';
+import { startReceipts } from './receipts/startReceipts';
 import { startReports } from './reports/startReports';
 import { reminderJobs } from './reminders/jobs';
 import { startSearch } from './search/startSearch';
@@ -66,6 +67,7 @@ async function startFeatures(services: Services): Promise<Duties[]> {
     startNearby(services),
     startAccount(services),
     startReports(services),
+    startReceipts(services),
     { jobs: reminderJobs(services) },
     await startFiles(services),
     await startNotifications(services),

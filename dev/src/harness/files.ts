@@ -12,6 +12,14 @@ export async function keepBytes(device: Device, bytes: Uint8Array): Promise<{ id
   return valueOf(kept);
 }
 
+/** Sends a file that no row names yet, and waits until the server has all of it. */
+export async function upload(device: Device, bytes: Uint8Array): Promise<FileId> {
+  const { id } = await keepBytes(device, bytes);
+  device.session.uploads.start(id, 'file');
+  await until(() => !device.session.uploads.stateOf(id));
+  return id;
+}
+
 /** A GET as the device's person. */
 export function fetchAs(
   device: Device,

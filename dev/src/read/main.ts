@@ -3,14 +3,18 @@ import { readItemLines } from './item';
 import { readMedia } from './media';
 import { readPhones } from './phone';
 import type { Reader } from './Reader';
+import { readReceipts } from './receipt';
 import { readRepeat } from './repeat';
 
-const readers: Reader[] = [readAmounts, readItemLines, readMedia, readPhones, readRepeat];
+const readers: Reader[] = [readAmounts, readItemLines, readMedia, readPhones, readReceipts, readRepeat];
 
 const [kind, ...args] = process.argv.slice(2);
 const reader = readers.find((known) => known.kind === kind);
 
-if (reader?.parameters.length === args.length) {
+const takesArgs = ({ parameters }: Reader): boolean =>
+  parameters.at(-1)?.endsWith('…') ? args.length >= parameters.length : args.length === parameters.length;
+
+if (reader && takesArgs(reader)) {
   for await (const result of reader.read(args)) console.log(JSON.stringify(result));
 } else {
   const usages = readers.map((known) => `  npm run -s read -- ${known.kind} ${known.parameters.join(' ')}`);

@@ -1,10 +1,7 @@
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
-import { extname, join, parse, resolve } from 'node:path';
-import { errorCode } from '@friends/server/errorCode';
+import { extname, join, parse } from 'node:path';
+import { asRefusal, asTyped } from './paths';
 import type { Reader } from './Reader';
-
-/** npm runs scripts from the project's root, wherever it was called. */
-const asTyped = (path = ''): string => resolve(process.env.INIT_CWD ?? '', path);
 
 async function read(source: string, directory: string): Promise<object> {
   const { prepareFile } = await import('@friends/server/files/prepare/prepareFile');
@@ -27,9 +24,6 @@ export const readMedia: Reader = {
   kind: 'media',
   parameters: ['FILE', 'DIR'],
   async *read([file, directory]) {
-    yield await read(asTyped(file), asTyped(directory)).catch((error: unknown) => {
-      if (errorCode(error) && error instanceof Error) return { error: error.message };
-      throw error;
-    });
+    yield await read(asTyped(file), asTyped(directory)).catch(asRefusal);
   },
 };
