@@ -15,6 +15,7 @@ async function seedParameters() {
   const named = (parameter: string, { space, id }) => ({ groupId: space.split('/')[0], [parameter]: id });
   const event = rowsOf('event').find(({ data }) => data.time.repeat);
   const placeholder = rowsOf('member').find(({ data }) => data.type === 'placeholder');
+  const [listItem] = rowsOf('listItem');
   const { groupId } = named('eventId', event);
   return (path: string) => ({
     ...named('eventId', event),
@@ -31,6 +32,7 @@ async function seedParameters() {
     tab: 'calendar',
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
+    ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),
     ...(path.includes('invite/') && named('personId', placeholder)),
   });
 }

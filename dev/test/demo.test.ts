@@ -16,7 +16,7 @@ test('the demo gives its first person groups, unread messages, photos and plans 
 
   const { view, personId } = await server.signIn('Ana');
   const groups = myGroups(view, personId);
-  expect(chatSummaries(view, groups, personId).map(({ unread }) => unread)).toEqual([1, 4, 1, 0]);
+  expect(chatSummaries(view, groups, personId).map(({ unread }) => unread)).toEqual([1, 4, 1, 0, 0]);
   const ahead = nextEntries(
     { view, me: personId, zone: 'UTC', groups, withOwn: true, toolsOff: [] },
     Date.now(),

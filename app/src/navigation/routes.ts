@@ -14,6 +14,7 @@ import type { EventRoutes } from '../features/events/screens';
 import type { ExpenseRoutes } from '../features/expenses/screens';
 import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
+import type { ListRoutes } from '../features/lists/screens';
 import type { MediaRoutes } from '../features/media/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
@@ -41,6 +42,7 @@ export type Routes = {
   DiscoveryRoutes &
   FriendRoutes &
   AlbumRoutes &
+  ListRoutes &
   MediaRoutes &
   PlaceRoutes &
   ActivityRoutes &

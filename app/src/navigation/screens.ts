@@ -11,6 +11,7 @@ import { eventScreens } from '../features/events/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
+import { listScreens } from '../features/lists/screens';
 import { mediaScreens } from '../features/media/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
@@ -33,6 +34,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...discoveryScreens,
   ...friendScreens,
   ...albumScreens,
+  ...listScreens,
   ...mediaScreens,
   ...placeScreens,
   ...activityScreens,

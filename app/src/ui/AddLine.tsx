@@ -1,25 +1,49 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useRef } from 'react';
-import { TextInput, View } from 'react-native';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { ErrorText, type ValueFieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { radius, size, space, themedStyles, typography, useTheme } from './theme';
 
 interface AddLineProps extends ValueFieldProps {
   placeholder: string;
+  /** Keeps the line breaks of what is pasted. */
+  takesLines?: boolean;
+  ref?: RefObject<TextInput | null>;
   onAdd: () => void;
 }
 
 /** One line that adds something, and keeps the keyboard open for the next. */
-export function AddLine({ label, placeholder, value, error, onChange, onAdd }: AddLineProps): ReactNode {
+export function AddLine({
+  label,
+  placeholder,
+  value,
+  error,
+  takesLines,
+  ref,
+  onChange,
+  onAdd,
+}: AddLineProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
 
   function add(): void {
     if (value.trim()) onAdd();
     input.current?.focus();
   }
+
+  // A browser's field of several lines neither grows by itself nor submits on Enter.
+  const inBrowser = {
+    rows: value.split('\n').length,
+    onKeyPress(event: TextInputKeyPressEvent): void {
+      const key: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+      if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+      event.preventDefault();
+      add();
+    },
+  };
 
   return (
     <>
@@ -36,9 +60,11 @@ export function AddLine({ label, placeholder, value, error, onChange, onAdd }: A
           submitBehavior="submit"
           // react-native-web doesn't know `submitBehavior`.
           blurOnSubmit={false}
+          multiline={takesLines}
+          {...(takesLines && Platform.OS === 'web' && inBrowser)}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
-          style={styles.input}
+          style={[styles.input, takesLines && styles.lines]}
         />
         <IconButton variant="primary" label="Add" icon={Plus} onPress={add} />
       </View>
@@ -47,7 +73,7 @@ export function AddLine({ label, placeholder, value, error, onChange, onAdd }: A
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   input: {
     flex: 1,
     minWidth: 0,
@@ -58,5 +84,11 @@ const useStyles = themedStyles(({ colors }) => ({
     color: colors.text,
     fontFamily: typography.message.fontFamily,
     fontSize: typography.message.fontSize,
+  },
+  lines: {
+    maxHeight: 3 * size.target,
+    paddingVertical: (size.target - typography.message.lineHeight) / 2,
+    borderRadius: size.target / 2,
+    lineHeight: typography.message.lineHeight,
   },
 }));

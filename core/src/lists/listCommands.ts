@@ -9,7 +9,7 @@ import type { Transaction } from '../sync/transaction';
 import { HOUR } from '../time/durations';
 import { inLists, mayDeleteList, OfList } from './access';
 import { MAX_LISTS } from './limits';
-import { List, listOf, type ListRef, ListSettings } from './rows';
+import { List, listOf, type ListRef, type ListRow, ListSettings } from './rows';
 import { listSweep } from './sweep';
 import { EVENT_LIST_NAME, FIRST_LIST_NAME, namedLists, unmadeListId } from './views';
 
@@ -84,7 +84,9 @@ function setRemovedAt(
   setAlarm(tx, listSweep, list);
 }
 
-/** Asks the others for last wishes: at most once an hour, and not if it took an hour to reach the server. */
+export const mayAnnounce = ({ data }: ListRow, now: number): boolean => now - (data.announcedAt ?? 0) >= HOUR;
+
+/** Asks the others for last wishes, unless it took an hour to reach the server. */
 export const announceShopping = defineCommand({
   name: 'announceShopping',
   input: OfList,
@@ -93,7 +95,7 @@ export const announceShopping = defineCommand({
   run(ref, tx): Refusal | void {
     const list = listOf(tx, ref);
     if (!list) return 'not_found';
-    if (tx.now - tx.at > HOUR || tx.now - (list.data.announcedAt ?? 0) < HOUR) return;
+    if (tx.now - tx.at > HOUR || !mayAnnounce(list, tx.now)) return;
     tx.update(List, list, { announcedAt: tx.now });
     recordActivity(tx, ref.groupId, { type: 'goingShopping', subjectId: list.id });
   },

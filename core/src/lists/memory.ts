@@ -1,10 +1,13 @@
-import { itemKey } from '../quantities/item';
+import { itemKey, MAX_ITEM_LENGTH } from '../quantities/item';
+import { readItem } from '../quantities/readItem';
+import { wordItem } from '../quantities/words';
 import { fold } from '../search/match';
 import type { Reader } from '../sync/source';
 import type { SpaceId } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
+import { HOUR } from '../time/durations';
 import { guessStore } from './guessStore';
-import { derivedId, isOpen, itemsOn, KnownItem, type ListRow } from './rows';
+import { derivedId, isOpen, itemsOn, KnownItem, type ListItemRow, type ListRow } from './rows';
 import type { StoreType } from './storeTypes';
 
 const MAX_KNOWN = 500;
@@ -33,11 +36,22 @@ export function forgetLongUnused(tx: Transaction, space: SpaceId): void {
   for (const known of latestFirst.slice(MAX_KNOWN)) tx.remove(KnownItem, known);
 }
 
-/** What was bought before, has a word that starts like this, and is not wanted already. The most bought first. */
-export function suggestionsFor(reader: Reader, list: ListRow, start: string, now: number): string[] {
+/**
+ * Lines that finish what is being typed with something that was bought before and is not wanted already. The
+ * most bought comes first.
+ */
+export function suggestionsFor(reader: Reader, list: ListRow, typed: string, now: number): string[] {
+  const isOneThing = typed.length <= MAX_ITEM_LENGTH && !/[,;] |\n/.test(typed);
+  if (!list.data.isShopping || !isOneThing) return [];
+  const { name: start, quantities } = readItem(typed.trim());
   const sought = ` ${fold(start)}`;
+  // Unasked, it doesn't offer what has only just gone into the trolley.
+  const isInHand = ({ data }: ListItemRow): boolean =>
+    isOpen(data, now) || (!start && now - (data.tick?.at ?? 0) < HOUR);
   const wanted = new Set(
-    itemsOn(reader, list).flatMap(({ data }) => (isOpen(data, now) ? data.name.toLowerCase() : [])),
+    itemsOn(reader, list)
+      .filter(isInHand)
+      .map(({ data }) => data.name.toLowerCase()),
   );
   return reader
     .list(KnownItem, list.space)
@@ -46,5 +60,5 @@ export function suggestionsFor(reader: Reader, list: ListRow, start: string, now
     .filter(({ name }) => ` ${fold(name)}`.includes(sought))
     .sort((a, b) => b.timesBought - a.timesBought || a.usedAt - b.usedAt)
     .slice(0, MAX_SUGGESTIONS)
-    .map(({ name }) => name);
+    .map(({ name }) => wordItem({ name, quantities }));
 }

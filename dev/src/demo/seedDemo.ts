@@ -8,6 +8,7 @@ import { seedEvents } from './events';
 import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
+import { seedLists } from './lists';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
@@ -29,6 +30,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedExpenses(circle);
   await seedEvents(circle);
   await seedDatePolls(circle);
+  await seedLists(circle);
   await seedFriends(circle);
   await seedPlaces(circle);
   await seedDiscovery(circle, inbox);

@@ -17,6 +17,7 @@ import { eventMoves } from './events';
 import { expenseMoves } from './expenses';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
+import { listMoves } from './lists';
 import { peopleMoves } from './people';
 import { notificationMoves } from './notifications';
 
@@ -27,6 +28,7 @@ const MOVES = [
   ...eventMoves,
   ...expenseMoves,
   ...datePollMoves,
+  ...listMoves,
   ...albumMoves,
   ...notificationMoves,
   ...faultMoves,

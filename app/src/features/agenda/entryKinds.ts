@@ -1,7 +1,7 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import Cake from 'lucide-react-native/icons/cake';
 import type { Emblem } from '../../ui/Tile';
-import { PERSONAL } from '../events/useCalendars';
+import { PERSONAL } from '../groups/useHomes';
 import { PURPOSES } from '../groups/emblems';
 
 /** A feature with a source of entries adds a line here, and its row to `EntryRow`. A group's emblem goes over these. */

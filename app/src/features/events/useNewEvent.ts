@@ -1,6 +1,6 @@
 import { useGo } from '../../navigation/useGo';
 import { useDialog } from '../../ui/dialogs';
-import { useCalendars } from './useCalendars';
+import { useHomes } from '../groups/useHomes';
 
 /**
  * Opens the editor, asking first whom it is for if that is open. `start` is a plain date or a local time.
@@ -9,7 +9,7 @@ import { useCalendars } from './useCalendars';
 export function useNewEvent(groupId?: string): ((start?: string) => void) | undefined {
   const go = useGo();
   const show = useDialog();
-  const calendars = useCalendars(groupId);
+  const calendars = useHomes('calendar', groupId);
   if (calendars.length === 0) return undefined;
   return (start) => {
     const actions = calendars.map(({ id, name, emblem }) => ({

@@ -9,7 +9,7 @@ import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import type { Option } from '../../ui/Choice';
 import { type GiveAnswer, useAnswer } from './useAnswer';
-import { useCalendars } from './useCalendars';
+import { useHomes } from '../groups/useHomes';
 import { ANSWER_WORDS } from './wording';
 
 export const ANSWERS: readonly Option<Answer>[] = Answer.options.map((value) => ({
@@ -33,7 +33,7 @@ export const cardOf = ({ eventId, occurrence }: PlanRef): CardRef => ({
 /** The named occurrence, or the nearest if that is gone. Undefined unless it is in a calendar of mine. */
 export function usePlan({ groupId, eventId, occurrence }: PlanRef): Plan | undefined {
   const { zone } = useDates();
-  const isMine = useCalendars().some(({ id }) => id === groupId);
+  const isMine = useHomes('calendar').some(({ id }) => id === groupId);
   return useLive(
     ({ view }) => (isMine ? planNear(view, { groupId, eventId, occurrence }, zone) : undefined),
     [eventId, groupId, isMine, occurrence, zone],

@@ -3,11 +3,12 @@ import { useGo } from '../../navigation/useGo';
 import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
 import { expensesTile } from '../expenses/tile';
+import { listsTile } from '../lists/tile';
 import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [expensesTile];
+const TILES: readonly ToolTile[] = [listsTile, expensesTile];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

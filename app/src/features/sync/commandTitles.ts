@@ -1,4 +1,5 @@
 import { EXPENSE_TITLES } from '../expenses/commandTitles';
+import { LIST_TITLES } from '../lists/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
@@ -39,6 +40,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   nudgeDatePoll: 'Nudge',
   ...TASK_TITLES,
   ...EXPENSE_TITLES,
+  ...LIST_TITLES,
   ...PLACE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',

@@ -9,6 +9,8 @@ import { wordMoney } from '@friends/core/expenses/words';
 import { friendOf } from '@friends/core/friends/rows';
 import { groupOf, memberOf } from '@friends/core/groups/rows';
 import { PersonId, Uuid } from '@friends/core/ids';
+import { itemMeant } from '@friends/core/lists/access';
+import { listOf } from '@friends/core/lists/rows';
 import type { Reader } from '@friends/core/sync/source';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
 import { z } from 'zod';
@@ -29,6 +31,8 @@ const Names = z
     changes: Priced,
     pollId: Uuid,
     childId: Uuid,
+    listId: Uuid,
+    itemId: Uuid,
     personId: PersonId,
     occurrence: PlainDate,
     timeKey: z.string().transform(dateOf).pipe(PlainDate),
@@ -43,7 +47,7 @@ const MARK_WORDS: Record<Mark, string> = { ...ANSWER_WORDS, yes: 'Yes' };
 /** Such as "Flat · Dinner · Friday · Going", as far as the device still knows those. */
 export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: Dates): string {
   const named = Names.safeParse(input).data ?? {};
-  const { groupId = me, chatId, eventId = named.albumId, pollId, childId, personId } = named;
+  const { groupId = me, chatId, eventId = named.albumId, pollId, listId, itemId, childId, personId } = named;
   const date = named.occurrence ?? named.timeKey;
   const cost = (named.details ?? named.changes)?.cost;
   const parts = [
@@ -54,6 +58,8 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
     cost && wordMoney(cost),
     childId && childOf(reader, childId)?.data.name,
+    listId && listOf(reader, { groupId, listId })?.data.name,
+    listId && itemId && itemMeant(reader, { groupId, listId, itemId })?.data.name,
     personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
     date && dates.date(date),
     named.answer && ANSWER_WORDS[named.answer],

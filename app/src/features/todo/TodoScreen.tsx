@@ -10,10 +10,14 @@ import { Screen } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
 import { MyCalendarPage } from '../agenda/MyCalendar';
 import { TOOLS } from '../groups/emblems';
+import { MyListsPage } from '../lists/MyListsPage';
 import { useSearchAction } from '../search/useSearchAction';
 
 /** Each shows my own things and all my groups'. */
-const PARTS: readonly { tool: Tool; Page: ComponentType }[] = [{ tool: 'calendar', Page: MyCalendarPage }];
+const PARTS: readonly { tool: Tool; Page: ComponentType }[] = [
+  { tool: 'calendar', Page: MyCalendarPage },
+  { tool: 'lists', Page: MyListsPage },
+];
 
 export function TodoScreen(): ReactNode {
   const go = useGo();

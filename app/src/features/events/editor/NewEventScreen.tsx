@@ -15,11 +15,11 @@ import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { useCardOrigin } from '../../cards/useCardOrigin';
+import { HomeChoices, HomeField } from '../../groups/HomeField';
+import { useHomes } from '../../groups/useHomes';
 import { suggestedTime } from '../editorTime';
 import { startingWords } from '../startingWords';
-import { useCalendars } from '../useCalendars';
 import { cardOf, usePlan } from '../usePlans';
-import { CalendarChoices, CalendarField } from './CalendarField';
 import { copyOf, type Draft } from './draft';
 import { EventForm } from './EventForm';
 
@@ -30,7 +30,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
   const save = useSave();
   const { now, zone, today } = useDates();
   const [eventId] = useState(() => client.newId());
-  const calendars = useCalendars();
+  const calendars = useHomes('calendar');
   const [groupId = '', setGroupId] = useState(
     origin.groupId ?? (calendars.length === 1 ? calendars[0]?.id : ''),
   );
@@ -58,7 +58,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
           <Loading />
         ) : (
           <Section title="Who is it for?">
-            <CalendarChoices value={null} onChange={setGroupId} />
+            <HomeChoices tool="calendar" value={null} onChange={setGroupId} />
           </Section>
         )}
       </Screen>
@@ -80,7 +80,7 @@ export function NewEventScreen({ route }: ScreenProps<'NewEvent'>): ReactNode {
       subtitle={finish && calendar.name}
       submitLabel={finish ? 'Create and send' : 'Create event'}
       hasGuests={!calendar.isPersonal}
-      calendarField={!finish && <CalendarField value={calendar} onChange={setGroupId} />}
+      calendarField={!finish && <HomeField tool="calendar" value={calendar} onChange={setGroupId} />}
       initial={original ? copyOf(original.occurrence, today) : blank}
       save={create}
       askGroup={(title) => go.onTo('NewDatePoll', { ...origin, groupId, ...(title && { title }) })}

@@ -17,8 +17,9 @@ import { MessageText } from '../../chat/messages/MessageText';
 import { EventExpenses } from '../../expenses/EventExpenses';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
-import { PERSONAL } from '../useCalendars';
 import { ANSWERS, refOf, usePlan, useRsvp } from '../usePlans';
+import { PERSONAL } from '../../groups/useHomes';
+import { BringLink } from '../../lists/BringLink';
 import { AnswersForOthers } from './AnswersForOthers';
 import { ChatLink } from './ChatLink';
 import { Facts } from './Facts';
@@ -87,6 +88,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
           <AlbumStrip groupId={groupId} albumId={event.id} />
           <ChatLink group={group} eventId={event.id} />
           <EventExpenses {...refOf(plan)} guests={rsvp.guests} />
+          <BringLink groupId={groupId} eventId={event.id} />
         </>
       )}
     </Screen>

@@ -1,23 +1,24 @@
+import type { Tool } from '@friends/core/groups/tools';
 import Lock from 'lucide-react-native/icons/lock';
 import { useLive } from '../../session/useLive';
 import type { Emblem } from '../../ui/Tile';
-import { PURPOSES } from '../groups/emblems';
-import { useGroupsWith } from '../groups/useGroups';
+import { PURPOSES } from './emblems';
+import { useGroupsWith } from './useGroups';
 
 export const PERSONAL: Emblem = { icon: Lock, hue: 'blue' };
 
-/** Where an event can be: in a group, or in my own home. */
-export interface Calendar {
+/** Where an event or a list can be: in a group, or in my own home. */
+export interface Home {
   id: string;
   name: string;
   emblem: Emblem;
   isPersonal: boolean;
 }
 
-/** My groups' and then my own, narrowed to one if `groupId` is given. */
-export function useCalendars(groupId?: string): Calendar[] {
-  const groups = useGroupsWith('calendar');
-  const own = useLive(({ personId, toolsOff }) => !toolsOff.value.includes('calendar') && personId, []);
+/** Those with this tool, my groups before my own, narrowed to one if `groupId` is given. */
+export function useHomes(tool: Tool, groupId?: string): Home[] {
+  const groups = useGroupsWith(tool);
+  const own = useLive(({ personId, toolsOff }) => !toolsOff.value.includes(tool) && personId, [tool]);
   return [
     ...groups.map(({ id, data }) => ({
       id,

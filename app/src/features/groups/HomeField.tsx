@@ -1,14 +1,18 @@
+import type { Tool } from '@friends/core/groups/tools';
 import type { ReactNode } from 'react';
-import { ChoiceList, type ChoiceProps } from '../../../ui/Choice';
-import { useDialog } from '../../../ui/dialogs';
-import { PickerField } from '../../../ui/PickerField';
-import { Tile } from '../../../ui/Tile';
-import { type Calendar, useCalendars } from '../useCalendars';
+import { ChoiceList, type ChoiceProps } from '../../ui/Choice';
+import { useDialog } from '../../ui/dialogs';
+import { PickerField } from '../../ui/PickerField';
+import { Tile } from '../../ui/Tile';
+import { type Home, useHomes } from './useHomes';
 
 const QUESTION = 'Who is it for?';
 
-export function CalendarChoices(choice: Pick<ChoiceProps<string>, 'value' | 'onChange'>): ReactNode {
-  const options = useCalendars().map(({ id, name, emblem, isPersonal }) => ({
+export function HomeChoices({
+  tool,
+  ...choice
+}: Pick<ChoiceProps<string>, 'value' | 'onChange'> & { tool: Tool }): ReactNode {
+  const options = useHomes(tool).map(({ id, name, emblem, isPersonal }) => ({
     value: id,
     label: name,
     detail: isPersonal ? 'Nobody else sees it' : undefined,
@@ -17,16 +21,19 @@ export function CalendarChoices(choice: Pick<ChoiceProps<string>, 'value' | 'onC
   return <ChoiceList label={QUESTION} options={options} {...choice} />;
 }
 
-export function CalendarField({
+export function HomeField({
+  tool,
   value,
   onChange,
 }: {
-  value: Calendar;
+  tool: Tool;
+  value: Home;
   onChange: (id: string) => void;
 }): ReactNode {
   const show = useDialog();
   const render = (close: () => void): ReactNode => (
-    <CalendarChoices
+    <HomeChoices
+      tool={tool}
       value={value.id}
       onChange={(id) => {
         close();

@@ -1,0 +1,72 @@
+import type { ListItemRow } from '@friends/core/lists/rows';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { radius, size, space } from '../../ui/theme';
+import { TickMark } from '../../ui/Tick';
+import { showToast } from '../../ui/toast';
+import { Touchable } from '../../ui/Touchable';
+import { useTicking } from './useTicking';
+import { itemTitle } from './wording';
+
+interface ItemCheckboxProps {
+  item: ListItemRow;
+  isTicked: boolean;
+  detail?: string;
+  /** There it is smaller, and needs no Undo because it stays in its place. */
+  isInCard?: boolean;
+}
+
+/** All of it ticks, so that it is easy to hit with one hand on a trolley. */
+export function ItemCheckbox({ item, isTicked, detail, isInCard }: ItemCheckboxProps): ReactNode {
+  const { tick, untick } = useTicking();
+  const title = itemTitle(item);
+
+  function toggle(): void {
+    if (isTicked) untick([item]);
+    else if (tick(item) && !isInCard) showToast(`Ticked “${title}”`, () => untick([item]));
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTicked}
+      onPress={toggle}
+      style={[styles.row, isInCard && styles.low]}
+    >
+      <TickMark isTicked={isTicked} />
+      <View style={styles.words}>
+        <Text
+          variant={isInCard || isTicked ? 'message' : 'row'}
+          color={isTicked ? 'muted' : 'text'}
+          numberOfLines={isInCard ? 2 : undefined}
+          style={isTicked && styles.struck}
+        >
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  low: { minHeight: size.target },
+  words: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

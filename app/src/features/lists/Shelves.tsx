@@ -1,0 +1,110 @@
+import type { ListItemRow } from '@friends/core/lists/rows';
+import { STORE_LABELS } from '@friends/core/lists/storeTypes';
+import { type Shelf, shelve } from '@friends/core/lists/views';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDates } from '../../session/useDates';
+import { Section } from '../../ui/Section';
+import { listColumn, radius, size, space, themedStyles } from '../../ui/theme';
+import { ItemRow, type ItemRowOptions } from './ItemRow';
+import { useTicking } from './useTicking';
+
+const HEADINGS: Record<Exclude<Shelf, 'open'>, string> = {
+  ...STORE_LABELS,
+  ticked: 'Ticked',
+  resting: 'Coming back',
+};
+
+type Line = { key: string } & (
+  | { shelf: keyof typeof HEADINGS; items: ListItemRow[] }
+  | { item: ListItemRow; isFirst: boolean; isLast: boolean }
+);
+
+function linesOf(shelves: ReturnType<typeof shelve>): Line[] {
+  return shelves.flatMap(([shelf, items]) => [
+    ...(shelf === 'open' ? [] : [{ key: shelf, shelf, items }]),
+    ...items.map((item, index) => ({
+      key: item.id,
+      item,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
+  ]);
+}
+
+const keyOf = ({ key }: Line): string => key;
+
+interface ShelvesProps extends ItemRowOptions {
+  items: readonly ListItemRow[];
+  byStore: boolean;
+  /** Scrolls to this item whenever it is given anew. */
+  added?: { itemId: string };
+}
+
+/** Items under their headings, however many. */
+export function Shelves({ items, byStore, added, ...options }: ShelvesProps): ReactNode {
+  const styles = useStyles();
+  const { now } = useDates();
+  const { bottom } = useSafeAreaInsets();
+  const { clear } = useTicking();
+  const list = useRef<LegendListRef>(null);
+  const lines = useMemo(() => linesOf(shelve(items, byStore, now)), [byStore, items, now]);
+
+  const reveal = useEffectEvent((itemId: string) => {
+    const index = lines.findIndex(({ key }) => key === itemId);
+    const { start = 0, end = 0 } = list.current?.getState() ?? {};
+    // The line above it is its heading.
+    if (index >= 0 && (index <= start || index >= end))
+      void list.current?.scrollToIndex({ index: Math.max(0, index - 1), animated: false });
+  });
+  useEffect(() => added && reveal(added.itemId), [added]);
+
+  function draw({ item: line }: { item: Line }): ReactNode {
+    if ('item' in line)
+      return (
+        <View style={styles.column}>
+          <View style={[styles.line, line.isFirst && styles.first, line.isLast && styles.last]}>
+            <ItemRow item={line.item} {...options} />
+          </View>
+        </View>
+      );
+    const action =
+      line.shelf === 'ticked' ? { label: 'Clear ticked', onPress: () => clear(line.items) } : undefined;
+    return (
+      <View style={[styles.column, styles.heading]}>
+        <Section title={HEADINGS[line.shelf]} action={action}>
+          {null}
+        </Section>
+      </View>
+    );
+  }
+
+  return (
+    <LegendList
+      ref={list}
+      data={lines}
+      renderItem={draw}
+      keyExtractor={keyOf}
+      recycleItems={false}
+      estimatedItemSize={size.row + 1}
+      maintainVisibleContentPosition={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingTop: byStore ? 0 : space.gutter,
+        paddingBottom: bottom + size.row + space.gutter,
+      }}
+      style={styles.list}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  list: { flex: 1 },
+  column: { ...listColumn, paddingHorizontal: space.gutter },
+  heading: { paddingTop: space.gutter },
+  line: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

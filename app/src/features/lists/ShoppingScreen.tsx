@@ -1,0 +1,64 @@
+import { STORE_LABELS, StoreType } from '@friends/core/lists/storeTypes';
+import { isOpen } from '@friends/core/lists/rows';
+import { myShopping } from '@friends/core/lists/views';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { EmptyState } from '../../ui/EmptyState';
+import { FilterChip } from '../../ui/FilterChip';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { column, space } from '../../ui/theme';
+import { ALL_SHOPPING } from './emblems';
+import { Shelves } from './Shelves';
+import { useStayAwake } from './useStayAwake';
+import { wordToBuy } from './wording';
+
+/** What is on all my shopping lists, as one. */
+export function ShoppingScreen({ route, navigation }: ScreenProps<'Shopping'>): ReactNode {
+  const only = StoreType.safeParse(route.params?.storeType).data;
+  const go = useGo();
+  const { now } = useDates();
+  const items = useLive(
+    ({ view, personId, toolsOff }) =>
+      myShopping(view, personId, toolsOff.value, now).filter(({ data }) => !only || data.storeType === only),
+    [now, only],
+  );
+  const subtitle = `${wordToBuy(items.filter(({ data }) => isOpen(data, now)).length)} · All your shopping lists`;
+  useStayAwake();
+
+  return (
+    <Screen holdsList header={<Header title="Everything to buy" subtitle={subtitle} onBack={go.back} />}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+        <View role="radiogroup" aria-label="Type of store" style={styles.chips}>
+          {[undefined, ...StoreType.options].map((storeType) => (
+            <FilterChip
+              key={storeType ?? 'all'}
+              type="radio"
+              label={storeType ? STORE_LABELS[storeType] : 'All'}
+              isOn={storeType === only}
+              onPress={() => navigation.setParams({ storeType })}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {items.length > 0 ? (
+        <Shelves key={only} items={items} byStore namesList />
+      ) : (
+        <EmptyState
+          emblems={[ALL_SHOPPING]}
+          title={only ? 'Nothing to buy here' : 'Nothing to buy'}
+          body="What you and your groups put on a shopping list gathers here."
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { ...column, flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: space.gutter, paddingTop: space.xs },
+});

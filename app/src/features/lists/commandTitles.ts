@@ -1,0 +1,17 @@
+export const LIST_TITLES = {
+  createList: 'New list',
+  startList: 'New list',
+  editList: 'Edit to a list',
+  deleteList: 'Deleting a list',
+  restoreList: 'Restoring a list',
+  announceShopping: 'Saying that you’re going shopping',
+  addItems: 'Items for a list',
+  editItem: 'Edit to an item',
+  tickItem: 'Ticking an item',
+  untickItems: 'Unticking items',
+  claimItem: 'Bringing an item',
+  releaseItem: 'No longer bringing an item',
+  deleteItems: 'Deleting an item',
+  clearTicked: 'Clearing ticked items',
+  restoreItems: 'Restoring items',
+};

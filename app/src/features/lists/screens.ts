@@ -1,0 +1,36 @@
+import type { InGroup } from '@friends/core/groups/access';
+import type { OfItem } from '@friends/core/lists/access';
+import type { ListRef } from '@friends/core/lists/rows';
+import type { StoreType } from '@friends/core/lists/storeTypes';
+import type { Screens } from '../../navigation/routes';
+import type { CardOrigin } from '../cards/CardType';
+import { EditItemScreen } from './EditItemScreen';
+import { ListScreen } from './ListScreen';
+import { ListsScreen } from './ListsScreen';
+import { MessageToListScreen } from './MessageToListScreen';
+import { NewListScreen } from './NewListScreen';
+import { ShoppingScreen } from './ShoppingScreen';
+
+export type ListRoutes = {
+  Lists: InGroup;
+  NewList: Partial<CardOrigin> | undefined;
+  MessageToList: CardOrigin;
+  List: ListRef;
+  EditItem: OfItem;
+  Shopping: { storeType?: StoreType } | undefined;
+};
+
+const LISTS = 'groups/:groupId/lists';
+
+export const listScreens: Screens<keyof ListRoutes> = {
+  Lists: { path: LISTS, title: 'Lists', Screen: ListsScreen },
+  NewList: { path: 'lists/new', title: 'New list', Screen: NewListScreen },
+  MessageToList: {
+    path: 'groups/:groupId/chats/:chatId/to-list',
+    title: 'Add to a list',
+    Screen: MessageToListScreen,
+  },
+  List: { path: `${LISTS}/:listId`, title: 'List', Screen: ListScreen },
+  EditItem: { path: `${LISTS}/:listId/:itemId`, title: 'Edit item', Screen: EditItemScreen },
+  Shopping: { path: 'shopping', title: 'Everything to buy', Screen: ShoppingScreen },
+};
