@@ -14,6 +14,7 @@ async function seedParameters() {
   const rowsOf = (kind: string) => view.all(model.kinds.get(kind));
   const named = (parameter: string, { space, id }) => ({ groupId: space.split('/')[0], [parameter]: id });
   const event = rowsOf('event').find(({ data }) => data.time.repeat);
+  const [stop] = rowsOf('tripStop');
   const placeholder = rowsOf('member').find(({ data }) => data.type === 'placeholder');
   const [listItem] = rowsOf('listItem');
   const { groupId } = named('eventId', event);
@@ -30,6 +31,10 @@ async function seedParameters() {
     currency: 'EUR',
     channel: 'email',
     tab: 'calendar',
+    ...(path.includes('/trips') && {
+      ...named('tripId', { ...stop, id: stop.parent }),
+      stopId: stop.id.split('/')[1],
+    }),
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),

@@ -17,6 +17,7 @@ import { places } from './places/feature';
 import { reminders } from './reminders/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 import { tasks } from './tasks/feature';
+import { trips } from './trips/feature';
 
 export const features: readonly Feature[] = [
   people,
@@ -31,6 +32,7 @@ export const features: readonly Feature[] = [
   expenses,
   tasks,
   albums,
+  trips,
   draws,
   places,
   lists,

@@ -21,6 +21,8 @@ export const drawsPath = (groupId: string): string => `${groupPath(groupId)}/dra
 
 export const drawPath = (groupId: string, drawId: string): string => `${drawsPath(groupId)}/${drawId}`;
 
+export const tripPath = (groupId: string, tripId: string): string => `${groupPath(groupId)}/trips/${tripId}`;
+
 export const datePollPath = (groupId: string, pollId: string): string =>
   `${groupPath(groupId)}/date-polls/${pollId}`;
 

@@ -26,6 +26,7 @@ import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
 import { TASKS_TOUR } from './tours/tasks';
 import { NEARBY_TOUR } from './tours/nearby';
+import { tripsTour } from './tours/trips';
 
 const [inviteId, chatId, messageId, pollId, eventId, itemId, childId, twinId, linkId, sam, teen, guest] =
   newIds();
@@ -127,6 +128,8 @@ export const TOUR = [
   step('linkAlbum', 'nobody', { albumId: eventId, url: null }),
   step('deleteFromAlbum', 'nobody', { albumId: eventId, itemIds: [itemId] }),
   step('deleteEvent', 'nobody', { eventId }),
+
+  ...tripsTour,
 
   ...[datePollId, sparePollId].map((id) =>
     step('createDatePoll', 'member', { pollId: id, details: DINNER, times: [DINNER.time] }),

@@ -19,6 +19,7 @@ import type { MediaRoutes } from '../features/media/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
+import type { TripRoutes } from '../features/trips/screens';
 
 export const TAB_NAMES = ['Home', 'Chats', 'Todo', 'Nearby', 'You'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
@@ -42,6 +43,7 @@ export type Routes = {
   DiscoveryRoutes &
   FriendRoutes &
   AlbumRoutes &
+  TripRoutes &
   ListRoutes &
   MediaRoutes &
   PlaceRoutes &

@@ -17,6 +17,7 @@ import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
 import { NotSentScreen } from '../features/sync/NotSentScreen';
+import { tripScreens } from '../features/trips/screens';
 import { SettingsScreen } from '../features/you/SettingsScreen';
 import { NotFoundScreen } from './Missing';
 import type { Routes, Screens } from './routes';
@@ -34,6 +35,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...discoveryScreens,
   ...friendScreens,
   ...albumScreens,
+  ...tripScreens,
   ...listScreens,
   ...mediaScreens,
   ...placeScreens,

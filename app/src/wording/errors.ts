@@ -4,6 +4,7 @@ import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
 import { MAX_COLUMNS, MAX_STEPS } from '@friends/core/tasks/limits';
+import { MAX_STOP_PHOTOS, MAX_STOPS, MAX_TRIPS } from '@friends/core/trips/limits';
 
 const WORDS: Record<ApiError, string> = {
   not_found: 'This is no longer there.',
@@ -36,6 +37,9 @@ const WORDS: Record<ApiError, string> = {
   too_many_lists: `There is room for ${MAX_LISTS} lists here. Delete one first.`,
   list_full: `A list holds ${MAX_LIST_ITEMS} items. Clear some first.`,
   already_brought: 'Someone else is already bringing this.',
+  too_many_trips: `There is room for ${MAX_TRIPS} trips. Delete one first.`,
+  too_many_stops: `A trip holds ${MAX_STOPS} stops. Start another for the rest.`,
+  too_many_stop_photos: `A stop holds ${MAX_STOP_PHOTOS} photos.`,
   too_many_times: `A date poll holds ${MAX_POLL_TIMES} times. Withdraw one first.`,
   too_many_draws: `A group holds ${MAX_DRAWS} gift draws. Delete an old one first.`,
   too_many_wishes: `A wish list holds ${MAX_WISHES} wishes. Remove one first.`,

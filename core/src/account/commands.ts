@@ -13,6 +13,8 @@ import type { Transaction } from '../sync/transaction';
 import { Name, Space } from '../sync/wire';
 import { reviewHandIn } from '../tasks/approval';
 import { Completion, HandIn } from '../tasks/rows';
+import { forgetStopPhotos } from '../trips/forgetPhotos';
+import { Stop, Trip } from '../trips/rows';
 
 type Removal = (tx: Transaction, ref: RowRef) => void;
 
@@ -64,6 +66,12 @@ export const PICTURE_REMOVALS: ReadonlyMap<string, Removal> = new Map([
     ({ receipt }) => receipt,
     (tx, expense) => tx.update(Expense, expense, { receipt: null }),
   ),
+  removal(
+    Trip,
+    ({ cover }) => cover,
+    (tx, trip) => tx.update(Trip, trip, { cover: null }),
+  ),
+  [Stop.name, forgetStopPhotos],
   removal(
     Child,
     ({ avatar }) => avatar,

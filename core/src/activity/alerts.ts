@@ -8,6 +8,7 @@ const KINDS: Partial<Record<Tool, AlertKind>> = {
   calendar: 'events',
   expenses: 'expenses',
   photos: 'photos',
+  trip: 'trips',
   draws: 'draws',
   tasks: 'tasks',
 };

@@ -17,6 +17,8 @@ export const ActivityType = z.enum([
   'left',
   'removed',
   'chatCreated',
+  'tripCreated',
+  'stopAdded',
   'drawCreated',
   'namesDrawn',
   'drawLeft',

@@ -12,12 +12,14 @@ import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import { taskTellers } from '../tasks/activity';
+import { tripTellers } from '../trips/activity';
 import { Activity, type ActivityRow, type ActivityType } from './rows';
 import type { Story, Teller } from './story';
 
 const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...groupTellers,
   ...chatTellers,
+  ...tripTellers,
   ...drawTellers,
   ...eventTellers,
   ...expenseTellers,

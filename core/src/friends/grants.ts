@@ -3,10 +3,11 @@ import type { Grant } from '../sync/model';
 import type { Kind } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { closeSpace, friendsSpace } from '../sync/space';
+import { Trip } from '../trips/rows';
 import { sidesOf } from './rows';
 
 /** What can be shared with close friends. Each needs `grantsAccess`. */
-const FOR_CLOSE_FRIENDS: readonly Kind[] = [Status];
+const FOR_CLOSE_FRIENDS: readonly Kind[] = [Status, Trip];
 
 export function friendGrants(reader: Reader, home: string): Grant[] {
   const friends = sidesOf(reader, home, 'friends');

@@ -15,6 +15,7 @@ export const ALERT_KINDS = {
   friends: 'Friends',
   photos: 'New photos',
   draws: 'Gift draws',
+  trips: 'Trips',
   joinRequests: 'Requests to join',
   group: 'Other group news',
 } as const;

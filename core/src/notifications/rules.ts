@@ -14,6 +14,7 @@ import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
 import { taskNews } from '../tasks/alerts';
 import { toLocalTime } from '../time/localTime';
+import { tripNews } from '../trips/alerts';
 import type { Alert, AlertKind } from './alert';
 import { type AlertLevel, alertLevelOf, type AlertSettings, alertSettingsOf } from './rows';
 import type { NewsType, Wording } from './wording';
@@ -26,6 +27,7 @@ const NEWS_TYPES: Record<string, NewsType> = {
   ...groupNews,
   ...drawNews,
   ...friendNews,
+  ...tripNews,
   ...birthdayNews,
 };
 

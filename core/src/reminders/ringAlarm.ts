@@ -8,6 +8,7 @@ import { homeOf } from '../sync/space';
 import { taskClearing } from '../tasks/clearing';
 import { taskReminder } from '../tasks/reminder';
 import { MINUTE } from '../time/durations';
+import { tripBin } from '../trips/bin';
 import { Alarm, alarmAddress, type Reminder, ringAlarmJob, Ringing, setAlarm } from './alarms';
 
 const MAX_SKEW_MS = 10 * MINUTE;
@@ -18,6 +19,7 @@ const REMINDERS: readonly Reminder[] = [
   listSweep,
   taskReminder,
   taskClearing,
+  tripBin,
 ];
 
 /** Safe to repeat: ringing moves the alarm on in the same commit. */

@@ -9,6 +9,7 @@ import { findableLists } from '../lists/search';
 import { findablePeople } from '../people/search';
 import { findableTips } from '../places/search';
 import { findableTasks } from '../tasks/search';
+import { findableTrips } from '../trips/search';
 import type { Findable, Item, Looking } from './findable';
 import { fold, matches, type Query } from './match';
 
@@ -23,6 +24,7 @@ const FINDABLES: readonly Findable[] = [
   findableDraws,
   findableTips,
   findableLists,
+  findableTrips,
 ];
 
 export interface ItemList {

@@ -12,6 +12,7 @@ import { seedLists } from './lists';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
+import { seedTrips } from './trips';
 
 export async function isDemoSeeded(pool: Pool): Promise<boolean> {
   const { rows } = await pool.query('select from accounts where email = $1', [demoPeople[0]?.email]);
@@ -34,6 +35,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedFriends(circle);
   await seedPlaces(circle);
   await seedDiscovery(circle, inbox);
+  await seedTrips(circle);
   await seedPhotos(circle);
   await seedChat(circle);
   await Promise.all(devices.map((device) => device.client.signOut()));

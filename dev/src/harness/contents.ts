@@ -7,6 +7,7 @@ import { Group } from '@friends/core/groups/rows';
 import type { Model } from '@friends/core/sync/model';
 import { type Row, rowKey, type Thread } from '@friends/core/sync/row';
 import { homeOf } from '@friends/core/sync/space';
+import { Stop, Trip } from '@friends/core/trips/rows';
 import type { Device } from './Device';
 import { until } from './until';
 
@@ -35,6 +36,8 @@ export async function contentsOf(device: Device, model: Model): Promise<Record<s
   for (const chat of device.view.all(Chat)) await wholeChat(device, homeOf(chat.space), chat.id);
   for (const { id, space } of [...device.view.all(Group), ...device.view.all(Event)])
     await loadWhole(device, albumThread({ groupId: homeOf(space), albumId: id }));
+  for (const { space, id } of device.view.all(Trip))
+    await loadWhole(device, { space, kind: Stop.name, parent: id });
   for (const group of device.view.all(Group)) await loadWhole(device, activityThread(group.id));
   const rows = [...model.kinds.values()].flatMap((kind) => device.view.all(kind));
   return Object.fromEntries(rows.map((row) => [rowKey(row), row]));

@@ -20,6 +20,7 @@ import { groupMoves } from './groups';
 import { listMoves } from './lists';
 import { peopleMoves } from './people';
 import { notificationMoves } from './notifications';
+import { tripMoves } from './trips';
 
 const MOVES = [
   ...groupMoves,
@@ -31,6 +32,7 @@ const MOVES = [
   ...listMoves,
   ...albumMoves,
   ...notificationMoves,
+  ...tripMoves,
   ...faultMoves,
 ].flatMap(([weight, make]) => Array.from({ length: weight }, () => make));
 

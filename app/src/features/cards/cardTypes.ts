@@ -2,6 +2,7 @@ import { datePollCard } from '../datePolls/card';
 import { eventCard } from '../events/card';
 import { expenseCard } from '../expenses/card';
 import { listCard } from '../lists/card';
+import { tripCard } from '../trips/card';
 import type { CardType } from './CardType';
 
-export const CARD_TYPES: readonly CardType[] = [eventCard, datePollCard, listCard, expenseCard];
+export const CARD_TYPES: readonly CardType[] = [eventCard, datePollCard, listCard, expenseCard, tripCard];

@@ -17,6 +17,7 @@ import { Section } from '../../ui/Section';
 import { Tile } from '../../ui/Tile';
 import { ManagedPerson } from '../children/ManagedPerson';
 import { GroupTile } from '../groups/GroupTile';
+import { ProfileTrips } from '../trips/ProfileTrips';
 import { MyProfile } from '../you/MyProfile';
 import { PLAYING } from './emblems';
 import { Boundaries, NextStep, Ties } from './PersonActions';
@@ -87,6 +88,7 @@ function AccountHolder({ person }: OfPerson): ReactNode {
         </Card>
       )}
       <Ties person={person} standing={standing} />
+      <ProfileTrips personId={person.id} />
       <SharedGroups person={person} />
       <Boundaries person={person} standing={standing} />
     </>

@@ -4,11 +4,12 @@ import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
 import { expensesTile } from '../expenses/tile';
 import { listsTile } from '../lists/tile';
+import { tripsTile } from '../trips/tile';
 import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [listsTile, expensesTile];
+const TILES: readonly ToolTile[] = [listsTile, expensesTile, tripsTile];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

@@ -20,6 +20,7 @@ import { JoinRequests } from '../invites/JoinRequests';
 import { MyApplications } from '../invites/MyApplications';
 import { useEnterInvite } from '../invites/useEnterInvite';
 import { useSearchAction } from '../search/useSearchAction';
+import { TripsUnderWay } from '../trips/TripsUnderWay';
 import { DeletedGroups } from './DeletedGroups';
 import { GroupCards } from './GroupCards';
 import { Latest } from './Latest';
@@ -65,6 +66,7 @@ export function HomeScreen(): ReactNode {
           <ComingUp />
         </>
       )}
+      <TripsUnderWay />
       <Latest groups={groups} />
       <DeletedGroups />
     </Screen>

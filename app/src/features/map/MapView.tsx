@@ -7,7 +7,7 @@ import { type Camera, cameraFor, type Insets, projectionOf, type Size, zoomedBy 
 import type { Drawing, MapCircle, MapMarker } from './Drawing';
 import { MapControls } from './MapControls';
 import { OutlineMap } from './OutlineMap';
-import { spread } from './spread';
+import { type Crowding, spread } from './spread';
 import { StreetMap } from './StreetMap';
 import { useStreets } from './useStreets';
 
@@ -24,6 +24,8 @@ interface MapViewProps {
   /** Change it to return to `focus` after that. */
   focusKey?: string | number;
   markers?: readonly MapMarker[];
+  /** What becomes of a pressable marker that would cover one before it. */
+  whenCrowded?: Crowding;
   line?: readonly Point[];
   circles?: readonly MapCircle[];
   insets?: Insets;
@@ -56,6 +58,7 @@ function SizedMap({
   focus,
   focusKey,
   markers = NONE,
+  whenCrowded = 'moveAside',
   line = NONE,
   circles = NONE,
   insets = {},
@@ -72,7 +75,7 @@ function SizedMap({
   const from = `${ground} ${focusKey}`;
   if (moved && moved.from !== from) setMoved(undefined);
   const camera = moved?.camera ?? cameraFor(focus, size, insets, CLOSEST_FIT[ground]);
-  const placed = spread(markers, projectionOf(camera, size));
+  const placed = spread(markers, projectionOf(camera, size), whenCrowded);
 
   const drawing: Drawing = {
     camera,

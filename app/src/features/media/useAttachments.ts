@@ -21,24 +21,33 @@ export interface PickedAttachments {
   send: Tray['send'];
 }
 
-export function useAttachments(chat: ChatRef): PickedAttachments {
+const IN_A_MESSAGE = {
+  limit: MAX_ATTACHMENTS,
+  onlyPhotos: false,
+  whenFull: `A message holds ${MAX_ATTACHMENTS} files. Send the rest in another.`,
+};
+
+export function useAttachments(
+  chat: ChatRef,
+  { limit, onlyPhotos, whenFull } = IN_A_MESSAGE,
+): PickedAttachments {
   const { media } = useDevice();
   const pick = usePick();
   const tray = useMedia().trays.of(chat);
   const picked = useSignal(tray.picked);
   const isOriginal = useSignal(tray.isOriginal);
-  const room = (): number => MAX_ATTACHMENTS - tray.picked.value.length;
+  const room = (): number => limit - tray.picked.value.length;
 
   function add(files: readonly LocalFile[]): void {
     const tooMany = files.slice(room());
     tray.add(files.slice(0, room()));
     for (const { uri } of tooMany) media.release(uri);
-    if (tooMany.length > 0) showToast(`A message holds ${MAX_ATTACHMENTS} files. Send the rest in another.`);
+    if (tooMany.length > 0) showToast(whenFull);
   }
 
   return {
     picked,
-    pick: (source) => void pick(source, { limit: Math.max(1, room()) }).then(add),
+    pick: (source) => void pick(source, { limit: Math.max(1, room()), onlyPhotos }).then(add),
     addFiles: (files) => add(files.map(localFileOf)),
     remove: (entry) => tray.remove(entry),
     isOriginal,

@@ -21,6 +21,7 @@ const KIND_DETAILS: Partial<Record<AlertKind, string>> = {
   reminders: 'Before an event, unless you said no',
   birthdays: 'On the morning of a friend’s birthday',
   friends: 'Requests, and when yours is accepted',
+  trips: 'New stops on your groups’ trips, and on those you follow',
   joinRequests: 'Where you are an admin',
   group: 'Such as new members and new chats',
 };

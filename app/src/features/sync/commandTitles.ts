@@ -3,6 +3,7 @@ import { LIST_TITLES } from '../lists/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
+import { tripCommandTitles } from '../trips/commandTitles';
 
 /** What each command is called under Not sent. A command's name never changes, since outboxes hold it. */
 export const COMMAND_TITLES: Record<string, string> = {
@@ -21,6 +22,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   addToAlbum: 'Photos for an album',
   deleteFromAlbum: 'Deleting photos',
   linkAlbum: 'Link to an album',
+  ...tripCommandTitles,
   setCover: 'Group cover',
   setAvatar: 'Your picture',
   createEvent: 'New event',

@@ -13,6 +13,7 @@ import { itemMeant } from '@friends/core/lists/access';
 import { listOf } from '@friends/core/lists/rows';
 import type { Reader } from '@friends/core/sync/source';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
+import { anyTripOf } from '@friends/core/trips/rows';
 import { z } from 'zod';
 import type { Dates } from '../../wording/dates';
 import { ANSWER_WORDS } from '../events/wording';
@@ -31,6 +32,7 @@ const Names = z
     changes: Priced,
     pollId: Uuid,
     childId: Uuid,
+    tripId: Uuid,
     listId: Uuid,
     itemId: Uuid,
     personId: PersonId,
@@ -60,6 +62,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     childId && childOf(reader, childId)?.data.name,
     listId && listOf(reader, { groupId, listId })?.data.name,
     listId && itemId && itemMeant(reader, { groupId, listId, itemId })?.data.name,
+    named.tripId && anyTripOf(reader, { groupId, tripId: named.tripId })?.data.title,
     personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
     date && dates.date(date),
     named.answer && ANSWER_WORDS[named.answer],

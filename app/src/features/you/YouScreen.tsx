@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { TitleHeader } from '../../ui/Header';
@@ -15,9 +16,11 @@ import { FRIENDS } from '../friends/emblems';
 import { useFriendCount } from '../friends/useFriends';
 import { TOOLS } from '../groups/emblems';
 import { useEnterInvite } from '../invites/useEnterInvite';
+import { ProfileTrips } from '../trips/ProfileTrips';
 import { MyProfile } from './MyProfile';
 
 export function YouScreen(): ReactNode {
+  const { personId } = useSession();
   const go = useGo();
   const friends = useFriendCount('friends');
   const requests = useFriendCount('askedMe');
@@ -60,6 +63,7 @@ export function YouScreen(): ReactNode {
           onPress={() => go.to('Settings')}
         />
       </Card>
+      <ProfileTrips personId={personId} />
       <Card>
         <Row
           title="Create a group"

@@ -20,6 +20,7 @@ import { ErasedThread } from '@friends/core/sync/erasedThreads';
 import type { DataOf, Kind } from '@friends/core/sync/row';
 import { Board } from '@friends/core/tasks/board';
 import { ChecklistItem, Completion, HandIn, PointsTotal, Task } from '@friends/core/tasks/rows';
+import { Following, Stop, Trip } from '@friends/core/trips/rows';
 
 /** How the person who downloads stands to a row. */
 export interface Standing {
@@ -126,6 +127,13 @@ export const AUTHORSHIP: readonly Authorship[] = [
       stillReads && [expense.addedBy, ...everyoneOn(expense)].some(isMe) && expense,
   ),
   rule(ExpenseChange, 'changes to expenses', by('by')),
+  rule(
+    Trip,
+    'trips',
+    (trip, standing) => startedBy('organiserId')(trip, standing) && { ...trip, cover: undefined },
+  ),
+  rule(Stop, 'stops', by('addedBy')),
+  rule(Following, 'trips followed', inOwnHome),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
   rule(List, 'lists', startedBy('createdBy')),

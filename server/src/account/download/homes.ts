@@ -8,6 +8,7 @@ import { isPairHome } from '@friends/core/homes';
 import type { PersonId } from '@friends/core/ids';
 import type { Reader } from '@friends/core/sync/source';
 import { mainSpace } from '@friends/core/sync/space';
+import { tripsIn } from '@friends/core/trips/views';
 
 /** A home as one person may know it. */
 export interface KnownHome {
@@ -29,6 +30,7 @@ export function knownHome(reader: Reader, home: string, personId: PersonId): Kno
   for (const { id, data } of [...reader.list(DatePoll, space), ...reader.list(Event, space)])
     parents.set(id, data);
   for (const { id, data } of reader.list(Draw, space)) parents.set(id, data);
+  for (const { id, data } of tripsIn(reader, home)) parents.set(id, data);
   const formerSelves = members.filter(({ data }) => data.sameAs === personId).map(({ id }) => id);
   const known = { stillReads: true, selves: new Set([personId, ...formerSelves]), parents };
 

@@ -1,5 +1,6 @@
 import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
+import { aboutOf } from '@friends/core/people/rows';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
@@ -69,7 +70,10 @@ export function Viewer({
   const [previous, file, next] = files;
   const { groupId, personId, at } = credit;
   const isMine = useSession().personId === personId;
-  const author = useLive(({ view }) => personIn(view, groupId, personId).name, [groupId, personId]);
+  const author = useLive(
+    ({ view }) => (aboutOf(view, personId)?.data ?? personIn(view, groupId, personId)).name,
+    [groupId, personId],
+  );
   const [stage, setStage] = useState({ x: 0, y: 0, width: window.width, height: window.height });
 
   const scene: Scene = {

@@ -1,0 +1,37 @@
+import type { CardRef } from '@friends/core/chat/rows';
+import { Trip } from '@friends/core/trips/rows';
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
+import { Text } from '../../ui/Text';
+import { counted } from '../../wording/counts';
+import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
+import type { CardProps } from '../cards/CardType';
+import { TOOLS } from '../groups/emblems';
+import { TripCover } from './TripLine';
+import { useTrip } from './useTrips';
+import { wordProgress } from './wording';
+
+export const TRIP_GONE = 'This trip was deleted';
+
+export const cardOf = (tripId: string): CardRef => ({ kind: Trip.name, id: tripId });
+
+export function TripCard({ group, card, onLongPress }: CardProps): ReactNode {
+  const go = useGo();
+  const dates = useDates();
+  const ref = { groupId: group.id, tripId: card.id };
+  const trip = useTrip(ref);
+  if (!trip) return <CardNote icon={TOOLS.trip.icon} text={TRIP_GONE} />;
+  return (
+    <CardFrame label={`Trip: ${trip.data.title}`}>
+      <CardHead tile={<TripCover trip={trip} />} onPress={() => go.to('Trip', ref)} onLongPress={onLongPress}>
+        <Text variant="row" numberOfLines={2}>
+          {trip.data.title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {`${wordProgress(trip.data.dates, dates)} · ${counted(trip.data.stopCount, 'stop')}`}
+        </Text>
+      </CardHead>
+    </CardFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import { mayChangeEvent } from '@friends/core/events/access';
+import { deleteTrip, restoreTrip } from '@friends/core/trips/commands';
+import { isGroupTrip, refOf, type TripRow } from '@friends/core/trips/rows';
+import Eye from 'lucide-react-native/icons/eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useGo } from '../../navigation/useGo';
+import { useSession } from '../../session/contexts';
+import { useRun } from '../../session/useRun';
+import { useDialog } from '../../ui/dialogs';
+import { showToast } from '../../ui/toast';
+import { useShowInChat } from '../cards/useShowInChat';
+import { cardOf } from './TripCard';
+import { useSharing } from './useSharing';
+
+/** For a trip of mine or of my group's. */
+export function useTripMenu(trip: TripRow): () => void {
+  const { view, personId } = useSession();
+  const go = useGo();
+  const run = useRun();
+  const show = useDialog();
+  const ref = refOf(trip);
+  const showInChat = useShowInChat(ref.groupId, cardOf(trip.id));
+  const { own } = useSharing(trip);
+
+  function remove(): void {
+    go.back();
+    if (run(deleteTrip, ref)) showToast('Trip deleted', () => run(restoreTrip, ref));
+  }
+
+  return () =>
+    show({
+      type: 'menu',
+      title: trip.data.title,
+      actions: [
+        { label: 'Edit name and dates', icon: Pencil, onPress: () => go.to('EditTrip', ref) },
+        showInChat,
+        isGroupTrip(trip) &&
+          own !== undefined && {
+            label: 'Open your copy',
+            icon: Eye,
+            onPress: () => go.to('Trip', refOf(own)),
+          },
+        mayChangeEvent(view, trip, personId) && {
+          label: 'Delete trip',
+          icon: Trash,
+          isDestructive: true,
+          onPress: remove,
+        },
+      ],
+    });
+}
