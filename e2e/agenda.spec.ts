@@ -25,6 +25,7 @@ test('my calendar goes by month, week and day, by keyboard too, and remembers wh
   const view = (name) => page.getByRole('radio', { name, exact: true });
   const days = page.getByRole('radiogroup', { name: /\d{4}/ }).getByRole('radio');
   await mainTab(page, 'To-do').click();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
   await view('Month').click();
   await expect(days.first()).toHaveAccessibleName(/^Sunday/);
   await button(page, 'Next month').click();

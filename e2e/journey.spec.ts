@@ -38,6 +38,7 @@ test('two new people make a group, chat and plan an evening', async ({ page: ana
 
   await button(bo, 'Back').click();
   await mainTab(bo, 'To-do').click();
+  await bo.getByRole('tab', { name: 'Calendar' }).click();
   await button(bo, /^Housewarming/).click();
   await bo.getByRole('radio', { name: 'Going' }).click();
   await expect(guest(ana, 'Going', 'Bo')).toBeVisible();

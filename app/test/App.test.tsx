@@ -181,7 +181,7 @@ test('opens the five tabs and the remaining screens, keeps the theme, and signs 
   await signUp('Ana');
   for (const [tab, prompt] of [
     ['Chats', 'No chats yet'],
-    ['To-do', 'Nothing ahead'],
+    ['To-do', 'No tasks yet'],
     ['Nearby', 'Nobody sees where you are'],
     ['Home', 'Create your first group'],
     ['You', 'Edit profile'],

@@ -35,6 +35,12 @@ async function seedParameters() {
       ...named('tripId', { ...stop, id: stop.parent }),
       stopId: stop.id.split('/')[1],
     }),
+    ...(path.includes(':taskId') &&
+      named(
+        'taskId',
+        rowsOf('task').find(({ data }) => data.needsProof),
+      )),
+    ...(path.includes(':completionId') && named('completionId', rowsOf('handIn')[0])),
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),

@@ -130,7 +130,12 @@ const zoe = table.admit('Zoë de Wit');
 table.admit('Sam Li');
 const sam = table.admit('Sam Okoro');
 const readIn = (home, typed) =>
-  readTask(reader, typed, { ...SETTING, me: ana, home, groups: [{ id: groupId, name: 'Canal house' }] });
+  readTask(reader, typed, {
+    ...SETTING,
+    me: ana,
+    home,
+    groups: [{ id: groupId, data: { name: 'Canal house' } }],
+  });
 
 test.each([
   ['Bins @bo and @zoe +5', { title: 'Bins', assigneeIds: [bo, zoe], points: 5 }],

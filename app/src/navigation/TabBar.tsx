@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../features/chat/useChats';
 import { useFriendCount } from '../features/friends/useFriends';
+import { useTodayCount } from '../features/tasks/useTodos';
 import { Badge } from '../ui/Badge';
 import { type Glyph, Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -56,6 +57,7 @@ function TabButtons({ isRail }: { isRail?: boolean }): ReactNode {
   const requests = useFriendCount('askedMe');
   const badges: Partial<Record<TabName, { count: number; of: string }>> = {
     Chats: { count: useUnreadCount(), of: 'unread' },
+    Todo: { count: useTodayCount(), of: 'for today' },
     You: { count: requests, of: requests === 1 ? 'friend request' : 'friend requests' },
   };
   return (

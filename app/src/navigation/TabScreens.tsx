@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
-import { CalendarPane } from '../features/agenda/MyCalendar';
 import { ChatsScreen, PickAChat } from '../features/chat/ChatsScreen';
 import { FirstGroup } from '../features/home/FirstGroup';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { NearbyScreen } from '../features/nearby/NearbyScreen';
-import { TodoScreen } from '../features/todo/TodoScreen';
+import { TodoPane, TodoScreen } from '../features/todo/TodoScreen';
 import { SettingsPage } from '../features/you/SettingsScreen';
 import { YouScreen } from '../features/you/YouScreen';
 import { useIsWide } from '../ui/useIsWide';
@@ -22,7 +21,7 @@ interface TabPanes {
 export const TAB_PANES: Record<TabName, TabPanes> = {
   Home: { Main: HomeScreen, Beside: FirstGroup },
   Chats: { Main: ChatsScreen, Beside: PickAChat },
-  Todo: { Main: TodoScreen, Beside: CalendarPane },
+  Todo: { Main: TodoScreen, Beside: TodoPane },
   Nearby: { Main: NearbyScreen },
   You: { Main: YouScreen, Beside: SettingsPage },
 };

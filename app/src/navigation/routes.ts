@@ -19,6 +19,7 @@ import type { MediaRoutes } from '../features/media/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
+import type { TaskRoutes } from '../features/tasks/screens';
 import type { TripRoutes } from '../features/trips/screens';
 
 export const TAB_NAMES = ['Home', 'Chats', 'Todo', 'Nearby', 'You'] as const;
@@ -38,6 +39,7 @@ export type Routes = {
   ExpenseRoutes &
   DatePollRoutes &
   AgendaRoutes &
+  TaskRoutes &
   ChildRoutes &
   AccountRoutes &
   DiscoveryRoutes &

@@ -17,6 +17,7 @@ import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
 import { NotSentScreen } from '../features/sync/NotSentScreen';
+import { taskScreens } from '../features/tasks/screens';
 import { tripScreens } from '../features/trips/screens';
 import { SettingsScreen } from '../features/you/SettingsScreen';
 import { NotFoundScreen } from './Missing';
@@ -30,6 +31,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...expenseScreens,
   ...datePollScreens,
   ...agendaScreens,
+  ...taskScreens,
   ...childScreens,
   ...accountScreens,
   ...discoveryScreens,

@@ -19,6 +19,7 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   /** What it opens is open beside the list. */
   isCurrent?: boolean;
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 export function Row({

@@ -5,15 +5,15 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useSignal } from '../session/useLive';
 import { space } from './theme';
 
-const ABOVE_TAB_BAR = 80;
+export const ABOVE_TAB_BAR = 80;
 
 const bar = signal({ height: 0 });
 
 /** How far from the bottom toasts show. */
 export const useToastOffset = (): number => Math.max(ABOVE_TAB_BAR, useSignal(bar).height + space.md);
 
-/** Keeps toasts above a bar at the bottom of a screen. Returns the bar's `onLayout`. */
-export function useToastsAbove(): (event: LayoutChangeEvent) => void {
+/** Keeps toasts above a bar at the bottom of a screen, with `below` under it. Returns the bar's `onLayout`. */
+export function useToastsAbove(below = 0): (event: LayoutChangeEvent) => void {
   const [height, setHeight] = useState(0);
   useFocusEffect(
     useCallback(() => {
@@ -25,5 +25,5 @@ export function useToastsAbove(): (event: LayoutChangeEvent) => void {
       };
     }, [height]),
   );
-  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+  return ({ nativeEvent }) => setHeight(below + nativeEvent.layout.height);
 }

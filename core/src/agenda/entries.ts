@@ -5,11 +5,12 @@ import { dateOf, toLocalTime } from '../time/localTime';
 import { type BirthdayEntry, birthdaySource } from './birthdaySource';
 import { type AgendaSource, type Entry, liesAhead, type Outlook } from './entry';
 import { endedEvents, type EventEntry, eventSource } from './eventSource';
+import { type TaskEntry, taskSource } from './taskSource';
 
-export type AgendaEntry = EventEntry | BirthdayEntry;
+export type AgendaEntry = EventEntry | BirthdayEntry | TaskEntry;
 type Source = AgendaSource<AgendaEntry>;
 
-const SOURCES: readonly Source[] = [birthdaySource, eventSource];
+const SOURCES: readonly Source[] = [birthdaySource, eventSource, taskSource];
 
 function narrowed(outlook: Outlook, { tool }: Source): Outlook {
   const { groups, withOwn, toolsOff } = outlook;

@@ -20,6 +20,8 @@ export interface Entry {
   group?: GroupRow;
   /** One that is cancelled or declined keeps its place, but takes none of the person's time. */
   state?: 'unanswered' | 'declined' | 'cancelled';
+  /** When something is due. It takes none of the person's time, and gives way to what does. */
+  isDeadline?: true;
 }
 
 export const isOff = ({ state }: Pick<Entry, 'state'>): boolean =>
@@ -35,6 +37,7 @@ export interface Outlook {
   view: View;
   me: PersonId;
   zone: string;
+  today: string;
   groups: readonly GroupRow[];
   /** Also what belongs to no group, such as personal events and birthdays. */
   withOwn: boolean;

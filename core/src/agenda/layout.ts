@@ -26,11 +26,13 @@ export interface Cluster<Shown extends Entry = Entry> {
   placed: Placed<Shown>[];
 }
 
+const givesWay = (entry: Entry): boolean => entry.isDeadline ?? isOff(entry);
+
 function intoClusters<Shown extends Entry>(spans: Omit<Placed<Shown>, 'lane'>[]): Cluster<Shown>[] {
   const clusters: Cluster<Shown>[] = [];
   let laneEnds: number[] = [];
   for (const span of spans.sort(
-    (a, b) => a.from - b.from || Number(isOff(a.entry)) - Number(isOff(b.entry)) || b.to - a.to,
+    (a, b) => a.from - b.from || Number(givesWay(a.entry)) - Number(givesWay(b.entry)) || b.to - a.to,
   )) {
     let cluster = clusters.at(-1);
     if (!cluster || cluster.to <= span.from) {

@@ -6,13 +6,15 @@ import type { Transaction } from '../sync/transaction';
 import { type Award, PointsTotal } from './rows';
 import type { Todo } from './todo';
 
-/** Each person once: the doer and the assignees in full, and helpers half, rounded up. */
+export const helperPoints = (points: number): number => Math.ceil(points / 2);
+
+/** Each person once, the doer first. The assignees earn in full too, unless the task is for anyone. */
 export function awardsFor(todo: Todo, doerId: PersonId, helperIds: readonly PersonId[]): Award[] {
   if (todo.points === 0) return [];
   const inFull = [doerId, ...(todo.isForAnyone ? [] : todo.doerIds)];
   return [...new Set([...inFull, ...helperIds])].map((personId) => ({
     personId,
-    points: inFull.includes(personId) ? todo.points : Math.ceil(todo.points / 2),
+    points: inFull.includes(personId) ? todo.points : helperPoints(todo.points),
   }));
 }
 

@@ -1,7 +1,7 @@
-import { activeMembers, everyoneIn } from '../groups/rows';
+import { activeMembers, everyoneIn, type GroupRow } from '../groups/rows';
 import type { PersonId } from '../ids';
 import { Line, type Phrase } from '../phrases/Line';
-import { type Named, takePeople, takeTagged } from '../phrases/names';
+import { takePeople, takeTagged } from '../phrases/names';
 import { type Setting, takeTiming } from '../phrases/timing';
 import type { Reader } from '../sync/source';
 import { BLANK_TASK, type TaskDetails } from './rows';
@@ -14,7 +14,7 @@ export interface QuickAddSetting extends Setting {
   me: PersonId;
   /** Where the task goes, unless the line names one of `groups` with a "#". */
   home: string;
-  groups?: readonly Named<string>[];
+  groups?: readonly GroupRow[];
   /** The texts of phrases that were misread, and are part of the title. */
   rejected?: readonly string[];
 }
@@ -30,7 +30,8 @@ export interface TaskReading {
 export function readTask(reader: Reader, typed: string, setting: QuickAddSetting): TaskReading {
   const { me, home, zone, groups = [], rejected } = setting;
   const line = new Line(typed, rejected);
-  const groupId = takeTagged(line, 'group', '#', groups).at(-1) ?? home;
+  const groupNames = groups.map(({ id, data }) => ({ id, name: data.name }));
+  const groupId = takeTagged(line, 'group', '#', groupNames).at(-1) ?? home;
   const isShared = groupId !== me;
   const people = everyoneIn(reader, groupId).map(({ data }) => ({ id: data.personId, name: data.name }));
   const named = isShared ? takePeople(line, [...people, { id: me, name: 'me' }]) : [];

@@ -12,6 +12,7 @@ import { seedLists } from './lists';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
+import { seedTasks } from './tasks';
 import { seedTrips } from './trips';
 
 export async function isDemoSeeded(pool: Pool): Promise<boolean> {
@@ -35,6 +36,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedFriends(circle);
   await seedPlaces(circle);
   await seedDiscovery(circle, inbox);
+  await seedTasks(circle);
   await seedTrips(circle);
   await seedPhotos(circle);
   await seedChat(circle);

@@ -5,8 +5,17 @@ import { readPhones } from './phone';
 import type { Reader } from './Reader';
 import { readReceipts } from './receipt';
 import { readRepeat } from './repeat';
+import { readTasks } from './task';
 
-const readers: Reader[] = [readAmounts, readItemLines, readMedia, readPhones, readReceipts, readRepeat];
+const readers: Reader[] = [
+  readAmounts,
+  readItemLines,
+  readMedia,
+  readPhones,
+  readReceipts,
+  readRepeat,
+  readTasks,
+];
 
 const [kind, ...args] = process.argv.slice(2);
 const reader = readers.find((known) => known.kind === kind);

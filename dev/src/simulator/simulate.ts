@@ -20,6 +20,7 @@ import { groupMoves } from './groups';
 import { listMoves } from './lists';
 import { peopleMoves } from './people';
 import { notificationMoves } from './notifications';
+import { taskMoves } from './tasks';
 import { tripMoves } from './trips';
 
 const MOVES = [
@@ -29,6 +30,7 @@ const MOVES = [
   ...eventMoves,
   ...expenseMoves,
   ...datePollMoves,
+  ...taskMoves,
   ...listMoves,
   ...albumMoves,
   ...notificationMoves,

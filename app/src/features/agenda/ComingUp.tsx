@@ -23,7 +23,14 @@ export function ComingUp({ groupId }: { groupId?: string }): ReactNode {
   const { now } = useDates();
   const outlook = useOutlook(groupId);
   const entries = useLive(
-    () => soonestEntries(outlook, now, ENTRIES, (entry) => !isOff(entry)),
+    // Tasks have a list of their own.
+    () =>
+      soonestEntries(
+        { ...outlook, toolsOff: [...outlook.toolsOff, 'tasks'] },
+        now,
+        ENTRIES,
+        (entry) => !isOff(entry),
+      ),
     [now, outlook],
   );
   const polls = usePolls(groupId).filter(isOpen).slice(0, POLLS);

@@ -1,11 +1,13 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
+import { TaskEntryRow } from '../tasks/TaskEntryRow';
 import { BirthdayRow } from './BirthdayRow';
 import { EventRow } from './EventRow';
 import type { EntryRowProps, RowSetting } from './useEntryRow';
 
 export function EntryRow({ entry, ...rest }: EntryRowProps): ReactNode {
+  if (entry.kind === 'task') return <TaskEntryRow entry={entry} {...rest} />;
   return entry.kind === 'event' ? (
     <EventRow entry={entry} {...rest} />
   ) : (

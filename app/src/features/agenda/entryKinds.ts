@@ -1,12 +1,13 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import Cake from 'lucide-react-native/icons/cake';
 import type { Emblem } from '../../ui/Tile';
+import { PURPOSES, TOOLS } from '../groups/emblems';
 import { PERSONAL } from '../groups/useHomes';
-import { PURPOSES } from '../groups/emblems';
 
 /** A feature with a source of entries adds a line here, and its row to `EntryRow`. A group's emblem goes over these. */
 export const ENTRY_KINDS: { [Kind in AgendaEntry['kind']]: Emblem & { kind: Kind; label: string } } = {
   event: { ...PERSONAL, kind: 'event', label: 'Events' },
+  task: { ...TOOLS.tasks, kind: 'task' },
   birthday: { icon: Cake, hue: 'pink', kind: 'birthday', label: 'Birthdays' },
 };
 

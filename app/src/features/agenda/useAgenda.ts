@@ -7,17 +7,18 @@ import { useLive } from '../../session/useLive';
 
 /** One group's agenda, or else all of mine. */
 export function useOutlook(groupId?: string): Outlook {
-  const { zone } = useDates();
+  const { zone, today } = useDates();
   return useLive(
     ({ view, personId: me, toolsOff }) => ({
       view,
       me,
       zone,
+      today,
       groups: myGroups(view, me).filter(({ id }) => !groupId || id === groupId),
       withOwn: !groupId,
       toolsOff: toolsOff.value,
     }),
-    [groupId, zone],
+    [groupId, today, zone],
   );
 }
 

@@ -2,7 +2,15 @@ import { datePollCard } from '../datePolls/card';
 import { eventCard } from '../events/card';
 import { expenseCard } from '../expenses/card';
 import { listCard } from '../lists/card';
+import { taskCard } from '../tasks/card';
 import { tripCard } from '../trips/card';
 import type { CardType } from './CardType';
 
-export const CARD_TYPES: readonly CardType[] = [eventCard, datePollCard, listCard, expenseCard, tripCard];
+export const CARD_TYPES: readonly CardType[] = [
+  eventCard,
+  datePollCard,
+  listCard,
+  expenseCard,
+  tripCard,
+  taskCard,
+];

@@ -44,7 +44,7 @@ export function wordLocalTime({ start, end, zone }: EventTime, { firstDay }: Whe
 
 /** "1 hour before", or for whole days "1 day before, at 09:00". */
 export function wordReminder(minutes: number, time: EventTime, dates: Dates): string {
-  if (!isAllDay(time)) return minutes ? `${wordMinutes(minutes)} before` : 'At the start';
+  if (!isAllDay(time)) return minutes ? `${wordMinutes(minutes)} before` : 'At the time';
   if ((minutes * MINUTE) % DAY) return `${wordMinutes(minutes)} before ${dates.clock(MORNING)}`;
   return `${minutes ? `${wordMinutes(minutes)} before` : 'On the day'}, at ${dates.clock(MORNING)}`;
 }

@@ -13,6 +13,7 @@ import { ChatList } from '../chat/ChatList';
 import { PinnedMessages } from '../chat/PinnedMessages';
 import { useChats } from '../chat/useChats';
 import { JoinRequests } from '../invites/JoinRequests';
+import { TodayTasks } from '../tasks/TodayTasks';
 import { PURPOSES } from './emblems';
 import { ManagedRow } from './managed/ManagedRow';
 import { useAddPeople } from './managed/useAddPeople';
@@ -45,6 +46,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
           </EmptyState>
         </Card>
       )}
+      <TodayTasks groupId={groupId} />
       <ToolTiles group={group} />
       {chats.length > 0 && (
         <Section title="Chat">

@@ -1,10 +1,9 @@
 import type { Tool } from '@friends/core/groups/tools';
-import type { ComponentType, ReactNode } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
+import type { ComponentType } from 'react';
 import { GroupPhotos } from '../albums/GroupPhotos';
 import { GroupChats } from '../chat/GroupChats';
 import { GroupCalendar } from '../agenda/GroupCalendar';
-import { TOOLS } from './emblems';
+import { GroupTasks } from '../tasks/GroupTasks';
 import type { OfGroup } from './useGroups';
 
 interface ToolTab {
@@ -19,16 +18,6 @@ interface ToolTab {
 export const TOOL_TABS: readonly ToolTab[] = [
   { tool: 'chat', path: 'chats', Content: GroupChats },
   { tool: 'calendar', path: 'calendar', Content: GroupCalendar },
-  { tool: 'tasks', path: 'tasks', Content: GroupTasks },
+  { tool: 'tasks', path: 'tasks', Content: GroupTasks, holdsList: true },
   { tool: 'photos', path: 'photos', Content: GroupPhotos, holdsList: true },
 ];
-
-function GroupTasks(): ReactNode {
-  return (
-    <EmptyState
-      emblems={[TOOLS.tasks]}
-      title="No tasks yet"
-      body="This is where the group will share out what needs doing. Tasks aren’t available in this version."
-    />
-  );
-}

@@ -50,6 +50,14 @@ export function useMembers(groupId: string): GroupMember[] {
   );
 }
 
+/** Children and placeholders too. */
+export function usePeople(groupId: string): Person[] {
+  return useLive(
+    ({ view }) => everyoneIn(view, groupId).map(({ data }) => personIn(view, groupId, data.personId)),
+    [groupId],
+  );
+}
+
 /** Children and placeholders count too. */
 export function usePeopleCount(groupId: string): number {
   return useLive(({ view }) => everyoneIn(view, groupId).length, [groupId]);

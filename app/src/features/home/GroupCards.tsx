@@ -6,12 +6,13 @@ import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
 import { useIsWide } from '../../ui/useIsWide';
-import { countedPeople } from '../../wording/counts';
+import { counted, countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
 import { coverOf } from '../groups/coverOf';
 import { PURPOSES } from '../groups/emblems';
 import { type OfGroup, usePeopleCount } from '../groups/useGroups';
 import { Picture } from '../media/Picture';
+import { useTodayCount } from '../tasks/useTodos';
 
 /** A strip to swipe on a phone. In a wide window they wrap, since a mouse can't swipe. */
 export function GroupCards({ groups }: { groups: readonly GroupRow[] }): ReactNode {
@@ -39,12 +40,13 @@ function GroupCard({ group }: OfGroup): ReactNode {
   const go = useGo();
   const unread = useUnreadCount(group.id);
   const people = countedPeople(usePeopleCount(group.id));
+  const tasks = useTodayCount(group.id);
   const { name, purpose } = group.data;
   const cover = coverOf(group);
   return (
     <TileCard
       title={name}
-      detail={people}
+      detail={tasks > 0 ? `${counted(tasks, 'task')} today` : people}
       unread={unread}
       onPress={() => go.to('Group', { groupId: group.id })}
     >

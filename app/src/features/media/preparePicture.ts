@@ -4,10 +4,10 @@ import { type Preparer, typeOf } from './Preparer';
 
 const NO_PHOTO = 'This isn’t a photo. Choose a JPEG, PNG or HEIC.';
 
-export type Purpose = 'avatar' | 'cover';
+export type Purpose = 'avatar' | 'cover' | 'proof';
 export type NewPicture = NewAttachment & { type: 'photo' };
 
-/** Makes an avatar or a cover, and releases the file. Returns words for what went wrong, if anything did. */
+/** Makes a picture for its purpose, and releases the file. Returns words for what went wrong, if anything did. */
 export async function preparePicture(
   preparer: Preparer,
   media: MediaServices,

@@ -9,8 +9,9 @@ import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { ShowMore } from '../../ui/ShowMore';
 import { Text } from '../../ui/Text';
-import { DateTile } from '../../ui/Tile';
+import { DateTile, Tile } from '../../ui/Tile';
 import { GroupTile } from '../groups/GroupTile';
+import { PERSONAL } from '../groups/useHomes';
 import { Marked, ResultRow } from './ResultRow';
 
 /** Few, so that the messages under them stay in sight. */
@@ -59,5 +60,6 @@ function ItemRow({ item, query }: { item: Item; query: Query }): ReactNode {
 function ItemPicture({ item: { person, at, group } }: { item: Item }): ReactNode {
   const dates = useDates();
   if (person) return <Avatar person={person} />;
-  return at ? <DateTile {...dates.tile(at)} /> : group && <GroupTile group={group} />;
+  if (at) return <DateTile {...dates.tile(at)} />;
+  return group ? <GroupTile group={group} /> : <Tile emblem={PERSONAL} />;
 }

@@ -2,7 +2,17 @@ import type { NotSent } from '@friends/client/types';
 import { COMMAND_TITLES } from './commandTitles';
 
 /** The fields of any command's input that hold a person's own words. */
-const TYPED_FIELDS = new Set(['text', 'name', 'title', 'placeName', 'description', 'url', 'bio']);
+const TYPED_FIELDS = new Set([
+  'text',
+  'name',
+  'title',
+  'placeName',
+  'description',
+  'url',
+  'bio',
+  'notes',
+  'note',
+]);
 
 function typedIn(input: unknown): string[] {
   if (typeof input !== 'object' || input === null) return [];

@@ -12,6 +12,7 @@ import { PersonId, Uuid } from '@friends/core/ids';
 import { itemMeant } from '@friends/core/lists/access';
 import { listOf } from '@friends/core/lists/rows';
 import type { Reader } from '@friends/core/sync/source';
+import { taskOf } from '@friends/core/tasks/rows';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
 import { anyTripOf } from '@friends/core/trips/rows';
 import { z } from 'zod';
@@ -31,6 +32,7 @@ const Names = z
     details: Priced,
     changes: Priced,
     pollId: Uuid,
+    taskId: Uuid,
     childId: Uuid,
     tripId: Uuid,
     listId: Uuid,
@@ -57,6 +59,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     chatId && placeOf(reader, { groupId, chatId }, me)?.title,
     eventId && eventOf(reader, groupId, eventId)?.data.title,
     pollId && datePollOf(reader, groupId, pollId)?.data.title,
+    named.taskId && taskOf(reader, groupId, named.taskId)?.data.title,
     named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
     cost && wordMoney(cost),
     childId && childOf(reader, childId)?.data.name,

@@ -1,0 +1,33 @@
+import { lifetimePoints } from '@friends/core/tasks/points';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useLive } from '../../session/useLive';
+import { Chip } from '../../ui/Chip';
+import { counted } from '../../wording/counts';
+import type { OfGroup } from '../groups/useGroups';
+import { useLayout } from './LayoutSwitch';
+import { TaskViews } from './TaskViews';
+
+export function GroupTasks({ group: { id: groupId } }: OfGroup): ReactNode {
+  const [layout] = useLayout(groupId);
+  return (
+    <TaskViews groupId={groupId} place={groupId} layout={layout}>
+      <MyPoints groupId={groupId} />
+    </TaskViews>
+  );
+}
+
+function MyPoints({ groupId }: { groupId: string }): ReactNode {
+  const go = useGo();
+  const points = useLive(({ view, personId }) => lifetimePoints(view, groupId, personId), [groupId]);
+  if (points === 0) return null;
+  return (
+    <Chip
+      label={counted(points, 'point')}
+      about="earned by you"
+      icon={Star}
+      onPress={() => go.to('TaskHistory', { groupId })}
+    />
+  );
+}

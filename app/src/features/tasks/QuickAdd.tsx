@@ -1,0 +1,127 @@
+import { groupBy } from '@friends/core/collections';
+import { groupOf } from '@friends/core/groups/rows';
+import { addTask } from '@friends/core/tasks/commands';
+import type { TaskReading } from '@friends/core/tasks/quickAdd';
+import { TaskTitle } from '@friends/core/tasks/rows';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useGo } from '../../navigation/useGo';
+import { useClient, useSession } from '../../session/contexts';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { useSave } from '../../session/useRun';
+import { AddLine } from '../../ui/AddLine';
+import { Chip, ChipShape } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { space, themedStyles } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+import { ABOVE_TAB_BAR, useToastsAbove } from '../../ui/toastOffset';
+import { counted } from '../../wording/counts';
+import { useGroupsWith } from '../groups/useGroups';
+import { useReadTask } from './useReadTask';
+import { joined, wordDue, wordPeople, wordSeries } from './wording';
+
+/** One line makes a task. The device keeps a half-typed one. */
+export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): ReactNode {
+  const styles = useStyles();
+  const { local } = useSession();
+  const client = useClient();
+  const go = useGo();
+  const save = useSave();
+  const dates = useDates();
+  const read = useReadTask();
+  const keepToastsAbove = useToastsAbove(ABOVE_TAB_BAR);
+  const groups = useGroupsWith('tasks');
+  const draftKey = `taskLine/${home}`;
+  const line = useLive(() => local.get(draftKey) ?? '', [draftKey, local]);
+  const [rejected, setRejected] = useState<string[]>([]);
+  const [error, setError] = useState<string>();
+  const reading = line.trim() ? read(line, { home, groups, rejected }) : undefined;
+
+  function type(typed: string): void {
+    void local.set(draftKey, typed);
+    setError(undefined);
+    if (!typed) setRejected([]);
+  }
+
+  function add({ groupId, details }: TaskReading): void {
+    const failure =
+      TaskTitle.safeParse(details.title).error?.issues[0]?.message ??
+      save(addTask, { groupId, taskId: client.newId(), details });
+    if (failure) return setError(failure);
+    type('');
+    // It may have gone out of sight, further down or into another group.
+    const elsewhere = groups.find(({ id }) => id === groupId && id !== home)?.data.name;
+    showToast(
+      joined([elsewhere ? `Added to ${elsewhere}` : 'Added', details.due && wordDue(details.due, dates)]),
+    );
+  }
+
+  function openEditor({ groupId }: TaskReading): void {
+    type('');
+    go.to('NewTask', { groupId, line });
+  }
+
+  return (
+    <View onLayout={keepToastsAbove} style={styles.bar}>
+      {reading && (
+        <View role="group" aria-label="Understood as" aria-live="polite" style={styles.chips}>
+          <Understood reading={reading} onReject={(texts) => setRejected([...rejected, ...texts])} />
+          <Chip label="More…" about="options for this task" onPress={() => openEditor(reading)} />
+        </View>
+      )}
+      <AddLine
+        label="Add a task"
+        placeholder="Add a task: “bins every Tue”"
+        value={line}
+        error={error}
+        onChange={type}
+        onAdd={() => reading && add(reading)}
+      />
+    </View>
+  );
+});
+
+interface UnderstoodProps {
+  reading: TaskReading;
+  onReject: (texts: string[]) => void;
+}
+
+/** A chip for each thing that was read out of the line. A tap puts its words back into the title. */
+function Understood({ reading: { groupId, details, phrases }, onReject }: UnderstoodProps): ReactNode {
+  const styles = useStyles();
+  const { view, personId } = useSession();
+  const dates = useDates();
+  const byType = groupBy(phrases, ({ type }) => type);
+  const due = details.due ? wordDue(details.due, dates) : undefined;
+  const labels: Record<string, string | undefined> = {
+    group: groupOf(view, groupId)?.data.name,
+    people: `For ${wordPeople(view, groupId, details.assigneeIds, personId)}`,
+    turns: 'In turns',
+    points: counted(details.points, 'point'),
+    repeat: joined([wordSeries(details, dates), !byType.has('when') && `First: ${due}`]),
+    when: due,
+  };
+  return [...byType].map(([type, within]) => (
+    <ChipShape
+      key={type}
+      aria-label={`${labels[type]} (keep as plain words)`}
+      onPress={() => onReject(within.map(({ text }) => text))}
+      style={styles.understood}
+    >
+      <Text variant="detail" weight="semibold" color="accentText" style={styles.label}>
+        {labels[type]}
+      </Text>
+      <Icon glyph={X} size={14} color="accentText" />
+    </ChipShape>
+  ));
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  understood: { maxWidth: 288, borderColor: colors.softAccent, backgroundColor: colors.softAccent },
+  label: { flexShrink: 1 },
+}));

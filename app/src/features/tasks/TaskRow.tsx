@@ -1,0 +1,100 @@
+import { isAllDay, whenIn } from '@friends/core/events/time';
+import { groupOf } from '@friends/core/groups/rows';
+import { personIn } from '@friends/core/groups/views';
+import { stepsOf } from '@friends/core/tasks/checklist';
+import { taskOf } from '@friends/core/tasks/rows';
+import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
+import { memo, type ReactNode } from 'react';
+import { useGo } from '../../navigation/useGo';
+import { useDates } from '../../session/useDates';
+import { useLive } from '../../session/useLive';
+import { AvatarStack } from '../../ui/Avatar';
+import type { RowProps } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Points } from './Points';
+import { TickRow } from './TickRow';
+import { type OnTicked, useTick } from './useTick';
+import { capitalised, joined, PERSONAL, wordDoers, wordDue, wordOverdue } from './wording';
+
+const HOW_OFTEN = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' };
+
+export interface TaskRowProps {
+  todo: Todo;
+  /** For a list across groups. */
+  showsGroup?: boolean;
+  /** What the heading above it says already. */
+  omits?: 'day' | 'parent';
+  onTicked?: OnTicked;
+}
+
+/** What a task's row and its card on the board share. */
+export function useTaskRow({ todo, showsGroup, omits }: TaskRowProps): RowProps {
+  const { groupId, task, series, title, due, points, state, doerIds, snoozedUntil, returned } = todo;
+  const go = useGo();
+  const dates = useDates();
+  const snoozed =
+    state === 'open' && isSnoozed(todo, dates.now) && `Snoozed until ${dates.span(snoozedUntil ?? 0)}`;
+  const overdue = !snoozed && wordOverdue(todo, dates);
+  const others = useLive(
+    ({ view, personId }) =>
+      doerIds.some((id) => id !== personId) && doerIds.map((id) => personIn(view, groupId, id)),
+    [doerIds, groupId],
+  );
+  const facts = useLive(
+    ({ view, personId: me, connection }) => {
+      const steps = stepsOf(view, todo);
+      const repeat = series.due?.repeat;
+      const doers = wordDoers(view, todo, me);
+      const time = due && !isAllDay(due) && dates.time(whenIn(dates.zone, due).startsAt);
+      return joined([
+        snoozed || (due && !overdue && (omits === 'day' ? time : wordDue(due, dates))),
+        showsGroup && (groupOf(view, groupId)?.data.name ?? PERSONAL),
+        omits !== 'parent' && task.parent && taskOf(view, groupId, task.parent)?.data.title,
+        !todo.isPersonal && !(showsGroup && doers === 'you') && doers,
+        repeat && (repeat.every === 1 ? HOW_OFTEN[repeat.unit] : `every ${repeat.every} ${repeat.unit}s`),
+        steps.length > 0 && `${steps.filter(Boolean).length} of ${steps.length}`,
+        state === 'open' && (returned?.by ? 'sent back' : series.needsProof && 'needs a photo'),
+        task.pending && connection.value === 'offline' && 'pending',
+      ]);
+    },
+    [dates, omits, showsGroup, todo],
+  );
+  return {
+    title,
+    maxLines: 3,
+    color: state === 'open' ? 'text' : 'muted',
+    detail: overdue ? (
+      <>
+        <Text variant="detail" color="bad">
+          {overdue}
+        </Text>
+        {facts && ' · '.concat(facts)}
+      </>
+    ) : (
+      capitalised(facts)
+    ),
+    trailing: (
+      <>
+        {others && <AvatarStack people={others} label={others.map(({ name }) => name).join(', ')} />}
+        <Points points={points} />
+      </>
+    ),
+    onPress: () => go.to('Task', { groupId, taskId: task.id }),
+  };
+}
+
+/** A change to any task makes its whole home's todos anew, though the others show what they did. */
+export function looksTheSame<Props extends { todo: Todo }>(before: Props, after: Props): boolean {
+  const [a, b] = [before.todo, after.todo];
+  for (const name in after) if (name !== 'todo' && before[name] !== after[name]) return false;
+  return (
+    a.task === b.task && a.round === b.round && a.state === b.state && a.doerIds.join() === b.doerIds.join()
+  );
+}
+
+export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
+  const { todo, onTicked } = props;
+  return (
+    <TickRow {...useTaskRow(props)} isTicked={todo.state === 'done'} onTick={useTick(todo, { onTicked })} />
+  );
+}, looksTheSame);

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../../session/contexts';
+import { Screen } from '../../ui/Screen';
+import { column, space } from '../../ui/theme';
+import { useIsWide } from '../../ui/useIsWide';
+import { TaskBoard } from './board/TaskBoard';
+import { type Layout, LayoutSwitch } from './LayoutSwitch';
+import { QuickAdd } from './QuickAdd';
+import { TaskCalendar } from './TaskCalendar';
+import { TaskList } from './TaskList';
+import type { TaskScope } from './useTodos';
+
+export const VIEWS = { list: TaskList, board: TaskBoard, calendar: TaskCalendar };
+
+interface TaskViewsProps extends TaskScope {
+  /** What the device remembers the layout by. */
+  place: string;
+  layout: Layout;
+  /** Goes beside the switch. */
+  children: ReactNode;
+}
+
+/** Tasks in one of their layouts, between the switch and the line that adds one. */
+export function TaskViews({ groupId, place, layout, children }: TaskViewsProps): ReactNode {
+  const session = useSession();
+  const insets = useSafeAreaInsets();
+  const Shown = VIEWS[layout];
+  return (
+    // The tab bar under it is clear of the home bar already.
+    <SafeAreaInsetsContext value={useIsWide() ? insets : { ...insets, bottom: 0 }}>
+      <Screen
+        holdsList={layout === 'board'}
+        onRefresh={() => session.refresh()}
+        header={
+          <View style={styles.tools}>
+            <View style={styles.beside}>{children}</View>
+            <LayoutSwitch place={place} />
+          </View>
+        }
+        footer={<QuickAdd home={groupId ?? session.personId} />}
+      >
+        <Shown key={groupId} groupId={groupId} />
+      </Screen>
+    </SafeAreaInsetsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.gutter,
+  },
+  beside: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, type RowProps } from '../../ui/Row';
+import { space } from '../../ui/theme';
+import { Tick } from '../../ui/Tick';
+
+interface TickRowProps extends RowProps {
+  isTicked: boolean;
+  onTick: (isTicked: boolean) => void;
+}
+
+/** A tick, beside a row that is a button of its own. */
+export function TickRow({ isTicked, onTick, ...row }: TickRowProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <View style={styles.tick}>
+        <Tick label={row.title} isTicked={isTicked} onChange={onTick} />
+      </View>
+      <View style={styles.row}>
+        <Row {...row} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  // Its target borrows from the row's padding.
+  tick: { flexDirection: 'row', marginStart: space.xs, marginEnd: -space.sm, zIndex: 1 },
+  row: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { type EventTime, isAllDay } from '@friends/core/events/time';
+import { dateOf } from '@friends/core/time/localTime';
+import { cityOf } from '@friends/core/time/words';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDates } from '../../../session/useDates';
+import { Card } from '../../../ui/Card';
+import { Chip } from '../../../ui/Chip';
+import { DateTimeField } from '../../../ui/DateTimeField';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { space } from '../../../ui/theme';
+import { ToggleChip } from '../../../ui/ToggleChip';
+import type { Form } from '../../../ui/useForm';
+import { RemindersField } from '../../events/editor/RemindersField';
+import { RepeatField } from '../../repeats/RepeatField';
+import type { Draft } from './draft';
+
+const USUAL_TIME = '18:00';
+
+/** The date and time, and what counts from them: the repeat and the reminders. */
+export function DueFields({ form, mayRepeat }: { form: Form<Draft>; mayRepeat: boolean }): ReactNode {
+  const { today, zone } = useDates();
+  const { due, countsFromDone, isOptional, reminders } = form.values;
+  if (!due)
+    return (
+      <View style={styles.chips}>
+        <Chip
+          label={mayRepeat ? 'Add a date or repeat' : 'Add a date'}
+          icon={Plus}
+          onPress={() => form.set('due', { start: today, end: null, zone })}
+        />
+      </View>
+    );
+
+  const change = (changes: Partial<EventTime>): void => form.set('due', { ...due, ...changes });
+  const [date = ''] = due.start.split('T');
+  return (
+    <>
+      <View style={styles.when}>
+        <DateTimeField
+          label={isAllDay(due) || due.zone === zone ? 'Due' : `Due, in ${cityOf(due.zone)} time`}
+          value={due.start}
+          error={form.errorAt('due.start')}
+          onChange={(start) => change({ start })}
+        />
+        <View style={styles.chips}>
+          <ToggleChip
+            label="At a time"
+            isOn={!isAllDay(due)}
+            onChange={(isOn) => change({ start: isOn ? `${date}T${USUAL_TIME}` : date, zone })}
+          />
+          <Chip label="Remove date" icon={X} onPress={() => form.set('due', null)} />
+        </View>
+      </View>
+      {mayRepeat && (
+        <RepeatField
+          date={dateOf(due.start)}
+          value={due.repeat}
+          error={form.errorAt('due.start') ? undefined : form.errorAt('due.repeat')}
+          onChange={(repeat) => change({ repeat })}
+        />
+      )}
+      {due.repeat && (
+        <Card>
+          <SwitchRow
+            title="Count from when it’s done"
+            detail="Done late, the next one moves along"
+            isOn={countsFromDone}
+            onChange={(isOn) => form.set('countsFromDone', isOn)}
+          />
+          <SwitchRow
+            title="Optional"
+            detail="A missed one lapses instead of staying overdue"
+            isOn={isOptional}
+            onChange={(isOn) => form.set('isOptional', isOn)}
+          />
+        </Card>
+      )}
+      <RemindersField time={due} value={reminders} onChange={(picked) => form.set('reminders', picked)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { gap: space.xs, marginBottom: -space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

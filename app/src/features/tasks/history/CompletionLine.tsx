@@ -1,0 +1,96 @@
+import { groupOf } from '@friends/core/groups/rows';
+import { homeOf } from '@friends/core/sync/space';
+import { mayUndo } from '@friends/core/tasks/access';
+import { undoCompletion } from '@friends/core/tasks/completing';
+import { type CompletionRow, HandIn, taskOf } from '@friends/core/tasks/rows';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo, type ReactNode } from 'react';
+import { useGo } from '../../../navigation/useGo';
+import { useSession } from '../../../session/contexts';
+import { useDates } from '../../../session/useDates';
+import { useLive } from '../../../session/useLive';
+import { useRun } from '../../../session/useRun';
+import { MenuBody, useDialog } from '../../../ui/dialogs';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { counted } from '../../../wording/counts';
+import { TOOLS } from '../../groups/emblems';
+import { DeedPicture } from '../DeedPicture';
+import { Points } from '../Points';
+import { joined, PERSONAL, wordPeople } from '../wording';
+
+interface CompletionLineProps {
+  completion: CompletionRow;
+  showsGroup?: boolean;
+  /** It stands on its task's page, and not under its day in the history. */
+  isOnItsTask?: boolean;
+}
+
+export const CompletionLine = memo(function CompletionLine({
+  completion: { id: completionId, space, data },
+  completion,
+  showsGroup,
+  isOnItsTask,
+}: CompletionLineProps): ReactNode {
+  const { taskId, title, doerId, helperIds, at, isSkipped, awards, proof, notes } = data;
+  const groupId = homeOf(space);
+  const { view, personId: me } = useSession();
+  const go = useGo();
+  const run = useRun();
+  const show = useDialog();
+  const dates = useDates();
+  const isWaiting = useLive(
+    () => Boolean(view.get(HandIn, space, completionId)),
+    [completionId, space, view],
+  );
+  const deed = useLive(() => {
+    const verb = isSkipped ? 'Skipped' : isWaiting ? 'Handed in' : 'Done';
+    const [doer, helpers] = [[doerId], helperIds].map((ids) => wordPeople(view, groupId, ids, me));
+    return groupId === me ? verb : `${verb} by ${doer}${helpers ? `, helped by ${helpers}` : ''}`;
+  }, [data, groupId, isWaiting, me, view]);
+
+  function drawSheet(close: () => void): ReactNode {
+    const earned = awards.map(
+      ({ personId, points }) =>
+        `${counted(points, 'point')} for ${wordPeople(view, groupId, [personId], me)}`,
+    );
+    const opensTask = !isOnItsTask && taskOf(view, groupId, taskId) !== undefined;
+    const actions = [
+      opensTask && {
+        label: 'Open the task',
+        icon: TOOLS.tasks.icon,
+        onPress: () => go.to('Task', { groupId, taskId }),
+      },
+      proof !== null && {
+        label: 'View the photo',
+        icon: TOOLS.photos.icon,
+        onPress: () => go.to('Proof', { groupId, completionId }),
+      },
+      mayUndo(view, groupId, me, doerId) && {
+        label: proof ? 'Undo, and delete the photo' : 'Undo',
+        icon: Undo2,
+        onPress: () => run(undoCompletion, { groupId, taskId, completionId, zone: dates.zone }),
+      },
+    ];
+    return (
+      <>
+        <Text color="muted">{joined([deed, dates.span(at), ...(isWaiting ? [] : earned)])}</Text>
+        {notes ? <Text selectable>{notes}</Text> : null}
+        {actions.some(Boolean) && <MenuBody actions={actions} close={close} />}
+      </>
+    );
+  }
+
+  const group = showsGroup && (groupOf(view, groupId)?.data.name ?? PERSONAL);
+  return (
+    <Row
+      title={isOnItsTask ? deed : title}
+      detail={isOnItsTask ? dates.span(at) : joined([dates.time(at), group, deed])}
+      maxLines={3}
+      color={isSkipped ? 'muted' : 'text'}
+      leading={<DeedPicture deed={completion} />}
+      trailing={!isWaiting && <Points points={awards[0]?.points ?? 0} />}
+      onPress={() => show({ type: 'custom', title, render: drawSheet })}
+    />
+  );
+});

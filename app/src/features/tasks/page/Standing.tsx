@@ -1,0 +1,116 @@
+import { KEPT_DAYS } from '@friends/core/tasks/clearing';
+import { Completion, HandIn, type HandInRow } from '@friends/core/tasks/rows';
+import { homeOf } from '@friends/core/sync/space';
+import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
+import { historyThread } from '@friends/core/tasks/views';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useGo } from '../../../navigation/useGo';
+import { useDates } from '../../../session/useDates';
+import { useLive } from '../../../session/useLive';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Text } from '../../../ui/Text';
+import { radius, space, themedStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { Picture } from '../../media/Picture';
+import { CompletionLine } from '../history/CompletionLine';
+import { useHandIn } from '../useHandIn';
+import { capitalised, wordPeople } from '../wording';
+
+/** What has become of a task lately: handed in, done, sent back, snoozed or deleted. */
+export function Standing({ todo }: { todo: Todo }): ReactNode {
+  const { groupId, task, series, state, returned, snoozedUntil } = todo;
+  const styles = useStyles();
+  const dates = useDates();
+  const handIns = useLive(({ view }) => view.list(HandIn, task.space, task.id), [task]);
+  const latest = useLive(
+    (session) =>
+      series.latest &&
+      session.find(Completion, historyThread(groupId), {
+        id: series.latest.completionId,
+        sort: series.latest.at,
+      }),
+    [groupId, series.latest],
+  );
+  const note = useLive(
+    ({ view, personId }) => {
+      if (state === 'deleted') return `This task was deleted. It can be restored for ${KEPT_DAYS} days.`;
+      if (state !== 'open') return state === 'lapsed' && 'Its last date has passed.';
+      if (isSnoozed(todo, dates.now)) return `Snoozed until ${dates.span(snoozedUntil ?? 0)}`;
+      if (!returned?.by) return returned && 'The photo didn’t arrive, so this doesn’t count yet.';
+      const sender = capitalised(wordPeople(view, groupId, [returned.by], personId));
+      return `${sender} sent this back${returned.note ? `: “${returned.note}”` : '.'}`;
+    },
+    [dates, todo],
+  );
+  return (
+    <>
+      {note ? (
+        <Text weight="semibold" color="accentText" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+      {handIns.map((handIn) => (
+        <HandInCard key={handIn.id} handIn={handIn} />
+      ))}
+      {latest && typeof latest !== 'string' && !handIns.some(({ id }) => id === latest.id) && (
+        <Card>
+          <CompletionLine completion={latest} isOnItsTask />
+        </Card>
+      )}
+    </>
+  );
+}
+
+function HandInCard({ handIn }: { handIn: HandInRow }): ReactNode {
+  const { proof, at } = handIn.data;
+  const styles = useStyles();
+  const go = useGo();
+  const dates = useDates();
+  const { words, verdicts } = useHandIn(handIn);
+  return (
+    <Card padded>
+      <View style={styles.handIn}>
+        <View>
+          <Text variant="row">{words}</Text>
+          <Text variant="detail" color="muted">
+            {dates.span(at)}
+          </Text>
+        </View>
+        {proof && (
+          <Touchable
+            aria-label="View the photo"
+            onPress={() => go.to('Proof', { groupId: homeOf(handIn.space), completionId: handIn.id })}
+            style={styles.proof}
+          >
+            <Picture attachment={proof} version="view" />
+          </Touchable>
+        )}
+        {verdicts && (
+          <View style={styles.verdicts}>
+            <View style={styles.verdict}>
+              <Button variant="secondary" label="Send back" onPress={verdicts.sendBack} />
+            </View>
+            <View style={styles.verdict}>
+              <Button label="Approve" onPress={verdicts.approve} />
+            </View>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  note: {
+    padding: space.md,
+    borderRadius: radius.tile,
+    backgroundColor: colors.softAccent,
+    overflow: 'hidden',
+  },
+  handIn: { gap: space.md },
+  proof: { height: 220, borderRadius: radius.tile, backgroundColor: colors.sunken, overflow: 'hidden' },
+  verdicts: { flexDirection: 'row', gap: space.sm },
+  verdict: { flex: 1 },
+}));

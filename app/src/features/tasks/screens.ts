@@ -1,0 +1,27 @@
+import type { InGroup } from '@friends/core/groups/access';
+import type { Screens } from '../../navigation/routes';
+import { EditTaskScreen } from './editor/EditTaskScreen';
+import { NewTaskScreen } from './editor/NewTaskScreen';
+import { HistoryScreen } from './history/HistoryScreen';
+import { ProofScreen } from './history/ProofScreen';
+import { TaskScreen } from './page/TaskScreen';
+
+/** For personal tasks, `groupId` is my own id. */
+export type TaskRoutes = {
+  /** It starts from a typed `line`, or on the plain date `start`. */
+  NewTask: InGroup & { line?: string; start?: string };
+  EditTask: InGroup & { taskId: string };
+  Task: InGroup & { taskId: string };
+  TaskHistory: Partial<InGroup> | undefined;
+  Proof: InGroup & { completionId: string };
+};
+
+const TASKS = 'groups/:groupId/tasks';
+
+export const taskScreens: Screens<keyof TaskRoutes> = {
+  NewTask: { path: `${TASKS}/new`, title: 'New task', Screen: NewTaskScreen },
+  EditTask: { path: `${TASKS}/:taskId/edit`, title: 'Edit task', Screen: EditTaskScreen },
+  Task: { path: `${TASKS}/:taskId`, title: 'Task', Screen: TaskScreen },
+  TaskHistory: { path: 'todo/completed', title: 'Completed', Screen: HistoryScreen },
+  Proof: { path: 'groups/:groupId/proofs/:completionId', title: 'Photo', Screen: ProofScreen },
+};

@@ -1,0 +1,56 @@
+import { homeOf } from '@friends/core/sync/space';
+import { mayApprove } from '@friends/core/tasks/access';
+import { approveTask, sendTaskBack } from '@friends/core/tasks/approval';
+import { type HandInRow, ReturnNote } from '@friends/core/tasks/rows';
+import { useLive } from '../../session/useLive';
+import { useRun, useSave } from '../../session/useRun';
+import { useDialog } from '../../ui/dialogs';
+import { showToast } from '../../ui/toast';
+import { capitalised, joined, wordPeople } from './wording';
+
+interface ShownHandIn {
+  /** Such as "Mila sent a photo". */
+  words: string;
+  /** Absent unless it waits for me. */
+  verdicts?: { approve: () => void; sendBack: () => void };
+}
+
+export function useHandIn(handIn: HandInRow): ShownHandIn {
+  const { taskId, title, doerId, proof, needsApproval } = handIn.data;
+  const groupId = homeOf(handIn.space);
+  const run = useRun();
+  const save = useSave();
+  const show = useDialog();
+  const doer = useLive(
+    ({ view, personId }) => wordPeople(view, groupId, [doerId], personId),
+    [doerId, groupId],
+  );
+  const waitsForMe = useLive(
+    ({ view, personId }) => needsApproval && mayApprove(view, handIn, personId),
+    [handIn],
+  );
+  const ref = { groupId, taskId, completionId: handIn.id };
+
+  function approve(): void {
+    if (run(approveTask, ref)) showToast('Approved');
+  }
+
+  function sendBack(): void {
+    show({
+      type: 'prompt',
+      title: `Send “${title}” back?`,
+      label: 'What is still to do?',
+      input: { placeholder: 'Optional' },
+      schema: ReturnNote,
+      submitLabel: 'Send back',
+      onSubmit: (note) => save(sendTaskBack, { ...ref, note }),
+    });
+  }
+
+  const wait =
+    proof && !proof.state ? 'still on its way' : needsApproval && !waitsForMe && 'waiting for approval';
+  return {
+    words: joined([capitalised(`${doer} ${proof ? 'sent a photo' : 'did it'}`), wait]),
+    verdicts: waitsForMe ? { approve, sendBack } : undefined,
+  };
+}

@@ -1,0 +1,90 @@
+import { getOrCreate } from '../collections';
+import { type EventTime, isAllDay, movedBy, type When, whenIn } from '../events/time';
+import type { GroupRow } from '../groups/rows';
+import { taskPath } from '../paths';
+import { datesOf } from '../repeats/engine';
+import type { Repeat } from '../repeats/repeat';
+import type { TaskData, TaskRow } from '../tasks/rows';
+import { isFor, type Todo } from '../tasks/todo';
+import { isOpen, todosIn } from '../tasks/views';
+import { addDays, type Days, daysBetween } from '../time/days';
+import { dateOf, toInstant } from '../time/localTime';
+import { ZONE_MARGIN_DAYS } from '../events/Series';
+import { type AgendaSource, type Entry, liesAhead, type Outlook } from './entry';
+
+export interface TaskEntry extends Entry {
+  kind: 'task';
+  task: TaskRow;
+  /** A date of the series after the open one, which can't be ticked yet. */
+  isLater: boolean;
+}
+
+/** A group's agenda has all of its tasks, and mine only those that are for me. */
+function entriesOf(
+  { view, me, zone, groups, withOwn }: Outlook,
+  now: number,
+  keeps: (task: TaskData) => boolean,
+  timesOf: (todo: Todo) => EventTime[],
+): TaskEntry[] {
+  // Many tasks share a day, and zone arithmetic is slow.
+  const whens = new Map<string, When>();
+  const entryOf = (todo: Todo, group: GroupRow | undefined, time: EventTime): TaskEntry => ({
+    kind: 'task',
+    key: `${todo.groupId}/${todo.task.id}/${time.start}`,
+    subjectId: todo.task.id,
+    title: time === todo.due ? todo.title : todo.series.title,
+    when: getOrCreate(whens, isAllDay(time) ? time.start : time.start + time.zone, () => whenIn(zone, time)),
+    path: taskPath(todo.groupId, todo.task.id),
+    group,
+    isDeadline: true,
+    task: todo.task,
+    isLater: time !== todo.due,
+  });
+  return [...(withOwn ? [undefined] : []), ...groups].flatMap((group) =>
+    todosIn(view, group?.id ?? me, { now, zone }, (task) => isOpen(task) && keeps(task))
+      .filter((todo) => !withOwn || isFor(todo, me))
+      .flatMap((todo) => timesOf(todo).map((time) => entryOf(todo, group, time))),
+  );
+}
+
+/** The tasks that are due on these days, with the later dates of each repeat that `unrolls`. */
+export function tasksOn(
+  outlook: Outlook,
+  days: Days,
+  unrolls: (repeat: Repeat) => boolean = () => true,
+): TaskEntry[] {
+  const near = { from: addDays(days.from, -ZONE_MARGIN_DAYS), to: addDays(days.to, ZONE_MARGIN_DAYS) };
+  const isNear = (time: EventTime | null | undefined): time is EventTime =>
+    Boolean(time && near.from <= time.start && dateOf(time.start) <= near.to);
+
+  function timesOf({ due: open, series: { due } }: Todo): EventTime[] {
+    const own = isNear(open) ? [open] : [];
+    if (!open || !due?.repeat || !unrolls(due.repeat)) return own;
+    const later = datesOf(due.repeat, dateOf(due.start), near).filter(
+      (date) => date > due.start && date > open.start,
+    );
+    return [...own, ...later.map((date) => movedBy(due, daysBetween(due.start, date)))];
+  }
+
+  const mayBeNear = ({ due, occurrence }: TaskData): boolean =>
+    Boolean(due?.repeat) || isNear(occurrence.changes?.due ?? due);
+  return entriesOf(outlook, toInstant(outlook.today, outlook.zone), mayBeNear, timesOf).filter(
+    ({ when }) => days.from <= when.firstDay && when.firstDay <= days.to,
+  );
+}
+
+/** Daily chores would bury the plans. */
+const isWeeklyOrRarer = (repeat: Repeat): boolean =>
+  repeat.unit === 'day' ? repeat.every >= 7 : repeat.unit !== 'week' || repeat.weekdays.length === 1;
+
+export const taskSource: AgendaSource<TaskEntry> = {
+  tool: 'tasks',
+  on: (outlook, days) => tasksOn(outlook, days, isWeeklyOrRarer),
+  next: (outlook, now) =>
+    entriesOf(
+      outlook,
+      now,
+      ({ due }) => due !== null,
+      ({ due }) => (due ? [due] : []),
+    ).filter((entry) => liesAhead(entry, now)),
+};

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { addTask } from '@friends/core/tasks/commands';
+import { snoozeTask } from '@friends/core/tasks/occurrenceCommands';
+import { lifetimePoints } from '@friends/core/tasks/points';
+import { BLANK_TASK } from '@friends/core/tasks/rows';
+import { addDays } from '@friends/core/time/days';
+import { dateOf, toInstant, toLocalTime } from '@friends/core/time/localTime';
+import { makeGroup, say } from '@friends/dev/harness/circle';
+import { makeChild } from '@friends/dev/harness/family';
+import { pick, portrait } from './mediaSteps';
+import { act, button, chatPath, choose, expect, field, mainTab, shown, test, title } from './steps';
+
+const ZONE = 'Europe/Amsterdam';
+
+const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const lane = (page, name) => page.getByRole('group', { name, exact: true });
+
+async function add(device, groupId, details) {
+  const task = { groupId, taskId: randomUUID() };
+  await device.act(addTask, { ...task, details: { ...BLANK_TASK, ...details } });
+  return task;
+}
+
+test('acceptance 6 and 7: a task for anyone pays its completer, and one that needs proof asks for it', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, cleo] = await Promise.all([server.signIn('Ana'), server.signIn('Cleo')]);
+  const groupId = await makeGroup(ana, [cleo], 'Flat', 'household');
+  const mila = await makeChild(cleo, 'Mila', [groupId]);
+  await add(ana, groupId, { title: 'Water the plants', points: 5 });
+  await add(ana, groupId, {
+    title: 'Tidy up',
+    points: 10,
+    assigneeIds: [mila],
+    needsProof: true,
+    needsApproval: true,
+  });
+  const page = await openAs('Cleo', `/groups/${groupId}/tasks`);
+  const points = () => [cleo.personId, mila].map((id) => lifetimePoints(ana.view, groupId, id));
+
+  await tick(page, 'Water the plants').click();
+  await expect(button(page, '5 points earned by you')).toBeVisible();
+
+  await tick(page, 'Tidy up').click();
+  await expect(page.getByRole('dialog')).toContainText('needs a photo');
+  await choose(page, 'Close');
+  await expect(tick(page, 'Tidy up')).not.toBeChecked();
+  await tick(page, 'Tidy up').click();
+  await pick(button(page, 'Choose a photo'), await portrait('room.jpg'));
+  await expect(shown(page, 'Mila sent a photo')).toBeVisible();
+  expect(points()).toEqual([5, 0]);
+  await button(page, 'Approve Tidy up').click();
+  await expect.poll(points).toEqual([5, 10]);
+});
+
+test('a message and a line become tasks, which move on a board, and today’s count follows the clock', async ({
+  server,
+  openAs,
+}) => {
+  const [ana, bo] = await Promise.all([server.signIn('Ana'), server.signIn('Bo')]);
+  const groupId = await makeGroup(bo, [ana]);
+  await say(bo, groupId, 'Ana: book the train');
+  const day = addDays(dateOf(toLocalTime(Date.now(), ZONE)), 2);
+  const midnight = toInstant(day, ZONE);
+  const due = { start: day, end: null, zone: ZONE };
+  await add(ana, ana.personId, { title: 'Library', due });
+  await ana.act(snoozeTask, {
+    ...(await add(ana, groupId, { title: 'Oven', due })),
+    round: 0,
+    until: midnight + 300_000,
+  });
+  const page = await openAs('Ana', chatPath(groupId));
+
+  await act(page, 'Ana: book the train', 'Make a task');
+  await button(page, 'Create and send').click();
+  await button(page.getByRole('group', { name: 'Task: book the train' }), 'book the train You').click();
+  await field(page, 'Add to the checklist').fill('Seats @Bo');
+  await page.keyboard.press('Enter');
+  await button(page, 'Seats For Bo').click();
+  await choose(page, 'Make it a subtask');
+  await button(page, /^Seats Bo/).click();
+  await expect(title(page)).toHaveText('Seats');
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveText('book the train');
+
+  await page.clock.install({ time: midnight - 120_000 });
+  await page.goto('/todo');
+  await expect(tick(page, 'Library')).toBeVisible();
+  await expect(mainTab(page, 'To-do')).toHaveAccessibleName('To-do');
+  await page.clock.fastForward('02:00');
+  await expect(mainTab(page, 'To-do, 1 for today')).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await expect(mainTab(page, 'To-do, 2 for today')).toBeVisible();
+
+  await field(page, 'Add a task').fill('Cancel yoga every Tue');
+  await button(page, /^Every Tuesday/).click();
+  await button(page, 'Add').click();
+  await expect(tick(page, 'Cancel yoga every Tue')).toBeVisible();
+  await field(page, 'Add a task').fill('bins every Tue');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^bins .*weekly/)).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Flat' }).click();
+  await page.getByRole('radio', { name: 'Board' }).click();
+  await button(page, /^Oven/).hover();
+  await page.mouse.down();
+  await page.mouse.move(320, 300, { steps: 8 });
+  await page.mouse.up();
+  await button(lane(page, 'Doing'), 'Move Oven').click();
+  await choose(page, 'Done');
+  await expect(button(lane(page, 'Done'), /^Oven/)).toBeVisible();
+});
