@@ -42,7 +42,7 @@ test('two people shop one list, one of them offline, and end with the same list'
   await add(ana, '• 300 g rice\n• plasters\n• tea');
   await item(bo, 'Plasters').waitFor();
   await bo.context().setOffline(true);
-  await item(bo, '2 l milk').click();
+  await item(bo, '2 litres milk').click();
   await item(bo, 'Plasters').click();
   await add(bo, '0,5 kg rice, 1 leek');
   await expect(item(bo, '800 g rice')).toContainText('Pending');
@@ -51,10 +51,10 @@ test('two people shop one list, one of them offline, and end with the same list'
   await button(ana, 'Undo').click();
   await item(ana, 'Bread').click();
   await add(ana, '2 leeks\n1 l milk');
-  await expect(item(ana, '3 l milk')).not.toBeChecked();
+  await expect(item(ana, '3 litres milk')).not.toBeChecked();
 
   await bo.context().setOffline(false);
-  const open = ['800 g rice', '3 leeks', '1 l milk', 'Tea'];
+  const open = ['800 g rice', '3 leeks', '1 litre milk', 'Tea'];
   for (const page of [ana, bo])
     await expect.poll(() => linesOn(page)).toEqual([...open, '✓ Bread', '✓ Plasters']);
 

@@ -8,7 +8,7 @@ import { addItems, itemIdOn } from '../src/lists/adding';
 import { bringerOf, claimItem, releaseItem } from '../src/lists/claims';
 import { editItem } from '../src/lists/editItem';
 import { guessStore } from '../src/lists/guessStore';
-import { announceShopping, createList, deleteList, restoreList } from '../src/lists/listCommands';
+import { announceShopping, createList, deleteList, editList, restoreList } from '../src/lists/listCommands';
 import { suggestionsFor } from '../src/lists/memory';
 import { clearTicked, deleteItems, restoreItems } from '../src/lists/removing';
 import { itemsOn, List, ListItem, listOf } from '../src/lists/rows';
@@ -39,7 +39,7 @@ function setList(text, type = 'shopping') {
     add: (more, now) => run(bo, addItems, { text: more }, now),
     /** Runs a command on the item of that name. */
     on(name, command, input, { actor = bo, now = NOW } = {}) {
-      const itemId = itemIdOn(list, name);
+      const itemId = itemIdOn(reader, list, name);
       return run(actor, command, { itemId, itemIds: [itemId], ...input }, now);
     },
     shelves: (now = NOW) =>
@@ -67,6 +67,13 @@ test('a plain list keeps each line as it was written', () => {
   expect(shelves()).toEqual({ open: 'Two Towers, Aliens, Alien' });
 });
 
+test('a list that becomes a shopping list adds to what it held', () => {
+  const { run, add, reader, list, bo } = setList('Eggs', 'plain');
+  run(bo, editList, { changes: { isShopping: true } });
+  add('6 eggs');
+  expect(itemsOn(reader, list).map(({ data }) => wordItem(data))).toEqual(['6 eggs']);
+});
+
 test('whatever order people’s additions arrive in, the list asks for their sum', () => {
   fc.assert(
     fc.property(fc.array(fc.integer({ min: 2, max: 30 }), { maxLength: 5 }), (counts) => {
@@ -92,17 +99,17 @@ test('a tick covers only what the shopper saw, and can be taken back', () => {
   on('milk', tickItem, { seen: [{ amount: 2, unit: 'l' }] });
   expect(shelves()).toEqual({ grocery: '500 ml milk' });
   on('milk', untickItems);
-  expect(shelves()).toEqual({ grocery: '2.5 l milk' });
+  expect(shelves()).toEqual({ grocery: '2.5 litres milk' });
 });
 
 test('a rename and someone else’s tick both survive, also after renaming it back', () => {
   const { on, shelves } = setList('2 l milk');
   on('milk', editItem, { changes: { name: 'oat milk' } });
   on('milk', tickItem);
-  expect(shelves()).toEqual({ ticked: '2 l oat milk' });
+  expect(shelves()).toEqual({ ticked: '2 litres oat milk' });
   on('milk', editItem, { changes: { name: 'milk' } });
   on('oat milk', untickItems);
-  expect(shelves()).toEqual({ grocery: '2 l milk' });
+  expect(shelves()).toEqual({ grocery: '2 litres milk' });
 });
 
 test('renaming an item to another’s name merges them', () => {
@@ -128,10 +135,10 @@ test('a repeating item unticks itself when due, with its usual quantity, and is 
   on('milk', tickItem);
   on('milk', clearTicked);
   expect([shelves(tuesday - 1), shelves(tuesday)]).toEqual([
-    { resting: '2 l milk' },
-    { grocery: '2 l milk' },
+    { resting: '2 litres milk' },
+    { grocery: '2 litres milk' },
   ]);
-  expect(shelves(tuesday + 30 * DAY)).toEqual({ grocery: '2 l milk' });
+  expect(shelves(tuesday + 30 * DAY)).toEqual({ grocery: '2 litres milk' });
   on('milk', tickItem, {}, { now: tuesday + HOUR });
   expect([6, 7].map((days) => Object.keys(shelves(tuesday + days * DAY)))).toEqual([
     ['resting'],

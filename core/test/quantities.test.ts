@@ -68,7 +68,7 @@ test.each([
   ['eggs x6', '6 | eggs'],
   ['eggs (12)', '12 | eggs'],
   ['7up x 2', '2 | 7up'],
-  ['milk 2l', '2 l | milk'],
+  ['milk 2l', '2 litres | milk'],
   ['potatoes: 2 kg', '2 kg | potatoes'],
   ['tonic 3 bottles', '3 bottles | tonic'],
 ])('“%s” reads as %s', (line, expected) => {
@@ -103,7 +103,7 @@ test.each([
 test.each([
   [
     'Ingredients\r\n\r\nFor the sauce:\r\n• 2 leeks\r\n- [ ] 1 l milk\r\n3. salt\r\n',
-    '2 leeks/1 l milk/salt',
+    '2 leeks/1 litre milk/salt',
   ],
   ['\ufeff2\u00a0kg\tpotatoes\neggs\t6\n', '2 kg potatoes/6 eggs'],
   ['milk, 6 eggs, chopped tomatoes; 1,5 kg rice', 'milk/6 eggs/chopped tomatoes/1.5 kg rice'],
@@ -137,13 +137,13 @@ test.each([
   ['1 leek', '1 Leek', '2 Leeks'],
   ['1 chilli', '2 chillies', '3 chillies'],
   ['300 g rice', '0.5 kg rice', '800 g rice'],
-  ['750 ml milk', '750 ml milk', '1.5 l milk'],
+  ['750 ml milk', '750 ml milk', '1.5 litres milk'],
   ['1 tbsp crème fraîche', '3 tsp creme fraiche', '2 tbsp crème fraîche'],
   ['2-3 limes', 'a lime', '3–4 limes'],
   ['2 carrots', '300 g carrots', '2 + 300 g carrots'],
-  ['1 pint milk', '1 l milk', '1 pint + 1 l milk'],
+  ['1 pint milk', '1 l milk', '1 pint + 1 litre milk'],
   ['1 x 400g tin beans', '2 x 200g tins beans', '1 × 400 g tin + 2 × 200 g tins beans'],
-  ['2 l milk', 'milk', '2 l milk'],
+  ['2 l milk', 'milk', '2 litres milk'],
 ])('%s and %s make %s', (...lines) => {
   const [a, b] = lines.map((line) => readItem(line));
   expect(itemKey(a.name)).toBe(itemKey(b.name));

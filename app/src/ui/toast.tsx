@@ -14,7 +14,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
       {children}
-      <Toaster position="bottom-center" offset={useToastOffset()} />
+      <Toaster position="bottom-center" offset={useToastOffset()} visibleToasts={1} />
     </GestureHandlerRootView>
   );
 }

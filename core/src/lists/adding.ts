@@ -4,6 +4,7 @@ import { ItemsText, linesOf, readItems } from '../quantities/lines';
 import { wholeLine } from '../quantities/readItem';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
+import type { Reader } from '../sync/source';
 import type { Transaction } from '../sync/transaction';
 import { inLists, OfList } from './access';
 import { MAX_LIST_ITEMS } from './limits';
@@ -21,8 +22,13 @@ import {
   type ListRow,
 } from './rows';
 
-export const itemIdOn = (list: ListRow, name: string): string =>
-  derivedId(list.id, countsThings(list) ? itemKey(name) : name.toLowerCase());
+export function itemIdOn(reader: Reader, list: ListRow, name: string): string {
+  const asWritten = derivedId(list.id, name.toLowerCase());
+  // It may be there from before this became a shopping list.
+  const earlier = reader.get(ListItem, list.space, asWritten);
+  const goesByThing = countsThings(list) && (!earlier || earlier.data.removedAt);
+  return goesByThing ? derivedId(list.id, itemKey(name)) : asWritten;
+}
 
 /** What a text would add. A list that has yet to be started counts things. */
 export const itemsIn = (text: string, list: ListRow | undefined): Item[] =>
@@ -30,7 +36,7 @@ export const itemsIn = (text: string, list: ListRow | undefined): Item[] =>
 
 /** Adds to the open item of that name, or takes the place of a ticked or removed one. */
 export function putItem(tx: Transaction, list: ListRow, item: ListItemData): void {
-  const id = itemIdOn(list, item.name);
+  const id = itemIdOn(tx, list, item.name);
   const before = tx.get(ListItem, list.space, id)?.data;
   const data = before && !before.removedAt ? together(before, item, tx.at) : item;
   tx.put(ListItem, list.space, { id, parent: list.id, data });

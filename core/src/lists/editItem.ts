@@ -33,7 +33,7 @@ export const editItem = defineCommand({
     if (!list || !item || item.data.removedAt) return 'not_found';
     const data = changed(item.data, changes, tx.at);
     if (changes.storeType) remember(tx, list.space, data.name, { storeType: changes.storeType });
-    const id = changes.name ? itemIdOn(list, changes.name) : item.id;
+    const id = changes.name ? itemIdOn(tx, list, changes.name) : item.id;
     if (id === item.id) return tx.update(ListItem, item, data);
     putItem(tx, list, data);
     tx.update(ListItem, item, { removedAt: tx.now, movedTo: id });

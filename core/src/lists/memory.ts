@@ -5,9 +5,8 @@ import { fold } from '../search/match';
 import type { Reader } from '../sync/source';
 import type { SpaceId } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { HOUR } from '../time/durations';
 import { guessStore } from './guessStore';
-import { derivedId, isOpen, itemsOn, KnownItem, type ListItemRow, type ListRow } from './rows';
+import { derivedId, isOpen, itemsOn, KnownItem, type ListItemRow, type ListRow, wasJustTicked } from './rows';
 import type { StoreType } from './storeTypes';
 
 const MAX_KNOWN = 500;
@@ -47,7 +46,7 @@ export function suggestionsFor(reader: Reader, list: ListRow, typed: string, now
   const sought = ` ${fold(start)}`;
   // Unasked, it doesn't offer what has only just gone into the trolley.
   const isInHand = ({ data }: ListItemRow): boolean =>
-    isOpen(data, now) || (!start && now - (data.tick?.at ?? 0) < HOUR);
+    isOpen(data, now) || (!start && wasJustTicked(data, now));
   const wanted = new Set(
     itemsOn(reader, list)
       .filter(isInHand)

@@ -8,6 +8,7 @@ import { type DataOf, defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { requiredText } from '../text';
+import { HOUR } from '../time/durations';
 import { PlainDate, Zone } from '../time/localTime';
 import { StoreType } from './storeTypes';
 
@@ -94,3 +95,6 @@ export const itemsOn = (reader: Reader, list: ListRow): ListItemRow[] =>
 
 export const isOpen = ({ tick }: ListItemData, now: number): boolean =>
   !tick || (tick.backAt ?? Infinity) <= now;
+
+/** On this trip to the shop. */
+export const wasJustTicked = ({ tick }: ListItemData, now: number): boolean => now - (tick?.at ?? 0) < HOUR;

@@ -8,7 +8,7 @@ import { addDays } from '../time/days';
 import { dateOf, toInstant, toLocalTime } from '../time/localTime';
 import { inLists, itemMeant, itemsMeant, OfItem, OfItems } from './access';
 import { remember } from './memory';
-import { isOpen, List, ListItem, type ListItemData, type ListItemRow } from './rows';
+import { isOpen, List, ListItem, type ListItemData, type ListItemRow, wasJustTicked } from './rows';
 
 /** The start of the first day after `at` on which a repeating item is due. */
 export function nextDue(repeats: ListItemData['repeats'], at: number): number | undefined {
@@ -50,7 +50,7 @@ export const untickItems = defineCommand({
     for (const item of itemsMeant(tx, input)) {
       const wasTicked = !isOpen(item.data, tx.at);
       tx.update(ListItem, item, { tick: null, bought: [], ...(wasTicked && { removedAt: null }) });
-      if (wasTicked) countPurchase(tx, item, -1);
+      if (wasJustTicked(item.data, tx.at)) countPurchase(tx, item, -1);
     }
   },
 });

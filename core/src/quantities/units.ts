@@ -72,6 +72,8 @@ export function unitRatio(from: string | undefined, to: string | undefined): num
 }
 
 export function wordUnit(unit: string, isMany: boolean): string {
-  const isAbbreviated = isMeasure(unit) && !/^(cup|pint|quart|gallon)$/.test(unit);
-  return isMany && !isAbbreviated ? pluralize(unit) : unit;
+  // At a glance, "2 l" is 21.
+  const word = unit === 'l' ? 'litre' : unit;
+  const isAbbreviated = isMeasure(word) && !/^(cup|pint|quart|gallon)$/.test(word);
+  return isMany && !isAbbreviated ? pluralize(word) : word;
 }

@@ -21,5 +21,5 @@ export async function makeList(
 export function itemNamed({ view }: Device, ref: ListRef, name: string): OfItem {
   const list = listOf(view, ref);
   if (!list) throw new Error('The device does not have the list');
-  return { ...ref, itemId: itemIdOn(list, name) };
+  return { ...ref, itemId: itemIdOn(view, list, name) };
 }

@@ -3,16 +3,17 @@ import { groupBy } from '@friends/core/collections';
 import { LegendList } from '@legendapp/list/react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { Button } from '../../ui/Button';
+import { CardSlice } from '../../ui/CardSlice';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
-import { listColumn, radius, space, themedStyles } from '../../ui/theme';
+import { listColumn, space } from '../../ui/theme';
 import { PollList } from '../datePolls/PollList';
 import { useNewEvent } from '../events/useNewEvent';
 import { TOOLS } from '../groups/emblems';
@@ -36,7 +37,6 @@ function linesOf(entries: readonly AgendaEntry[], today: string): Line[] {
 }
 
 export function PlanningScreen(): ReactNode {
-  const styles = useStyles();
   const go = useGo();
   const dates = useDates();
   const { bottom } = useSafeAreaInsets();
@@ -47,15 +47,15 @@ export function PlanningScreen(): ReactNode {
 
   function draw({ item: { entry, day, isFirst, isLast } }: { item: Line }): ReactNode {
     return (
-      <View style={styles.column}>
+      <View style={[styles.column, isLast && styles.last]}>
         {isFirst && (
           <Heading level={2} style={styles.day}>
             {dates.date(day)}
           </Heading>
         )}
-        <View style={[styles.line, isFirst && styles.first, isLast && styles.last]}>
+        <CardSlice isFirst={isFirst} isLast={isLast}>
           <EntryRow entry={entry} day={day} clashes={clashes} showsGroup />
-        </View>
+        </CardSlice>
       </View>
     );
   }
@@ -125,18 +125,11 @@ export function PlanningScreen(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1 },
   column: { ...listColumn, paddingHorizontal: space.gutter },
   polls: { paddingVertical: space.sm },
   day: { paddingTop: space.sm, paddingBottom: 10 },
-  line: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: space.md,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+  last: { paddingBottom: space.md },
   end: { paddingTop: space.md },
-}));
+});

@@ -20,20 +20,20 @@ import { refOf } from './useList';
 
 /** The bar under a list: a line to type or paste in, and what was bought before. */
 export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: string) => void }): ReactNode {
-  const { local } = useSession();
+  const session = useSession();
   const { now } = useDates();
   const { bottom } = useSafeAreaInsets();
   const save = useSave();
   const keepToastsAbove = useToastsAbove();
   const input = useRef<TextInput>(null);
   const draftName = `listDraft/${list.id}`;
-  const typed = useLive(() => local.get(draftName) ?? '', [draftName, local]);
+  const typed = useLive(({ local }) => local.get(draftName) ?? '', [draftName]);
   const suggestions = useLive(({ view }) => suggestionsFor(view, list, typed, now), [list, now, typed]);
   const [error, setError] = useState<string>();
 
   function type(text: string): void {
     setError(undefined);
-    void local.set(draftName, text || undefined);
+    void session.local.set(draftName, text || undefined);
   }
 
   function add(text: string): void {
@@ -43,7 +43,7 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
     if (typed) input.current?.focus();
     type('');
     const [first] = itemsIn(text, list);
-    if (first) onAdded(itemIdOn(list, first.name));
+    if (first) onAdded(itemIdOn(session.view, list, first.name));
   }
 
   return (
@@ -70,7 +70,7 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
           ref={input}
           takesLines
           label="Add an item"
-          placeholder={countsThings(list) ? 'Add an item: “2 kg potatoes”' : 'Add an item'}
+          placeholder={countsThings(list) ? 'Add “2 kg potatoes”' : 'Add an item'}
           value={typed}
           error={error}
           onChange={type}

@@ -49,6 +49,7 @@ function draftOf({ data }: ListItemRow): Draft {
     note,
     quantity: wordQuantities(quantities),
     storeType: data.storeType,
+    // Parsed as the form's result will be, so that its fields compare in the same order.
     repeat: Repeat.safeParse(data.repeats?.repeat).data ?? null,
   };
 }

@@ -1,9 +1,10 @@
 import { personIn } from '@friends/core/groups/views';
+import { groupOf } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import { bringerOf } from '@friends/core/lists/claims';
 import { isOpen, type ListItemRow, listOf } from '@friends/core/lists/rows';
-import { groupOf } from '@friends/core/groups/rows';
 import { listTitle } from '@friends/core/lists/views';
+import { wordQuantities } from '@friends/core/quantities/words';
 import type { Reader } from '@friends/core/sync/source';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
@@ -43,10 +44,11 @@ export const ItemRow = memo(function ItemRow({
   const { detail, bringer } = useLive(
     ({ view, personId: me, connection }) => {
       const nameOf = (id: PersonId): string => (id === me ? 'You' : personIn(view, ref.groupId, id).name);
-      const { note, repeats } = item.data;
+      const { note, repeats, bought = [] } = item.data;
       const bringerId = bringerOf(view, item);
       const details = [
         note,
+        bought.length > 0 && `Besides the ${wordQuantities(bought)} already ticked`,
         bringerId && `${nameOf(bringerId)} will bring it`,
         tick && tick.by !== me && !bringerId && `Ticked by ${nameOf(tick.by)}`,
         repeats && wordRepeat(repeats.repeat, dates),

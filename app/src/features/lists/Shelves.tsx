@@ -3,11 +3,12 @@ import { STORE_LABELS } from '@friends/core/lists/storeTypes';
 import { type Shelf, shelve } from '@friends/core/lists/views';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDates } from '../../session/useDates';
+import { CardSlice } from '../../ui/CardSlice';
 import { Section } from '../../ui/Section';
-import { listColumn, radius, size, space, themedStyles } from '../../ui/theme';
+import { listColumn, size, space } from '../../ui/theme';
 import { ItemRow, type ItemRowOptions } from './ItemRow';
 import { useTicking } from './useTicking';
 
@@ -45,7 +46,6 @@ interface ShelvesProps extends ItemRowOptions {
 
 /** Items under their headings, however many. */
 export function Shelves({ items, byStore, added, ...options }: ShelvesProps): ReactNode {
-  const styles = useStyles();
   const { now } = useDates();
   const { bottom } = useSafeAreaInsets();
   const { clear } = useTicking();
@@ -65,9 +65,9 @@ export function Shelves({ items, byStore, added, ...options }: ShelvesProps): Re
     if ('item' in line)
       return (
         <View style={styles.column}>
-          <View style={[styles.line, line.isFirst && styles.first, line.isLast && styles.last]}>
+          <CardSlice isFirst={line.isFirst} isLast={line.isLast}>
             <ItemRow item={line.item} {...options} />
-          </View>
+          </CardSlice>
         </View>
       );
     const action =
@@ -100,11 +100,8 @@ export function Shelves({ items, byStore, added, ...options }: ShelvesProps): Re
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { flex: 1 },
   column: { ...listColumn, paddingHorizontal: space.gutter },
   heading: { paddingTop: space.gutter },
-  line: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-}));
+});

@@ -38,7 +38,7 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
   const save = useSave();
   const show = useDialog();
   const copy = useCopy();
-  const { untick } = useTicking();
+  const { tick, untick } = useTicking();
   const showInChat = useShowInChat(home.id, { kind: List.name, id: list.id });
   const ref = refOf(list);
 
@@ -60,6 +60,11 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
     showToast('List deleted', () => run(restoreList, ref));
   }
 
+  function untickWithUndo(ticked: readonly ListItemRow[]): void {
+    untick(ticked);
+    showToast('Everything is unticked', () => ticked.forEach(tick));
+  }
+
   function render(close: () => void): ReactNode {
     const open = items.filter(({ data }) => isOpen(data, now));
     const ticked = items.filter(({ data }) => !isOpen(data, now));
@@ -78,7 +83,7 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
         icon: Copy,
         onPress: () => copy(open.map(asLine).join('\n')),
       },
-      ticked.length > 0 && { label: 'Untick all', icon: RotateCcw, onPress: () => untick(ticked) },
+      ticked.length > 0 && { label: 'Untick all', icon: RotateCcw, onPress: () => untickWithUndo(ticked) },
       !isEventList(list) && { label: 'Rename', icon: Pencil, onPress: askName },
       mayDeleteList(view, list, personId) && {
         label: 'Delete list',
