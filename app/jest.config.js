@@ -1,30 +1,10 @@
-// Published only as ES modules, or as source for Metro.
+// Published as source for Metro.
 const NEEDS_BABEL = [
   '@?expo',
   '@?react-native',
-  '@react-navigation',
-  '@borewit',
-  '@formatjs',
-  '@legendapp',
-  '@maplibre',
-  '@tokenizer',
-  'd3-',
-  'exifreader',
-  'file-type',
-  'internmap',
-  'ky/',
-  'lucide-react-native',
-  'p-limit',
+  '@maplibre/maplibre-react-native',
+  'jest-expo',
   'sonner-native',
-  'standard-navigation',
-  'strtok3',
-  'temporal-',
-  'thumbhash',
-  'token-types',
-  'uint8array-extras',
-  'uqr',
-  'uuid',
-  'yocto-queue',
 ];
 
 function project(platform) {
@@ -38,15 +18,17 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native/install.ts'],
     transform: {
+      [`/node_modules/(?!${NEEDS_BABEL.join('|')}).*\\.m?js$`]: '<rootDir>/test/toCommonJs.js',
       '\\.m?[jt]sx?$': ['babel-jest', { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],
       ...preset.transform,
     },
-    transformIgnorePatterns: [
-      '<rootDir>/test/environment.js',
-      `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
-      ...preset.transformIgnorePatterns.slice(1),
-    ],
+    transformIgnorePatterns: ['<rootDir>/test/environment.js', ...preset.transformIgnorePatterns.slice(1)],
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 180_000 };
+module.exports = {
+  // The tests that draw no screen run the same code on both.
+  projects: [project('ios'), { ...project('android'), testMatch: ['**/*.test.tsx'] }],
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

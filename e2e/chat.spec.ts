@@ -29,7 +29,7 @@ async function scrollTo(page, target, step = -600) {
 
 test('paging back through 200 messages does not move what is on screen', async ({ server, openAs }) => {
   const { groupId } = await chatOf(server, 200);
-  const page = await openAs('Ana', chatPath(groupId), { serviceWorkers: 'block' });
+  const page = await openAs('Ana', chatPath(groupId));
   const message = (number) => shown(messages(page), `Message ${number}`);
   await expect(message(200)).toBeInViewport();
 

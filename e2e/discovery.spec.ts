@@ -4,7 +4,7 @@ import { acceptFriend } from '@friends/core/friends/commands';
 import { standingWith } from '@friends/core/friends/views';
 import { setDiscovery } from '@friends/core/people/commands';
 import { addPhone } from '@friends/dev/harness/account';
-import { button, choose, expect, shown, test } from './steps';
+import { button, choose, expect, INSTALLED, shown, test } from './steps';
 
 test('a personal link leads someone new to a request, shows offline, and can be replaced', async ({
   server,
@@ -13,7 +13,7 @@ test('a personal link leads someone new to a request, shows offline, and can be 
   signUp,
 }) => {
   const phone = await server.signIn('Ana');
-  const ana = await openAs('Ana', '/friends/add');
+  const ana = await openAs('Ana', '/friends/add', INSTALLED);
   const link = await shown(ana, /\/add\//).textContent();
 
   await bo.goto(link);

@@ -5,7 +5,7 @@ import { expect, shown, test } from './steps';
 test('an invite link opens with at most 450 kB of gzipped script', async ({ server, newPage }) => {
   const ana = await server.signIn('Ana');
   const token = await invite(ana, await makeGroup(ana));
-  const page = await newPage({ serviceWorkers: 'block' });
+  const page = await newPage();
   const scripts = [];
   page.on('response', (response) => {
     if (response.request().resourceType() === 'script') scripts.push(response.body());

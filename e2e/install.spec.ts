@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { cp, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from './fixtures';
-import { test as base, title } from './steps';
+import { INSTALLED, test as base, title } from './steps';
 
 const test = base.extend({
   // A copy, so that a test can release a new build.
@@ -32,6 +32,8 @@ async function release(webRoot: string) {
     );
   }
 }
+
+test.use(INSTALLED);
 
 test('the browser offers to install the app', async ({ playwright, launchOptions, server }, testInfo) => {
   // Ordinary test browsers are private windows, which install nothing.

@@ -6,7 +6,7 @@ import { removeMember } from '@friends/core/groups/memberCommands';
 import { alertLevelOf, alertSettingsOf } from '@friends/core/notifications/rows';
 import { makeGroup, say } from '@friends/dev/harness/circle';
 import axe from 'axe-core';
-import { button, chatPath, choose, expect, messages, send, shown, test, title } from './steps';
+import { button, chatPath, choose, expect, INSTALLED, messages, send, shown, test, title } from './steps';
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 const countTargets = async ({ pool }) => (await pool.query('select from push_targets')).rowCount;
@@ -69,6 +69,8 @@ const setVisibility = (page, value) =>
     Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
+
+test.use(INSTALLED);
 
 test('acceptance 11: the open chat gives no notification, and another chat does', async ({
   page,

@@ -11,6 +11,7 @@ import {
   entry,
   expect,
   field,
+  INSTALLED,
   mainTab,
   messages,
   send,
@@ -30,6 +31,8 @@ async function openChat(server, openAs, options = {}) {
 }
 
 const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+test.use(INSTALLED);
 
 test('with the server down, what is stored stays readable', async ({ server, openAs }) => {
   const { page } = await openChat(server, openAs);

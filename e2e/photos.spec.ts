@@ -5,7 +5,18 @@ import { createEvent } from '@friends/core/events/commands';
 import { removeMember } from '@friends/core/groups/memberCommands';
 import { DINNER, DINNER_DATE, invite, makeGroup } from '@friends/dev/harness/circle';
 import { expectPicture, pick, portrait } from './mediaSteps';
-import { button, choose, expect, field, finishSignUp, groupCard, mainTab, shown, test } from './steps';
+import {
+  button,
+  choose,
+  expect,
+  field,
+  finishSignUp,
+  groupCard,
+  INSTALLED,
+  mainTab,
+  shown,
+  test,
+} from './steps';
 
 const tiles = (page) => page.getByRole('button', { name: /^Photo by/ });
 const viewer = (page) => page.getByRole('dialog', { name: 'Viewer' });
@@ -104,7 +115,7 @@ test('an upload outlasts a reload offline, and pictures stay on the device only 
   const [bo, ana] = [await server.signIn('Bo'), await server.signIn('Ana')];
   const groupId = await makeGroup(bo, [ana]);
   const files = () => itemsOf(bo.view, { groupId, albumId: groupId }).map(({ data }) => data.file);
-  const page = await openAs('Ana', `/groups/${groupId}/photos`);
+  const page = await openAs('Ana', `/groups/${groupId}/photos`, INSTALLED);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await pick(button(page, 'Add photos'), [await portrait('seen.jpg', '2025:01:01 12:00:00')]);
   await expectPicture(tiles(page), /\/thumb/);

@@ -52,6 +52,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Amsterdam',
     actionTimeout: 20_000,
+    // Each would fetch and store the whole build. Tests that need one ask for it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath,

@@ -2,6 +2,9 @@ import { requestCodeEndpoint, verifyCodeEndpoint } from '@friends/core/signIn/en
 import { pullEndpoint } from '@friends/core/sync/wire';
 import { expect, test as base } from './fixtures';
 
+/** For a page that starts offline or shows notifications. */
+export const INSTALLED = { serviceWorkers: 'allow' } as const;
+
 export const emailOf = (name) => `${name.toLowerCase()}@example.com`;
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });

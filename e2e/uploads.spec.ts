@@ -10,7 +10,7 @@ test('when a tab closes halfway through an upload, another sends only the rest',
 }) => {
   const [ana, bo] = [await server.signIn('Ana'), await server.signIn('Bo')];
   const groupId = await makeGroup(bo, [ana]);
-  const first = await openAs('Ana', chatPath(groupId), { serviceWorkers: 'block' });
+  const first = await openAs('Ana', chatPath(groupId));
   const second = await first.context().newPage();
   const piecesSent = [];
   let isHeld = false;
