@@ -23,8 +23,7 @@ export interface Ports {
   mediaStore: MediaStore;
   notifier: Notifier;
   operator: Operator;
-  /** Our own database and the bundled cities unless given. */
-  placeFinder?: PlaceFinder;
+  createPlaceFinder: (engine: Pick<Engine, 'pool' | 'log'>) => PlaceFinder;
   /** Standard output unless given. */
   logStream?: Writable;
 }

@@ -6,6 +6,7 @@ import { frankfurterRates } from './expenses/frankfurter';
 import { createMediaStore } from './files/createMediaStore';
 import { serveWebApp } from './http/webApp';
 import { createNotifier } from './notifications/createNotifier';
+import { createPlaceFinder } from './places/createPlaceFinder';
 import { operatorByMail } from './reports/Operator';
 import { readSettings } from './settings';
 import { createCodeSender } from './signIn/createCodeSender';
@@ -26,6 +27,7 @@ async function run(): Promise<void> {
     mediaStore: createMediaStore(settings),
     notifier: createNotifier(settings),
     operator: operatorByMail(settings),
+    createPlaceFinder,
   });
   await serveWebApp(server.http, settings.webRoot);
   const address = await server.listen();

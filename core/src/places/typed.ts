@@ -4,6 +4,7 @@ import type { PersonId } from '../ids';
 import { atHome } from '../people/commands';
 import { fold } from '../search/match';
 import { defineCommand } from '../sync/command';
+import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { type Place, PlaceName } from './place';
 import { TypedPlace } from './rows';
@@ -19,6 +20,9 @@ export const nameAsPlace = (id: string, name: string): Place => ({ id, name, cat
 /** One person's name is one place however often they type it, while Ana's "Home" is not Bo's. */
 export const typedPlace = (author: PersonId, name: string): Place =>
   nameAsPlace(`typed-${v5(author + fold(name).replace(/\s+/g, ' '), TYPED_PLACES)}`, name);
+
+export const isSharedBy = (reader: Reader, author: PersonId, placeId: string): boolean =>
+  reader.get(TypedPlace, mainSpace(author), placeId) !== undefined;
 
 /** Lets the actor's friends and groups find a name, or no longer. The oldest makes room for one too many. */
 export const shareTypedPlace = defineCommand({

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { systemClock } from '@friends/core/time/clock';
 import { createServer } from '@friends/server/createServer';
 import { createMediaStore } from '@friends/server/files/createMediaStore';
+import { createPlaceFinder } from '@friends/server/places/createPlaceFinder';
 import { saveListings } from '@friends/server/places/listings';
 import { readSettings } from '@friends/server/settings';
 import { startupAdvice } from '@friends/server/startupAdvice';
@@ -50,6 +51,7 @@ async function serve(metroHost: string): Promise<Listening> {
     mediaStore,
     notifier: alerts,
     operator: { tell: async ({ subject }) => console.log(`${subject}: read it on /dev`) },
+    createPlaceFinder,
   });
   alerts.deliverThrough(server.sockets);
   serveDevPage(server.http, inbox, alerts, server.pool, settings.secret);

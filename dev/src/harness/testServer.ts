@@ -10,6 +10,7 @@ import { createMediaStore } from '@friends/server/files/createMediaStore';
 import type { MediaStore } from '@friends/server/files/MediaStore';
 import { serveWebApp } from '@friends/server/http/webApp';
 import type { Notifier } from '@friends/server/notifications/Notifier';
+import { createPlaceFinder } from '@friends/server/places/createPlaceFinder';
 import type { Operator } from '@friends/server/reports/Operator';
 import { readSettings } from '@friends/server/settings';
 import type { CodeSender } from '@friends/server/signIn/CodeSender';
@@ -90,6 +91,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         mediaStore,
         notifier,
         operator,
+        createPlaceFinder,
         logStream,
       },
       model,

@@ -19,6 +19,7 @@ import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 import { listMoves } from './lists';
 import { peopleMoves } from './people';
+import { placeMoves } from './places';
 import { notificationMoves } from './notifications';
 import { taskMoves } from './tasks';
 import { tripMoves } from './trips';
@@ -26,6 +27,7 @@ import { tripMoves } from './trips';
 const MOVES = [
   ...groupMoves,
   ...peopleMoves,
+  ...placeMoves,
   ...chatMoves,
   ...eventMoves,
   ...expenseMoves,

@@ -37,7 +37,7 @@ export async function connectDatabase(
   return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
 }
 
-function createPool(config: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
+export function createPool(config: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: 5 * SECOND, keepAlive: true, ...config });
   // An `error` event that nobody hears ends the process, and the pool listens only to idle connections.
   pool.on('connect', (client) =>
@@ -47,7 +47,8 @@ function createPool(config: pg.PoolConfig, log: FastifyBaseLogger): pg.Pool {
   return pool;
 }
 
-async function migrate(pool: pg.Pool): Promise<void> {
+/** Ends the pool. */
+export async function migrate(pool: pg.Pool): Promise<void> {
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();

@@ -3,7 +3,7 @@ import type { Place } from '@friends/core/places/place';
 import { wordsFinding, wordsIn } from '@friends/core/places/words';
 import type { Pool } from 'pg';
 import { inTransaction, prepared } from '../sync/sql';
-import { spotOf } from './sheets';
+import { sheetOf, spotOf } from './sheets';
 
 /** A public place as the database holds it. */
 export interface Listing extends Place {
@@ -12,14 +12,15 @@ export interface Listing extends Place {
   keywords?: string;
 }
 
-/** One way to find a place. */
-interface Entry {
-  spot: string;
+/** The ways to find one place. Each phrase becomes an entry. */
+interface Entries {
   place: string;
-  /** A word, what follows it in the name, and the city, so that a rare name of common words stands out. */
-  phrase: string;
+  spot: string;
   /** All the place's words, a bar, and its city's. Each comes after a space. */
   words: string;
+  /** A word, what follows it in the name, and the city, so that a rare name of common words stands out. */
+  phrases: string[];
+  sheets: string[];
 }
 
 // An index row holds 2,700 bytes.
@@ -32,16 +33,16 @@ const joined = (words: string[], maxLength: number): string =>
     .slice(0, maxLength)
     .replace(/[\ud800-\udbff]$/, '');
 
-function entriesOf(listing: Listing): Entry[] {
+function entriesOf(listing: Listing): Entries {
   const { id: place, point, name, city = '', keywords = '' } = listing;
   const [inName, inCity] = [wordsIn(name), wordsIn(city)];
   const own = [...new Set([...wordsFinding(listing), ...wordsIn(keywords)])];
   const words = joined(['', ...own, '|', ...inCity], MAX_WORDS_LENGTH);
-  const phrases = own.map((word) => {
+  const phrases = ['', ...own].map((word) => {
     const start = inName.includes(word) ? inName.slice(inName.indexOf(word)) : [word];
-    return joined([...start, ...inCity, ''], MAX_PHRASE_LENGTH);
+    return word && joined([...start, ...inCity, ''], MAX_PHRASE_LENGTH);
   });
-  return ['', ...phrases].map((phrase) => ({ spot: spotOf(phrase, point), place, phrase, words }));
+  return { place, spot: spotOf(point), words, phrases, sheets: phrases.map(sheetOf) };
 }
 
 const upsertPlaces = prepared<{ id: string; isNew: boolean }>(
@@ -55,7 +56,9 @@ const deleteEntries = prepared('deletePlaceEntries', 'delete from place_entries 
 
 const insertEntries = prepared(
   'insertPlaceEntries',
-  'insert into place_entries select * from json_populate_recordset(null::place_entries, $1)',
+  `insert into place_entries select spot + sheet, place, phrase, words
+   from json_to_recordset($1) as entries (place text, spot point, words text, phrases text[], sheets point[]),
+     unnest(phrases, sheets) as entry (phrase, sheet)`,
 );
 
 export const LISTINGS_AT_ONCE = 1000;

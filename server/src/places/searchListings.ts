@@ -1,14 +1,16 @@
 import { PLACES_AT_ONCE } from '@friends/core/places/endpoints';
 import { nearestFirst, type Point } from '@friends/core/places/geo';
-import type { Place } from '@friends/core/places/place';
+import { eachOnce, type Place } from '@friends/core/places/place';
 import type { Pool } from 'pg';
 import { inTransaction, prepared } from '../sync/sql';
-import { spotOf, STEM_LENGTH, stemOf } from './sheets';
+import { sheetOf, spotOf, STEM_LENGTH, stemOf } from './sheets';
 
 // How many entries a search reads for each word, which is why it costs the same in any size of database.
 const READ_BY_PHRASE = 200;
 const READ_BY_DISTANCE = 1000;
 const MAX_LOOKED_UP_WORDS = 6;
+
+const ANYWHERE: Point = { lat: 0, lng: 0 };
 
 /** More than are shown, since a sheet's order is only nearly the globe's. */
 const CANDIDATES = PLACES_AT_ONCE + 5;
@@ -25,8 +27,8 @@ const placesIn = (entries: string): string =>
 const selectByPhrase = prepared<{ places: Place[]; crowded: string[] }>(
   'selectPlacesByPhrase',
   `with seen as (
-     select start, entry.* from unnest($2::point[], $3::text[]) as sought (origin, start), lateral (
-       select place, words, spot <-> origin as distance from place_entries
+     select start, entry.* from unnest($3::point[], $4::text[]) as sought (sheet, start), lateral (
+       select place, words, spot <-> ($2::point + sheet) as distance from place_entries
        where phrase between start and start || chr(1114111) order by phrase limit ${READ_BY_PHRASE}
      ) entry
    )
@@ -38,9 +40,9 @@ const selectByPhrase = prepared<{ places: Place[]; crowded: string[] }>(
 const selectByDistance = prepared<{ places: Place[] }>(
   'selectPlacesByDistance',
   `select ${placesIn(`
-     select distinct place from unnest($2::point[]) origin, lateral (
+     select distinct place from unnest($3::point[]) sheet, lateral (
        select place from (
-         select place, words from place_entries order by spot <-> origin limit ${READ_BY_DISTANCE}
+         select place, words from place_entries order by spot <-> ($2::point + sheet) limit ${READ_BY_DISTANCE}
        ) nearest where ${MATCHES} limit ${CANDIDATES}
      ) entry`)}`,
 );
@@ -61,17 +63,15 @@ export function searchListings(
   const starts = [...new Set([...sought, sought.join(' ')])].map((start) =>
     stemOf(start) ? start : start.padEnd(STEM_LENGTH),
   );
-  const originsOf = (phrases: string[]): string[] => phrases.map((phrase) => spotOf(phrase, near));
+  const origin = spotOf(near ?? ANYWHERE);
 
   return inTransaction(pool, 'repeatable read, read only', async (connection) => {
-    const named = await selectByPhrase(connection, patterns, originsOf(starts), starts);
+    const named = await selectByPhrase(connection, patterns, origin, starts.map(sheetOf), starts);
     const isWhole = long.some((word) => !named[0]?.crowded.includes(word));
     const nearby = isWhole
       ? []
-      : await selectByDistance(connection, patterns, originsOf(long.length > 0 ? long : ['']));
-    const byId = new Map(
-      [...named, ...nearby].flatMap(({ places }) => places).map((place) => [place.id, place]),
-    );
-    return nearestFirst([...byId.values()], near).slice(0, PLACES_AT_ONCE);
+      : await selectByDistance(connection, patterns, origin, (long.length > 0 ? long : ['']).map(sheetOf));
+    const found = eachOnce([...named, ...nearby].flatMap(({ places }) => places));
+    return nearestFirst(found, near).slice(0, PLACES_AT_ONCE);
   });
 }

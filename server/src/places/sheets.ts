@@ -4,6 +4,7 @@ import { IDEOGRAPH } from '@friends/core/places/words';
 
 // Plain PostgreSQL can list the points of a plane nearest first, but can't combine that with a word. So the
 // plane holds many maps of the world side by side, a sheet for each stem, and an entry lies on its stem's.
+// Stored entries depend on all of this file.
 
 export const STEM_LENGTH = 3;
 
@@ -21,22 +22,21 @@ const MAP_RADIUS = 5;
 /** Wide enough that a whole map is nearer than any of the next. */
 const SHEET_WIDTH = 4 * MAP_RADIUS;
 
-function project(point: Point): [x: number, y: number] {
+/** Where a point lies within any sheet, as PostgreSQL writes it. */
+export function spotOf(point: Point): string {
   const { sin, cos } = Math;
   const [lat, lng] = [radians(point.lat), radians(point.lng) - CENTRE.lng];
   const closeness = 1 + sin(CENTRE.lat) * sin(lat) + cos(CENTRE.lat) * cos(lat) * cos(lng);
   const scale = Math.min(1 / Math.abs(closeness), (1 + MAP_RADIUS ** 2) / 2);
-  return [
-    scale * cos(lat) * sin(lng),
-    scale * (cos(CENTRE.lat) * sin(lat) - sin(CENTRE.lat) * cos(lat) * cos(lng)),
-  ];
+  const x = cos(lat) * sin(lng);
+  const y = cos(CENTRE.lat) * sin(lat) - sin(CENTRE.lat) * cos(lat) * cos(lng);
+  return `(${scale * x},${scale * y})`;
 }
 
-/** Where a point lies on a phrase's sheet, as PostgreSQL writes it. Stored entries depend on this. */
-export function spotOf(phrase: string, point: Point | undefined): string {
-  const [x, y] = point ? project(point) : [0, 0];
+/** The middle of a phrase's sheet. */
+export function sheetOf(phrase: string): string {
   const hash = crc32(stemOf(phrase));
   // Signed bytes put the fullest sheet, whose hash is 0, where floating point is finest.
   const [column, row] = [(hash << 24) >> 24, hash >> 24];
-  return `(${x + column * SHEET_WIDTH},${y + row * SHEET_WIDTH})`;
+  return `(${column * SHEET_WIDTH},${row * SHEET_WIDTH})`;
 }

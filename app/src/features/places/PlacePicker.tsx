@@ -23,6 +23,9 @@ import { wordFailure, wordNothing } from './wording';
 
 const SHORTCUTS: readonly PlaceCategory[] = ['cafe', 'restaurant', 'bar', 'supermarket', 'pharmacy'];
 
+/** So that the typed name under them stays in sight. */
+const FEW_CITIES = 2;
+
 interface PlacePickerProps {
   /** What is listed first. `nearby` also leaves the keyboard down. */
   prefers?: 'nearby' | 'cities';
@@ -65,7 +68,7 @@ export function PlacePicker({
   const known = useKnownPlaces(text);
   const { found, isWaiting, error, retry } = usePlaceSearch(text, point);
   // Tall from the start, so that the field stays put as results come and go.
-  const minHeight = useWindowDimensions().height * 0.8;
+  const minHeight = useWindowDimensions().height * 0.83;
 
   const pick = useCallback(
     (place: Place) => {
@@ -82,11 +85,14 @@ export function PlacePicker({
   }
 
   const ours = {
-    title: text ? 'Yours and your friends’' : 'Recent',
+    title: 'Yours and your friends’',
     items: [...known, ...found.typed.map(({ place }) => place)],
   };
   const nearby = { title: text ? 'Places' : 'Nearest', items: found.places };
-  const cities = { title: 'Towns and cities', items: found.cities };
+  const cities = {
+    title: 'Towns and cities',
+    items: found.cities.slice(0, prefers === 'cities' ? undefined : FEW_CITIES),
+  };
   const lists = withoutRepeats([...(prefers ? [{ nearby, cities }[prefers]] : []), ours, nearby, cities]);
 
   return (

@@ -1,8 +1,6 @@
 import { placeIn } from '@friends/core/places/path';
 import type { Place } from '@friends/core/places/place';
-import { TypedPlace } from '@friends/core/places/rows';
-import { shareTypedPlace, typedPlace } from '@friends/core/places/typed';
-import { mainSpace } from '@friends/core/sync/space';
+import { isSharedBy, shareTypedPlace, typedPlace } from '@friends/core/places/typed';
 import { type ReactNode, useMemo } from 'react';
 import { NotFoundScreen } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
@@ -49,7 +47,7 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'Place'>): ReactN
 
 function Findable({ place: { id, name } }: { place: Place }): ReactNode {
   const run = useRun();
-  const isOn = useLive(({ view, personId }) => Boolean(view.get(TypedPlace, mainSpace(personId), id)), [id]);
+  const isOn = useLive(({ view, personId }) => isSharedBy(view, personId, id), [id]);
   return (
     <Card>
       <SwitchRow

@@ -1,9 +1,10 @@
 import { type Place, PlaceName } from '@friends/core/places/place';
-import { shareTypedPlace, typedPlace } from '@friends/core/places/typed';
+import { isSharedBy, shareTypedPlace, typedPlace } from '@friends/core/places/typed';
 import { WebAddress } from '@friends/core/text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { useSession } from '../../session/contexts';
+import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -25,14 +26,16 @@ interface TypedNameProps {
 export function TypedName({ text, isPrivate, onPick }: TypedNameProps): ReactNode {
   const { personId } = useSession();
   const run = useRun();
-  const [isShared, setIsShared] = useState(!isPrivate);
   const name = PlaceName.safeParse(text).data ?? '';
+  const place = typedPlace(personId, name);
+  const wasShared = useLive(({ view }) => isSharedBy(view, personId, place.id), [personId, place.id]);
+  const [isShared = wasShared || !isPrivate, setIsShared] = useState<boolean>();
   // A link to a call lets in whoever has it.
   const isLink = WebAddress.safeParse(name).success;
 
   function pick(): void {
-    if (isShared && !isLink) run(shareTypedPlace, { name, isShared });
-    onPick(typedPlace(personId, name));
+    if (isShared !== wasShared && !isLink) run(shareTypedPlace, { name, isShared });
+    onPick(place);
   }
 
   if (!name) return null;

@@ -11,7 +11,6 @@ import { openInMaps } from './openInMaps';
 import type { Venue } from './PlaceField';
 import { useDistance } from './useDistance';
 import { useOpenPlace } from './useOpenPlace';
-import { describePlace } from './wording';
 
 export function VenueRow({ venue: { placeName: name, place } }: { venue: Venue }): ReactNode {
   const openPlace = useOpenPlace();
@@ -36,5 +35,5 @@ export function VenueRow({ venue: { placeName: name, place } }: { venue: Venue }
 /** Apart, so that the device looks for itself only when there is a distance to give. */
 function Whereabouts({ place }: { place: Place }): ReactNode {
   const distance = useDistance(useMyPosition().point, place.point);
-  return [distance && `${distance} away`, describePlace(place)].filter(Boolean).join(' · ');
+  return [distance && `${distance} away`, place.address ?? place.city].filter(Boolean).join(' · ');
 }

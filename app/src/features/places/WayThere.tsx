@@ -29,7 +29,7 @@ export function WayThere({ place }: { place: Place }): ReactNode {
       )}
       <Row
         title={point ? 'Directions' : 'Search in maps'}
-        detail={point ? distance && `${distance} away` : 'This name was typed, so it isn’t on the map'}
+        detail={point ? distance && `${distance} away` : 'A typed name isn’t on the map'}
         leading={<Tile emblem={{ icon: Navigation, hue: 'blue' }} />}
         trailing={<Chevron />}
         onPress={() => openInMaps(place)}

@@ -77,11 +77,11 @@ function least(towns: Town[], measure: (town: Town) => number): Town | undefined
 
 /**
  * The town that a point most likely belongs to. A large one reaches further, so that the edge of a city is
- * not given to the next village, but not across a border: the country is that of the very nearest.
+ * not given to the next village, but not across a border: an unknown country is taken from the very nearest.
  */
-export function townAt(point: Point): Town | undefined {
+export function townAt(point: Point, knownCountry?: string): Town | undefined {
   const around = townsAround(point);
-  const country = least(around, (town) => metresBetween(point, town.point))?.country;
+  const country = knownCountry ?? least(around, (town) => metresBetween(point, town.point))?.country;
   return least(
     around.filter((town) => town.country === country),
     (town) => (metresBetween(point, town.point) + 1000) / Math.cbrt(town.population + 1000),
