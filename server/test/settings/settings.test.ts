@@ -37,6 +37,8 @@ test.each([
   [{ DATABASE_URL: 'mysql://ana:hidden@localhost/friends' }, 'Set DATABASE_URL to the address of'],
   [{ DATABASE_URL: 'postgres://ana:hidden#1@localhost/friends' }, 'Set DATABASE_URL to a valid URL'],
   [{ SERVER_SECRET: 'hidden' }, 'Set SERVER_SECRET to at least 32'],
+  [{ MAP_STYLE_URL: 'tiles.example.org' }, 'Set MAP_STYLE_URL to the address of'],
+  [{ MAP_BOUNDS: '7.3,50.7,3.3,53.6' }, 'Set MAP_BOUNDS to west, south, east and north'],
   [{ PORT: 'http' }, 'Set PORT to a whole number from 0 to 65535.'],
   [{ PORT: '65536' }, 'Set PORT to a whole number from 0 to 65535.'],
   [{ PORT: '1.5' }, 'Set PORT to a whole number from 0 to 65535.'],

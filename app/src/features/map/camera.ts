@@ -25,7 +25,8 @@ export const ZOOM = { min: -1, max: 18 };
 const WORLD_PIXELS = 512;
 /** Mercator has no poles. */
 const HIGHEST_LATITUDE = 85;
-const MARGIN = 56;
+/** Wider than high, to stay clear of the zoom buttons. */
+const MARGIN = { x: 72, y: 40 };
 const INHABITED_WORLD = [
   [-150, -40],
   [170, 60],
@@ -71,10 +72,10 @@ export function cameraFor(
   const [x, highest] = pixelOf(world, { lng, lat: north });
   const [, lowest] = pixelOf(world, { lng, lat: south });
 
-  const room = (pixels: number): number => Math.max(pixels - 2 * MARGIN, MARGIN);
+  const room = (pixels: number, margin: number): number => Math.max(pixels - 2 * margin, margin);
   const scale = Math.min(
-    room(size.width) / ((degreesWide / 360) * WORLD_PIXELS),
-    room(size.height - top - bottom) / (lowest - highest),
+    room(size.width, MARGIN.x) / ((degreesWide / 360) * WORLD_PIXELS),
+    room(size.height - top - bottom, MARGIN.y) / (lowest - highest),
   );
   const zoom = Math.max(ZOOM.min, Math.min(closest, Math.log2(scale)));
   const centred = projectionOf({ ...pointAt(world, [x, (highest + lowest) / 2]), zoom }, size);

@@ -33,6 +33,8 @@ export function recolour(styleJson: string, theme: Theme): MapStyle {
 
   return JSON.parse(styleJson, (key, value) => {
     if (key.endsWith('-color')) return JSON.parse(JSON.stringify(value), (_, part) => recoloured(part, key));
+    if (value?.type === 'symbol')
+      return { ...value, paint: { 'text-color': theme.colors.text, ...value.paint } };
     // Pictures can't be recoloured.
     if (key === 'icon-image') return undefined;
     if (value?.paint?.['fill-pattern']) return { ...value, layout: { visibility: 'none' } };
