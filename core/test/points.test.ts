@@ -132,6 +132,7 @@ test('after any mix of complete, undo, approve, reassign and offline replay, no 
       const waiting = reader.list(HandIn, space).map(({ id }) => id);
       const done = reader.list(Completion, space);
       const rounds = done.map(({ data }) => data.round);
+      expect(rounds).toEqual(done.map(({ id }) => closings.find((each) => each.completionId === id).round));
       expect(new Set(rounds).size).toBe(rounds.length);
       if (!repeats) expect(rounds.length).toBeLessThanOrEqual(1);
       const paid = done.filter(({ id }) => !waiting.includes(id)).map(({ data }) => data);

@@ -5,7 +5,8 @@ import { addChecklistItem, makeSubtask, stepsOf, tickChecklistItem } from '../sr
 import { addTask, deleteTask, editTask, restoreTask } from '../src/tasks/commands';
 import { skipTask, undoCompletion } from '../src/tasks/completing';
 import { claimTask, editTaskOnce, snoozeTask, takeOverTask } from '../src/tasks/occurrenceCommands';
-import { BLANK_TASK } from '../src/tasks/rows';
+import { BLANK_TASK, taskOf } from '../src/tasks/rows';
+import { shareTask } from '../src/tasks/sharing';
 import { todayFor } from '../src/tasks/views';
 import { dateOf, toLocalTime } from '../src/time/localTime';
 import { DAILY, dueOn, noonOn, setChore, TUESDAYS, ZONE } from './chores';
@@ -155,4 +156,22 @@ test('a task whose column is removed shows in the first, and returns with the co
   expect([shownIn(), run(ana, removeColumn, { columnId: 'todo' }).refusal]).toEqual(['To do', 'invalid']);
   run(ana, addColumn, { columnId: 'doing', name: 'Busy' });
   expect(shownIn()).toBe('Busy');
+});
+
+test('a personal task moves into a group with its steps, and its reminder follows', () => {
+  const { reader, space, ana, run, newId, todo } = setChore({});
+  const own = { groupId: ana, taskId: newId() };
+  const itemIds = [newId(), newId()];
+  run(ana, addTask, { ...own, details: { ...BLANK_TASK, title: 'Tent', due: dueOn('2027-01-12') } });
+  for (const itemId of itemIds) run(ana, addChecklistItem, { ...own, itemId, text: 'Pegs', personId: null });
+  run(ana, tickChecklistItem, { ...own, itemId: itemIds[0], round: 0, isTicked: true });
+  run(ana, makeSubtask, { ...own, itemId: itemIds[1] });
+  const { jobs } = run(ana, shareTask, { taskId: own.taskId });
+  const moved = todo(undefined, own.taskId);
+  expect([moved.isForAnyone, stepsOf(reader, moved), taskOf(reader, ana, own.taskId)]).toEqual([
+    true,
+    [true, false],
+    undefined,
+  ]);
+  expect(jobs.filter(({ runAt }) => runAt)).toMatchObject([{ payload: { space } }]);
 });

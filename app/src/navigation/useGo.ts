@@ -23,12 +23,13 @@ export interface Go {
   back: () => void;
 }
 
-const chatIn = (params: object | undefined): unknown =>
-  params && 'chatId' in params ? params.chatId : undefined;
+const idIn = (params: object | undefined, field: string): unknown => params && Reflect.get(params, field);
 
-/** Navigating would reuse the open chat's screen, and lose a recording there without a question. */
-const isOtherChat = (from: object | undefined, to: object | undefined): boolean =>
-  chatIn(from) !== undefined && chatIn(to) !== undefined && chatIn(from) !== chatIn(to);
+/** Navigating would reuse the open screen: a chat would lose its recording, and a subtask the way back. */
+const isOtherOfItsKind = (from: object | undefined, to: object | undefined): boolean =>
+  ['chatId', 'taskId'].some(
+    (field) => idIn(from, field) && idIn(to, field) && idIn(from, field) !== idIn(to, field),
+  );
 
 export function useGo(): Go {
   const navigation = useNavigation();
@@ -44,7 +45,7 @@ export function useGo(): Go {
               index: 1,
               routes: [...focused.routes.slice(0, 1), { name, params }],
             })
-          : isOtherChat(focused.routes[focused.index]?.params, params)
+          : isOtherOfItsKind(focused.routes[focused.index]?.params, params)
             ? StackActions.push(name, params)
             : CommonActions.navigate(name, params),
       );

@@ -29,11 +29,15 @@ export function withOpenRound(tx: Transaction, input: OfRound, change: Change): 
   );
 }
 
+export function setAlarms(tx: Transaction, task: Subject): void {
+  setAlarm(tx, taskReminder, task);
+  setAlarm(tx, taskClearing, task);
+}
+
 export function saveTask(tx: Transaction, { task, series }: Todo, changes: Partial<TaskData>): void {
   const { due = series.due, occurrence = series.occurrence } = changes;
   tx.update(Task, task, { ...changes, due, occurrence, changedAt: tx.now });
-  setAlarm(tx, taskReminder, task);
-  setAlarm(tx, taskClearing, task);
+  setAlarms(tx, task);
 }
 
 export function saveOccurrence(tx: Transaction, todo: Todo, changes: Partial<Occurrence>): void {

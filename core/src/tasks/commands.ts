@@ -2,14 +2,12 @@ import { z } from 'zod';
 import { NOBODY, recordActivity } from '../activity/rows';
 import type { EventTime } from '../events/time';
 import type { Refusal } from '../refusal';
-import { setAlarm } from '../reminders/alarms';
 import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { dateOf } from '../time/localTime';
 import { inAnyTasks, maySetTerms, OfTask } from './access';
-import { saveTask, tellNewDoers, todoFor, withTask } from './changeTask';
-import { taskReminder } from './reminder';
+import { saveTask, setAlarms, tellNewDoers, todoFor, withTask } from './changeTask';
 import { Task, TaskDetails } from './rows';
 import { dueFrom } from './schedule';
 import { todoOf } from './todo';
@@ -31,7 +29,7 @@ export function createTask(
     parent,
     data: { ...details, ...start, createdBy: tx.actor, changedAt: tx.now },
   });
-  setAlarm(tx, taskReminder, { space, id });
+  setAlarms(tx, { space, id });
   tellNewDoers(tx, { space, id }, []);
 }
 

@@ -8,7 +8,7 @@ import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import type { z } from 'zod';
 import { approversOf, inAnyTasks, mayUndo, OfRound, OfTask } from './access';
-import { saveTask, todoFor, withOpenRound } from './changeTask';
+import { saveOccurrence, saveTask, todoFor, withOpenRound } from './changeTask';
 import { awardsFor, pay } from './points';
 import { Completion, type Deed, HandIn, type Occurrence, People } from './rows';
 import { nextOccurrence } from './schedule';
@@ -107,7 +107,8 @@ export function takeBack(tx: Transaction, input: OfCompletion, returned?: Occurr
 
   const todo = todoFor(tx, input);
   const latest = todo?.series.latest;
-  if (!todo || latest?.completionId !== completionId) return todo && saveTask(tx, todo, {});
+  if (!todo || latest?.completionId !== completionId)
+    return todo && saveOccurrence(tx, todo, returned ? { returned } : {});
   const { due, occurrence, turnId } = todo.series.isDone ? todo.series : latest.before;
   const reopened = { due, turnId, occurrence: returned ? { ...occurrence, returned } : occurrence };
   saveTask(tx, todo, { ...reopened, isDone: false, latest: deed?.previous ?? null });

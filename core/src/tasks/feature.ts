@@ -12,6 +12,7 @@ import { addTask, deleteTask, editTask, restoreTask } from './commands';
 import { completeTask, skipTask, undoCompletion } from './completing';
 import { claimTask, editTaskOnce, releaseTask, snoozeTask, takeOverTask } from './occurrenceCommands';
 import { ChecklistItem, Completion, HandIn, PointsTotal, Task } from './rows';
+import { shareTask } from './sharing';
 
 export const tasks: Feature = {
   kinds: [Task, ChecklistItem, Completion, HandIn, PointsTotal, Board],
@@ -20,6 +21,7 @@ export const tasks: Feature = {
     editTask,
     deleteTask,
     restoreTask,
+    shareTask,
     editTaskOnce,
     snoozeTask,
     claimTask,

@@ -1,5 +1,6 @@
 import { speakersFor } from '../events/guests';
 import { anchorOf } from '../events/reminder';
+import type { EventTime } from '../events/time';
 import type { Reminder } from '../reminders/alarms';
 import { addDays, utcDateAt } from '../time/days';
 import { HOUR, MINUTE } from '../time/durations';
@@ -11,16 +12,17 @@ import { todoOf } from './todo';
 /** How long a reminder that was held up is still worth giving. */
 const LATE_MS = 12 * HOUR;
 
-/** For the open occurrence, and for the series' dates around `after`: a missed one must not silence the rest. */
+/** For the open occurrence, or else the series' dates around `after`: a missed one must not silence the rest. */
 function reminderTimes({ due, occurrence, reminders }: TaskData, after: number): number[] {
   const open = occurrence.changes?.due ?? due;
   if (!open) return [];
-  const lastOwnDay = dateOf(due && due.start > open.start ? due.start : open.start);
+  const dayAfter = addDays(dateOf(due && due.start > open.start ? due.start : open.start), 1);
   return reminders.flatMap((minutes) => {
-    const day = utcDateAt(after + minutes * MINUTE);
-    const days = day < lastOwnDay ? [addDays(lastOwnDay, 1)] : [-1, 0, 1, 2].map((by) => addDays(day, by));
-    const following = days.flatMap((each) => (due && each > lastOwnDay && dueFrom(due, each)) || []);
-    return [open, ...following].map((time) => anchorOf(time) - minutes * MINUTE);
+    const ringsAt = (time: EventTime): number => anchorOf(time) - minutes * MINUTE;
+    const own = ringsAt(open);
+    if (own > after || !due) return own;
+    const days = [-1, 0, 1, 2].map((by) => addDays(utcDateAt(after + minutes * MINUTE), by));
+    return days.flatMap((day) => dueFrom(due, day > dayAfter ? day : dayAfter) ?? []).map(ringsAt);
   });
 }
 

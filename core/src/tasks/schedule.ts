@@ -47,8 +47,10 @@ export function caughtUp(task: TaskData, moment: Moment): TaskData | undefined {
   const today = dayAt(moment, due);
   if (today <= dateOf((occurrence.changes?.due ?? due).start)) return task;
   const next = dueFrom(due, later(today, addDays(dateOf(due.start), 1)));
-  const { snoozedUntil } = occurrence;
-  return next && { ...task, due: next, occurrence: { round: roundAfter(task, next), snoozedUntil } };
+  const { snoozedUntil, returned } = occurrence;
+  return (
+    next && { ...task, due: next, occurrence: { round: roundAfter(task, next), snoozedUntil, returned } }
+  );
 }
 
 /** What follows once the open occurrence is done. Dates that went by meanwhile are passed over. */

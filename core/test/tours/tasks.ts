@@ -1,7 +1,7 @@
 import { BLANK_TASK } from '../../src/tasks/rows';
-import { bo, newIds, step } from './cast';
+import { ana, bo, newIds, step } from './cast';
 
-const [taskId, choreId, itemId, spareItemId, first, second, third] = newIds();
+const [taskId, choreId, ownId, itemId, spareItemId, first, second, third] = newIds();
 const task = { taskId, round: 0 };
 const daily = { start: '2027-01-12', end: null, zone: 'Europe/Amsterdam', repeat: { unit: 'day', every: 1 } };
 
@@ -37,4 +37,6 @@ export const TASKS_TOUR = [
   step('addTask', 'member', { taskId: choreId, details: { ...BLANK_TASK, title: 'Bins', due: daily } }),
   step('skipTask', 'member', { taskId: choreId, round: 0, completionId: third }),
   step('undoCompletion', 'nobody', { taskId: choreId, completionId: third }),
+  step('addTask', 'nobody', { groupId: ana, taskId: ownId, details: { ...BLANK_TASK, title: 'Read' } }),
+  step('shareTask', 'nobody', { taskId: ownId }),
 ];

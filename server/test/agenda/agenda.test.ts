@@ -22,6 +22,7 @@ const outlookOf = ({ view, personId: me }) => ({
   view,
   me,
   zone,
+  today: '2027-01-01',
   groups: myGroups(view, me),
   withOwn: true,
   toolsOff: [],

@@ -36,14 +36,14 @@ export const HandIns = memo(function HandIns({ groupId }: TaskScope): ReactNode 
 function HandInLine({ handIn }: { handIn: HandInRow }): ReactNode {
   const { taskId, title } = handIn.data;
   const go = useGo();
-  const { words, verdicts } = useHandIn(handIn);
+  const { words, approve } = useHandIn(handIn);
   return (
     <Row
       title={title}
       detail={words}
       maxLines={3}
       leading={<DeedPicture deed={handIn} />}
-      controls={verdicts && <Chip label="Approve" about={title} onPress={verdicts.approve} />}
+      controls={approve && <Chip label="Approve" about={title} onPress={approve} />}
       onPress={() => go.to('Task', { groupId: homeOf(handIn.space), taskId })}
     />
   );

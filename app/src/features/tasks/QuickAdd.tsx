@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
-import { useLive } from '../../session/useLive';
 import { useSave } from '../../session/useRun';
 import { AddLine } from '../../ui/AddLine';
 import { Chip, ChipShape } from '../../ui/Chip';
@@ -21,12 +20,12 @@ import { ABOVE_TAB_BAR, useToastsAbove } from '../../ui/toastOffset';
 import { counted } from '../../wording/counts';
 import { useGroupsWith } from '../groups/useGroups';
 import { useReadTask } from './useReadTask';
+import { useTaskLine } from './useTaskLine';
 import { joined, wordDue, wordPeople, wordSeries } from './wording';
 
-/** One line makes a task. The device keeps a half-typed one. */
+/** One line makes a task. */
 export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): ReactNode {
   const styles = useStyles();
-  const { local } = useSession();
   const client = useClient();
   const go = useGo();
   const save = useSave();
@@ -34,16 +33,13 @@ export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): Reac
   const read = useReadTask();
   const keepToastsAbove = useToastsAbove(ABOVE_TAB_BAR);
   const groups = useGroupsWith('tasks');
-  const draftKey = `taskLine/${home}`;
-  const line = useLive(() => local.get(draftKey) ?? '', [draftKey, local]);
-  const [rejected, setRejected] = useState<string[]>([]);
+  const [{ line, rejected }, setDraft] = useTaskLine(home);
   const [error, setError] = useState<string>();
   const reading = line.trim() ? read(line, { home, groups, rejected }) : undefined;
 
   function type(typed: string): void {
-    void local.set(draftKey, typed);
+    setDraft({ line: typed, rejected });
     setError(undefined);
-    if (!typed) setRejected([]);
   }
 
   function add({ groupId, details }: TaskReading): void {
@@ -59,17 +55,19 @@ export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): Reac
     );
   }
 
-  function openEditor({ groupId }: TaskReading): void {
-    type('');
-    go.to('NewTask', { groupId, line });
-  }
-
   return (
     <View onLayout={keepToastsAbove} style={styles.bar}>
       {reading && (
         <View role="group" aria-label="Understood as" aria-live="polite" style={styles.chips}>
-          <Understood reading={reading} onReject={(texts) => setRejected([...rejected, ...texts])} />
-          <Chip label="More…" about="options for this task" onPress={() => openEditor(reading)} />
+          <Understood
+            reading={reading}
+            onReject={(texts) => setDraft({ line, rejected: [...rejected, ...texts] })}
+          />
+          <Chip
+            label="More…"
+            about="options for this task"
+            onPress={() => go.to('NewTask', { groupId: reading.groupId, lineOf: home })}
+          />
         </View>
       )}
       <AddLine

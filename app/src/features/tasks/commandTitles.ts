@@ -4,6 +4,7 @@ export const TASK_TITLES = {
   editTaskOnce: 'Edit to a task',
   deleteTask: 'Deleting a task',
   restoreTask: 'Restoring a task',
+  shareTask: 'Moving a task to a group',
   snoozeTask: 'Snoozing or waking a task',
   claimTask: 'Claiming a task',
   takeOverTask: 'Taking over a task',

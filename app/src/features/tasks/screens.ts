@@ -8,8 +8,8 @@ import { TaskScreen } from './page/TaskScreen';
 
 /** For personal tasks, `groupId` is my own id. */
 export type TaskRoutes = {
-  /** It starts from a typed `line`, or on the plain date `start`. */
-  NewTask: InGroup & { line?: string; start?: string };
+  /** It starts from the line typed in the home `lineOf`, or on the plain date `start`. */
+  NewTask: InGroup & { lineOf?: string; start?: string };
   EditTask: InGroup & { taskId: string };
   Task: InGroup & { taskId: string };
   TaskHistory: Partial<InGroup> | undefined;

@@ -12,7 +12,9 @@ interface ShownHandIn {
   /** Such as "Mila sent a photo". */
   words: string;
   /** Absent unless it waits for me. */
-  verdicts?: { approve: () => void; sendBack: () => void };
+  approve?: () => void;
+  /** Absent unless I judge it. A photo that doesn't come is a reason too. */
+  sendBack?: () => void;
 }
 
 export function useHandIn(handIn: HandInRow): ShownHandIn {
@@ -25,10 +27,7 @@ export function useHandIn(handIn: HandInRow): ShownHandIn {
     ({ view, personId }) => wordPeople(view, groupId, [doerId], personId),
     [doerId, groupId],
   );
-  const waitsForMe = useLive(
-    ({ view, personId }) => needsApproval && mayApprove(view, handIn, personId),
-    [handIn],
-  );
+  const isJudge = useLive(({ view, personId }) => mayApprove(view, handIn, personId), [handIn]);
   const ref = { groupId, taskId, completionId: handIn.id };
 
   function approve(): void {
@@ -48,9 +47,10 @@ export function useHandIn(handIn: HandInRow): ShownHandIn {
   }
 
   const wait =
-    proof && !proof.state ? 'still on its way' : needsApproval && !waitsForMe && 'waiting for approval';
+    proof && !proof.state ? 'still on its way' : needsApproval && !isJudge && 'waiting for approval';
   return {
     words: joined([capitalised(`${doer} ${proof ? 'sent a photo' : 'did it'}`), wait]),
-    verdicts: waitsForMe ? { approve, sendBack } : undefined,
+    approve: isJudge && needsApproval ? approve : undefined,
+    sendBack: isJudge ? sendBack : undefined,
   };
 }

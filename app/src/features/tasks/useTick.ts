@@ -7,7 +7,6 @@ import { useClient, useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { showToast } from '../../ui/toast';
-import { counted } from '../../wording/counts';
 import type { NewPicture } from '../media/preparePicture';
 import { useChangePicture } from '../media/useChangePicture';
 import { useRoundRef } from './useTodos';
@@ -48,10 +47,12 @@ export function useTick(
     const [completionId, doerId] = [client.newId(), personId ?? likelyDoer(view, todo, me)];
     if (!run(completeTask, { ...ref, completionId, personId: doerId, helperIds, proof })) return false;
     const { latest, due, isDone } = taskOf(view, groupId, task.id)?.data ?? series;
-    const earned = points > 0 && `${counted(points, 'point')} for ${wordPeople(view, groupId, [doerId], me)}`;
-    const words = view.get(HandIn, task.space, completionId)?.data.needsApproval
-      ? 'Sent for approval'
-      : joined(['Done', earned, !isDone && due && `Next: ${wordDue(due, dates)}`]);
+    const done = doerId === me ? 'Done' : `Done by ${wordPeople(view, groupId, [doerId], me)}`;
+    const handIn = view.get(HandIn, task.space, completionId)?.data;
+    const wait = handIn?.needsApproval ? 'Sent for approval' : 'It counts once the photo has arrived';
+    const words = handIn
+      ? wait
+      : joined([done, points > 0 && `+${points}`, !isDone && due && `Next: ${wordDue(due, dates)}`]);
     showToast(words, () => undo(completionId));
     onTicked?.({ ...todo, state: 'done', series: { ...series, latest } });
     return true;

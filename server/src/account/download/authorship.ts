@@ -17,6 +17,7 @@ import { About, Profile, Status } from '@friends/core/people/rows';
 import { Tip, TypedPlace } from '@friends/core/places/rows';
 import { Alarm } from '@friends/core/reminders/alarms';
 import { ErasedThread } from '@friends/core/sync/erasedThreads';
+import { uploaderOf } from '@friends/core/sync/files';
 import type { DataOf, Kind } from '@friends/core/sync/row';
 import { Board } from '@friends/core/tasks/board';
 import { ChecklistItem, Completion, HandIn, PointsTotal, Task } from '@friends/core/tasks/rows';
@@ -116,7 +117,13 @@ export const AUTHORSHIP: readonly Authorship[] = [
     Completion,
     'tasks done',
     ({ doerId, title, at, isSkipped, proof, notes }, { isMe, stillReads }) =>
-      isMe(doerId) && { title, at, isSkipped, proof, notes: stillReads ? notes : undefined },
+      (isMe(doerId) || (proof !== null && isMe(uploaderOf(proof.id)))) && {
+        title,
+        at,
+        isSkipped,
+        proof,
+        notes: stillReads ? notes : undefined,
+      },
   ),
   rule(PointsTotal, 'points', by('personId')),
   rule(Board, 'task board', inOwnHome),

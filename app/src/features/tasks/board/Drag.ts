@@ -49,9 +49,9 @@ export class Drag {
         this.frame?.measureInWindow((left, _, width) => (this.sides = { left, right: left + width }));
         return false;
       },
-      onMoveShouldSetResponderCapture: ({ type, nativeEvent: { pageX, pageY } }) =>
-        (type === 'mousemove' || this.isGripped.value) &&
-        Math.hypot(pageX - this.start.pageX, pageY - this.start.pageY) > STARTS_AT,
+      onMoveShouldSetResponderCapture: ({ nativeEvent: move }) =>
+        (this.isGripped.value || ('type' in move && move.type === 'mousemove')) &&
+        Math.hypot(move.pageX - this.start.pageX, move.pageY - this.start.pageY) > STARTS_AT,
       onResponderGrant: (event) => {
         this.carried.value = key;
         this.point(event);

@@ -13,11 +13,12 @@ import { startingWords } from '../../events/startingWords';
 import { useGroupsWith } from '../../groups/useGroups';
 import { cardOf } from '../TaskCard';
 import { useReadTask } from '../useReadTask';
+import { useTaskLine } from '../useTaskLine';
 import { useTaskHomes } from '../useTodos';
 import { TaskForm } from './TaskForm';
 
 export function NewTaskScreen({ route }: ScreenProps<'NewTask'>): ReactNode {
-  const { groupId, line, start } = route.params;
+  const { groupId, lineOf = '', start } = route.params;
   const client = useClient();
   const go = useGo();
   const save = useSave();
@@ -26,6 +27,7 @@ export function NewTaskScreen({ route }: ScreenProps<'NewTask'>): ReactNode {
   const [taskId] = useState(() => client.newId());
   const [home] = useTaskHomes(groupId);
   const groups = useGroupsWith('tasks', groupId);
+  const [{ line, rejected }, setLine] = useTaskLine(lineOf);
   const { words, finish } = useCardOrigin(route.params);
   if (!home) return <Missing what="task list" groupId={groupId} tool="tasks" />;
   if (words === undefined) return <Loading />;
@@ -33,14 +35,15 @@ export function NewTaskScreen({ route }: ScreenProps<'NewTask'>): ReactNode {
   function create(details: TaskDetails, allowLeaving: () => void): string | void {
     const failure = save(addTask, { groupId, taskId, details });
     if (failure) return failure;
+    setLine();
     allowLeaving();
     if (finish) finish(cardOf(taskId));
     else go.onTo('Task', { groupId, taskId });
   }
 
-  const text = line ?? words;
+  const text = line || words;
   const [firstLine = '', ...otherLines] = text.split('\n');
-  const { details } = read(firstLine, { home, groups });
+  const { details } = read(firstLine, { home, groups, rejected });
   const isTooLong = details.title.length > (TaskTitle.maxLength ?? Infinity);
   const initial = {
     ...details,
@@ -54,7 +57,6 @@ export function NewTaskScreen({ route }: ScreenProps<'NewTask'>): ReactNode {
       submitLabel={finish ? 'Create and send' : 'Create task'}
       groupId={groupId}
       initial={initial}
-      startsUnsaved={Boolean(line)}
       save={create}
     />
   );

@@ -22,28 +22,18 @@ interface TaskFormProps {
   submitLabel: string;
   groupId: string;
   initial: TaskDetails;
-  /** Its first words were typed elsewhere, and exist only here. */
-  startsUnsaved?: boolean;
   /** The task that is being edited. */
   todo?: Todo;
   /** Returns words for what went wrong, if anything did. */
   save: (details: TaskDetails, allowLeaving: () => void) => string | void;
 }
 
-export function TaskForm({
-  title,
-  submitLabel,
-  groupId,
-  initial,
-  startsUnsaved = false,
-  todo,
-  save,
-}: TaskFormProps): ReactNode {
+export function TaskForm({ title, submitLabel, groupId, initial, todo, save }: TaskFormProps): ReactNode {
   const go = useGo();
   const group = useGroup(groupId);
   const setsTerms = useLive(({ view, personId }) => !todo || maySetTerms(view, todo, personId), [todo]);
   const form = useForm({ schema: Draft, initial: draftOf(initial), onSubmit: submit });
-  const allowLeaving = useDiscardGuard(form.isDirty || startsUnsaved);
+  const allowLeaving = useDiscardGuard(form.isDirty);
   const hasErrors = ['title', 'notes', 'due.start', 'due.repeat', 'points'].some(form.errorAt);
 
   function submit(details: TaskDetails): string | void {

@@ -1,22 +1,16 @@
 import { KEPT_DAYS } from '@friends/core/tasks/clearing';
-import { Completion, HandIn, type HandInRow } from '@friends/core/tasks/rows';
-import { homeOf } from '@friends/core/sync/space';
+import { Completion, HandIn } from '@friends/core/tasks/rows';
 import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
 import { historyThread } from '@friends/core/tasks/views';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useGo } from '../../../navigation/useGo';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
-import { Picture } from '../../media/Picture';
 import { CompletionLine } from '../history/CompletionLine';
-import { useHandIn } from '../useHandIn';
 import { capitalised, wordPeople } from '../wording';
+import { HandInCard } from './HandInCard';
 
 /** What has become of a task lately: handed in, done, sent back, snoozed or deleted. */
 export function Standing({ todo }: { todo: Todo }): ReactNode {
@@ -63,45 +57,6 @@ export function Standing({ todo }: { todo: Todo }): ReactNode {
   );
 }
 
-function HandInCard({ handIn }: { handIn: HandInRow }): ReactNode {
-  const { proof, at } = handIn.data;
-  const styles = useStyles();
-  const go = useGo();
-  const dates = useDates();
-  const { words, verdicts } = useHandIn(handIn);
-  return (
-    <Card padded>
-      <View style={styles.handIn}>
-        <View>
-          <Text variant="row">{words}</Text>
-          <Text variant="detail" color="muted">
-            {dates.span(at)}
-          </Text>
-        </View>
-        {proof && (
-          <Touchable
-            aria-label="View the photo"
-            onPress={() => go.to('Proof', { groupId: homeOf(handIn.space), completionId: handIn.id })}
-            style={styles.proof}
-          >
-            <Picture attachment={proof} version="view" />
-          </Touchable>
-        )}
-        {verdicts && (
-          <View style={styles.verdicts}>
-            <View style={styles.verdict}>
-              <Button variant="secondary" label="Send back" onPress={verdicts.sendBack} />
-            </View>
-            <View style={styles.verdict}>
-              <Button label="Approve" onPress={verdicts.approve} />
-            </View>
-          </View>
-        )}
-      </View>
-    </Card>
-  );
-}
-
 const useStyles = themedStyles(({ colors }) => ({
   note: {
     padding: space.md,
@@ -109,8 +64,4 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.softAccent,
     overflow: 'hidden',
   },
-  handIn: { gap: space.md },
-  proof: { height: 220, borderRadius: radius.tile, backgroundColor: colors.sunken, overflow: 'hidden' },
-  verdicts: { flexDirection: 'row', gap: space.sm },
-  verdict: { flex: 1 },
 }));

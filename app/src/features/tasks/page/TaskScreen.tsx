@@ -1,5 +1,6 @@
 import { groupOf } from '@friends/core/groups/rows';
 import { restoreTask } from '@friends/core/tasks/commands';
+import { HandIn } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
@@ -98,10 +99,20 @@ function MainButton({ todo, onTicked }: { todo: Todo; onTicked: OnTicked }): Rea
   const run = useRun();
   const ref = useRoundRef(todo);
   const tick = useTick(todo, { onTicked });
+  // Approving then comes first.
+  const hasHandIns = useLive(
+    ({ view }) => view.list(HandIn, todo.task.space, todo.task.id).length > 0,
+    [todo],
+  );
   if (todo.state === 'deleted') return <Button label="Restore task" onPress={() => run(restoreTask, ref)} />;
   if (todo.state === 'done')
     return <Button variant="secondary" label="Mark as not done" onPress={() => tick(false)} />;
   return (
-    <Button label="Mark as done" icon={todo.series.needsProof ? Camera : Check} onPress={() => tick(true)} />
+    <Button
+      variant={hasHandIns ? 'secondary' : 'primary'}
+      label="Mark as done"
+      icon={todo.series.needsProof ? Camera : Check}
+      onPress={() => tick(true)}
+    />
   );
 }
