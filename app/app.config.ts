@@ -8,6 +8,10 @@ const server = process.env.SERVER_URL ? new URL(process.env.SERVER_URL) : undefi
 const cameraPermission = 'The camera takes the photos and videos that you share with your groups.';
 const contactsPermission =
   'Your contacts’ numbers, and nothing else about them, go to the server to find who is already here.';
+const locationWhenInUsePermission =
+  'Your location shows what is near you. Close friends see it only if you switch sharing on.';
+const locationAlwaysPermission =
+  'While sharing is on, the close friends that you chose see where you are, even when the app is closed.';
 const microphonePermission = 'The microphone records your voice notes and the sound of your videos.';
 const photosPermission = 'Only the photos that you pick are shared with your groups.';
 const savePhotosPermission = 'Photos and videos that you save from your groups are added to your library.';
@@ -48,6 +52,17 @@ const config: ExpoConfig = {
     'expo-image',
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission,
+        locationAlwaysPermission,
+        locationAlwaysAndWhenInUsePermission: locationAlwaysPermission,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: './assets/icon-foreground.png',
+      },
+    ],
     ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
     [
       'expo-notifications',

@@ -5,7 +5,8 @@ import { App } from './src/App';
 import { createDevice } from './src/device/createDevice';
 
 const device = createDevice();
-// Here and not in a screen, because Android also starts this code without one.
+// Here and not in a screen, because a phone also starts this code without one.
 device.push?.receive?.(device.ports);
+device.location.background?.receive(device.ports);
 
 registerRootComponent(() => createElement(App, { device }));

@@ -182,7 +182,7 @@ test('opens the five tabs and the remaining screens, keeps the theme, and signs 
   for (const [tab, prompt] of [
     ['Chats', 'No chats yet'],
     ['To-do', 'No tasks yet'],
-    ['Nearby', 'Nobody sees where you are'],
+    ['Nearby', 'Nobody sees you'],
     ['Home', 'Create your first group'],
     ['You', 'Edit profile'],
   ]) {

@@ -30,6 +30,7 @@ async function seedParameters() {
     to: rowsOf('expense')[0].data.addedBy,
     currency: 'EUR',
     channel: 'email',
+    situation: 'home',
     tab: 'calendar',
     ...(path.includes('/trips') && {
       ...named('tripId', { ...stop, id: stop.parent }),

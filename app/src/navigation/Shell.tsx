@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LocationReporter } from '../features/nearby/LocationReporter';
 import { AlertsProvider } from '../features/notifications/AlertsProvider';
 import { SyncBanners } from '../features/sync/SyncBanners';
 import { themedStyles } from '../ui/theme';
@@ -19,6 +20,7 @@ export function Shell({ state, children }: { state: NavigationState; children: R
   const { Main, Beside } = TAB_PANES[tab];
   return (
     <CurrentTabContext value={tab}>
+      <LocationReporter />
       <AlertsProvider>
         <SyncBanners>
           <View style={styles.panes}>

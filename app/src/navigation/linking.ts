@@ -27,6 +27,8 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
   Blocked: 'Friends',
   Person: 'Friends',
   Notifications: 'Settings',
+  LocationSettings: 'Settings',
+  LocationRule: 'LocationSettings',
   Account: 'Settings',
   ChangeAddress: 'Account',
   RemoveAddress: 'Account',

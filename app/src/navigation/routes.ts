@@ -16,6 +16,7 @@ import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
 import type { ListRoutes } from '../features/lists/screens';
 import type { MediaRoutes } from '../features/media/screens';
+import type { NearbyRoutes } from '../features/nearby/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
@@ -24,7 +25,9 @@ import type { TripRoutes } from '../features/trips/screens';
 
 export const TAB_NAMES = ['Home', 'Chats', 'Todo', 'Nearby', 'You'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<Exclude<TabName, 'Nearby'>, undefined> & {
+  Nearby: { personId?: string } | undefined;
+};
 
 /** One stack with the tabs at its bottom. Each feature lists its own screens in its `screens.ts`. */
 export type Routes = {
@@ -43,6 +46,7 @@ export type Routes = {
   ChildRoutes &
   AccountRoutes &
   DiscoveryRoutes &
+  NearbyRoutes &
   FriendRoutes &
   AlbumRoutes &
   TripRoutes &

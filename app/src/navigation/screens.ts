@@ -13,6 +13,7 @@ import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
 import { listScreens } from '../features/lists/screens';
 import { mediaScreens } from '../features/media/screens';
+import { nearbyScreens } from '../features/nearby/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
@@ -35,6 +36,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...childScreens,
   ...accountScreens,
   ...discoveryScreens,
+  ...nearbyScreens,
   ...friendScreens,
   ...albumScreens,
   ...tripScreens,

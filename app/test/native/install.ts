@@ -5,6 +5,7 @@ import { NativeModules } from 'react-native';
 import appConfig from '../../app.config';
 import { contactModules } from './contacts';
 import { imitateHermes } from './hermes';
+import { ExpoLocation } from './location';
 import { installMap } from './map';
 import { mediaModules } from './media';
 import { ExpoFetchModule, installNetwork } from './network';
@@ -28,6 +29,7 @@ const working = {
     getCalendars: () => [{ timeZone: 'Europe/Amsterdam', uses24hourClock: true }],
   },
   ExpoFetchModule,
+  ExpoLocation,
   ExpoNetwork: new expo.NativeModule(),
   ExpoSecureStore,
   ExpoSQLite,

@@ -5,7 +5,7 @@ import { jest } from '@jest/globals';
 // jest-expo plays Expo Go, which has no push.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
 
-const moduleWith = (members = {}) =>
+export const moduleWith = (members = {}) =>
   Object.assign(new expo.NativeModule(), { __expo_module_name__: 'StandIn' }, members);
 const isAndroid = () => require('react-native').Platform.OS === 'android';
 
@@ -39,11 +39,11 @@ const tokens = moduleWith({
   async unregisterForNotificationsAsync() {},
 });
 
-const runTask = (data) =>
+export const runTask = (data, taskName = system.task) =>
   new Promise((finish) =>
     tasks.emit('task', {
       data,
-      executionInfo: { taskName: system.task, eventId: finishers.push(finish) - 1 },
+      executionInfo: { taskName, eventId: finishers.push(finish) - 1 },
     }),
   );
 

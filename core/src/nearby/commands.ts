@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PersonId } from '../ids';
 import { atHome } from '../people/commands';
+import { PlaceId } from '../places/place';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import { defineJob } from '../sync/job';
@@ -9,6 +10,7 @@ import type { Transaction } from '../sync/transaction';
 import { HOUR } from '../time/durations';
 import {
   CheckIn,
+  firstRuleFor,
   FOREVER,
   isLocating,
   Journey,
@@ -136,6 +138,17 @@ export const checkIn = defineCommand({
   },
 });
 
+/** It names the place, so that it can't widen a later check-in. */
+export const setCheckInAudience = defineCommand({
+  name: 'setCheckInAudience',
+  input: z.object({ placeId: PlaceId, audience: CheckIn.shape.audience }),
+  ...atHome,
+  run({ placeId, audience }, tx) {
+    const current = stateIn(tx).checkIn;
+    if (current?.place.id === placeId) change(tx, { checkIn: { ...current, audience } });
+  },
+});
+
 export const checkOut = defineCommand({
   name: 'checkOut',
   input: z.object({}),
@@ -152,14 +165,13 @@ export const tidySharing = defineCommand({
   run: (_, tx) => change(tx, {}),
 });
 
-/** A new zone is seen by nobody unless it says otherwise. */
 export const setLocationRule = defineCommand({
   name: 'setLocationRule',
   input: z.object({ situation: Situation, changes: Rule.partial() }),
   ...atHome,
   run({ situation, changes }, tx) {
-    const before = ruleOf(tx, tx.actor, situation);
-    const { area = before?.area, viewers = before ? before.viewers : [] } = changes;
+    const before = ruleOf(tx, tx.actor, situation) ?? firstRuleFor(situation);
+    const { area = before.area, viewers = before.viewers } = changes;
     if ((situation === 'elsewhere') === Boolean(area)) return 'invalid';
     tx.put(LocationRule, mainSpace(tx.actor), { id: situation, data: { viewers, area } });
   },

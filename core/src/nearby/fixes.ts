@@ -20,6 +20,12 @@ export interface TimedFix extends Fix {
 export const FixReport = z.object({ deviceKey: Uuid, fix: Fix, age: z.int().nonnegative() });
 export type FixReport = z.infer<typeof FixReport>;
 
+export const reportOf = (deviceKey: string, { at, ...fix }: TimedFix, now: number): FixReport => ({
+  deviceKey,
+  fix,
+  age: Math.max(0, Math.round(now - at)),
+});
+
 /** Without `isWanted`, no later point from this device is wanted either. */
 export const reportFixEndpoint = defineEndpoint('/api/nearby/report', FixReport).answers<{
   isWanted: boolean;

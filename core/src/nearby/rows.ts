@@ -117,6 +117,11 @@ export type Rule = z.infer<typeof Rule>;
 /** Who sees a person in one situation. In their own main space, under the situation's name. */
 export const LocationRule = defineKind({ name: 'locationRule', schema: Rule });
 
+/** A new zone starts with nobody, and elsewhere with all close friends. */
+export const firstRuleFor = (situation: Situation): Rule => ({
+  viewers: situation === 'elsewhere' ? null : [],
+});
+
 /** Undefined for a zone that is not set, and for elsewhere until it is narrowed. */
 export function ruleOf(reader: Reader, personId: string, situation: Situation): Rule | undefined {
   return reader.get(LocationRule, mainSpace(personId), situation)?.data;

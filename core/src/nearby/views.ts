@@ -1,14 +1,16 @@
 import { friendOf, sidesOf } from '../friends/rows';
-import { knownPerson } from '../friends/views';
+import { friendsOf, knownPerson } from '../friends/views';
 import type { PersonId } from '../ids';
 import type { Person } from '../people/person';
 import { metresBetween, type Point } from '../places/geo';
 import type { View } from '../sync/source';
+import { mainSpace } from '../sync/space';
 import { MINUTE } from '../time/durations';
-import type { CheckIn } from './rows';
+import { type CheckIn, isLocating, LocationRule, Sharing, sharingOf } from './rows';
 import { type Sighting, sightingOf, type Subject } from './sightings';
 
 const LAST_SEEN_AFTER_MS = 30 * MINUTE;
+const NEAR_METRES = 50_000;
 /** Someone whose later point is this far from where they checked in has moved on. */
 const MOVED_ON_METRES = 500;
 
@@ -24,6 +26,9 @@ export interface SeenFriend {
 }
 
 export const isLastSeen = (at: number, now: number): boolean => now - at > LAST_SEEN_AFTER_MS;
+
+/** Also when the distance isn't known. */
+export const isNear = ({ metres = 0 }: SeenFriend): boolean => metres <= NEAR_METRES;
 
 function hasMovedOn({ fix, checkIn }: Sighting): boolean {
   if (!fix || !checkIn?.place.point || checkIn.place.category === 'city') return false;
@@ -52,8 +57,25 @@ export function seenFriends(
     .sort((a, b) => (a.metres ?? Number.MAX_VALUE) - (b.metres ?? Number.MAX_VALUE) || b.at - a.at);
 }
 
+export const closeFriendsOf = (view: View, me: PersonId): Person[] =>
+  friendsOf(view, me).filter(({ isClose }) => isClose);
+
+/** A change to who sees me that the server has yet to confirm. `hiding` leaves nothing to see. */
+export function unconfirmedChange(view: View, me: PersonId, now: number): 'hiding' | 'other' | undefined {
+  const state = sharingOf(view, me, now);
+  const isShowing = isLocating(state) || state.checkIn !== null;
+  if (view.get(Sharing, mainSpace(me), me)?.pending) return isShowing ? 'other' : 'hiding';
+  const deciding = [...view.list(LocationRule, mainSpace(me)), ...sidesOf(view, me, 'friends')];
+  return isShowing && deciding.some(({ pending }) => pending) ? 'other' : undefined;
+}
+
+export interface Viewer {
+  person: Person;
+  sighting: Sighting;
+}
+
 /** By name, each with what they see. */
-export function whoSees(view: View, me: Subject, now: number): { person: Person; sighting: Sighting }[] {
+export function whoSees(view: View, me: Subject, now: number): Viewer[] {
   return sidesOf(view, me.personId, 'friends')
     .flatMap(({ data: { personId } }) => {
       const sighting = sightingOf(view, me, personId, now);

@@ -14,6 +14,7 @@ export const NEARBY_TOUR = [
     place: { id: 'osm-n1', name: 'Corner Café', category: 'cafe', point },
     audience: 'friends',
   }),
+  step('setCheckInAudience', 'own', { placeId: 'osm-n1', audience: 'closeFriends' }),
   step('checkOut', 'own'),
   step('hideLocation', 'own', { hours: 8 }),
   step('stopHiding', 'own'),

@@ -9,6 +9,7 @@ import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
 import { seedLists } from './lists';
+import { seedNearby } from './nearby';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
@@ -38,6 +39,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedDiscovery(circle, inbox);
   await seedTasks(circle);
   await seedTrips(circle);
+  await seedNearby(circle, origin, inbox);
   await seedPhotos(circle);
   await seedChat(circle);
   await Promise.all(devices.map((device) => device.client.signOut()));

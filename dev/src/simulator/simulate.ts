@@ -20,6 +20,7 @@ import { groupMoves } from './groups';
 import { listMoves } from './lists';
 import { peopleMoves } from './people';
 import { placeMoves } from './places';
+import { nearbyMoves } from './nearby';
 import { notificationMoves } from './notifications';
 import { taskMoves } from './tasks';
 import { tripMoves } from './trips';
@@ -28,6 +29,7 @@ const MOVES = [
   ...groupMoves,
   ...peopleMoves,
   ...placeMoves,
+  ...nearbyMoves,
   ...chatMoves,
   ...eventMoves,
   ...expenseMoves,

@@ -1,20 +1,22 @@
+import { signal } from '@preact/signals-core';
 import type { LocationPermission, LocationServices } from './services';
-
-const PERMISSIONS: Record<PermissionState, LocationPermission> = {
-  granted: 'granted',
-  prompt: 'unasked',
-  denied: 'blocked',
-};
+import { sharedWatch } from './sharedWatch';
 
 export function createLocation(): LocationServices {
-  // Safari and Firefox still answer "prompt" after an answer that holds for this visit only.
+  const permission = signal<LocationPermission>();
+  // Safari and Firefox still say "prompt" after an answer that holds for this visit only.
   let answer: LocationPermission = 'unasked';
+  let followed: PermissionStatus | undefined;
+
+  async function check(): Promise<void> {
+    const status = await navigator.permissions.query({ name: 'geolocation' });
+    if (!followed) (followed = status).addEventListener('change', () => void check());
+    permission.value = ({ granted: 'granted', denied: 'blocked', prompt: answer } as const)[status.state];
+  }
 
   return {
-    async permission() {
-      const { state } = await navigator.permissions.query({ name: 'geolocation' });
-      return state === 'prompt' ? answer : PERMISSIONS[state];
-    },
+    permission,
+    check,
     async ask() {
       answer = await new Promise((resolve) => {
         navigator.geolocation.getCurrentPosition(
@@ -24,13 +26,13 @@ export function createLocation(): LocationServices {
           { maximumAge: Infinity, timeout: 1 },
         );
       });
-      return answer;
+      return (permission.value = answer);
     },
-    watch(listener) {
-      const watching = navigator.geolocation.watchPosition(({ coords, timestamp }) =>
-        listener({ lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy, at: timestamp }),
+    watch: sharedWatch((listener) => {
+      const watching = navigator.geolocation.watchPosition(({ coords }) =>
+        listener({ lat: coords.latitude, lng: coords.longitude, accuracy: coords.accuracy }),
       );
       return () => navigator.geolocation.clearWatch(watching);
-    },
+    }),
   };
 }

@@ -11,6 +11,7 @@ import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
 import { column, space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useOfferJourney } from '../nearby/useOfferJourney';
 import { useAskIfFinal } from './useAnswer';
 import { useChatPlan } from './useEventChat';
 import { refOf, useRsvp } from './usePlans';
@@ -26,6 +27,7 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
   const client = useClient();
   const run = useRun();
   const askIfFinal = useAskIfFinal(plan);
+  const offerJourney = useOfferJourney(plan);
   const { me } = useRsvp(plan);
   const ref = refOf(plan);
 
@@ -43,6 +45,12 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
     });
   }
 
+  const actions: Record<QuickReply, () => void> = {
+    onMyWay: () => send('onMyWay') && offerJourney(),
+    runningLate: () => send('runningLate'),
+    cantMakeIt: decline,
+  };
+
   return (
     <ScrollView
       horizontal
@@ -52,11 +60,7 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
       contentContainerStyle={styles.replies}
     >
       {QuickReply.options.map((reply) => (
-        <Chip
-          key={reply}
-          label={QUICK_REPLIES[reply]}
-          onPress={reply === 'cantMakeIt' ? decline : () => send(reply)}
-        />
+        <Chip key={reply} label={QUICK_REPLIES[reply]} onPress={actions[reply]} />
       ))}
     </ScrollView>
   );

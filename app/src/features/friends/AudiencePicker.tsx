@@ -16,7 +16,7 @@ export const AUDIENCES: Record<Audience, { label: string; icon: Glyph }> = {
 
 const NAMED = 4;
 
-function wordPeople(people: readonly { name: string }[]): string {
+export function wordPeople(people: readonly { name: string }[]): string {
   if (people.length === 0) return 'Nobody yet';
   return people.length > NAMED ? countedPeople(people.length) : people.map(({ name }) => name).join(', ');
 }

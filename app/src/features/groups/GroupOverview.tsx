@@ -14,6 +14,7 @@ import { PinnedMessages } from '../chat/PinnedMessages';
 import { useChats } from '../chat/useChats';
 import { JoinRequests } from '../invites/JoinRequests';
 import { TodayTasks } from '../tasks/TodayTasks';
+import { WhosAround } from '../nearby/Around';
 import { PURPOSES } from './emblems';
 import { ManagedRow } from './managed/ManagedRow';
 import { useAddPeople } from './managed/useAddPeople';
@@ -54,6 +55,7 @@ export function GroupOverview({ group }: OfGroup): ReactNode {
         </Section>
       )}
       <ComingUp groupId={groupId} />
+      <WhosAround group={group} />
       {!isAlone && (
         <Section title="People" action={{ label: 'Add people', onPress: addPeople }}>
           <PeopleGrid label="People" people={members} />

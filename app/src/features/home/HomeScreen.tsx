@@ -19,6 +19,7 @@ import { useGroups } from '../groups/useGroups';
 import { JoinRequests } from '../invites/JoinRequests';
 import { MyApplications } from '../invites/MyApplications';
 import { useEnterInvite } from '../invites/useEnterInvite';
+import { NearbyFriends } from '../nearby/Around';
 import { useSearchAction } from '../search/useSearchAction';
 import { TripsUnderWay } from '../trips/TripsUnderWay';
 import { DeletedGroups } from './DeletedGroups';
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactNode {
         </>
       )}
       <TripsUnderWay />
+      <NearbyFriends />
       <Latest groups={groups} />
       <DeletedGroups />
     </Screen>

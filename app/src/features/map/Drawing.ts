@@ -9,6 +9,8 @@ export interface MapMarker {
   label: string;
   /** Centred on the point. `pins.tsx` has the usual ones. */
   children: ReactNode;
+  /** A word or two beneath it. The label must say them too. */
+  caption?: string;
   onPress?: () => void;
 }
 

@@ -1,3 +1,4 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -17,10 +18,18 @@ interface MapControlsProps {
   credit: string | undefined;
   isStill: boolean;
   onZoom: (steps: number) => void;
+  onReturn: (() => void) | undefined;
   onRetry: (() => void) | undefined;
 }
 
-export function MapControls({ insets, credit, isStill, onZoom, onRetry }: MapControlsProps): ReactNode {
+export function MapControls({
+  insets,
+  credit,
+  isStill,
+  onZoom,
+  onReturn,
+  onRetry,
+}: MapControlsProps): ReactNode {
   const styles = useStyles();
   const raised = { marginBottom: insets.bottom };
   return (
@@ -32,6 +41,7 @@ export function MapControls({ insets, credit, isStill, onZoom, onRetry }: MapCon
       )}
       {!isStill && (
         <View style={[styles.zoom, raised]}>
+          {onReturn && <IconButton variant="quiet" label="Recentre" icon={LocateFixed} onPress={onReturn} />}
           <IconButton variant="quiet" label="Zoom in" icon={Plus} onPress={() => onZoom(1)} />
           <IconButton variant="quiet" label="Zoom out" icon={Minus} onPress={() => onZoom(-1)} />
         </View>

@@ -106,6 +106,7 @@ function SizedMap({
         credit={ground === 'outlines' ? OUTLINES_CREDIT : credit}
         isStill={isStill}
         onZoom={(steps) => drawing.onMove(zoomedBy(camera, steps))}
+        onReturn={moved && (() => setMoved(undefined))}
         onRetry={state === 'unavailable' ? retry : undefined}
       />
     </>

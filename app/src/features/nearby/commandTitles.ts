@@ -7,6 +7,7 @@ export const NEARBY_TITLES: Record<string, string> = {
   startJourney: 'Sharing your way to an event',
   endJourney: 'Ending the sharing of your way',
   checkIn: 'Check-in',
+  setCheckInAudience: 'Who sees your check-in',
   checkOut: 'Checking out',
   setLocationRule: 'Who sees your location',
   removeZone: 'Removing a zone',

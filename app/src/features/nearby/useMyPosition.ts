@@ -1,7 +1,10 @@
 import type { Point } from '@friends/core/places/geo';
-import { useEffect, useState } from 'react';
+import { effect } from '@preact/signals-core';
+import { use, useEffect, useState } from 'react';
 import type { LocationPermission } from '../../device/location/services';
 import { useDevice } from '../../session/contexts';
+import { useIsAppInFront } from '../../session/useIsAppInFront';
+import { InFrontContext, useSignal } from '../../session/useLive';
 
 export interface MyPosition {
   /** Undefined without permission, and until the device has found itself. */
@@ -12,26 +15,22 @@ export interface MyPosition {
   ask: () => Promise<LocationPermission>;
 }
 
-/** Where this device is. It never asks by itself, and tells nobody. */
+/** Where this device is, while the screen is on show. It never asks by itself, and tells nobody. */
 export function useMyPosition(): MyPosition {
-  const { location, onWake } = useDevice();
-  const [permission, setPermission] = useState<LocationPermission>();
+  const { location } = useDevice();
+  const permission = useSignal(location.permission);
+  const isUncovered = use(InFrontContext);
+  const isWatching = useIsAppInFront() && permission === 'granted';
   const [point, setPoint] = useState<Point>();
 
-  useEffect(() => {
-    const check = (): void => void location.permission().then(setPermission);
-    check();
-    return onWake(check);
-  }, [location, onWake]);
   useEffect(
-    () => (permission === 'granted' ? location.watch(({ lat, lng }) => setPoint({ lat, lng })) : undefined),
-    [location, permission],
+    () =>
+      effect(() =>
+        isWatching && isUncovered.value
+          ? location.watch(({ lat, lng }) => setPoint({ lat, lng }))
+          : undefined,
+      ),
+    [isUncovered, isWatching, location],
   );
-
-  async function ask(): Promise<LocationPermission> {
-    const answer = await location.ask();
-    setPermission(answer);
-    return answer;
-  }
-  return { point, permission, ask };
+  return { point: permission === 'granted' ? point : undefined, permission, ask: location.ask };
 }

@@ -12,6 +12,8 @@ import { Card } from '../../ui/Card';
 import { HeroHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { AtPlace } from '../nearby/AtPlace';
+import { useHasNearby } from '../nearby/useSharing';
 import { Credit } from './Credit';
 import { PLACE_EMBLEMS } from './emblems';
 import { Tips } from './Tips';
@@ -23,7 +25,7 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'Place'>): ReactN
   const { personId } = useSession();
   const go = useGo();
   const place = useMemo(() => placeIn(params), [params]);
-  const hasNearby = useLive(({ toolsOff }) => !toolsOff.value.includes('nearby'), []);
+  const hasNearby = useHasNearby();
 
   if (!place) return <NotFoundScreen />;
   return (
@@ -37,6 +39,7 @@ export function PlaceScreen({ route: { params } }: ScreenProps<'Place'>): ReactN
         />
       }
     >
+      {hasNearby && <AtPlace place={place} />}
       <WayThere place={place} />
       {hasNearby && <Tips place={place} />}
       {place.id === typedPlace(personId, place.name).id && <Findable place={place} />}

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Contrast from 'lucide-react-native/icons/contrast';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
@@ -66,6 +67,12 @@ export function SettingsPage({ onBack }: { onBack?: () => void }): ReactNode {
           leading={<Icon glyph={Bell} />}
           trailing={<Chevron />}
           onPress={() => go.to('Notifications')}
+        />
+        <Row
+          title="Location"
+          leading={<Icon glyph={MapPin} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('LocationSettings')}
         />
         <Row
           title="Blocked people"
