@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import type { Entry } from './entries';
 import type { Role } from './roles';
 
@@ -47,7 +48,7 @@ export function mainPartOf(entries: Entry[], index: number): number | undefined 
 export function takeExtras(entries: Entry[]): { added: number; rest: Entry[] } {
   const end = entries.findIndex((entry) => !isExtra(entry));
   const extras = entries.slice(0, end < 0 ? undefined : end);
-  const added = extras.reduce((sum, entry) => sum + (effectsOf(entry)[0] ?? 0), 0);
+  const added = sumOf(extras, (entry) => effectsOf(entry)[0] ?? 0);
   return { added, rest: entries.slice(extras.length) };
 }
 

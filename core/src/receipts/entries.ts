@@ -65,6 +65,6 @@ function patternFor(texts: string[], currency: Currency): RegExp {
 /** One of several rates to choose from, each with what it would come to. */
 function isSuggestedTip(texts: string[], index: number): boolean {
   const hasRate = (text = ''): boolean =>
-    TIP_RATE.test(text) && !['tax', 'final', 'discount'].includes(roleOf(text));
+    TIP_RATE.test(text) && (/tip|grat/.test(text) || !['tax', 'final', 'discount'].includes(roleOf(text)));
   return hasRate(texts[index]) && (hasRate(texts[index - 1]) || hasRate(texts[index + 1]));
 }

@@ -1,4 +1,4 @@
-import { COLUMN_GAP, type Line } from './layout';
+import type { Line } from './layout';
 
 const LINES_IN_HEAD = 4;
 const CLEARLY_READ = 0.8;
@@ -30,10 +30,8 @@ export function findMerchant(lines: Line[]): string | null {
 
 const tidied = (text: string): string =>
   text
-    .replaceAll(COLUMN_GAP, ' ')
+    .replaceAll(/ +/g, ' ')
     .replaceAll(/^[^\p{L}\d]+|[^\p{L}\d).]+$/gu, '')
-    // Recognition often drops a space.
-    .replaceAll(/(?<=\p{Ll}{3})(?=\p{Lu})/gu, ' ')
     .replace(GREETING, '')
     .replace(AFTER_NAME, '');
 

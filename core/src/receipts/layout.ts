@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { fold } from '../search/match';
 import type { Phrase } from './Phrase';
 
@@ -6,9 +7,6 @@ export interface Line extends Pick<Phrase, 'text' | 'confidence' | 'height'> {
   folded: string;
 }
 
-/** Stands between phrases, so that numbers in two columns are not read as one. */
-export const COLUMN_GAP = '  ';
-
 /** In line heights: how far two phrases may be out of line and still be in one. */
 const MAX_OFFSET = 0.6;
 /** In line heights: how far up and down the paper curls in the same way. */
@@ -16,7 +14,7 @@ const CURL_REACH = 5;
 
 /** Puts phrases into the lines that they were printed in, from top to bottom and left to right. */
 export function layOut(phrases: Phrase[]): Line[] {
-  const middle = phrases.reduce((sum, { x }) => sum + x, 0) / phrases.length;
+  const middle = sumOf(phrases, ({ x }) => x) / phrases.length;
   const placed = phrases.map((phrase) => ({
     ...phrase,
     y: phrase.y - slopeAround(phrase, phrases) * (phrase.x - middle),
@@ -39,8 +37,16 @@ export function layOut(phrases: Phrase[]): Line[] {
   return [...new Set(lineOf.values())].sort((a, b) => levelOf(a) - levelOf(b)).map(joined);
 }
 
+/** Two spaces between columns, so that their numbers are not read as one. */
+function spaceBetween(left: Phrase | undefined, right: Phrase): string {
+  if (!left) return '';
+  return right.x - left.x - (left.width + right.width) / 2 < right.height / 2 ? ' ' : '  ';
+}
+
 function joined(phrases: Phrase[]): Line {
-  const text = phrases.map((phrase) => phrase.text.normalize('NFKC').trim()).join(COLUMN_GAP);
+  const text = phrases
+    .map((phrase, index) => spaceBetween(phrases[index - 1], phrase) + phrase.text.normalize('NFKC').trim())
+    .join('');
   return {
     text,
     folded: fold(text),
@@ -52,7 +58,7 @@ function joined(phrases: Phrase[]): Line {
 
 const offsetOf = (a: Phrase, b: Phrase): number => (2 * Math.abs(a.y - b.y)) / (a.height + b.height);
 const areStacked = (a: Phrase, b: Phrase): boolean => Math.abs(a.x - b.x) < Math.max(a.width, b.width) / 2;
-const levelOf = (line: Phrase[]): number => line.reduce((sum, { y }) => sum + y, 0) / line.length;
+const levelOf = (line: Phrase[]): number => sumOf(line, ({ y }) => y) / line.length;
 
 /** Long and near phrases count most, since a short one’s slope is mostly chance. */
 function slopeAround(here: Phrase, phrases: Phrase[]): number {

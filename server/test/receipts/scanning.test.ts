@@ -10,7 +10,7 @@ import { TIME_LIMIT_MS } from '../../src/receipts/Scanner';
 import { PATIENCE_MS, SCANS_PER_HOUR } from '../../src/receipts/startReceipts';
 import { HEIC } from '../files/samples';
 
-const LINES = ['Hofladen', '08.01.2020', 'Brot|3,49', 'Saft|8,98', 'Summe|12,47 €'];
+const LINES = ['HOFLADEN AM SEE', '08.01.2020', 'Brot|3,49', 'Saft|8,98', 'Summe|12,47 €'];
 const NOTHING = { total: null, likely: [], currency: null, date: null, merchant: null };
 
 /** Timers of these lengths go off at once. */
@@ -43,7 +43,7 @@ test.each([
     total: 1247,
     currency: 'EUR',
     date: '2020-01-08',
-    merchant: 'Hofladen',
+    merchant: 'Hofladen Am See',
   });
 });
 

@@ -1,3 +1,4 @@
+import { sumOf } from '@friends/core/collections';
 import type { Phrase } from '@friends/core/receipts/Phrase';
 import type { Image } from 'paddleocr';
 import { Unusable } from '../../files/prepare/Prepared';
@@ -34,8 +35,7 @@ export async function recognise(
 
   const axis = axisOf(found);
   const quads = found.map((quad) => facing(quad, axis));
-  if (quads.reduce((sum, quad) => sum + textLength(quad), 0) > MAX_TEXT_LENGTH)
-    throw new Unusable('too_large');
+  if (sumOf(quads, textLength) > MAX_TEXT_LENGTH) throw new Unusable('too_large');
   const isTurned = await isUpsideDown(quads, read);
   const phrases: Phrase[] = [];
   for (const quad of isTurned ? quads.map(upsideDown) : quads)
