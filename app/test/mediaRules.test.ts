@@ -50,6 +50,8 @@ test('a picture is never enlarged, and a square is cut from its middle', () => {
     height: 2048,
   });
   expect(cutFor({ width: 9000, height: 1 }, { maxSide: 100 }).size).toEqual({ width: 100, height: 1 });
+  const strip = cutFor({ width: 200, height: 2000 }, { maxSide: 2000, maxPixels: 100_000 });
+  expect(strip.size).toEqual({ width: 100, height: 1000 });
   expect(cutFor({ width: 300, height: 100 }, { maxSide: 640, isSquare: true })).toEqual({
     crop: { originX: 100, originY: 0, width: 100, height: 100 },
     size: { width: 100, height: 100 },

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { prefill } from '../src/receipts/prefill';
 import { readReceipt } from '../src/receipts/readReceipt';
 
 const NOW = Date.UTC(2027, 0, 9, 12);
@@ -87,6 +88,7 @@ describe('the total', () => {
       1250,
     ],
     ['is not the tax that it includes', 'Total|18.90;Total includes GST|1.72', 1890],
+    ['may be below the subtotal', 'Subtotal|30.00;Bonus|5.00;Total|25.00', 2500],
     ['may stand under its label', 'Soup|6.50;TOTAL;6.50', 650],
     ['needs no label if the lines add up to it', 'Sub/Tt1|12.67;Tax|1.11;TO GO|13.78', 1378],
     ['survives misread letters', 'Tea|2.80;T0TAI|1O.4O', 1040],
@@ -108,6 +110,7 @@ describe('the total', () => {
   test.each([
     ['two totals disagree', 'Total|23.10;Table 4;Total|28.10', [2810, 2310]],
     ['the subtotal is far from the total', 'Subtotal|1.90;Tax|4.68;Total|56.58', [658, 5658]],
+    ['a digit of it or of the tax is wrong', 'Subtotal|51.90;Tax|4.68;Total|58.58', [5858, 5658]],
     ['only prices are in the photo', 'Soup|6.50;Steak|24.00;Wine|7.25', [2400, 725, 650]],
     ['the photo ends after the tax', 'Soup|6.50;Steak|24.00;Subtotal|30.50;Tax|2.44', [3294, 3050]],
   ])('is left open, with the likely amounts, when %s', (_, receipt, likely) => {
@@ -192,4 +195,45 @@ test.each(['EUR', 'JPY'])('text that is no receipt gives nothing to a group that
   const nothing = { total: null, likely: [], currency: null, date: null, merchant: null };
   expect(read('Summer fair;12.06.2026 at 14:00;All welcome', expected)).toEqual(nothing);
   expect(readReceipt([], expected, NOW)).toEqual(nothing);
+});
+
+describe('filling in a bill', () => {
+  const defaults = { currency: 'EUR', date: '2027-01-09' };
+  const blank = { description: '', amount: '', ...defaults };
+  const scanned = {
+    merchant: 'Ramen Ya',
+    total: 1280,
+    currency: 'JPY',
+    date: '2027-01-03',
+    expectedCurrency: 'EUR',
+  };
+  const asRead = { description: 'Ramen Ya', amount: '1280', currency: 'JPY', date: '2027-01-03' };
+
+  test.each([
+    ['nothing', {}, asRead],
+    [
+      'a description and a date',
+      { description: 'Lunch', date: '2027-01-01' },
+      { amount: '1280', currency: 'JPY' },
+    ],
+    ['an amount, which keeps its currency', { amount: '8' }, { description: 'Ramen Ya', date: '2027-01-03' }],
+    [
+      'a currency that the total is not in',
+      { currency: 'USD' },
+      { description: 'Ramen Ya', date: '2027-01-03' },
+    ],
+  ])('leaves alone what was typed: %s', (_, typed, filled) => {
+    const fields = { ...blank, ...typed };
+    expect({ ...fields, ...prefill(scanned, fields, defaults, {}) }).toEqual({ ...fields, ...filled });
+  });
+
+  test('changes nothing in a saved bill', () => {
+    expect(prefill(scanned, { ...blank, description: 'Lunch', amount: '8.00' }, {}, {})).toEqual({});
+  });
+
+  test('leaves nothing of an earlier receipt', () => {
+    expect(prefill({ ...read('No receipt'), expectedCurrency: 'JPY' }, asRead, defaults, asRead)).toEqual(
+      blank,
+    );
+  });
 });

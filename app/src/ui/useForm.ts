@@ -16,6 +16,8 @@ export interface Form<Values> {
   isBusy: boolean;
   failure: string | undefined;
   set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
+  /** Sets several fields, and checks them together. */
+  change: (changes: Partial<Values>) => void;
   /** By dotted path, such as `time.end`. Nothing before the first try to submit. */
   errorAt: (path: string) => string | undefined;
   /** Props for a text field. */
@@ -60,6 +62,10 @@ export function useForm<Values extends object, Parsed>({
     isBusy: formik.isSubmitting,
     failure: asText(formik.status),
     set,
+    change(changes) {
+      formik.setStatus(undefined);
+      void formik.setValues((values) => ({ ...values, ...changes }));
+    },
     errorAt,
     field: (name) => ({
       value: asText(formik.values[name]) ?? '',

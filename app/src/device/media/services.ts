@@ -22,6 +22,7 @@ export interface Size {
 
 export interface Shape {
   maxSide: number;
+  maxPixels?: number;
   /** Cuts out the middle. */
   isSquare?: boolean;
 }

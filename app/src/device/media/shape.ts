@@ -12,10 +12,10 @@ export interface Cut {
   size: Size;
 }
 
-export function cutFor(picture: Size, { maxSide, isSquare }: Shape): Cut {
+export function cutFor(picture: Size, { maxSide, maxPixels = Infinity, isSquare }: Shape): Cut {
   const side = Math.min(picture.width, picture.height);
   const { width, height } = isSquare ? { width: side, height: side } : picture;
-  const scale = Math.min(1, maxSide / Math.max(width, height));
+  const scale = Math.min(1, maxSide / Math.max(width, height), Math.sqrt(maxPixels / (width * height)));
   const scaled = (length: number): number => Math.max(1, Math.round(length * scale));
   return {
     crop: {

@@ -1,6 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
@@ -8,8 +9,10 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { space } from '../../ui/theme';
 import { TOOLS } from '../groups/emblems';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
+import { ScanButton } from '../receipts/ScanButton';
 import { Balances } from './balances/Balances';
 import { Overall } from './balances/Overall';
 import { EntryList } from './EntryList';
@@ -27,7 +30,16 @@ function Expenses({ group }: OfGroup): ReactNode {
   const go = useGo();
   const showMenu = useExpensesMenu(group);
   const { entries, debts, people } = useLedger(groupId);
-  const buttons = <Button label="Add expense" onPress={() => go.to('NewExpense', { groupId })} />;
+  const buttons = (
+    <View style={styles.pair}>
+      <View style={styles.half}>
+        <Button label="Add expense" onPress={() => go.to('NewExpense', { groupId })} />
+      </View>
+      <View style={styles.half}>
+        <ScanButton groupId={groupId} />
+      </View>
+    </View>
+  );
   return (
     <Screen
       header={
@@ -64,3 +76,8 @@ function Expenses({ group }: OfGroup): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: 150 },
+});

@@ -12,6 +12,8 @@ import { takenAtOf } from './takenAt';
 const SHAPES = {
   standard: { maxSide: VIEW_LONG_SIDE },
   avatar: { maxSide: 640, isSquare: true },
+  // A long one must stay wide enough to read.
+  receipt: { maxSide: 8192, maxPixels: 4_000_000 },
   // Shrunk only to learn its size and placeholder.
   original: { maxSide: 100 },
 } satisfies Record<string, Shape>;

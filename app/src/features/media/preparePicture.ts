@@ -4,7 +4,7 @@ import { type Preparer, typeOf } from './Preparer';
 
 const NO_PHOTO = 'This isn’t a photo. Choose a JPEG, PNG or HEIC.';
 
-export type Purpose = 'avatar' | 'cover' | 'proof';
+export type Purpose = 'avatar' | 'cover' | 'proof' | 'receipt';
 export type NewPicture = NewAttachment & { type: 'photo' };
 
 /** Makes a picture for its purpose, and releases the file. Returns words for what went wrong, if anything did. */
@@ -16,7 +16,8 @@ export async function preparePicture(
 ): Promise<NewPicture | string> {
   try {
     if (typeOf(file) !== 'photo') return `${file.name}: ${NO_PHOTO}`;
-    const prepared = await preparer.prepare(file, purpose === 'avatar' ? 'avatar' : 'standard');
+    const quality = purpose === 'avatar' || purpose === 'receipt' ? purpose : 'standard';
+    const prepared = await preparer.prepare(file, quality);
     if (!prepared.ok) return `${file.name}: ${prepared.reason}`;
     if (prepared.value.type === 'photo') return { ...prepared.value, type: 'photo' };
     preparer.discard(prepared.value);

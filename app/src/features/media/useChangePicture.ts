@@ -1,12 +1,11 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Image from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
+import type { LocalFile } from '../../device/media/services';
 import { useDevice } from '../../session/contexts';
 import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 import { useMedia } from './MediaProvider';
 import { type NewPicture, preparePicture, type Purpose } from './preparePicture';
-import { usePick } from './usePick';
+import { usePhotoSources } from './usePhotoSources';
 
 interface PictureSlot {
   title: string;
@@ -20,12 +19,10 @@ interface PictureSlot {
 export function useChangePicture({ title, purpose, isFilled, set }: PictureSlot): () => void {
   const { media } = useDevice();
   const { preparer } = useMedia();
-  const pick = usePick();
+  const sources = usePhotoSources((file) => void change(file), purpose === 'avatar');
   const show = useDialog();
 
-  async function change(source: 'library' | 'camera'): Promise<void> {
-    const [file] = await pick(source, { limit: 1, onlyPhotos: true, isSquare: purpose === 'avatar' });
-    if (!file) return;
+  async function change(file: LocalFile): Promise<void> {
     const picture = await preparePicture(preparer, media, file, purpose);
     if (typeof picture === 'string') showToast(picture);
     else if (set(picture)) preparer.start(picture);
@@ -46,8 +43,7 @@ export function useChangePicture({ title, purpose, isFilled, set }: PictureSlot)
       type: 'menu',
       title,
       actions: [
-        { label: 'Choose a photo', icon: Image, onPress: () => void change('library') },
-        { label: 'Take a photo', icon: Camera, onPress: () => void change('camera') },
+        ...sources,
         isFilled && { label: 'Remove photo', icon: Trash, isDestructive: true, onPress: remove },
       ],
     });

@@ -1,5 +1,4 @@
 import type { BillDetails } from '@friends/core/expenses/rows';
-import type { Currency } from '@friends/core/money/currency';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,8 @@ import { space } from '../../../ui/theme';
 import { useForm } from '../../../ui/useForm';
 import type { OfGroup } from '../../groups/useGroups';
 import { AmountField } from '../../money/AmountField';
+import { ReceiptField } from '../../receipts/ReceiptField';
+import { useReceiptPhoto } from '../../receipts/useReceiptPhoto';
 import { useGroupCurrency } from '../useLedger';
 import { CategoryField } from './CategoryField';
 import { ConversionField } from './ConversionField';
@@ -35,6 +36,8 @@ interface ExpenseFormProps extends OfGroup {
   title: string;
   submitLabel: string;
   initial: Draft;
+  /** Nobody has chosen its date and currency yet, so a receipt may change them. */
+  isNew?: boolean;
   /** A later bill of its series has the repeat. */
   isSuperseded?: boolean;
   /** Returns words for what went wrong, if anything did. */
@@ -43,32 +46,35 @@ interface ExpenseFormProps extends OfGroup {
 }
 
 export function ExpenseForm(props: ExpenseFormProps): ReactNode {
-  const { group, title, submitLabel, initial, isSuperseded, save, onSaved } = props;
+  const { group, title, submitLabel, initial, isNew, isSuperseded, save, onSaved } = props;
   const go = useGo();
   const form = useForm({ schema: TypedBill, initial, onSubmit: submit });
   const allowLeaving = useDiscardGuard(form.isDirty);
   const groupCurrency = useGroupCurrency(group);
   const people = useCandidates(group.id, form.values);
-  const [showsMore, setShowsMore] = useState(Boolean(initial.repeat ?? initial.receipt ?? initial.note));
-  const { currency, conversion } = form.values;
+  const [showsMore, setShowsMore] = useState(Boolean(initial.repeat ?? initial.note));
+  const photo = useReceiptPhoto((picked) => form.set('receipt', picked));
+  const { currency, conversion, date, receipt } = form.values;
 
   function submit(details: BillDetails): string | void {
+    if (photo.isNew && !receipt) return 'The photo isn’t ready yet. Try again in a moment.';
     const failure = save(details);
     if (failure) return failure;
+    photo.keep();
     allowLeaving();
     onSaved();
   }
 
-  function setCurrency(picked: Currency): void {
-    form.set('currency', picked);
-    if (conversion && picked !== currency) form.set('conversion', convertingTo(conversion.to, picked));
-  }
-
-  function setDate(date: string): void {
-    form.set('date', date);
+  function change(changes: Partial<Draft>): void {
+    const next = { currency, date, ...changes };
     // A fetched rate follows the date until the bill is saved. From then on it is frozen.
-    if (conversion?.source && !initial.conversion)
-      form.set('conversion', convertingTo(conversion.to, currency));
+    const needsRate =
+      next.currency !== currency || (next.date !== date && conversion?.source && !initial.conversion);
+    form.change(
+      conversion && needsRate
+        ? { ...changes, conversion: convertingTo(conversion.to, next.currency) }
+        : changes,
+    );
   }
 
   return (
@@ -86,16 +92,23 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
         </>
       }
     >
+      <ReceiptField
+        value={receipt}
+        photo={photo}
+        fields={form.values}
+        defaults={isNew ? { currency: initial.currency, date: initial.date } : {}}
+        onFill={change}
+      />
       <TextField
         label="Description"
         placeholder="What was it for?"
-        autoFocus={!initial.description}
+        autoFocus={!initial.description && !photo.isNew}
         {...form.field('description')}
       />
       <AmountField
         label="Amount"
         currency={currency}
-        onCurrencyChange={setCurrency}
+        onCurrencyChange={(picked) => change({ currency: picked })}
         autoFocus={Boolean(initial.description) && !initial.amount}
         onSubmitEditing={form.submit}
         {...form.field('amount')}
@@ -105,7 +118,11 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
       )}
       <View style={styles.pair}>
         <View style={styles.half}>
-          <DateTimeField label="Date" {...form.field('date')} onChange={setDate} />
+          <DateTimeField
+            label="Date"
+            {...form.field('date')}
+            onChange={(picked) => change({ date: picked })}
+          />
         </View>
         <View style={styles.half}>
           <CategoryField form={form} />
@@ -119,7 +136,7 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
         <Card>
           <Row
             title="More"
-            detail={isSuperseded ? 'Receipt, note' : 'Receipt, repeat, note'}
+            detail={isSuperseded ? 'Note' : 'Repeat, note'}
             trailing={<Icon glyph={ChevronDown} color="muted" />}
             onPress={() => setShowsMore(true)}
           />

@@ -8,18 +8,16 @@ import type { Form } from '../../../ui/useForm';
 import { counted } from '../../../wording/counts';
 import { RepeatField } from '../../repeats/RepeatField';
 import type { Draft } from './draft';
-import { ReceiptField } from './ReceiptField';
 
 export function MoreFields({ form, mayRepeat }: { form: Form<Draft>; mayRepeat: boolean }): ReactNode {
   const { today, zone } = useDates();
-  const { date, repeat, receipt } = form.values;
+  const { date, repeat } = form.values;
   const missed = useMemo(
     () => (repeat && PlainDate.safeParse(date).success ? missedDates(repeat.rule, date, today).length : 0),
     [date, repeat, today],
   );
   return (
     <>
-      <ReceiptField value={receipt} onChange={(photo) => form.set('receipt', photo)} />
       {mayRepeat && (
         <RepeatField
           date={date}

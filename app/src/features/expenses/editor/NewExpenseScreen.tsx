@@ -79,6 +79,7 @@ function NewExpense({ group, forEvent, message, sendCard }: NewExpenseProps): Re
       title="New expense"
       submitLabel={sendCard ? 'Save and send' : 'Save expense'}
       initial={initial}
+      isNew
       save={(details) => save(addExpense, { groupId, expenseId, details, forEvent })}
       onSaved={leave}
     />
