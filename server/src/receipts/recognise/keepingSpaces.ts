@@ -7,7 +7,9 @@ const MIN_CHANCE_OF_SPACE = 0.05;
  * counts as one. For each step it gives the chance of no character, then of each of `characters`, then of a space.
  */
 export function keepingSpaces(session: OrtInferenceSession, characters: string[]): OrtInferenceSession {
-  const letters = characters.flatMap((character, index) => (/\p{Script=Latin}/u.test(character) ? index + 1 : []));
+  const letters = characters.flatMap((character, index) =>
+    /\p{Script=Latin}/u.test(character) ? index + 1 : [],
+  );
   const space = characters.length + 1;
 
   function addSpaces(chances: Float32Array): void {
