@@ -2,6 +2,7 @@ import { CITY_NAMES, HOLIDAY, stopAt } from '@friends/dev/harness/trips';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { forgetPicture } from '../src/account/commands';
+import { tripSource } from '../src/agenda/tripSource';
 import { Audience, spaceFor } from '../src/people/rows';
 import { NO_ONE } from '../src/reminders/alarms';
 import { ringAlarm } from '../src/reminders/ringAlarm';
@@ -124,6 +125,25 @@ test('two members’ edits to a trip both survive, and stops keep the order of t
   expect(() => run(bo, editTrip, { changes: { dates: { from: dates.to, to: dates.from } } })).toThrow(
     'can’t end before',
   );
+});
+
+test('a shared group trip is in the calendar once, from its first day to its last', () => {
+  const { run, reader, ana, groupId } = setOff();
+  run(ana, shareTrip, { audience: 'friends' });
+  const outlook = {
+    view: reader,
+    me: ana,
+    zone: 'Pacific/Auckland',
+    groups: [{ id: groupId }],
+    withOwn: true,
+  };
+  const on = (day) =>
+    tripSource.on(outlook, { from: day, to: day }).map(({ when }) => [when.firstDay, when.lastDay]);
+  expect(['2026-06-30', '2026-07-14', '2026-07-15'].map(on)).toEqual([
+    [],
+    [['2026-07-01', '2026-07-14']],
+    [],
+  ]);
 });
 
 test('a city counts once, from the day of its stop, and a typed place not at all', () => {

@@ -6,11 +6,12 @@ import { type BirthdayEntry, birthdaySource } from './birthdaySource';
 import { type AgendaSource, type Entry, liesAhead, type Outlook } from './entry';
 import { endedEvents, type EventEntry, eventSource } from './eventSource';
 import { type TaskEntry, taskSource } from './taskSource';
+import { type TripEntry, tripSource } from './tripSource';
 
-export type AgendaEntry = EventEntry | BirthdayEntry | TaskEntry;
+export type AgendaEntry = EventEntry | BirthdayEntry | TaskEntry | TripEntry;
 type Source = AgendaSource<AgendaEntry>;
 
-const SOURCES: readonly Source[] = [birthdaySource, eventSource, taskSource];
+const SOURCES: readonly Source[] = [birthdaySource, eventSource, taskSource, tripSource];
 
 function narrowed(outlook: Outlook, { tool }: Source): Outlook {
   const { groups, withOwn, toolsOff } = outlook;

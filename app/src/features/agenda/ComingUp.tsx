@@ -23,10 +23,10 @@ export function ComingUp({ groupId }: { groupId?: string }): ReactNode {
   const { now } = useDates();
   const outlook = useOutlook(groupId);
   const entries = useLive(
-    // Tasks have a list of their own.
+    // Tasks and trips have lists of their own.
     () =>
       soonestEntries(
-        { ...outlook, toolsOff: [...outlook.toolsOff, 'tasks'] },
+        { ...outlook, toolsOff: [...outlook.toolsOff, 'tasks', 'trip'] },
         now,
         ENTRIES,
         (entry) => !isOff(entry),

@@ -2,12 +2,14 @@ import type { AgendaEntry } from '@friends/core/agenda/entries';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
 import { TaskEntryRow } from '../tasks/TaskEntryRow';
+import { TripEntryRow } from '../trips/TripEntryRow';
 import { BirthdayRow } from './BirthdayRow';
 import { EventRow } from './EventRow';
 import type { EntryRowProps, RowSetting } from './useEntryRow';
 
 export function EntryRow({ entry, ...rest }: EntryRowProps): ReactNode {
   if (entry.kind === 'task') return <TaskEntryRow entry={entry} {...rest} />;
+  if (entry.kind === 'trip') return <TripEntryRow entry={entry} {...rest} />;
   return entry.kind === 'event' ? (
     <EventRow entry={entry} {...rest} />
   ) : (

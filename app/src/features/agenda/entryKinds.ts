@@ -8,6 +8,7 @@ import { PERSONAL } from '../groups/useHomes';
 export const ENTRY_KINDS: { [Kind in AgendaEntry['kind']]: Emblem & { kind: Kind; label: string } } = {
   event: { ...PERSONAL, kind: 'event', label: 'Events' },
   task: { ...TOOLS.tasks, kind: 'task' },
+  trip: { ...TOOLS.trip, kind: 'trip' },
   birthday: { icon: Cake, hue: 'pink', kind: 'birthday', label: 'Birthdays' },
 };
 
