@@ -4,6 +4,7 @@ import { model } from '@friends/core/features';
 
 // All that lies behind sign-in, as one download. Code that two downloads share would be loaded up front.
 
+export { SignedOutSeat } from './features/draws/seat/SeatScreens';
 export { SignedInApp } from './features/signIn/SignedInApp';
 
 export const openProductSession: SessionOpener = (...parts) => openSession(model, ...parts);

@@ -17,6 +17,7 @@ async function seedParameters() {
   const [stop] = rowsOf('tripStop');
   const placeholder = rowsOf('member').find(({ data }) => data.type === 'placeholder');
   const [listItem] = rowsOf('listItem');
+  const seat = rowsOf('drawEntry').find(({ data }) => data.personId === placeholder.id);
   const { groupId } = named('eventId', event);
   return (path: string) => ({
     ...named('eventId', event),
@@ -46,6 +47,7 @@ async function seedParameters() {
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),
     ...(path.includes('invite/') && named('personId', placeholder)),
+    ...(path.includes(':drawId') && { ...named('personId', placeholder), drawId: seat.parent }),
   });
 }
 

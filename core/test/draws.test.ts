@@ -184,6 +184,7 @@ test('a drop-out that leaves no draw breaks no exclusion: the giver waits until 
   act(ana, drawNames);
   const before = pairs();
   const giver = giverOf(before, bo);
+  expect(act(ana, removeExclusion, { exclusionId })).toBe('already_drawn');
   act(bo, leaveDraw, { personId: bo });
   expect([changed(before, pairs()), pairs().get(giver)]).toEqual([[giver], null]);
   act(ana, removeExclusion, { exclusionId });

@@ -10,6 +10,7 @@ import type { AccountRoutes } from '../features/account/screens';
 import type { ChildRoutes } from '../features/children/screens';
 import type { AgendaRoutes } from '../features/agenda/screens';
 import type { DatePollRoutes } from '../features/datePolls/screens';
+import type { DrawRoutes } from '../features/draws/screens';
 import type { EventRoutes } from '../features/events/screens';
 import type { ExpenseRoutes } from '../features/expenses/screens';
 import type { GroupRoutes } from '../features/groups/screens';
@@ -44,6 +45,7 @@ export type Routes = {
   AgendaRoutes &
   TaskRoutes &
   ChildRoutes &
+  DrawRoutes &
   AccountRoutes &
   DiscoveryRoutes &
   NearbyRoutes &

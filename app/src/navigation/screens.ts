@@ -7,6 +7,7 @@ import { accountScreens } from '../features/account/screens';
 import { childScreens } from '../features/children/screens';
 import { agendaScreens } from '../features/agenda/screens';
 import { datePollScreens } from '../features/datePolls/screens';
+import { drawScreens } from '../features/draws/screens';
 import { eventScreens } from '../features/events/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { groupScreens } from '../features/groups/screens';
@@ -34,6 +35,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...agendaScreens,
   ...taskScreens,
   ...childScreens,
+  ...drawScreens,
   ...accountScreens,
   ...discoveryScreens,
   ...nearbyScreens,

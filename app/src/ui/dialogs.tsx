@@ -33,7 +33,7 @@ interface Prompt {
   schema: z.ZodType<string>;
   submitLabel: string;
   /** Returns words for what went wrong, if anything did. The sheet then stays open. */
-  onSubmit: (text: string) => string | void;
+  onSubmit: (text: string) => string | void | Promise<string | void>;
 }
 
 /** Anything else. It is drawn outside the screen that shows it, so the screen's contexts don't reach it. */
@@ -128,7 +128,7 @@ function PromptBody({
   const form = useForm({
     schema: z.object({ text: schema }),
     initial: { text: initial },
-    onSubmit: ({ text }) => onSubmit(text) ?? close(),
+    onSubmit: async ({ text }) => (await onSubmit(text)) ?? close(),
   });
   return (
     <>

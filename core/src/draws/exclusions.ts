@@ -5,7 +5,7 @@ import { defineCommand } from '../sync/command';
 import type { View } from '../sync/source';
 import { homeOf } from '../sync/space';
 import { asOrganiser, inDraws, OfDraw } from './access';
-import { hatOf } from './hat';
+import { hatOf, obstacleIn } from './hat';
 import { MAX_EXCLUDED } from './limits';
 import { mendDrawsLater } from './mendLater';
 import { type DrawRow, Exclusion, ExclusionRule, idIn } from './rows';
@@ -25,7 +25,7 @@ export const addExclusion = defineCommand({
   }),
 });
 
-/** Also after the draw, when a drop-out has left it impossible. It changes no name otherwise. */
+/** After the draw only when a drop-out has left it impossible, or one that was steered could be hushed up. */
 export const removeExclusion = defineCommand({
   name: 'removeExclusion',
   input: OfExclusion,
@@ -33,6 +33,7 @@ export const removeExclusion = defineCommand({
   run: asOrganiser(({ groupId, exclusionId }, tx, draw) => {
     const exclusion = tx.get(Exclusion, draw.space, idIn(draw, exclusionId));
     if (!exclusion) return;
+    if (draw.data.drawnAt && !obstacleIn(hatOf(tx, draw))) return 'already_drawn';
     tx.remove(Exclusion, exclusion);
     if (draw.data.drawnAt) mendDrawsLater(tx, groupId);
   }),

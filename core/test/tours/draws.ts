@@ -13,6 +13,7 @@ export const DRAWS_TOUR = [
   step('joinDraw', 'member', (actor) => ({ drawId, people: [actor] })),
   step('joinDraw', 'nobody', { drawId, people: [gran] }),
   step('addExclusion', 'nobody', { drawId, exclusionId, giverId: ana, people: [cleo] }),
+  step('removeExclusion', 'nobody', { drawId, exclusionId }),
   step('setWish', 'member', (actor) => ({ drawId, wishId, personId: actor, text: 'Socks' })),
   step('setWish', 'nobody', (actor) => ({ drawId, wishId, personId: actor, text: null })),
   server('drawNames', { drawId, luck }),
@@ -22,7 +23,6 @@ export const DRAWS_TOUR = [
   server('setSeatWish', { ...visit, wishId, text: 'Tea' }, gran),
   step('endSeatLink', 'nobody', { drawId, personId: gran, linkId }),
   step('leaveDraw', 'nobody', { drawId, personId: cleo }),
-  step('removeExclusion', 'nobody', { drawId, exclusionId }),
   server('mendDraws', { luck }),
   step('deleteDraw', 'nobody', { drawId }),
 ];

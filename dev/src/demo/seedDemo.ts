@@ -4,6 +4,7 @@ import { Device } from '../harness/Device';
 import { seedChat } from './chat';
 import { seedDatePolls } from './datePolls';
 import { seedDiscovery } from './discovery';
+import { seedDraws } from './draws';
 import { seedEvents } from './events';
 import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
@@ -32,6 +33,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
   await seedExpenses(circle);
   await seedEvents(circle);
+  await seedDraws(circle);
   await seedDatePolls(circle);
   await seedLists(circle);
   await seedFriends(circle);

@@ -13,6 +13,7 @@ import { until } from '../harness/until';
 import { albumMoves } from './albums';
 import { chatMoves } from './chat';
 import { datePollMoves } from './datePolls';
+import { drawMoves } from './draws';
 import { eventMoves } from './events';
 import { expenseMoves } from './expenses';
 import { faultMoves, makeUnreliable } from './faults';
@@ -31,6 +32,7 @@ const MOVES = [
   ...placeMoves,
   ...nearbyMoves,
   ...chatMoves,
+  ...drawMoves,
   ...eventMoves,
   ...expenseMoves,
   ...datePollMoves,

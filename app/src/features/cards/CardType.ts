@@ -25,7 +25,7 @@ export interface CardType {
   tool: Tool;
   icon: Glyph;
   /** Such as "Event", "New event", "Make an event" and "This event was deleted". */
-  words: { name: string; create: string; fromMessage: string; gone: string };
+  words: { name: string; create: string; fromMessage?: string; gone: string };
   /** Drawn only while the row is there and its tool is on. */
   Card: ComponentType<CardProps>;
   /** What the composer offers, the likeliest first. */

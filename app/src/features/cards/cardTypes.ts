@@ -1,4 +1,5 @@
 import { datePollCard } from '../datePolls/card';
+import { drawCard } from '../draws/card';
 import { eventCard } from '../events/card';
 import { expenseCard } from '../expenses/card';
 import { listCard } from '../lists/card';
@@ -13,4 +14,5 @@ export const CARD_TYPES: readonly CardType[] = [
   expenseCard,
   tripCard,
   taskCard,
+  drawCard,
 ];

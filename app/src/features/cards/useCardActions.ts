@@ -31,11 +31,10 @@ export function useCardMakers({ groupId, chatId }: ChatRef): (message: MessageRo
     ({ id, sort, data }) =>
       (data.text && !data.burst ? CARD_TYPES : [])
         .filter((type) => offers(session, groupOf(session.view, groupId), type))
-        .map((type) => ({
-          label: type.words.fromMessage,
-          icon: type.icon,
-          onPress: () => type.openForm(go, { groupId, chatId, messageId: id, at: String(sort) }),
-        })),
+        .flatMap(({ words: { fromMessage: label }, icon, openForm }) => {
+          const onPress = (): void => openForm(go, { groupId, chatId, messageId: id, at: String(sort) });
+          return label ? { label, icon, onPress } : [];
+        }),
     [chatId, go, groupId, session],
   );
 }

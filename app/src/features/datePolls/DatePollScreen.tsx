@@ -8,7 +8,6 @@ import { everyoneIn } from '@friends/core/groups/rows';
 import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import { useIsFocused } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,13 +21,12 @@ import { useRun } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FilterChip } from '../../ui/FilterChip';
-import { HeroHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Nudge } from '../events/Nudge';
-import { PURPOSES } from '../groups/emblems';
+import { OrganisedHeader } from '../groups/OrganisedHeader';
 import { VenueRow } from '../places/VenueRow';
 import { PeopleGrid } from '../groups/PeopleGrid';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
@@ -57,18 +55,17 @@ export function DatePollScreen({ route }: ScreenProps<'DatePoll'>): ReactNode {
 }
 
 function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNode {
-  const { title, placeName, description, organiserId } = poll.data;
+  const { placeName, description } = poll.data;
   const { personId: me } = useSession();
   const go = useGo();
   const run = useRun();
   const { zone } = useDates();
-  const { everyone, markedFor, organiser, mayChange } = useLive(
+  const { everyone, markedFor, mayChange } = useLive(
     ({ view }) => {
       const people = everyoneIn(view, group.id).map(({ data }) => personIn(view, group.id, data.personId));
       return {
         everyone: people,
         markedFor: people.filter(({ id }) => id !== me && mayActFor(view, group.id, me, id)),
-        organiser: organiserId === me ? 'you' : personIn(view, group.id, organiserId).name,
         mayChange: mayChangeEvent(view, poll, me),
       };
     },
@@ -87,15 +84,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
 
   return (
     <Screen
-      header={
-        <HeroHeader
-          hue={PURPOSES[group.data.purpose].hue}
-          title={title}
-          subtitle={`${group.data.name} · by ${organiser}${poll.pending ? ' · Pending' : ''}`}
-          onBack={go.back}
-          actions={showMenu && [{ label: 'Poll options', icon: Ellipsis, onPress: showMenu }]}
-        />
-      }
+      header={<OrganisedHeader group={group} row={poll} menuLabel="Poll options" showMenu={showMenu} />}
       footer={askWhich && <Button label="Choose a time" onPress={askWhich} />}
     >
       {placeName ? (

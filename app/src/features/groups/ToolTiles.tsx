@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
+import { drawsTile } from '../draws/tile';
 import { expensesTile } from '../expenses/tile';
 import { listsTile } from '../lists/tile';
 import { tripsTile } from '../trips/tile';
@@ -9,7 +10,7 @@ import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [listsTile, expensesTile, tripsTile];
+const TILES: readonly ToolTile[] = [listsTile, expensesTile, tripsTile, drawsTile];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

@@ -34,8 +34,7 @@ export function OnceSent({ row, children }: { row: Row<unknown>; children: React
   );
 }
 
-interface LinkToShareProps {
-  answer: Answer<SignedLink>;
+interface LinkWords {
   title: string;
   /** What its holder can do. */
   terms: string;
@@ -43,19 +42,20 @@ interface LinkToShareProps {
   message: string;
 }
 
-export function LinkToShare({
-  answer: { result, retry },
-  title,
-  terms,
-  message,
-}: LinkToShareProps): ReactNode {
-  const device = useDevice();
+export function LinkToShare({ answer, ...words }: LinkWords & { answer: Answer<SignedLink> }): ReactNode {
+  const { result, retry } = answer;
+  const { serverUrl } = useDevice();
   const dates = useDates();
-  const copy = useCopy();
   if (!result) return <Loading />;
   if (!result.ok) return <CallFailed title="Couldn’t get a link" error={result.error} retry={retry} />;
+  const { token, expiresAt } = result.value;
+  const terms = `${words.terms} · Ends ${dates.day(expiresAt)}`;
+  return <ShareableLink {...words} terms={terms} link={inviteLink(serverUrl, token)} />;
+}
 
-  const link = inviteLink(device.serverUrl, result.value.token);
+export function ShareableLink({ link, title, terms, message }: LinkWords & { link: string }): ReactNode {
+  const device = useDevice();
+  const copy = useCopy();
   return (
     <>
       <Card padded>
@@ -65,7 +65,7 @@ export function LinkToShare({
             {title}
           </Text>
           <Text variant="detail" color="muted" centered>
-            {`${terms} · Ends ${dates.day(result.value.expiresAt)}`}
+            {terms}
           </Text>
         </View>
         <Text variant="detail" color="muted" centered selectable>

@@ -1,4 +1,5 @@
 import { personalTokenIn } from '@friends/core/discovery/personalLinks';
+import { seatTokenIn } from '@friends/core/draws/seatLinks';
 import { tokenInText } from '@friends/core/groups/inviteLinks';
 import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
@@ -14,6 +15,7 @@ import { WelcomeFrame } from './WelcomeFrame';
 
 // Someone who opens an invite link downloads none of the screens behind sign-in.
 const SignedInApp = lazy(async () => ({ default: (await import('../../signedIn')).SignedInApp }));
+const SignedOutSeat = lazy(async () => ({ default: (await import('../../signedIn')).SignedOutSeat }));
 
 interface SignInGateProps {
   openingLink: string | null;
@@ -52,6 +54,8 @@ export function SignInGate({ openingLink, signedOutFooter }: SignInGateProps): R
     personalToken && <PersonalLinkCard token={personalToken} />
   );
 
+  const seatToken = seatTokenIn(link ?? '');
+  if (!session && seatToken) return <SignedOutSeat token={seatToken} onSignIn={() => setLink(null)} />;
   if (!session)
     return (
       <WelcomeFrame invite={invite}>

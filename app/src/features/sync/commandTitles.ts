@@ -1,3 +1,4 @@
+import { DRAW_TITLES } from '../draws/commandTitles';
 import { EXPENSE_TITLES } from '../expenses/commandTitles';
 import { LIST_TITLES } from '../lists/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
@@ -69,6 +70,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   unblockPerson: 'Unblocking someone',
   startPairChat: 'New chat with a friend',
   leavePairChat: 'Deleting a chat',
+  ...DRAW_TITLES,
   addChild: 'New child profile',
   editChild: 'Edit to a child’s profile',
   deleteChild: 'Deleting a child’s profile',

@@ -1,6 +1,7 @@
 import { placeOf } from '@friends/core/chat/place';
 import { childOf } from '@friends/core/children/rows';
 import { datePollOf, Mark } from '@friends/core/datePolls/rows';
+import { drawOf } from '@friends/core/draws/rows';
 import { QUICK_REPLIES, QuickReply } from '@friends/core/events/eventChat';
 import { Answer, eventOf } from '@friends/core/events/rows';
 import { Cost } from '@friends/core/expenses/cost';
@@ -33,6 +34,7 @@ const Names = z
     changes: Priced,
     pollId: Uuid,
     taskId: Uuid,
+    drawId: Uuid,
     childId: Uuid,
     tripId: Uuid,
     listId: Uuid,
@@ -62,6 +64,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     named.taskId && taskOf(reader, groupId, named.taskId)?.data.title,
     named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
     cost && wordMoney(cost),
+    named.drawId && drawOf(reader, groupId, named.drawId)?.data.title,
     childId && childOf(reader, childId)?.data.name,
     listId && listOf(reader, { groupId, listId })?.data.name,
     listId && itemId && itemMeant(reader, { groupId, listId, itemId })?.data.name,

@@ -8,7 +8,7 @@ const DURATION_MS = 2600;
 const LARGEST = 64;
 
 /** From 0 to 1. Multiples of an irrational number look random, and leave no clumps. */
-const scatter = (index: number, prime: number): number => ((index + 1) * Math.sqrt(prime)) % 1;
+export const scatter = (index: number, prime: number): number => ((index + 1) * Math.sqrt(prime)) % 1;
 
 /** Over the messages, without taking their taps. */
 export function Bursts(): ReactNode {

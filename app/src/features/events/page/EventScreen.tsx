@@ -14,6 +14,7 @@ import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { AlbumStrip } from '../../albums/AlbumStrip';
 import { MessageText } from '../../chat/messages/MessageText';
+import { LinkedDraws } from '../../draws/DrawList';
 import { EventExpenses } from '../../expenses/EventExpenses';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
@@ -84,6 +85,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
       {takesAnswers && <AnswersForOthers plan={plan} rsvp={rsvp} />}
       {group && (
         <>
+          <LinkedDraws plan={plan} />
           <Guests plan={plan} rsvp={rsvp} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
           <ChatLink group={group} eventId={event.id} />

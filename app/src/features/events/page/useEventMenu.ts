@@ -13,6 +13,8 @@ import { useRun } from '../../../session/useRun';
 import { useDialog } from '../../../ui/dialogs';
 import { showToast } from '../../../ui/toast';
 import { useShowInChat } from '../../cards/useShowInChat';
+import { TOOLS } from '../../groups/emblems';
+import { useGroupsWith } from '../../groups/useGroups';
 import { useAskScope } from '../useAskScope';
 import { cardOf, refOf, useMayChange } from '../usePlans';
 
@@ -27,6 +29,7 @@ export function useEventMenu(plan: Plan): () => void {
   const askScope = useAskScope(plan);
   const showInChat = useShowInChat(groupId, cardOf(ref));
   const mayChange = useMayChange(event);
+  const hasDraws = useGroupsWith('draws', groupId).length > 0;
   const restore = (): boolean => run(restoreEvent, ref);
 
   function cancelWithUndo(scope: Scope): void {
@@ -50,6 +53,7 @@ export function useEventMenu(plan: Plan): () => void {
   const actions = [
     mayChange && { label: 'Edit event', icon: Pencil, onPress: () => go.to('EditEvent', ref) },
     group !== undefined && showInChat,
+    hasDraws && { label: 'Start a gift draw', icon: TOOLS.draws.icon, onPress: () => go.to('NewDraw', ref) },
     {
       label: 'Duplicate',
       icon: CopyPlus,

@@ -1,0 +1,14 @@
+import { hasNameToUnwrap } from '@friends/core/draws/views';
+import type { ToolTile } from '../groups/ToolTile';
+import { useDraws } from './useDraws';
+import { wordStage } from './wording';
+
+export const drawsTile: ToolTile = {
+  tool: 'draws',
+  useSummary(group) {
+    const running = useDraws(group.id).filter(({ stage }) => stage !== 'over');
+    const waiting = running.find(hasNameToUnwrap);
+    return waiting ? wordStage(waiting) : (running[0]?.draw.data.title ?? 'Draw names in secret');
+  },
+  open: (go, groupId) => go.to('Draws', { groupId }),
+};
