@@ -30,17 +30,21 @@ const WORDS = new Map<string, number>([
 
 const FRACTION = String.raw`(?:[¼-¾⅐-⅞]|[1-9] ?[/⁄] ?(?:1[026]|[2-8])(?!\d))`;
 const THOUSANDS = String.raw`[1-9]\d{0,2},\d{3}(?!\d)`;
-const NUMBER = [
+const IN_FIGURES = [
   String.raw`(?:\d+(?:[ -]| and | & |(?=\D|[13]/[2-4])))?${FRACTION}`,
   THOUSANDS,
   String.raw`\d+,\d+|\d*\.\d+|\d+`,
-  ...[...WORDS.keys()].map((words) => String.raw`${words.replaceAll(' ', '[ -]')}\b`),
 ].join('|');
+const IN_WORDS = String.raw`(?:${[...WORDS.keys()].join('|').replaceAll(' ', '[ -]')})\b`;
 
 export const RANGE_SIGN = '(?:[ -]+(?:to|or)[ -]| ?[-–—] ?)';
 
+const rangeOf = (number: string): string => `(${number})(?:${RANGE_SIGN}(${number}))?`;
+
 /** A pattern for a number or a range. Its two groups are for `amountOf`. */
-export const AMOUNT = `(${NUMBER})(?:${RANGE_SIGN}(${NUMBER}))?`;
+export const AMOUNT = rangeOf(`${IN_FIGURES}|${IN_WORDS}`);
+/** The same without words, which is much quicker to compile. */
+export const FIGURES = rangeOf(IN_FIGURES);
 
 const HAS_THOUSANDS = new RegExp(`^${THOUSANDS}`);
 

@@ -1,4 +1,4 @@
-import { AMOUNT, amountOf, RANGE_SIGN } from './amounts';
+import { AMOUNT, amountOf, FIGURES, RANGE_SIGN } from './amounts';
 import { addQuantities, convert, mostOf, type Quantity, sum, times } from './quantity';
 import { isContainer, isMeasure, spellingsOf, unitSpelled } from './units';
 import { wordQuantities } from './words';
@@ -12,7 +12,7 @@ const BIGNESS = '(?:extra-large|large|medium|small|big|tiny|fat|thin|thick|thumb
 const ADJECTIVES = `((?:(?:very|${FULLNESS}|${BIGNESS}) ){0,3})`;
 const CONTAINER = `(?:${spellingsOf(isContainer)})`;
 const UNIT_END = String.raw`(?:\(s\)|\.| or ${CONTAINER})?(?=[ ,;/()]|[-–]\d|$)`;
-const MEASURE = `${AMOUNT}[ -]{0,3}(${spellingsOf(isMeasure)})(?:-(?:long|thick|wide))?${UNIT_END}`;
+const MEASURE = `${FIGURES}[ -]{0,3}(${spellingsOf(isMeasure)})(?:-(?:long|thick|wide))?${UNIT_END}`;
 
 const OPENING = at(String.raw`${HEDGE}?(?:(?:an? )?(${FULLNESS}) (?=[\d¼-¾⅐-⅞]))?`);
 const COUNT = at(AMOUNT);
@@ -28,9 +28,9 @@ const SIZE = at(String.raw` ?${MEASURE}| ?\( ?${HEDGE}?${MEASURE}([^()]*)\)`);
 const UNIT = at(`[ -]?${ADJECTIVES}(?![tc] (?:shirt|bone|batter))(${spellingsOf(() => true)})${UNIT_END}`);
 const UP_TO = at(RANGE_SIGN + MEASURE);
 const PLUS = at(String.raw`,? (?:plus|and|\+) ${MEASURE}`);
-const OUNCES = at(` ${AMOUNT} ?(oz|ounces?)${UNIT_END}`);
+const OUNCES = at(` ${FIGURES} ?(oz|ounces?)${UNIT_END}`);
 const IN_OTHER_UNITS = at(
-  `(?:(?: ?[/|] ?|[-–])${HEDGE}?${MEASURE}(?: ${AMOUNT} ?(?:oz|ounces?|fl ?oz)${UNIT_END})?)+`,
+  `(?:(?: ?[/|] ?|[-–])${HEDGE}?${MEASURE}(?: ${FIGURES} ?(?:oz|ounces?|fl ?oz)${UNIT_END})?)+`,
 );
 const PACKED_IN = at(` (${CONTAINER})(?= \\w)`);
 const ASIDE = at(String.raw` ?\(([^()]*)\)`);

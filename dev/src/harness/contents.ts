@@ -3,6 +3,7 @@ import { albumThread } from '@friends/core/albums/views';
 import { Chat, type MessageRow } from '@friends/core/chat/rows';
 import { messagesOf, threadOf } from '@friends/core/chat/views';
 import { Event } from '@friends/core/events/rows';
+import { Expense, ExpenseChange } from '@friends/core/expenses/rows';
 import { Group } from '@friends/core/groups/rows';
 import type { Model } from '@friends/core/sync/model';
 import { type Row, rowKey, type Thread } from '@friends/core/sync/row';
@@ -38,6 +39,8 @@ export async function contentsOf(device: Device, model: Model): Promise<Record<s
     await loadWhole(device, albumThread({ groupId: homeOf(space), albumId: id }));
   for (const { space, id } of device.view.all(Trip))
     await loadWhole(device, { space, kind: Stop.name, parent: id });
+  for (const { space, id } of device.view.all(Expense))
+    await loadWhole(device, { space, kind: ExpenseChange.name, parent: id });
   for (const group of device.view.all(Group)) await loadWhole(device, activityThread(group.id));
   const rows = [...model.kinds.values()].flatMap((kind) => device.view.all(kind));
   return Object.fromEntries(rows.map((row) => [rowKey(row), row]));

@@ -1,34 +1,27 @@
 import { addItems, itemIdOn, itemsIn } from '@friends/core/lists/adding';
-import { suggestionsFor } from '@friends/core/lists/memory';
 import { countsThings, type ListRow } from '@friends/core/lists/rows';
 import { ItemsText } from '@friends/core/quantities/lines';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../session/contexts';
-import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useSave } from '../../session/useRun';
 import { AddLine } from '../../ui/AddLine';
-import { ChipShape } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
 import { column, space } from '../../ui/theme';
 import { useToastsAbove } from '../../ui/toastOffset';
+import { Suggestions } from './Suggestions';
 import { refOf } from './useList';
 
 /** The bar under a list: a line to type or paste in, and what was bought before. */
 export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: string) => void }): ReactNode {
   const session = useSession();
-  const { now } = useDates();
   const { bottom } = useSafeAreaInsets();
   const save = useSave();
   const keepToastsAbove = useToastsAbove();
   const input = useRef<TextInput>(null);
   const draftName = `listDraft/${list.id}`;
   const typed = useLive(({ local }) => local.get(draftName) ?? '', [draftName]);
-  const suggestions = useLive(({ view }) => suggestionsFor(view, list, typed, now), [list, now, typed]);
   const [error, setError] = useState<string>();
 
   function type(text: string): void {
@@ -48,23 +41,7 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
 
   return (
     <View onLayout={keepToastsAbove} style={[styles.bar, { paddingBottom: bottom + space.md }]}>
-      {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map((text) => (
-            <ChipShape key={text} aria-label={`Add ${text}`} onPress={() => add(text)}>
-              <Icon glyph={Plus} size={14} />
-              <Text variant="detail" weight="semibold">
-                {text}
-              </Text>
-            </ChipShape>
-          ))}
-        </ScrollView>
-      )}
+      <Suggestions list={list} typed={typed} onPick={add} />
       <View style={styles.line}>
         <AddLine
           ref={input}
@@ -83,6 +60,5 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
 
 const styles = StyleSheet.create({
   bar: { ...column, paddingTop: space.xs },
-  suggestions: { gap: 6, paddingHorizontal: space.gutter },
   line: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

@@ -37,6 +37,9 @@ function linesOf(shelves: ReturnType<typeof shelve>): Line[] {
 
 const keyOf = ({ key }: Line): string => key;
 
+const looksTheSame = (a: Line, b: Line): boolean =>
+  'item' in a && 'item' in b && a.item === b.item && a.isFirst === b.isFirst && a.isLast === b.isLast;
+
 interface ShelvesProps extends ItemRowOptions {
   items: readonly ListItemRow[];
   byStore: boolean;
@@ -87,6 +90,7 @@ export function Shelves({ items, byStore, added, ...options }: ShelvesProps): Re
       data={lines}
       renderItem={draw}
       keyExtractor={keyOf}
+      itemsAreEqual={looksTheSame}
       recycleItems={false}
       estimatedItemSize={size.row + 1}
       maintainVisibleContentPosition={false}
