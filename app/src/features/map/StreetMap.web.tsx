@@ -1,5 +1,5 @@
 import type * as MapLibre from 'maplibre-gl';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useTheme } from '../../ui/theme';
 import { toLngLat } from './camera';
@@ -15,17 +15,19 @@ export function StreetMap(props: StreetMapProps): ReactNode {
   const { accent } = useTheme().colors;
   const container = useRef<HTMLDivElement>(null);
   const [opened, setOpened] = useState<BrowserMap>();
+  // Without its CSS, markers would lie outside the map.
+  const [hasCss, setHasCss] = useState(false);
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     const closing = new AbortController();
-    if (container.current)
+    if (hasCss && container.current)
       openBrowserMap(container.current, () => latest(), closing.signal).then(
         setOpened,
         () => closing.signal.aborted || latest().onFailed(),
       );
     return () => closing.abort();
-  }, []);
+  }, [hasCss]);
 
   // As text, since a screen may hand in equal shapes with every render.
   const shapes = JSON.stringify(shapeSources(line, circles));
@@ -47,7 +49,7 @@ export function StreetMap(props: StreetMapProps): ReactNode {
 
   return (
     <>
-      <link rel="stylesheet" href={MAPLIBRE_CSS} />
+      <link rel="stylesheet" href={MAPLIBRE_CSS} onLoad={() => setHasCss(true)} onError={props.onFailed} />
       <div ref={container} style={FILLING} />
       {opened && markers.map((marker) => <Marker key={marker.id} on={opened} marker={marker} />)}
     </>
@@ -56,11 +58,11 @@ export function StreetMap(props: StreetMapProps): ReactNode {
 
 function Marker({ on, marker }: { on: BrowserMap; marker: PlacedMarker }): ReactNode {
   const [pin] = useState<MapLibre.Marker>(on.createMarker);
-  useEffect(() => {
+  useLayoutEffect(() => {
     pin.setLngLat(toLngLat(marker.point)).setOffset(marker.offset);
     pin.getElement().style.setProperty('pointer-events', marker.onPress ? 'auto' : 'none');
   }, [pin, marker]);
-  useEffect(() => {
+  useLayoutEffect(() => {
     pin.addTo(on.map);
     return () => void pin.remove();
   }, [pin, on]);

@@ -43,7 +43,7 @@ function TripPage({ trip, stopId }: OfTrip & { stopId?: string }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const ref = refOf(trip);
   const isFriends = ref.groupId !== me && !isGroupTrip(trip);
-  const subtitle = [useHomeName(ref.groupId), wordDays(trip.data.dates, dates)].filter(Boolean).join(' · ');
+  const subtitle = [wordDays(trip.data.dates, dates), useHomeName(ref.groupId)].filter(Boolean).join(' · ');
   const options = { label: 'Trip options', icon: Ellipsis, onPress: useTripMenu(trip) };
   const { stops, isLoading, hasFailed, loadRest } = useStops(trip);
   const route = useMemo(() => routeOf(stops), [stops]);
