@@ -73,10 +73,7 @@ export function saveListings(
     const changed = written.flatMap(({ id, isNew }) => (isNew ? [] : id));
     if (changed.length > 0) await deleteEntries(connection, changed);
     const ids = new Set(written.map(({ id }) => id));
-    await insertEntries(
-      connection,
-      JSON.stringify(listings.filter(({ id }) => ids.has(id)).flatMap(entriesOf)),
-    );
+    await insertEntries(connection, JSON.stringify(listings.filter(({ id }) => ids.has(id)).map(entriesOf)));
     return { added: written.length - changed.length, changed: changed.length };
   });
 }

@@ -1,5 +1,5 @@
 import { knownPerson } from '@friends/core/friends/views';
-import { CATEGORY_LABELS, type PlaceCategory } from '@friends/core/places/categories';
+import { CATEGORY_LABELS } from '@friends/core/places/categories';
 import { MAX_PLACE_NAME, type Place } from '@friends/core/places/place';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -16,19 +16,15 @@ import { useMyPosition } from '../nearby/useMyPosition';
 import { Credit } from './Credit';
 import { PLACE_EMBLEMS } from './emblems';
 import { rememberPlace, useKnownPlaces } from './knownPlaces';
+import { type FirstList, placeLists, SHORTCUTS } from './placeLists';
 import { PlaceRow } from './PlaceRow';
 import { TypedName } from './TypedName';
 import { usePlaceSearch } from './usePlaceSearch';
 import { wordFailure, wordNothing } from './wording';
 
-const SHORTCUTS: readonly PlaceCategory[] = ['cafe', 'restaurant', 'bar', 'supermarket', 'pharmacy'];
-
-/** So that the typed name under them stays in sight. */
-const FEW_CITIES = 2;
-
 interface PlacePickerProps {
   /** What is listed first. `nearby` also leaves the keyboard down. */
-  prefers?: 'nearby' | 'cities';
+  prefers?: FirstList;
   /** For something that few may see: others find a typed name only if its author switches that on. */
   isPrivate?: boolean;
   initialText?: string;
@@ -55,18 +51,14 @@ export function usePlacePicker(): (picker: PlacePickerProps & { title: string })
     });
 }
 
-export function PlacePicker({
-  prefers,
-  isPrivate = false,
-  initialText = '',
-  onPick,
-}: PlacePickerProps): ReactNode {
+function PlacePicker({ prefers, isPrivate = false, initialText = '', onPick }: PlacePickerProps): ReactNode {
   const session = useSession();
   const { point, permission, ask } = useMyPosition();
   const [typed, setTyped] = useState(initialText);
   const text = typed.trim();
   const known = useKnownPlaces(text);
   const { found, isWaiting, error, retry } = usePlaceSearch(text, point);
+  const lists = placeLists(text, known, found, prefers);
   // Tall from the start, so that the field stays put as results come and go.
   const minHeight = useWindowDimensions().height * 0.83;
 
@@ -83,17 +75,6 @@ export function PlacePicker({
     const author = authorId && knownPerson(session.view, session.personId, authorId);
     return author && `Added by ${author.name}`;
   }
-
-  const ours = {
-    title: 'Yours and your friends’',
-    items: [...known, ...found.typed.map(({ place }) => place)],
-  };
-  const nearby = { title: text ? 'Places' : 'Nearest', items: found.places };
-  const cities = {
-    title: 'Towns and cities',
-    items: found.cities.slice(0, prefers === 'cities' ? undefined : FEW_CITIES),
-  };
-  const lists = withoutRepeats([...(prefers ? [{ nearby, cities }[prefers]] : []), ours, nearby, cities]);
 
   return (
     <View style={[styles.picker, { minHeight }]}>
@@ -151,14 +132,6 @@ export function PlacePicker({
       <Credit places={lists.flatMap(({ items }) => items)} />
     </View>
   );
-}
-
-/** Each place stays in the first list that has it, and an empty list goes. */
-function withoutRepeats<List extends { items: Place[] }>(lists: List[]): List[] {
-  const seen = new Set<string>();
-  return lists
-    .map((list) => ({ ...list, items: list.items.filter(({ id }) => !seen.has(id) && seen.add(id)) }))
-    .filter(({ items }) => items.length > 0);
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ const WORTH_ASKING_AGAIN_METRES = 100;
 const NOTHING: FoundPlaces = { places: [], cities: [], typed: [] };
 
 interface Searching {
-  /** The last answer stays until the next is there. */
+  /** While a name is being typed, the answer to its start stays until the next is there. */
   found: FoundPlaces;
   isWaiting: boolean;
   error: ApiError | undefined;
@@ -29,12 +29,13 @@ export function usePlaceSearch(typed: string, position: Point | undefined): Sear
   const { result, retry } = useAnswer(
     useCallback(() => client.call(searchPlacesEndpoint, { text, near }), [client, near, text]),
   );
-  const [last, setLast] = useState(result);
-  if (result && result !== last) setLast(result);
+  const [last, setLast] = useState({ text, result });
+  if (result && result !== last.result) setLast({ text, result });
+  const stillApplies = last.text ? typed.startsWith(last.text) : !typed;
   return {
-    found: last?.ok ? last.value : NOTHING,
+    found: stillApplies && last.result?.ok ? last.result.value : NOTHING,
     isWaiting: !result || text !== typed,
-    error: last?.ok ? undefined : last?.error,
+    error: last.result?.ok ? undefined : last.result?.error,
     retry,
   };
 }
