@@ -13,10 +13,11 @@ export type PlaceSearch = z.infer<typeof PlaceSearch>;
 export interface FoundPlaces {
   /** Nearest first. */
   places: Place[];
-  /** Likeliest first. */
-  cities: Place[];
   /** By the caller's friends and the people in their groups. */
   typed: { place: Place; authorId: PersonId }[];
 }
 
 export const searchPlacesEndpoint = defineEndpoint('/api/places/search', PlaceSearch).answers<FoundPlaces>();
+
+/** Likeliest first. A call of its own, so that other places don't wait while the cities load. */
+export const searchCitiesEndpoint = defineEndpoint('/api/places/cities', PlaceSearch).answers<Place[]>();

@@ -1,14 +1,14 @@
 import type { PlaceSearch } from '@friends/core/places/endpoints';
-import { metresBetween } from '@friends/core/places/geo';
 import type { Place } from '@friends/core/places/place';
 import { wordsIn } from '@friends/core/places/words';
 import { HOUR } from '@friends/core/time/durations';
 import { createThreads } from '../createThreads';
+import { ApiFailure } from '../http/ApiFailure';
 import type { Engine } from '../sync/Engine';
 import type { PlaceFinder } from './PlaceFinder';
 import { searchListings } from './searchListings';
 
-const WALKABLE_METRES = 2000;
+const MAX_WAITING = 200;
 
 /** The places in our database, and the bundled cities, which a thread of their own loads at the first search. */
 export function createPlaceFinder({ pool, log }: Pick<Engine, 'pool' | 'log'>): PlaceFinder {
@@ -19,19 +19,13 @@ export function createPlaceFinder({ pool, log }: Pick<Engine, 'pool' | 'log'>): 
   });
 
   return {
-    async find({ text, near }) {
+    async findPlaces({ text, near }) {
       const words = wordsIn(text);
-      const wantsNearest = words.length === 0;
-      if (wantsNearest && text.trim()) return { places: [], cities: [] };
-      // Started even if its answer is not waited for, so that the cities load while the person types.
-      const cities = thread.run({ text, near });
-      cities.catch(() => {});
-      if (wantsNearest && !near) return { places: [], cities: [] };
-
-      const places = await searchListings(pool, words, near);
-      const nearest = places[0]?.point;
-      const isEnough = wantsNearest && near && nearest && metresBetween(near, nearest) < WALKABLE_METRES;
-      return { places, cities: isEnough ? [] : await cities };
+      return words.length > 0 || (near && !text.trim()) ? searchListings(pool, words, near) : [];
+    },
+    async findCities(search) {
+      if (thread.countWaiting() >= MAX_WAITING) throw new ApiFailure('unavailable');
+      return thread.run(search);
     },
     close: thread.close,
   };

@@ -1,4 +1,4 @@
-import { searchPlacesEndpoint } from '@friends/core/places/endpoints';
+import { searchCitiesEndpoint, searchPlacesEndpoint } from '@friends/core/places/endpoints';
 import { wordsIn } from '@friends/core/places/words';
 import { serve } from '../http/serve';
 import { Turns } from '../http/Turns';
@@ -11,10 +11,15 @@ export function startPlaces({ http, devices, engine, createPlaceFinder }: Servic
 
   serve(http, searchPlacesEndpoint, async (search, request) => {
     const { personId } = await devices.authenticate(request);
-    const [found, typed] = await turns.take(personId, () =>
-      Promise.all([finder.find(search), searchTyped(engine.pool, personId, wordsIn(search.text))]),
+    const [places, typed] = await turns.take(personId, () =>
+      Promise.all([finder.findPlaces(search), searchTyped(engine.pool, personId, wordsIn(search.text))]),
     );
-    return { ...found, typed };
+    return { places, typed };
+  });
+
+  serve(http, searchCitiesEndpoint, async (search, request) => {
+    await devices.authenticate(request);
+    return finder.findCities(search);
   });
 
   return { close: finder.close };

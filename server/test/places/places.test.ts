@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { blockPerson, unblockPerson, unfriend } from '@friends/core/friends/commands';
 import { deleteGroup, restoreGroup } from '@friends/core/groups/groupCommands';
 import { removeMember } from '@friends/core/groups/memberCommands';
-import { PLACES_AT_ONCE, searchPlacesEndpoint } from '@friends/core/places/endpoints';
+import { PLACES_AT_ONCE, searchCitiesEndpoint, searchPlacesEndpoint } from '@friends/core/places/endpoints';
 import { nearestFirst } from '@friends/core/places/geo';
 import { MAX_PLACE_NAME, Place } from '@friends/core/places/place';
 import { addTip } from '@friends/core/places/tips';
@@ -116,7 +116,7 @@ test('among crowds, at the poles and across the date line, it finds what compari
 });
 
 test('the world’s cities are there without an import, the likeliest first', async () => {
-  const first = async (text, near) => (await search(text, near)).cities[0];
+  const first = async (text, near) => valueOf(await ana.client.call(searchCitiesEndpoint, { text, near }))[0];
   expect(Place.parse(await first('lisb'))).toMatchObject({
     name: 'Lisbon',
     category: 'city',
@@ -127,20 +127,23 @@ test('the world’s cities are there without an import, the likeliest first', as
   });
   expect(await first('Roma')).toMatchObject({ name: 'Rome', country: 'IT' });
   expect(await first('cologne')).toMatchObject({ name: 'Köln' });
-  expect(await first('paris', null)).toMatchObject({ country: 'FR' });
-  expect(await first('Paris, TX')).toMatchObject({ address: 'TX, United States' });
+  expect(await first('paris')).toMatchObject({ country: 'FR' });
+  expect(await first('Paris, TX', AMSTERDAM)).toMatchObject({ address: 'TX, United States' });
   expect(await first('sao paulo brazil')).toMatchObject({ name: 'São Paulo' });
   expect(await first('', { lat: 52.34, lng: 4.87 })).toMatchObject({ name: 'Amsterdam' });
   expect(await first('', { lat: 90, lng: 180 })).toBeUndefined();
 });
 
-test('a search needs an account, a point on Earth and a short text', async () => {
-  const visitor = await Device.open(server.origin);
-  const errorOf = async (device, input) => (await device.client.call(searchPlacesEndpoint, input)).error;
-  expect(await errorOf(visitor, { text: 'cafe' })).toBe('signed_out');
-  expect(await errorOf(ana, { text: '', near: { lat: 91, lng: 0 } })).toBe('invalid');
-  expect(await errorOf(ana, { text: 'x'.repeat(MAX_PLACE_NAME + 1) })).toBe('invalid');
-});
+test.each([searchPlacesEndpoint, searchCitiesEndpoint])(
+  '$path needs an account, a point on Earth and a short text',
+  async (endpoint) => {
+    const visitor = await Device.open(server.origin);
+    const errorOf = async (device, input) => (await device.client.call(endpoint, input)).error;
+    expect(await errorOf(visitor, { text: 'cafe' })).toBe('signed_out');
+    expect(await errorOf(ana, { text: '', near: { lat: 91, lng: 0 } })).toBe('invalid');
+    expect(await errorOf(ana, { text: 'x'.repeat(MAX_PLACE_NAME + 1) })).toBe('invalid');
+  },
+);
 
 test('a typed place is found only by its author’s friends and groups, and a tip only by friends', async () => {
   const [friend, member, stranger] = await Promise.all(

@@ -14,7 +14,7 @@ export type FirstList = 'nearby' | 'cities';
 export function placeLists(
   text: string,
   known: Place[],
-  found: FoundPlaces,
+  found: FoundPlaces & { cities: Place[] },
   first: FirstList | undefined,
 ): { title: string; items: Place[] }[] {
   const isShortcut = SHORTCUTS.some((category) => CATEGORY_LABELS[category] === text);

@@ -13,7 +13,7 @@ export function describePlace({ category, address, city }: Place): string {
 
 export const wordFailure = (error: ApiError): string =>
   error === 'unavailable'
-    ? 'Can’t reach the server, so only places on this device show. You can still type a name.'
+    ? 'Can’t reach the server, so places may be missing. You can still type a name.'
     : wordError(error);
 
 export function wordNothing(text: string, permission: LocationPermission | undefined): string {

@@ -52,7 +52,7 @@ export function searchCities({ text, near }: PlaceSearch): Place[] {
   const typed = wordsIn(text);
   const [first] = typed;
   if (!first) {
-    const town = near && townAt(near);
+    const town = near && !text.trim() && townAt(near);
     return town ? [placeOf(town)] : [];
   }
 
