@@ -141,6 +141,7 @@ test.each([
   ['Bins @bo and @zoe +5', { title: 'Bins', assigneeIds: [bo, zoe], points: 5 }],
   ['Bo and Cleo: wash up for 3 points', { title: 'wash up', assigneeIds: [bo, cleo], points: 3 }],
   ['Ask Sam Okoro to fix the tap', { title: 'fix the tap', assigneeIds: [sam] }],
+  ['@Cleo can you wash up', { title: 'wash up', assigneeIds: [cleo] }],
   ['Remind me to call Bo', { title: 'call Bo', assigneeIds: [ana] }],
   ['Bins every Tue @Cleo @me in turns', { title: 'Bins', assigneeIds: [cleo, ana], takesTurns: true }],
   ...[

@@ -14,6 +14,7 @@ import { type Glyph, Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { radius, space, themedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useIsKeyboardOpen } from '../ui/useIsKeyboardOpen';
 import { useIsWide } from '../ui/useIsWide';
 import { TAB_NAMES, type TabName } from './routes';
 import { useGo } from './useGo';
@@ -28,11 +29,12 @@ export const TABS: Record<TabName, { label: string; icon: Glyph }> = {
 
 export const CurrentTabContext = createContext<TabName>('Home');
 
-/** Nothing in a wide window, which has the rail. */
+/** Nothing in a wide window, which has the rail, or while the keyboard needs the room. */
 export function BottomBar(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  if (useIsWide()) return null;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (useIsWide() || isKeyboardOpen) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <TabButtons />

@@ -46,13 +46,15 @@ function takeAddressed<Id>(line: Line, people: readonly Named<Id>[]): Id[] {
   const text = line.unread;
   const start = ASKING.exec(text)?.[0].length ?? 0;
   const ids: Id[] = [];
-  for (let name = nameAt(text, start, people); name;) {
+  const personAt = (at: number): ReturnType<typeof nameAt<Id>> =>
+    nameAt(text, at + Number(text[at] === '@'), people);
+  for (let name = personAt(start); name;) {
     ids.push(name.id);
     const after = text.slice(name.to);
     const close = (start > 0 ? AFTER_ASKING : AFTER_SUBJECT).exec(after);
     if (close) return line.take('people', 0, name.to + close[0].length - 1) ? ids : [];
     const between = BETWEEN_NAMES.exec(after);
-    name = between ? nameAt(text, name.to + between[0].length, people) : undefined;
+    name = between ? personAt(name.to + between[0].length) : undefined;
   }
   return [];
 }

@@ -3,7 +3,7 @@ import { groupOf } from '@friends/core/groups/rows';
 import { personIn } from '@friends/core/groups/views';
 import { stepsOf } from '@friends/core/tasks/checklist';
 import { taskOf } from '@friends/core/tasks/rows';
-import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
+import type { Todo } from '@friends/core/tasks/todo';
 import { memo, type ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { Points } from './Points';
 import { TickRow } from './TickRow';
 import { type OnTicked, useTick } from './useTick';
-import { capitalised, joined, PERSONAL, wordDoers, wordDue, wordOverdue } from './wording';
+import { capitalised, joined, PERSONAL, wordDoers, wordDue, wordOverdue, wordSnooze } from './wording';
 
 const HOW_OFTEN = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' };
 
@@ -29,11 +29,10 @@ export interface TaskRowProps {
 
 /** What a task's row and its card on the board share. */
 export function useTaskRow({ todo, showsGroup, omits }: TaskRowProps): RowProps {
-  const { groupId, task, series, title, due, points, state, doerIds, snoozedUntil, returned } = todo;
+  const { groupId, task, series, title, due, points, state, doerIds, returned } = todo;
   const go = useGo();
   const dates = useDates();
-  const snoozed =
-    state === 'open' && isSnoozed(todo, dates.now) && `Snoozed until ${dates.span(snoozedUntil ?? 0)}`;
+  const snoozed = wordSnooze(todo, dates);
   const overdue = !snoozed && wordOverdue(todo, dates);
   const others = useLive(
     ({ view, personId }) =>

@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useSession } from '../../session/contexts';
 import { Screen } from '../../ui/Screen';
 import { column, space } from '../../ui/theme';
+import { useIsKeyboardOpen } from '../../ui/useIsKeyboardOpen';
 import { useIsWide } from '../../ui/useIsWide';
 import { TaskBoard } from './board/TaskBoard';
 import { type Layout, LayoutSwitch } from './LayoutSwitch';
@@ -26,6 +27,7 @@ interface TaskViewsProps extends TaskScope {
 export function TaskViews({ groupId, place, layout, children }: TaskViewsProps): ReactNode {
   const session = useSession();
   const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const Shown = VIEWS[layout];
   return (
     // The tab bar under it is clear of the home bar already.
@@ -34,7 +36,7 @@ export function TaskViews({ groupId, place, layout, children }: TaskViewsProps):
         holdsList={layout === 'board'}
         onRefresh={() => session.refresh()}
         header={
-          <View style={styles.tools}>
+          <View style={[styles.tools, isKeyboardOpen && styles.away]}>
             <View style={styles.beside}>{children}</View>
             <LayoutSwitch place={place} />
           </View>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingHorizontal: space.gutter,
   },
+  away: { display: 'none' },
   beside: { flex: 1, flexDirection: 'row' },
 });

@@ -4,7 +4,7 @@ import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import type { Reader } from '@friends/core/sync/source';
 import type { TaskDetails } from '@friends/core/tasks/rows';
-import { goesInTurns, type Todo } from '@friends/core/tasks/todo';
+import { goesInTurns, isSnoozed, type Todo } from '@friends/core/tasks/todo';
 import { dueDayOf } from '@friends/core/tasks/views';
 import { daysBetween } from '@friends/core/time/days';
 import { counted } from '../../wording/counts';
@@ -36,6 +36,12 @@ export function wordDoers(reader: Reader, todo: Todo, me: PersonId): string {
 /** "Tomorrow" or "Tomorrow, 19:00". */
 export const wordDue = (due: EventTime, dates: Dates): string =>
   isAllDay(due) ? dates.date(due.start) : dates.span(whenIn(dates.zone, due).startsAt);
+
+/** Undefined unless it is snoozed. */
+export function wordSnooze(todo: Todo, dates: Dates): string | undefined {
+  if (todo.state !== 'open' || !todo.snoozedUntil || !isSnoozed(todo, dates.now)) return undefined;
+  return `Snoozed until ${dates.span(todo.snoozedUntil).replace(/^To/, 'to')}`;
+}
 
 /** Undefined unless it is overdue. */
 export function wordOverdue({ due, state, series }: Todo, dates: Dates): string | undefined {

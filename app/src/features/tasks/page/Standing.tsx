@@ -9,12 +9,12 @@ import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
 import { CompletionLine } from '../history/CompletionLine';
-import { capitalised, wordPeople } from '../wording';
+import { capitalised, wordPeople, wordSnooze } from '../wording';
 import { HandInCard } from './HandInCard';
 
 /** What has become of a task lately: handed in, done, sent back, snoozed or deleted. */
 export function Standing({ todo }: { todo: Todo }): ReactNode {
-  const { groupId, task, series, state, returned, snoozedUntil } = todo;
+  const { groupId, task, series, state, returned } = todo;
   const styles = useStyles();
   const dates = useDates();
   const handIns = useLive(({ view }) => view.list(HandIn, task.space, task.id), [task]);
@@ -31,7 +31,7 @@ export function Standing({ todo }: { todo: Todo }): ReactNode {
     ({ view, personId }) => {
       if (state === 'deleted') return `This task was deleted. It can be restored for ${KEPT_DAYS} days.`;
       if (state !== 'open') return state === 'lapsed' && 'Its last date has passed.';
-      if (isSnoozed(todo, dates.now)) return `Snoozed until ${dates.span(snoozedUntil ?? 0)}`;
+      if (isSnoozed(todo, dates.now)) return wordSnooze(todo, dates);
       if (!returned?.by) return returned && 'The photo didn’t arrive, so this doesn’t count yet.';
       const sender = capitalised(wordPeople(view, groupId, [returned.by], personId));
       return `${sender} sent this back${returned.note ? `: “${returned.note}”` : '.'}`;
