@@ -37,7 +37,7 @@ test('two people shop one list, one of them offline, and end with the same list'
     'bread, 2 l milk',
   );
   const path = `/groups/${groupId}/lists/${listId}`;
-  const [ana, bo] = await Promise.all([openAs('Ana', path), openAs('Bo', path)]);
+  const [ana, bo] = [await openAs('Ana', path), await openAs('Bo', path)];
 
   await add(ana, '• 300 g rice\n• plasters\n• tea');
   await item(bo, 'Plasters').waitFor();
