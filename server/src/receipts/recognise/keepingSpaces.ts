@@ -1,6 +1,6 @@
 import type { OrtInferenceSession } from 'paddleocr';
 
-const MIN_CHANCE_OF_SPACE = 0.05;
+const MIN_CHANCE_OF_SPACE = 0.1;
 
 /**
  * The model learnt mostly from Chinese, and runs words together. So after a letter, a fair chance of a space
