@@ -81,6 +81,17 @@ test('a scan that runs out of time is refused, and the next is answered however 
   expect(await scanBytes(photo)).toEqual({ ok: false, error: 'too_many_requests' });
 });
 
+test('the server can stop in the middle of a scan, which is done again when asked for', async () => {
+  await server.pool.query('delete from rate_limits');
+  const fileId = await upload(bo, await drawReceipt(['Total|9.00']).jpeg().toBuffer());
+  hurried.add(PATIENCE_MS);
+  expect(valueOf(await ask(bo, fileId))).toBe('reading');
+  hurried.clear();
+  await server.stop();
+  await server.start();
+  expect(valueOf(await scan(bo, fileId)).total).toBe(900);
+});
+
 test('nothing is read while expenses are switched off for the server', async () => {
   await server.pool.query(`update config set tools_off = '{expenses}'`);
   expect(await scan(bo, await upload(bo, HEIC))).toEqual({ ok: false, error: 'tool_off' });
