@@ -3,7 +3,7 @@ import type { Participant } from '@friends/core/draws/participants';
 import { wishesIn } from '@friends/core/draws/wishes';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
 import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
@@ -18,13 +18,14 @@ import { Section } from '../../../ui/Section';
 import { ShowMore } from '../../../ui/ShowMore';
 import { Text } from '../../../ui/Text';
 import { counted } from '../../../wording/counts';
-import type { OfShown } from '../useDraws';
+import type { OfShown, ShownDraw } from '../useDraws';
 import { wordLink } from '../wording';
 import { useAddParticipants } from './useAddParticipants';
 import { useTakeOutOfDraw } from './useTakeOutOfDraw';
 
 export function Participants({ shown }: OfShown): ReactNode {
   const { draw, stage, participants } = shown;
+  const session = useSession();
   const addPeople = useAddParticipants(refOf(draw));
   const wishes = useLive(({ view }) => wishesIn(view, draw), [draw]);
   return (
@@ -39,8 +40,10 @@ export function Participants({ shown }: OfShown): ReactNode {
               {people.map((person) => (
                 <ParticipantRow
                   key={person.id}
-                  shown={shown}
-                  person={person}
+                  {...person}
+                  draw={draw}
+                  stage={stage}
+                  isMine={stage !== 'over' && mayDecideFor(session.view, draw, session.personId, person.id)}
                   wishes={wishes.get(person.id)?.length}
                 />
               ))}
@@ -54,21 +57,22 @@ export function Participants({ shown }: OfShown): ReactNode {
   );
 }
 
-function ParticipantRow({
-  shown,
-  person,
-  wishes,
-}: OfShown & { person: Participant; wishes?: number }): ReactNode {
-  const { draw, stage } = shown;
+interface ParticipantRowProps extends Participant, Pick<ShownDraw, 'draw' | 'stage'> {
+  /** I may take them out, and get their link. */
+  isMine: boolean;
+  wishes: number | undefined;
+}
+
+const ParticipantRow = memo(function ParticipantRow(props: ParticipantRowProps): ReactNode {
+  const { draw, stage, isMine, wishes, ...person } = props;
   const { id: personId, name, type, entry } = person;
-  const { view, personId: me } = useSession();
+  const { personId: me } = useSession();
   const go = useGo();
   const show = useDialog();
   const dates = useDates();
   const takeOut = useTakeOutOfDraw(draw);
   const { link, hasUnwrapped } = entry.data;
   const isHeld = type === 'placeholder' || Boolean(link);
-  const isMine = stage !== 'over' && mayDecideFor(view, draw, me, personId);
   const openLink = (): void => go.to('SeatLink', { ...refOf(draw), personId });
   const actions = [isHeld && { label: 'Their link', icon: Link, onPress: openLink }, takeOut(person)];
   const stillWrapped = isHeld ? link?.opened && 'Needs to open it again' : 'Still wrapped';
@@ -99,4 +103,4 @@ function ParticipantRow({
       }
     />
   );
-}
+});
