@@ -30,11 +30,15 @@ export function peopleOf(reader: Reader, groupId: string): People {
 }
 
 /** By date and then by when they were added, newest first. */
-export function entriesOf(reader: Reader, groupId: string, { areDeleted = false } = {}): ExpenseRow[] {
+export function entriesOf(
+  reader: Reader,
+  groupId: string,
+  isWanted: (expense: Expense) => unknown = ({ isDeleted }) => !isDeleted,
+): ExpenseRow[] {
   return reader
     .list(Expense, mainSpace(groupId))
-    .filter(({ data }) => Boolean(data.isDeleted) === areDeleted)
-    .sort((a, b) => Number(a.data.date > b.data.date) - Number(a.data.date < b.data.date))
+    .filter(({ data }) => isWanted(data))
+    .sort(({ data: a }, { data: b }) => (a.date === b.date ? 0 : a.date < b.date ? -1 : 1))
     .reverse();
 }
 

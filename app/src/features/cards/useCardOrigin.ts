@@ -1,6 +1,7 @@
 import { type CardRef, Message } from '@friends/core/chat/rows';
 import { threadOf } from '@friends/core/chat/views';
 import type { InGroup } from '@friends/core/groups/access';
+import type { PersonId } from '@friends/core/ids';
 import { useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
@@ -10,6 +11,7 @@ import { useSendCard } from './useSendCard';
 interface FromChat {
   /** The message's words to start from: empty if there are none, undefined while they load. */
   words: string | undefined;
+  authorId?: PersonId;
   /** Sends the saved item's card and returns to the chat. Absent unless a chat opened the form. */
   finish?: (card: CardRef) => void;
 }
@@ -32,6 +34,7 @@ export function useCardOrigin({ groupId, chatId, messageId, at }: InGroup & Part
   if (!chatId) return { words };
   return {
     words,
+    authorId: found?.data.authorId,
     finish(card) {
       sendCard({ groupId, chatId }, card, found?.id);
       go.backTo('Chat', { groupId, chatId });

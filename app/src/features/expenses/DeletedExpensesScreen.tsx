@@ -12,7 +12,7 @@ import { usePeople } from './useLedger';
 export function DeletedExpensesScreen({ route }: ScreenProps<'DeletedExpenses'>): ReactNode {
   const { groupId } = route.params;
   const people = usePeople(groupId);
-  const entries = useLive(({ view }) => entriesOf(view, groupId, { areDeleted: true }), [groupId]);
+  const entries = useLive(({ view }) => entriesOf(view, groupId, ({ isDeleted }) => isDeleted), [groupId]);
   return (
     <ExpensesPage groupId={groupId} title="Deleted expenses">
       {entries.length === 0 ? (

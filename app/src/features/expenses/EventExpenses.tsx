@@ -21,8 +21,11 @@ export function EventExpenses({ guests, ...ref }: PlanRef & { guests: readonly G
   const people = usePeople(groupId);
   const bills = useLive(
     ({ view }) =>
-      entriesOf(view, groupId).filter(
-        ({ data: { forEvent } }) => forEvent?.eventId === eventId && forEvent.occurrence === occurrence,
+      entriesOf(
+        view,
+        groupId,
+        ({ forEvent, isDeleted }) =>
+          !isDeleted && forEvent?.eventId === eventId && forEvent.occurrence === occurrence,
       ),
     [eventId, groupId, occurrence],
   );

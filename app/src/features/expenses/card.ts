@@ -5,6 +5,8 @@ import type { CardType } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
 import { ExpenseCard, GONE } from './ExpenseCard';
 
+const RECENT = 20;
+
 export const expenseCard: CardType = {
   kind: Expense,
   tool: 'expenses',
@@ -14,6 +16,7 @@ export const expenseCard: CardType = {
   choices: (reader, group) =>
     entriesOf(reader, group.id)
       .filter(({ data }) => !data.isPayment)
+      .slice(0, RECENT)
       .map(({ kind, id, data }) => ({
         label: `${data.description} · ${wordMoney(data.cost)}`,
         card: { kind, id },

@@ -1,10 +1,14 @@
 import { listed } from '@friends/core/activity/views';
 import { type Conversion, pairOf } from '@friends/core/expenses/cost';
+import { balancesOf } from '@friends/core/expenses/debts';
+import { ledgerOf } from '@friends/core/expenses/ledger';
 import type { RateSource } from '@friends/core/expenses/rates';
 import type { Debt } from '@friends/core/expenses/rows';
 import { type Division, payersOf } from '@friends/core/expenses/shares';
 import { type NameOf, wordMoney } from '@friends/core/expenses/words';
+import type { PersonId } from '@friends/core/ids';
 import { type Currency, minor, type Money } from '@friends/core/money/currency';
+import type { Reader } from '@friends/core/sync/source';
 import { MONTHS } from '@friends/core/time/words';
 import type { Dates } from '../../wording/dates';
 
@@ -25,6 +29,14 @@ export function wordBalances(balances: readonly Money[]): string {
     { verb: 'owe', sums: balances.filter(({ amount }) => amount < 0) },
   ].flatMap(({ verb, sums }) => (sums.length > 0 ? `${verb} ${sums.map(wordSize).join(' + ')}` : []));
   return sides.length > 0 ? `You ${sides.join(' and ')}` : 'You are even';
+}
+
+/** A sentence to add to the question before leaving, unless there is nothing to settle. */
+export function wordDebtsOnLeaving(reader: Reader, groupId: string, me: PersonId): string {
+  const balances = balancesOf(me, ledgerOf(reader, groupId).debts);
+  return balances.length > 0
+    ? ` ${wordBalances(balances)}, which you can still settle from Balances on your You tab.`
+    : '';
 }
 
 /** "Bo and you paid €42.60". */

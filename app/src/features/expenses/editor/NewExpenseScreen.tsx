@@ -4,6 +4,7 @@ import { addExpense } from '@friends/core/expenses/commands';
 import { billFromMessage } from '@friends/core/expenses/fromMessage';
 import { Expense, ForEvent } from '@friends/core/expenses/rows';
 import { usualShares } from '@friends/core/expenses/usualShares';
+import type { PersonId } from '@friends/core/ids';
 import { plainAmount } from '@friends/core/money/words';
 import { type ReactNode, useState } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -21,13 +22,14 @@ import { ExpenseForm } from './ExpenseForm';
 
 export function NewExpenseScreen({ route: { params } }: ScreenProps<'NewExpense'>): ReactNode {
   const [group] = useGroupsWith('expenses', params.groupId);
-  const { words, finish } = useCardOrigin(params);
+  const { words, authorId, finish } = useCardOrigin(params);
   if (group && words !== undefined)
     return (
       <NewExpense
         group={group}
         forEvent={ForEvent.safeParse(params).data}
         message={words}
+        payer={authorId}
         sendCard={finish}
       />
     );
@@ -42,10 +44,11 @@ interface NewExpenseProps extends OfGroup {
   forEvent?: ForEvent;
   /** The words of the chat message that it starts from. */
   message: string;
+  payer?: PersonId;
   sendCard?: (card: CardRef) => void;
 }
 
-function NewExpense({ group, forEvent, message, sendCard }: NewExpenseProps): ReactNode {
+function NewExpense({ group, forEvent, message, payer, sendCard }: NewExpenseProps): ReactNode {
   const groupId = group.id;
   const client = useClient();
   const go = useGo();
@@ -62,7 +65,7 @@ function NewExpense({ group, forEvent, message, sendCard }: NewExpenseProps): Re
       amount: cost ? plainAmount(cost.amount, cost.currency) : '',
       currency: cost?.currency ?? currency,
       date: today,
-      paidBy: personId,
+      paidBy: payer ?? personId,
       shares: usualShares(view, groupId, plan),
     });
   });

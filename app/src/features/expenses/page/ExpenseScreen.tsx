@@ -12,7 +12,9 @@ import { Header } from '../../../ui/Header';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
 import { radius } from '../../../ui/theme';
+import { counted } from '../../../wording/counts';
 import { MessageText } from '../../chat/messages/MessageText';
 import { type OfGroup, useGroupsWith } from '../../groups/useGroups';
 import { MediaTile } from '../../media/MediaTile';
@@ -31,7 +33,7 @@ export function ExpenseScreen({ route }: ScreenProps<'Expense'>): ReactNode {
 }
 
 function ExpensePage({ group, expense }: OfGroup & { expense: ExpenseRow }): ReactNode {
-  const { isPayment, isDeleted, note, receipt } = expense.data;
+  const { isPayment, isDeleted, note, receipt, passedOn = [] } = expense.data;
   const ref = { groupId: group.id, expenseId: expense.id };
   const go = useGo();
   const run = useRun();
@@ -64,7 +66,12 @@ function ExpensePage({ group, expense }: OfGroup & { expense: ExpenseRow }): Rea
           <MessageText text={note} ink="text" style={styles.note} />
         </Card>
       ) : null}
-      <Shares expense={expense} people={people} />
+      {!isPayment && <Shares expense={expense} people={people} />}
+      {passedOn.length > 0 && !isDeleted && (
+        <Text color="muted">
+          {`This came from Fewest payments, so it also rearranged ${counted(passedOn.length, 'balance')}. That left everyone’s total as it was.`}
+        </Text>
+      )}
       {receipt && (
         <Section title="Receipt">
           <MediaTile

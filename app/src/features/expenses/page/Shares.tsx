@@ -1,34 +1,20 @@
 import { bookedAs } from '@friends/core/expenses/cost';
 import { personalStakes } from '@friends/core/expenses/ledger';
-import { asSentence, wordMoney } from '@friends/core/expenses/words';
+import { asSentence } from '@friends/core/expenses/words';
 import { wordAmount } from '@friends/core/money/words';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../ui/Avatar';
 import { ListSection } from '../../../ui/ListSection';
 import { Row } from '../../../ui/Row';
-import { keyOf } from '../balances/DebtRow';
 import { Figure } from '../Figure';
 import { useNameOf } from '../useLedger';
 import type { PartProps } from './PartProps';
 
 const HOW = { equally: 'Equally', shares: 'By shares', percentages: 'By percentage', amounts: 'By amount' };
 
-/** Who paid and who shares a bill, or which other balances a payment changed. */
 export function Shares({ expense: { data }, people }: PartProps): ReactNode {
   const nameOf = useNameOf(people);
   const { currency } = bookedAs(data.cost);
-  if (data.isPayment)
-    return (
-      <ListSection title="Balances that it simplified" items={data.passedOn ?? []}>
-        {(moved) => (
-          <Row
-            key={keyOf(moved)}
-            title={`${asSentence(nameOf(moved.to))} and ${nameOf(moved.from)}`}
-            detail={`${wordMoney(moved)} in favour of ${nameOf(moved.to)}`}
-          />
-        )}
-      </ListSection>
-    );
   const stakes = personalStakes(data, people).sort(
     (a, b) => b.paid - a.paid || a.person.name.localeCompare(b.person.name),
   );

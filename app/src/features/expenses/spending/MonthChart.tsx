@@ -103,7 +103,7 @@ const useStyles = themedStyles(({ colors }) => ({
   chart: { padding: space.sm, paddingVertical: space.md },
   head: { flexDirection: 'row', alignItems: 'center', paddingStart: space.sm },
   heading: { flex: 1 },
-  top: { marginHorizontal: space.sm, marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  top: { alignItems: 'flex-end', marginHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.line },
   bars: { flexDirection: 'row' },
   month: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.tile },
   track: { width: '64%', maxWidth: 56, height: HEIGHT, justifyContent: 'flex-end' },

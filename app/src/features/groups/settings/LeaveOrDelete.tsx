@@ -12,6 +12,7 @@ import { useDialog } from '../../../ui/dialogs';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { showToast } from '../../../ui/toast';
+import { wordDebtsOnLeaving } from '../../expenses/wording';
 import { useManaged, whoLeavesWith } from '../managed/useManaged';
 import { type OfGroup, useIsAdmin, useMembers } from '../useGroups';
 
@@ -20,7 +21,8 @@ export function LeaveOrDelete({ group: { id: groupId, data } }: OfGroup): ReactN
   const run = useRun();
   const show = useDialog();
   const isAdmin = useIsAdmin(groupId);
-  const withMe = whoLeavesWith(useSession().personId, useManaged(groupId));
+  const { view, personId } = useSession();
+  const withMe = whoLeavesWith(personId, useManaged(groupId));
   const isLast = useMembers(groupId).length === 1;
 
   function leave(): void {
@@ -33,7 +35,7 @@ export function LeaveOrDelete({ group: { id: groupId, data } }: OfGroup): ReactN
       title: `Leave ${data.name}?`,
       body: isLast
         ? 'You are its last member, so the group and everything in it will be erased at once. This can’t be undone.'
-        : `You will need an invite to come back. What you wrote stays in the group.${withMe}`,
+        : `You will need an invite to come back. What you wrote stays in the group.${withMe}${wordDebtsOnLeaving(view, groupId, personId)}`,
       action: { label: isLast ? 'Leave and erase' : 'Leave', onPress: leave },
     });
   }
