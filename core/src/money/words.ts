@@ -13,7 +13,7 @@ function decimalsShown(amount: MinorUnits, currency: Currency): number {
 /** "€1,234.50", the same on every screen and in every alert. */
 export function wordAmount(amount: MinorUnits, currency: Currency): string {
   const decimals = decimalsShown(amount, currency);
-  return getOrCreate(
+  const formatter = getOrCreate(
     formatters,
     `${currency}${decimals}`,
     () =>
@@ -23,7 +23,9 @@ export function wordAmount(amount: MinorUnits, currency: Currency): string {
         minimumFractionDigits: decimals,
         maximumFractionDigits: decimals,
       }),
-  ).format(amount / 10 ** digitsOf(currency));
+  );
+  // With a space that doesn't break, a narrow screen would break the number instead.
+  return formatter.format(amount / 10 ** digitsOf(currency)).replace('\u00a0', ' ');
 }
 
 /** "1234.50", to fill a field with. */

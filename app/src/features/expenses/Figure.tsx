@@ -32,7 +32,7 @@ export function Figure({ amount, caption, color }: FigureProps): ReactNode {
   return (
     <View style={styles.figure}>
       {amount ? (
-        <Text variant="row" color={color}>
+        <Text variant="row" color={color} style={styles.amount}>
           {amount}
         </Text>
       ) : null}
@@ -43,4 +43,4 @@ export function Figure({ amount, caption, color }: FigureProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ figure: { maxWidth: '40%', alignItems: 'flex-end' }, amount: { textAlign: 'right' } });

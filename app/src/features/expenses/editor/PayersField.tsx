@@ -2,14 +2,12 @@ import type { PersonId } from '@friends/core/ids';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../ui/Avatar';
-import { Card } from '../../../ui/Card';
 import type { Option } from '../../../ui/Choice';
 import { ChoiceField } from '../../../ui/ChoiceField';
 import { Field } from '../../../ui/Field';
-import { Row } from '../../../ui/Row';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Tile } from '../../../ui/Tile';
 import type { Form } from '../../../ui/useForm';
+import { CandidateList } from './CandidateList';
 import type { Draft } from './draft';
 import { PartInput, Remainder } from './PartInput';
 import { inMoney, readParts } from './typedParts';
@@ -54,29 +52,9 @@ export function PayersField({
       />
       {typeof paidBy !== 'string' && (
         <Field label="Who paid what" error={error}>
-          <ShowMore items={people}>
-            {(shown) => (
-              <Card>
-                {shown.map((person) => (
-                  <Row
-                    key={person.id}
-                    title={person.label}
-                    maxLines={2}
-                    leading={<Avatar person={person} />}
-                    controls={
-                      <PartInput
-                        label={`${person.label} paid`}
-                        personId={person.id}
-                        whole={whole}
-                        value={paidBy}
-                        onChange={(typed) => form.set('paidBy', typed)}
-                      />
-                    }
-                  />
-                ))}
-              </Card>
-            )}
-          </ShowMore>
+          <CandidateList people={people}>
+{({ id, label }) => ({ controls: <PartInput label={`${label} paid`} personId={id} whole={whole} value={paidBy} onChange={(typed) => form.set('paidBy', typed)} /> })}
+</CandidateList>
           <Remainder problem={readParts(paidBy, whole).problem} error={error} />
         </Field>
       )}

@@ -5,19 +5,17 @@ import type { PersonId } from '@friends/core/ids';
 import { wordAmount } from '@friends/core/money/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../ui/Avatar';
-import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import type { Option } from '../../../ui/Choice';
 import { ErrorText, Field } from '../../../ui/Field';
-import { Row, type RowProps } from '../../../ui/Row';
+import type { RowProps } from '../../../ui/Row';
 import { Segments } from '../../../ui/Segments';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Stepper } from '../../../ui/Stepper';
 import { space } from '../../../ui/theme';
 import { TickMark } from '../../../ui/Tick';
 import type { Form } from '../../../ui/useForm';
 import { useAddByName } from '../../groups/managed/useAddPeople';
+import { CandidateList } from './CandidateList';
 import type { Draft } from './draft';
 import { PartInput, Remainder } from './PartInput';
 import { readDivision } from './readDraft';
@@ -96,22 +94,7 @@ export function SplitField({ form, people, groupId }: SplitFieldProps): ReactNod
           onChange={(way) => form.set('splitBy', way)}
         />
       </View>
-      <ShowMore items={people}>
-        {(shown) => (
-          <Card>
-            {shown.map((person) => (
-              <Row
-                key={person.id}
-                title={person.label}
-                detail={owed.get(person.id)}
-                maxLines={2}
-                leading={<Avatar person={person} />}
-                {...controlFor(person)}
-              />
-            ))}
-          </Card>
-        )}
-      </ShowMore>
+      <CandidateList people={people}>{(person) => ({ detail: owed.get(person.id), ...controlFor(person) })}</CandidateList>
       <Remainder problem={problems.split} error={error} />
       <ErrorText error={error} />
       <View style={styles.line}>
