@@ -116,6 +116,11 @@ test('paying the suggestions in any order clears every pair, and no payment chan
     expect(debts()).toEqual([]);
   }));
 
+test('a stored bill of which only the cost is known changes no balance', () => {
+  const data = { cost: euros(500), paidBy: {}, split: { by: 'amounts', parts: {} } };
+  expect(ledgerFrom([{ data }], {}).debts).toEqual([]);
+});
+
 function setChain() {
   const books = setBooks();
   books.add(books.bo, 1000, [books.ana]);

@@ -10,8 +10,8 @@ const known = new WeakMap<Expense, Debt[]>();
 
 /** What one bill or payment adds to the debts between people. */
 export function debtsFrom(expense: Expense): Debt[] {
-  const debts = known.get(expense) ?? [...shortfallsOf(expense), ...(expense.passedOn ?? [])];
-  known.set(expense, debts);
+  let debts = known.get(expense);
+  if (!debts) known.set(expense, (debts = [...shortfallsOf(expense), ...(expense.passedOn ?? [])]));
   return debts;
 }
 

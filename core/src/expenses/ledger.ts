@@ -66,7 +66,7 @@ export function entriesBetween({ entries, people }: Ledger, pair: Pair): (Entry 
   });
 }
 
-export interface PersonalStake {
+interface PersonalStake {
   person: Person;
   paid: MinorUnits;
   share: MinorUnits;

@@ -15,9 +15,12 @@ export interface Stake {
 
 export const totalOf = (parts: Parts): number => sumOf(Object.values(parts), (part) => part);
 
-/** Rounded down. The product can outgrow a double. */
-export const fractionOf = (amount: number, part: number, whole: number): MinorUnits =>
-  minor(part && Number((BigInt(amount) * BigInt(part)) / BigInt(whole)));
+/** Rounded down, and exact also where the product outgrows a double. */
+export function fractionOf(amount: number, part: number, whole: number): MinorUnits {
+  const product = amount * part;
+  if (Number.isSafeInteger(product)) return minor(product && (product - (product % whole)) / whole);
+  return minor(Number((BigInt(amount) * BigInt(part)) / BigInt(whole)));
+}
 
 export const payersOf = ({ paidBy }: Pick<Division, 'paidBy'>): PersonId[] =>
   typeof paidBy === 'string' ? [paidBy] : peopleIn(paidBy);

@@ -3,10 +3,10 @@ import { capOf, type Currency, digitsOf, minor, type MinorUnits, scaleOf } from 
 import { currencyOfMark } from './marks';
 import { wordAmount } from './words';
 
-export const MAX_AMOUNT_LENGTH = 40;
+const MAX_AMOUNT_LENGTH = 40;
 
 /** An error is words to show beside the field. */
-export type ReadAmount = { minor: MinorUnits; error?: undefined } | { minor?: undefined; error: string };
+type ReadAmount = { minor: MinorUnits; error?: undefined } | { minor?: undefined; error: string };
 
 // A mark may stand before the number or after it, or in place of the point, as in 12€50.
 const PARTS =

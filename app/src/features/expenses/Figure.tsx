@@ -43,4 +43,7 @@ export function Figure({ amount, caption, color }: FigureProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { maxWidth: '40%', alignItems: 'flex-end' }, amount: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  figure: { maxWidth: '40%', alignItems: 'flex-end' },
+  amount: { textAlign: 'right' },
+});

@@ -8,9 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
 import { useDates } from '../../../session/useDates';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
@@ -72,17 +71,7 @@ export function EventForm(props: EventFormProps): ReactNode {
   return (
     <Screen
       header={<Header title={title} subtitle={subtitle} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          {hasErrors && (
-            <Text variant="detail" weight="semibold" color="bad" centered>
-              Not saved yet. Check the marked field.
-            </Text>
-          )}
-          <Button label={submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={submitLabel} hasErrors={hasErrors} />}
     >
       <TextField
         label="Title"

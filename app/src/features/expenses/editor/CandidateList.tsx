@@ -17,7 +17,13 @@ export function CandidateList({ people, children: restOf }: CandidateListProps):
       {(shown) => (
         <Card>
           {shown.map((person) => (
-            <Row key={person.id} title={person.label} maxLines={2} leading={<Avatar person={person} />} {...restOf(person)} />
+            <Row
+              key={person.id}
+              title={person.label}
+              maxLines={2}
+              leading={<Avatar person={person} />}
+              {...restOf(person)}
+            />
           ))}
         </Card>
       )}

@@ -1,36 +1,19 @@
 import type { BillDetails } from '@friends/core/expenses/rows';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { DateTimeField } from '../../../ui/DateTimeField';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
-import { Icon } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { space } from '../../../ui/theme';
 import { useForm } from '../../../ui/useForm';
 import type { OfGroup } from '../../groups/useGroups';
 import { AmountField } from '../../money/AmountField';
 import { ReceiptField } from '../../receipts/ReceiptField';
 import { useReceiptPhoto } from '../../receipts/useReceiptPhoto';
-import { useGroupCurrency } from '../useLedger';
-import { CategoryField } from './CategoryField';
-import { ConversionField } from './ConversionField';
 import { convertingTo, type Draft } from './draft';
-import { MoreFields } from './MoreFields';
-import { PayersField } from './PayersField';
-import { TypedBill } from './readDraft';
-import { SplitField } from './SplitField';
-import { useCandidates } from './useCandidates';
-
-const CHECKED = ['description', 'amount', 'conversion', 'date', 'paidBy', 'split', 'repeat', 'note'];
+import { CHECKED_FIELDS, TypedBill } from './readDraft';
+import { Terms } from './Terms';
 
 interface ExpenseFormProps extends OfGroup {
   title: string;
@@ -50,9 +33,6 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
   const go = useGo();
   const form = useForm({ schema: TypedBill, initial, onSubmit: submit });
   const allowLeaving = useDiscardGuard(form.isDirty);
-  const groupCurrency = useGroupCurrency(group);
-  const people = useCandidates(group.id, form.values);
-  const [showsMore, setShowsMore] = useState(Boolean(initial.repeat ?? initial.note));
   const photo = useReceiptPhoto((picked) => form.set('receipt', picked));
   const { currency, conversion, date, receipt } = form.values;
 
@@ -80,17 +60,7 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
   return (
     <Screen
       header={<Header title={title} subtitle={group.data.name} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          {CHECKED.some(form.errorAt) && (
-            <Text variant="detail" weight="semibold" color="bad" centered>
-              Not saved yet. Check the marked field.
-            </Text>
-          )}
-          <Button label={submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={submitLabel} hasErrors={CHECKED_FIELDS.some(form.errorAt)} />}
     >
       <ReceiptField
         value={receipt}
@@ -113,40 +83,12 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
         onSubmitEditing={form.submit}
         {...form.field('amount')}
       />
-      {(conversion ?? currency !== groupCurrency) && (
-        <ConversionField form={form} to={conversion?.to ?? groupCurrency} />
-      )}
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <DateTimeField
-            label="Date"
-            {...form.field('date')}
-            onChange={(picked) => change({ date: picked })}
-          />
-        </View>
-        <View style={styles.half}>
-          <CategoryField form={form} />
-        </View>
-      </View>
-      <PayersField form={form} people={people} />
-      <SplitField form={form} people={people} groupId={group.id} />
-      {showsMore ? (
-        <MoreFields form={form} mayRepeat={!isSuperseded} />
-      ) : (
-        <Card>
-          <Row
-            title="More"
-            detail={isSuperseded ? 'Note' : 'Repeat, note'}
-            trailing={<Icon glyph={ChevronDown} color="muted" />}
-            onPress={() => setShowsMore(true)}
-          />
-        </Card>
-      )}
+      <Terms
+        form={form}
+        group={group}
+        mayRepeat={!isSuperseded}
+        onDateChange={(picked) => change({ date: picked })}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.gutter },
-  half: { flexGrow: 1, flexBasis: 160 },
-});

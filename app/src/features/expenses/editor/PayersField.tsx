@@ -53,8 +53,18 @@ export function PayersField({
       {typeof paidBy !== 'string' && (
         <Field label="Who paid what" error={error}>
           <CandidateList people={people}>
-{({ id, label }) => ({ controls: <PartInput label={`${label} paid`} personId={id} whole={whole} value={paidBy} onChange={(typed) => form.set('paidBy', typed)} /> })}
-</CandidateList>
+            {({ id, label }) => ({
+              controls: (
+                <PartInput
+                  label={`${label} paid`}
+                  personId={id}
+                  whole={whole}
+                  value={paidBy}
+                  onChange={(typed) => form.set('paidBy', typed)}
+                />
+              ),
+            })}
+          </CandidateList>
           <Remainder problem={readParts(paidBy, whole).problem} error={error} />
         </Field>
       )}

@@ -94,7 +94,9 @@ export function SplitField({ form, people, groupId }: SplitFieldProps): ReactNod
           onChange={(way) => form.set('splitBy', way)}
         />
       </View>
-      <CandidateList people={people}>{(person) => ({ detail: owed.get(person.id), ...controlFor(person) })}</CandidateList>
+      <CandidateList people={people}>
+        {(person) => ({ detail: owed.get(person.id), ...controlFor(person) })}
+      </CandidateList>
       <Remainder problem={problems.split} error={error} />
       <ErrorText error={error} />
       <View style={styles.line}>

@@ -15,7 +15,7 @@ import { plainAmount } from '@friends/core/money/words';
 import type { NewAttachment } from '@friends/core/sync/files';
 import type { TypedParts } from './typedParts';
 
-export interface DraftConversion {
+interface DraftConversion {
   to: Currency;
   base: Currency;
   /** Undefined while it is to be fetched. */

@@ -43,6 +43,18 @@ export function readDivision(draft: Draft): { division?: Division; problems: Pro
   return { division: { cost, paidBy, split: { by: draft.splitBy, parts: split.parts } }, problems };
 }
 
+/** Those at which `TypedBill` can report an error. */
+export const CHECKED_FIELDS = [
+  'description',
+  'amount',
+  'conversion',
+  'date',
+  'paidBy',
+  'split',
+  'repeat',
+  'note',
+];
+
 export const TypedBill = z.custom<Draft>().transform((draft, context): BillDetails => {
   const { division, problems } = readDivision(draft);
   const bill = BillDetails.safeParse({
