@@ -49,9 +49,9 @@ test('acceptance 8: 10.00 among three, which is then edited, deleted, restored a
   await field(page, 'Share for Bo, in %').fill('80');
   await expect(shown(page, '80% of 100%: 20% left.')).toBeVisible();
   await field(page, 'Share for You, in %').fill('20');
-  await button(page, /^More Receipt/).click();
+  await button(page, 'Scan receipt').click();
   await pick(button(page, 'Choose a photo'), await portrait('receipt.jpg'));
-  await button(page, 'Remove the receipt').waitFor();
+  await button(page, 'Enlarge the receipt').waitFor();
   await button(page, 'Save').click();
   await expect(shown(page, /^Description: Pizza → Pasta/)).toBeVisible();
   await expect(shown(page, /^Split: Bo, Cleo, you → Bo 80%, you 20%/)).toBeVisible();
