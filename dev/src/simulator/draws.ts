@@ -5,8 +5,10 @@ import { unwrapName } from '@friends/core/draws/drawing';
 import { drawNamesEndpoint } from '@friends/core/draws/endpoints';
 import { addExclusion, removeExclusion } from '@friends/core/draws/exclusions';
 import { joinDraw, leaveDraw } from '@friends/core/draws/joining';
+import { MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { drawsIn } from '@friends/core/draws/views';
 import { setWish } from '@friends/core/draws/wishes';
+import { addPlaceholder } from '@friends/core/groups/placeholders';
 import { everyoneIn } from '@friends/core/groups/rows';
 import { MIDWINTER } from '../harness/draws';
 import type { Move, Turn } from './Move';
@@ -16,9 +18,22 @@ const someDraw = ({ device, groupId, random }: Turn): OfDraw => ({
   drawId: random.pick(drawsIn(device.view, groupId))?.id ?? randomUUID(),
 });
 
-function startDraw({ device, groupId }: Turn): void {
+function startDraw({ device, groupId }: Turn): OfDraw {
+  const draw = { groupId, drawId: randomUUID() };
+  for (let count = everyoneIn(device.view, groupId).length; count <= MIN_PARTICIPANTS; count++)
+    device.session.run(addPlaceholder, { groupId, personId: randomUUID(), name: 'Gran' });
   const people = everyoneIn(device.view, groupId).map(({ id }) => id);
-  device.session.run(createDraw, { groupId, drawId: randomUUID(), details: MIDWINTER, people });
+  device.session.run(createDraw, { ...draw, details: MIDWINTER, people });
+  return draw;
+}
+
+/** In one move, since by chance an organiser would seldom be online with a draw that can be drawn. */
+async function startAndDraw(turn: Turn): Promise<void> {
+  const { network, session, client } = turn.device;
+  network.become('online');
+  const draw = startDraw(turn);
+  await session.refresh();
+  await client.call(drawNamesEndpoint, draw);
 }
 
 function changeDraw(turn: Turn): void {
@@ -40,7 +55,7 @@ function changeDraw(turn: Turn): void {
 }
 
 export const drawMoves: Move[] = [
-  [2, startDraw],
+  [1, startDraw],
   [5, changeDraw],
-  [4, (turn) => void turn.device.client.call(drawNamesEndpoint, someDraw(turn))],
+  [3, startAndDraw],
 ];
