@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Activity } from '../src/activity/rows';
 import { forgetPicture } from '../src/account/commands';
+import { Activity } from '../src/activity/rows';
 import { takeOverMembership } from '../src/children/handOver';
 import { approveTask, sendTaskBack } from '../src/tasks/approval';
 import { addTask, editTask } from '../src/tasks/commands';

@@ -7,7 +7,7 @@ import { skipTask, undoCompletion } from '../src/tasks/completing';
 import { claimTask, editTaskOnce, snoozeTask, takeOverTask } from '../src/tasks/occurrenceCommands';
 import { BLANK_TASK, taskOf } from '../src/tasks/rows';
 import { shareTask } from '../src/tasks/sharing';
-import { todayFor } from '../src/tasks/views';
+import { isOpen, todayFor, todosIn } from '../src/tasks/views';
 import { dateOf, toLocalTime } from '../src/time/localTime';
 import { DAILY, dueOn, noonOn, setChore, TUESDAYS, ZONE } from './chores';
 
@@ -40,8 +40,9 @@ test('a skip keeps the turn, a take-over pays the taker alone, and a leaver’s 
   run(cleo, takeOverTask, { round: todo().round });
   complete(cleo);
   expect(standing(rota)).toEqual(['2027-01-26', [bo], [0, 0, 5, 0]]);
-  run(bo, leaveGroup);
-  expect(todo().doerIds).toEqual([cleo]);
+  const moment = { now: noonOn('01-20') };
+  const doers = () => todosIn(rota.reader, rota.groupId, moment, isOpen)[0].doerIds;
+  expect([doers(), run(bo, leaveGroup) && doers()]).toEqual([[bo], [cleo]]);
 });
 
 test('Tuesdays at 21:00 in Chicago, done that night, are next due on Tuesday 19 January at 21:00', () => {

@@ -1,4 +1,5 @@
 import { getOrCreate } from '../collections';
+import { ZONE_MARGIN_DAYS } from '../events/Series';
 import { type EventTime, isAllDay, movedBy, type When, whenIn } from '../events/time';
 import type { GroupRow } from '../groups/rows';
 import { taskPath } from '../paths';
@@ -9,7 +10,6 @@ import { isFor, type Todo } from '../tasks/todo';
 import { isOpen, todosIn } from '../tasks/views';
 import { addDays, type Days, daysBetween } from '../time/days';
 import { dateOf, toInstant } from '../time/localTime';
-import { ZONE_MARGIN_DAYS } from '../events/Series';
 import { type AgendaSource, type Entry, liesAhead, type Outlook } from './entry';
 
 export interface TaskEntry extends Entry {

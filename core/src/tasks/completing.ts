@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { NOBODY, recordActivity, withdrawActivity } from '../activity/rows';
 import { mayActFor } from '../groups/access';
 import { PersonId, Uuid } from '../ids';
@@ -6,7 +7,6 @@ import { defineCommand } from '../sync/command';
 import { NewPhoto } from '../sync/files';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import type { z } from 'zod';
 import { approversOf, inAnyTasks, mayUndo, OfRound, OfTask } from './access';
 import { saveOccurrence, saveTask, todoFor, withOpenRound } from './changeTask';
 import { awardsFor, pay } from './points';

@@ -1,13 +1,14 @@
 import { ZONE_MARGIN_DAYS } from '../events/Series';
 import { type EventTime, isAllDay, whenIn } from '../events/time';
 import { mayActFor } from '../groups/access';
+import { Member } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { addDays } from '../time/days';
 import { dateOf } from '../time/localTime';
-import { Completion, Task, type TaskData } from './rows';
+import { Completion, Task, type TaskData, type TaskRow } from './rows';
 import type { Moment } from './schedule';
 import { isFor, isSnoozed, type Todo, todoOf } from './todo';
 
@@ -20,17 +21,32 @@ export interface Viewpoint {
 
 export const isOpen = ({ isDone, isDeleted }: TaskData): boolean => !isDone && !isDeleted;
 
-/** Those of a group or a person that `keeps` wants, oldest first. */
+// A todo follows from its row, the moment and the group's members.
+const known = new WeakMap<Moment, WeakMap<TaskRow, { todo: Todo; membersVersion: number }>>();
+
+/** Those of a group or a person that `keeps` wants, oldest first. One that is unchanged is the same object. */
 export function todosIn(
   reader: Reader,
   home: string,
   moment: Moment,
   keeps: (task: TaskData) => boolean,
 ): Todo[] {
+  const byRow = known.get(moment) ?? new WeakMap();
+  known.set(moment, byRow);
+  const membersVersion = reader.list(Member, mainSpace(home)).reduce((sum, { seq }) => sum + seq, 0);
+
+  function todoFor(task: TaskRow): Todo {
+    const before = byRow.get(task);
+    if (before?.membersVersion === membersVersion) return before.todo;
+    const todo = todoOf(reader, task, moment);
+    byRow.set(task, { todo, membersVersion });
+    return todo;
+  }
+
   return reader
     .list(Task, mainSpace(home))
     .filter(({ data }) => keeps(data))
-    .map((task) => todoOf(reader, task, moment))
+    .map(todoFor)
     .filter(({ state }) => state !== 'lapsed');
 }
 

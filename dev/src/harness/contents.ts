@@ -8,6 +8,7 @@ import { Group } from '@friends/core/groups/rows';
 import type { Model } from '@friends/core/sync/model';
 import { type Row, rowKey, type Thread } from '@friends/core/sync/row';
 import { homeOf } from '@friends/core/sync/space';
+import { historyThread } from '@friends/core/tasks/views';
 import { Stop, Trip } from '@friends/core/trips/rows';
 import type { Device } from './Device';
 import { until } from './until';
@@ -42,6 +43,7 @@ export async function contentsOf(device: Device, model: Model): Promise<Record<s
   for (const { space, id } of device.view.all(Expense))
     await loadWhole(device, { space, kind: ExpenseChange.name, parent: id });
   for (const group of device.view.all(Group)) await loadWhole(device, activityThread(group.id));
+  for (const group of device.view.all(Group)) await loadWhole(device, historyThread(group.id));
   const rows = [...model.kinds.values()].flatMap((kind) => device.view.all(kind));
   return Object.fromEntries(rows.map((row) => [rowKey(row), row]));
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { addGuardian } from '@friends/core/children/commands';
+import { reviewUploadsEndpoint } from '@friends/core/files/uploads';
 import { actEndpoint } from '@friends/core/notifications/endpoints';
 import { approveTask } from '@friends/core/tasks/approval';
 import { addTask, editTask } from '@friends/core/tasks/commands';
@@ -12,7 +12,7 @@ import { makeChild } from '@friends/dev/harness/family';
 import { keepBytes } from '@friends/dev/harness/files';
 import { befriend } from '@friends/dev/harness/friends';
 import { until } from '@friends/dev/harness/until';
-import { reviewUploadsEndpoint } from '@friends/core/files/uploads';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { jobsDone, register, skipWait } from '../notifications/steps';
 import { pushDirectly, reconnect, startWorld } from '../sync/world';

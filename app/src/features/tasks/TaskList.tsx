@@ -1,6 +1,7 @@
+import { mainSpace } from '@friends/core/sync/space';
 import { byStretch, type Stretch } from '@friends/core/tasks/arranging';
 import { Task } from '@friends/core/tasks/rows';
-import { mainSpace } from '@friends/core/sync/space';
+import type { Todo } from '@friends/core/tasks/todo';
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useGo } from '../../navigation/useGo';
@@ -11,7 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListSection } from '../../ui/ListSection';
 import { TOOLS } from '../groups/emblems';
 import { HandIns } from './HandIns';
-import { TaskRow } from './TaskRow';
+import { TaskRow, type TaskRowProps } from './TaskRow';
 import { useLingering } from './useLingering';
 import { keyOf, type TaskScope, useTaskHomes, useTodos } from './useTodos';
 
@@ -23,19 +24,16 @@ export function TaskList({ groupId }: TaskScope): ReactNode {
   // Today is painted first, so that a long list opens at once.
   const showsRest = useDeferredValue(true, !stretches.has('today'));
 
-  const section = (stretch: Stretch, title: string): ReactNode => (
-    <ListSection title={title} items={stretch === 'today' || showsRest ? (stretches.get(stretch) ?? []) : []}>
-      {(todo) => (
-        <TaskRow
-          key={keyOf(todo)}
-          todo={todo}
-          showsGroup={!groupId}
-          omits={stretch === 'today' ? 'day' : undefined}
-          onTicked={onTicked}
-        />
-      )}
-    </ListSection>
-  );
+  const section = (stretch: Stretch, title: string): ReactNode =>
+    (stretch === 'today' || showsRest) && (
+      <TaskSection
+        title={title}
+        todos={stretches.get(stretch) ?? []}
+        showsGroup={!groupId}
+        omits={stretch === 'today' ? 'day' : undefined}
+        onTicked={onTicked}
+      />
+    );
 
   return (
     <>
@@ -55,6 +53,21 @@ export function TaskList({ groupId }: TaskScope): ReactNode {
     </>
   );
 }
+
+type TaskSectionProps = Omit<TaskRowProps, 'todo'> & { title: string; todos: readonly Todo[] };
+
+/** Within one list, only its todos ever change. */
+const TaskSection = memo(
+  function TaskSection({ title, todos, ...row }: TaskSectionProps): ReactNode {
+    return (
+      <ListSection title={title} items={todos}>
+        {(todo) => <TaskRow key={keyOf(todo)} todo={todo} {...row} />}
+      </ListSection>
+    );
+  },
+  ({ todos: before }, { todos }) =>
+    before.length === todos.length && todos.every((todo, index) => todo === before[index]),
+);
 
 function NoTasks({ groupId }: TaskScope): ReactNode {
   const { view, personId } = useSession();

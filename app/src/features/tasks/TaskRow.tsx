@@ -82,18 +82,9 @@ export function useTaskRow({ todo, showsGroup, omits }: TaskRowProps): RowProps 
   };
 }
 
-/** A change to any task makes its whole home's todos anew, though the others show what they did. */
-export function looksTheSame<Props extends { todo: Todo }>(before: Props, after: Props): boolean {
-  const [a, b] = [before.todo, after.todo];
-  for (const name in after) if (name !== 'todo' && before[name] !== after[name]) return false;
-  return (
-    a.task === b.task && a.round === b.round && a.state === b.state && a.doerIds.join() === b.doerIds.join()
-  );
-}
-
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const { todo, onTicked } = props;
   return (
     <TickRow {...useTaskRow(props)} isTicked={todo.state === 'done'} onTick={useTick(todo, { onTicked })} />
   );
-}, looksTheSame);
+});

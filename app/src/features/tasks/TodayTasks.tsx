@@ -1,6 +1,6 @@
 import { soonestFirst } from '@friends/core/tasks/arranging';
-import { isForToday } from '@friends/core/tasks/views';
 import { isFor, type Todo } from '@friends/core/tasks/todo';
+import { isForToday } from '@friends/core/tasks/views';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';

@@ -1,4 +1,5 @@
 import { columnsOf, DONE_COLUMN, moveToColumn } from '@friends/core/tasks/board';
+import { undoCompletion } from '@friends/core/tasks/completing';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode, useEffect } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
@@ -11,9 +12,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { space } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
-import { undoCompletion } from '@friends/core/tasks/completing';
 import { Points } from '../Points';
-import { looksTheSame, type TaskRowProps, useTaskRow } from '../TaskRow';
+import { type TaskRowProps, useTaskRow } from '../TaskRow';
 import { useTick } from '../useTick';
 import { keyOf, useRoundRef } from '../useTodos';
 import type { Drag } from './Drag';
@@ -81,7 +81,7 @@ export const BoardCard = memo(function BoardCard({
       </Card>
     </Animated.View>
   );
-}, looksTheSame);
+});
 
 const styles = StyleSheet.create({
   // Untouchable, or letting go of it would also be a click on it.

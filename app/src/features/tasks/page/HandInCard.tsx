@@ -1,5 +1,5 @@
-import { type HandInRow } from '@friends/core/tasks/rows';
 import { homeOf } from '@friends/core/sync/space';
+import { type HandInRow } from '@friends/core/tasks/rows';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useGo } from '../../../navigation/useGo';

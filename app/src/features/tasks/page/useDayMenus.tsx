@@ -1,11 +1,11 @@
 import { weekOf } from '@friends/core/agenda/periods';
+import { editTask } from '@friends/core/tasks/commands';
 import { snoozeTask } from '@friends/core/tasks/occurrenceCommands';
 import type { Todo } from '@friends/core/tasks/todo';
 import { dueDayOf } from '@friends/core/tasks/views';
 import { addDays, daysBetween } from '@friends/core/time/days';
 import { HOUR, MINUTE } from '@friends/core/time/durations';
 import { MORNING, toInstant } from '@friends/core/time/localTime';
-import { editTask } from '@friends/core/tasks/commands';
 import { useGo } from '../../../navigation/useGo';
 import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
