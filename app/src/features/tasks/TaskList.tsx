@@ -3,7 +3,7 @@ import { byStretch, type Stretch } from '@friends/core/tasks/arranging';
 import { Task } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
 import History from 'lucide-react-native/icons/history';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
