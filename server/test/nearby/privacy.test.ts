@@ -27,7 +27,7 @@ test('over random friendships, zones, timers and blocks, a coordinate reaches ex
   const world = await startWorld();
   const { server, clock } = world;
   const second = await startSecondProcess(world);
-  const random = new Random(process.env.NEARBY_SEED ?? 1);
+  const random = new Random(1);
   const signIn = (name, at) => at.signIn(name, { clock: withoutTimers(clock) });
 
   // The promise in plain words, kept apart from the product's rule.

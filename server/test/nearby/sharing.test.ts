@@ -48,7 +48,7 @@ test('an hour’s sharing ends on time though the phone died, and a point is gon
   clock.advance(10 * MINUTE);
   await phone.client.close();
   clock.advance(50 * MINUTE - 1000);
-  // A review later, the timer is set. The next heartbeat is further away than the end.
+  // No heartbeat falls in the last second, so only the server's own timer can end it.
   await ana.act(checkIn, { place: { ...CAFE, name: 'Tea room' }, audience: 'closeFriends' });
   await expect.poll(seen).toMatchObject({ fix: STATION, checkIn: { place: { name: 'Tea room' } } });
   clock.advance(1000);

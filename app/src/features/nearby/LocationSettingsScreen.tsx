@@ -61,11 +61,12 @@ function Switches(): ReactNode {
   const run = useRun();
   const unconfirmed = useLive(({ view, personId }) => unconfirmedChange(view, personId, dates.now), [dates]);
   const waiting = unconfirmed === 'hiding' ? 'Not hidden yet' : undefined;
+  const whileOn = hiddenUntil && !waiting ? 'Paused while you hide' : 'With close friends only';
   return (
     <Card>
       <SwitchRow
         title="Share my location"
-        detail={sharedUntil ? 'With close friends only' : (waiting ?? 'Off')}
+        detail={sharedUntil ? whileOn : (waiting ?? 'Off')}
         leading={<Icon glyph={Navigation} />}
         isOn={sharedUntil !== null}
         onChange={(isOn) => (isOn ? share() : run(stopSharing, {}))}
