@@ -16,6 +16,8 @@ function project(platform) {
     roots: ['<rootDir>/test', '<rootDir>/src'],
     testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
+    // Jest misreads its exports.
+    moduleNameMapper: { ...preset.moduleNameMapper, '^chrono-node/en$': require.resolve('chrono-node/en') },
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native/install.ts'],
     transform: {
       [`/node_modules/(?!${NEEDS_BABEL.join('|')}).*\\.m?js$`]: '<rootDir>/test/toCommonJs.js',
