@@ -10,6 +10,7 @@ import { expenses } from './expenses/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
 import { lists } from './lists/feature';
+import { menu } from './menu/feature';
 import { nearby } from './nearby/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
@@ -36,6 +37,7 @@ export const features: readonly Feature[] = [
   draws,
   places,
   lists,
+  menu,
   activity,
   notifications,
   reminders,

@@ -28,4 +28,12 @@ export const datePollPath = (groupId: string, pollId: string): string =>
 
 export const listPath = (groupId: string, listId: string): string => `${groupPath(groupId)}/lists/${listId}`;
 
+export const menuPath = (groupId: string): string => `${groupPath(groupId)}/menu`;
+
+export const mealPath = (groupId: string, mealId: string): string => `${menuPath(groupId)}/meals/${mealId}`;
+
+export const dishesPath = (groupId: string): string => `${menuPath(groupId)}/dishes`;
+
+export const dishPath = (groupId: string, dishId: string): string => `${dishesPath(groupId)}/${dishId}`;
+
 export const personPath = (personId: string): string => `/people/${personId}`;

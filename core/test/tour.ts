@@ -24,6 +24,7 @@ import { DRAWS_TOUR } from './tours/draws';
 import { EXPENSES_TOUR } from './tours/expenses';
 import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
+import { MENU_TOUR } from './tours/menu';
 import { TASKS_TOUR } from './tours/tasks';
 import { NEARBY_TOUR } from './tours/nearby';
 import { tripsTour } from './tours/trips';
@@ -103,6 +104,7 @@ export const TOUR = [
   step('deleteChat', 'nobody', { chatId }),
 
   ...LISTS_TOUR,
+  ...MENU_TOUR,
 
   step('createEvent', 'member', {
     eventId,

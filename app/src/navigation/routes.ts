@@ -17,6 +17,7 @@ import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
 import type { ListRoutes } from '../features/lists/screens';
 import type { MediaRoutes } from '../features/media/screens';
+import type { MenuRoutes } from '../features/menu/screens';
 import type { NearbyRoutes } from '../features/nearby/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
@@ -53,6 +54,7 @@ export type Routes = {
   AlbumRoutes &
   TripRoutes &
   ListRoutes &
+  MenuRoutes &
   MediaRoutes &
   PlaceRoutes &
   ActivityRoutes &

@@ -14,6 +14,7 @@ import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
 import { listScreens } from '../features/lists/screens';
 import { mediaScreens } from '../features/media/screens';
+import { menuScreens } from '../features/menu/screens';
 import { nearbyScreens } from '../features/nearby/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
@@ -43,6 +44,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...albumScreens,
   ...tripScreens,
   ...listScreens,
+  ...menuScreens,
   ...mediaScreens,
   ...placeScreens,
   ...activityScreens,

@@ -29,14 +29,22 @@ export function Tile({ emblem, size = sizes.tile, children }: TileProps): ReactN
   );
 }
 
-export function DateTile({ caption, day }: { caption: string; day: string }): ReactNode {
+interface DateTileProps {
+  caption: string;
+  day: string;
+  /** Without the accent, so that one day of several can stand out. */
+  isQuiet?: boolean;
+}
+
+export function DateTile({ caption, day, isQuiet }: DateTileProps): ReactNode {
   const styles = useStyles();
+  const color = isQuiet ? 'muted' : 'accentText';
   return (
-    <View aria-hidden style={[styles.tile, styles.date]}>
-      <Text variant="tab" weight="bold" color="accentText" style={styles.caption}>
+    <View aria-hidden style={[styles.tile, styles.date, !isQuiet && styles.accented]}>
+      <Text variant="tab" weight="bold" color={color} style={styles.caption}>
         {caption}
       </Text>
-      <Text variant="section" color="accentText" style={styles.day}>
+      <Text variant="section" color={color} style={styles.day}>
         {day}
       </Text>
     </View>
@@ -50,8 +58,8 @@ const useStyles = themedStyles(({ colors }) => ({
     minHeight: sizes.tile,
     padding: 2,
     borderRadius: radius.tile,
-    backgroundColor: colors.softAccent,
   },
+  accented: { backgroundColor: colors.softAccent },
   caption: { textTransform: 'uppercase' },
   day: { lineHeight: 19 },
 }));

@@ -3,6 +3,7 @@ import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
+import { MAX_DISH_REQUESTS, MAX_DISHES, MAX_MEALS_A_DAY } from '@friends/core/menu/limits';
 import { MAX_COLUMNS, MAX_STEPS } from '@friends/core/tasks/limits';
 import { MAX_STOP_PHOTOS, MAX_STOPS, MAX_TRIPS } from '@friends/core/trips/limits';
 
@@ -37,6 +38,10 @@ const WORDS: Record<ApiError, string> = {
   too_many_lists: `There is room for ${MAX_LISTS} lists here. Delete one first.`,
   list_full: `A list holds ${MAX_LIST_ITEMS} items. Clear some first.`,
   already_brought: 'Someone else is already bringing this.',
+  too_many_dishes: `A group holds ${MAX_DISHES} dishes. Delete one first.`,
+  too_many_dish_requests: `${MAX_DISH_REQUESTS} requests are waiting. Plan or decline one first.`,
+  day_full: `A day holds ${MAX_MEALS_A_DAY} dishes. Take one off first.`,
+  beyond_menu: 'The menu reaches a year back and a year ahead. Pick a nearer day.',
   too_many_trips: `There is room for ${MAX_TRIPS} trips. Delete one first.`,
   too_many_stops: `A trip holds ${MAX_STOPS} stops. Start another for the rest.`,
   too_many_stop_photos: `A stop holds ${MAX_STOP_PHOTOS} photos.`,

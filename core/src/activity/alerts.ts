@@ -11,6 +11,7 @@ const KINDS: Partial<Record<Tool, AlertKind>> = {
   trip: 'trips',
   draws: 'draws',
   tasks: 'tasks',
+  menu: 'menu',
 };
 
 const activity: NewsType = {

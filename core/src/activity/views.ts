@@ -8,6 +8,7 @@ import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
 import { listTellers } from '../lists/activity';
+import { menuTellers } from '../menu/activity';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
@@ -25,6 +26,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...expenseTellers,
   ...datePollTellers,
   ...listTellers,
+  ...menuTellers,
   ...taskTellers,
   ...albumTellers,
 };

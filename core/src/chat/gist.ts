@@ -18,6 +18,7 @@ const CARDS = new Map([
   ['datePoll', '📅 Date poll'],
   ['draw', '🎁 Gift draw'],
   ['list', '🛒 List'],
+  ['dish', '🍽️ Dish'],
 ]);
 
 const SHORT_NAME_LENGTH = 12;

@@ -16,6 +16,7 @@ export const ALERT_KINDS = {
   photos: 'New photos',
   draws: 'Gift draws',
   trips: 'Trips',
+  menu: 'Week menu',
   joinRequests: 'Requests to join',
   group: 'Other group news',
 } as const;

@@ -8,6 +8,7 @@ import { groupOf, type GroupRow } from '../groups/rows';
 import type { Tool } from '../groups/tools';
 import { shownTools } from '../groups/views';
 import type { PersonId } from '../ids';
+import { menuNews } from '../menu/alerts';
 import { birthdayNews } from '../people/alerts';
 import type { News } from '../sync/news';
 import type { Reader } from '../sync/source';
@@ -28,6 +29,7 @@ const NEWS_TYPES: Record<string, NewsType> = {
   ...drawNews,
   ...friendNews,
   ...tripNews,
+  ...menuNews,
   ...birthdayNews,
 };
 

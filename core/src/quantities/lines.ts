@@ -8,9 +8,11 @@ const MAX_LINES = 200;
 const BULLET = /^(?:(?:[-–—*•·◦▪‣●○▢□☐☑✓✔✅]\ufe0f?|\[[ x]?\]|\d{1,3}[.)] |[+>] ) ?){1,3}/i;
 const HEADING = /:$|^#+ |^(?:ingredients|shopping list)$|^for the \D+$/i;
 
-/** A typed or pasted text's lines, without bullets, numbering, headings and empty rows. */
-export function linesOf(text: string): string[] {
-  const lines = text
+export const isHeading = (line: string): boolean => HEADING.test(line);
+
+/** A typed or pasted text's lines, without bullets, numbering and empty rows. */
+export const tidyLines = (text: string): string[] =>
+  text
     .split(/[\n\r\u2028\u2029]/)
     // A spreadsheet's last column of counts arrives behind a tab.
     .map((line) => line.trim().replace(/\t(?=\d+$)/, ' × '))
@@ -22,8 +24,10 @@ export function linesOf(text: string): string[] {
         .trim(),
     )
     .filter(hasSomethingVisible);
-  return lines.filter((line, index) => index === lines.length - 1 || !HEADING.test(line));
-}
+
+/** The same without headings. */
+export const linesOf = (text: string): string[] =>
+  tidyLines(text).filter((line, index, lines) => index === lines.length - 1 || !isHeading(line));
 
 /** One item, or a pasted list. */
 export const ItemsText = optionalText(20_000).superRefine((text, context) => {

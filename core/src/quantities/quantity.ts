@@ -29,10 +29,14 @@ const rounded = (amount: number): number =>
 
 export const mostOf = ({ amount, upTo }: Quantity): number => upTo ?? amount;
 
-function withAmounts({ unit, size }: Quantity, least: number, most: number): Quantity {
+export function withAmounts({ unit, size }: Quantity, least: number, most: number): Quantity {
   const [amount, upTo] = [rounded(least), rounded(most)];
   return { amount, ...(upTo > amount && { upTo }), ...(unit && { unit }), ...(size && { size }) };
 }
+
+/** Of a range, its top. */
+export const atMost = (quantity: Quantity): Quantity =>
+  withAmounts(quantity, mostOf(quantity), mostOf(quantity));
 
 export const times = (quantity: Quantity, factor: number): Quantity =>
   withAmounts(quantity, quantity.amount * factor, mostOf(quantity) * factor);

@@ -1,6 +1,8 @@
 import { eventReminder } from '../events/reminder';
 import { repeatingBill } from '../expenses/repeats';
 import { listSweep } from '../lists/sweep';
+import { cookReminder } from '../menu/reminder';
+import { menuSweep } from '../menu/sweep';
 import { birthdayReminder } from '../people/birthdayReminder';
 import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
@@ -17,6 +19,8 @@ const REMINDERS: readonly Reminder[] = [
   repeatingBill,
   birthdayReminder,
   listSweep,
+  cookReminder,
+  menuSweep,
   taskReminder,
   taskClearing,
   tripBin,

@@ -6,6 +6,7 @@ import { findableExpenses } from '../expenses/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
 import { findableLists } from '../lists/search';
+import { findableDishes } from '../menu/search';
 import { findablePeople } from '../people/search';
 import { findableTips } from '../places/search';
 import { findableTasks } from '../tasks/search';
@@ -24,6 +25,7 @@ const FINDABLES: readonly Findable[] = [
   findableDraws,
   findableTips,
   findableLists,
+  findableDishes,
   findableTrips,
 ];
 

@@ -10,6 +10,7 @@ import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
 import { seedLists } from './lists';
+import { seedMenu } from './menu';
 import { seedNearby } from './nearby';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
@@ -36,6 +37,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedDraws(circle);
   await seedDatePolls(circle);
   await seedLists(circle);
+  await seedMenu(circle);
   await seedFriends(circle);
   await seedPlaces(circle);
   await seedDiscovery(circle, inbox);

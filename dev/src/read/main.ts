@@ -4,6 +4,7 @@ import { readMedia } from './media';
 import { readPhones } from './phone';
 import type { Reader } from './Reader';
 import { readReceipts } from './receipt';
+import { readRecipe } from './recipe';
 import { readRepeat } from './repeat';
 import { readTasks } from './task';
 
@@ -13,6 +14,7 @@ const readers: Reader[] = [
   readMedia,
   readPhones,
   readReceipts,
+  readRecipe,
   readRepeat,
   readTasks,
 ];

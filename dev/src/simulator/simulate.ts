@@ -19,6 +19,7 @@ import { expenseMoves } from './expenses';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 import { listMoves } from './lists';
+import { menuMoves } from './menu';
 import { peopleMoves } from './people';
 import { placeMoves } from './places';
 import { nearbyMoves } from './nearby';
@@ -38,6 +39,7 @@ const MOVES = [
   ...datePollMoves,
   ...taskMoves,
   ...listMoves,
+  ...menuMoves,
   ...albumMoves,
   ...notificationMoves,
   ...tripMoves,

@@ -3,6 +3,7 @@ import { drawCard } from '../draws/card';
 import { eventCard } from '../events/card';
 import { expenseCard } from '../expenses/card';
 import { listCard } from '../lists/card';
+import { dishCard } from '../menu/card';
 import { taskCard } from '../tasks/card';
 import { tripCard } from '../trips/card';
 import type { CardType } from './CardType';
@@ -15,4 +16,5 @@ export const CARD_TYPES: readonly CardType[] = [
   tripCard,
   taskCard,
   drawCard,
+  dishCard,
 ];

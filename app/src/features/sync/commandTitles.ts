@@ -1,6 +1,7 @@
 import { DRAW_TITLES } from '../draws/commandTitles';
 import { EXPENSE_TITLES } from '../expenses/commandTitles';
 import { LIST_TITLES } from '../lists/commandTitles';
+import { MENU_TITLES } from '../menu/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
@@ -44,6 +45,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   ...TASK_TITLES,
   ...EXPENSE_TITLES,
   ...LIST_TITLES,
+  ...MENU_TITLES,
   ...PLACE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',

@@ -12,6 +12,8 @@ const TYPED_FIELDS = new Set([
   'bio',
   'notes',
   'note',
+  'ingredients',
+  'method',
 ]);
 
 function typedIn(input: unknown): string[] {

@@ -12,6 +12,7 @@ import { groupOf, memberOf } from '@friends/core/groups/rows';
 import { PersonId, Uuid } from '@friends/core/ids';
 import { itemMeant } from '@friends/core/lists/access';
 import { listOf } from '@friends/core/lists/rows';
+import { anyDishOf, anyMealOf } from '@friends/core/menu/access';
 import type { Reader } from '@friends/core/sync/source';
 import { taskOf } from '@friends/core/tasks/rows';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
@@ -39,8 +40,11 @@ const Names = z
     tripId: Uuid,
     listId: Uuid,
     itemId: Uuid,
+    dishId: Uuid,
+    mealId: Uuid,
     personId: PersonId,
     occurrence: PlainDate,
+    date: PlainDate,
     timeKey: z.string().transform(dateOf).pipe(PlainDate),
     answer: Answer.nullable(),
     mark: Mark.nullable(),
@@ -54,8 +58,11 @@ const MARK_WORDS: Record<Mark, string> = { ...ANSWER_WORDS, yes: 'Yes' };
 export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: Dates): string {
   const named = Names.safeParse(input).data ?? {};
   const { groupId = me, chatId, eventId = named.albumId, pollId, listId, itemId, childId, personId } = named;
-  const date = named.occurrence ?? named.timeKey;
+  const date = named.occurrence ?? named.timeKey ?? named.date;
   const cost = (named.details ?? named.changes)?.cost;
+  const dishId = named.mealId
+    ? anyMealOf(reader, { groupId, mealId: named.mealId })?.data.dishId
+    : named.dishId;
   const parts = [
     groupOf(reader, groupId)?.data.name,
     chatId && placeOf(reader, { groupId, chatId }, me)?.title,
@@ -68,6 +75,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     childId && childOf(reader, childId)?.data.name,
     listId && listOf(reader, { groupId, listId })?.data.name,
     listId && itemId && itemMeant(reader, { groupId, listId, itemId })?.data.name,
+    dishId && anyDishOf(reader, { groupId, dishId })?.data.name,
     named.tripId && anyTripOf(reader, { groupId, tripId: named.tripId })?.data.title,
     personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
     date && dates.date(date),

@@ -11,6 +11,7 @@ import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
 import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
+import { Attendance, Dish, DishRequest, Meal } from '@friends/core/menu/rows';
 import { LocationRule, Sharing } from '@friends/core/nearby/rows';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
@@ -151,6 +152,19 @@ export const AUTHORSHIP: readonly Authorship[] = [
       stillReads && [item.addedBy, item.claimedBy, item.tick?.by].some((id) => id && isMe(id)) && item,
   ),
   rule(KnownItem, 'things bought', inOwnHome),
+  rule(Dish, 'dishes', startedBy('addedBy')),
+  rule(
+    Meal,
+    'meals',
+    (meal, { isMe, stillReads }) =>
+      stillReads && [meal.plannedBy, meal.cookId].some((id) => id && isMe(id)) && meal,
+  ),
+  rule(
+    Attendance,
+    'meals out',
+    ({ date, mealtime, outIds }, { isMe }) => outIds.some(isMe) && { date, mealtime },
+  ),
+  rule(DishRequest, 'dishes requested', startedBy('askedBy')),
   rule(Activity, 'activity', by('actorId')),
 ];
 

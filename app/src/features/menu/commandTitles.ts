@@ -1,0 +1,17 @@
+export const MENU_TITLES = {
+  addDish: 'New dish',
+  editDish: 'Edit to a dish',
+  deleteDish: 'Deleting a dish',
+  restoreDish: 'Restoring a dish',
+  planMeal: 'Planning a meal',
+  editMeal: 'Edit to a meal',
+  removeMeal: 'Taking a meal off the menu',
+  restoreMeal: 'Putting a meal back on the menu',
+  setEating: 'Who is eating',
+  setMealGuests: 'Guests at a meal',
+  requestDish: 'Request for a dish',
+  declineDishRequest: 'Answer to a request for a dish',
+  withdrawDishRequest: 'Withdrawing a request for a dish',
+  addIngredients: 'Ingredients for the shopping list',
+  forgetIngredients: 'Offering ingredients again',
+};
