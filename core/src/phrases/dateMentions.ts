@@ -22,6 +22,9 @@ const UNLIKELY_ZONE = / (?!(?:UTC|GMT|BST|CES?T|[ECMP][SD]?T)\b)\S+$/i;
 const NEEDS_AN_END = /\b(?:sat|sun|wed|at [\d.]+)$/i;
 /** These can start a name, as in "Sunday roast" or "midnight snack". */
 const NEEDS_A_LEAD_OR_AN_END = /^(?!to|tm)(?:[a-z]+(?: (?:morning|evening|night))?|[\d/:]+)$/i;
+/** In "quiz night" and "parents' evening" it ends a name. In "Friday night" and "at night" it is a time. */
+const DAY_PART_OF_A_NAME =
+  /(?<!^|\b(?:\w*day|mon|tues?|wed|thur?s?|fri|sat|sun|tomorrow|tmrw?|this|next|the|at|\d\S*(?: \w+)?),? )\b(?:morning|afternoon|evening|night)\b/gi;
 
 const isRelative = (result: ParsedResult): boolean => result.tags().has('result/relativeDate');
 
@@ -57,7 +60,10 @@ function parse(line: string, parser: Chrono, reference: Date): ParsedResult[] {
 export function dateMentions(line: string, today: string, isMonthFirst = false): Mention[] {
   // chrono knows only the machine's zone, so it counts from the start of this date there.
   const midnight = new Date(`${today}T00:00`);
-  return parse(line.replaceAll(/[()]/g, ';'), isMonthFirst ? casual : GB, midnight)
+  const masked = line
+    .replaceAll(/[()]/g, ';')
+    .replaceAll(DAY_PART_OF_A_NAME, (part) => 'x'.repeat(part.length));
+  return parse(masked, isMonthFirst ? casual : GB, midnight)
     .map((result) => {
       const lead = LEAD.exec(line.slice(0, result.index))?.[0].toLowerCase() ?? '';
       const to = result.index + result.text.replace(/[\s,]+$/, '').length;
