@@ -44,6 +44,7 @@ async function seedParameters() {
       )),
     ...(path.includes(':completionId') && named('completionId', rowsOf('handIn')[0])),
     ...(path.includes(':pollId') && named('pollId', rowsOf('datePoll')[0])),
+    ...(path.includes(':noteId') && named('noteId', rowsOf('note')[0])),
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),
     ...(path.includes('/menu') && { ...named('mealId', rowsOf('meal')[0]), dishId: rowsOf('dish')[0].id }),

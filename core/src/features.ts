@@ -12,6 +12,7 @@ import { groups } from './groups/feature';
 import { lists } from './lists/feature';
 import { menu } from './menu/feature';
 import { nearby } from './nearby/feature';
+import { notes } from './notes/feature';
 import { notifications } from './notifications/feature';
 import { people } from './people/feature';
 import { places } from './places/feature';
@@ -38,6 +39,7 @@ export const features: readonly Feature[] = [
   places,
   lists,
   menu,
+  notes,
   activity,
   notifications,
   reminders,

@@ -36,4 +36,8 @@ export const dishesPath = (groupId: string): string => `${menuPath(groupId)}/dis
 
 export const dishPath = (groupId: string, dishId: string): string => `${dishesPath(groupId)}/${dishId}`;
 
+export const notesPath = (groupId: string): string => `${groupPath(groupId)}/notes`;
+
+export const notePath = (groupId: string, noteId: string): string => `${notesPath(groupId)}/${noteId}`;
+
 export const personPath = (personId: string): string => `/people/${personId}`;

@@ -22,6 +22,7 @@ import {
 } from './tours/cast';
 import { DRAWS_TOUR } from './tours/draws';
 import { EXPENSES_TOUR } from './tours/expenses';
+import { NOTES_TOUR } from './tours/notes';
 import { PLACES_TOUR } from './tours/places';
 import { LISTS_TOUR } from './tours/lists';
 import { MENU_TOUR } from './tours/menu';
@@ -82,6 +83,7 @@ export const TOUR = [
   step('setGroupAlerts', 'member', { level: 'mentions' }),
 
   ...TASKS_TOUR,
+  ...NOTES_TOUR,
 
   step('createChat', 'member', { chatId, name: 'Side' }),
   step('sendMessage', 'member', { chatId, messageId, text: 'Hello' }),

@@ -38,8 +38,8 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
 /** What lies under a screen that was opened by its address, for the back arrow to lead to. */
 function screensUnder({ name, params = {} }: LinkedRoute): LinkedRoute[] {
   if (name === 'Tabs') return [];
-  // Not its group's page: a personal list has none.
-  if ('listId' in params) return [tabs('Todo')];
+  // Not its group's page: a personal list or note has none.
+  if ('listId' in params || 'noteId' in params) return [tabs('Todo')];
   const opener = 'childId' in params ? 'Children' : OPENED_FROM[name];
   if (opener === 'You' || opener === 'Chats') return [tabs(opener)];
   if (opener) return [...screensUnder({ name: opener }), { name: opener }];

@@ -19,6 +19,7 @@ import type { ListRoutes } from '../features/lists/screens';
 import type { MediaRoutes } from '../features/media/screens';
 import type { MenuRoutes } from '../features/menu/screens';
 import type { NearbyRoutes } from '../features/nearby/screens';
+import type { NoteRoutes } from '../features/notes/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
 import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
@@ -56,6 +57,7 @@ export type Routes = {
   ListRoutes &
   MenuRoutes &
   MediaRoutes &
+  NoteRoutes &
   PlaceRoutes &
   ActivityRoutes &
   SearchRoutes &

@@ -16,6 +16,7 @@ import { listScreens } from '../features/lists/screens';
 import { mediaScreens } from '../features/media/screens';
 import { menuScreens } from '../features/menu/screens';
 import { nearbyScreens } from '../features/nearby/screens';
+import { noteScreens } from '../features/notes/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
@@ -46,6 +47,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...listScreens,
   ...menuScreens,
   ...mediaScreens,
+  ...noteScreens,
   ...placeScreens,
   ...activityScreens,
   ...searchScreens,

@@ -7,8 +7,8 @@ import { radius, size, space, themedStyles, typography, useTheme } from './theme
 
 interface AddLineProps extends ValueFieldProps {
   placeholder: string;
-  /** Keeps the line breaks of what is pasted. */
-  takesLines?: boolean;
+  /** Keeps the line breaks of what is pasted. With `typed`, Enter starts a new line and Ctrl+Enter adds. */
+  takesLines?: boolean | 'typed';
   ref?: RefObject<TextInput | null>;
   onAdd: () => void;
 }
@@ -38,8 +38,9 @@ export function AddLine({
   const inBrowser = {
     rows: value.split('\n').length,
     onKeyPress(event: TextInputKeyPressEvent): void {
-      const key: { key: string; shiftKey?: boolean; isComposing?: boolean } = event.nativeEvent;
+      const key: { key: string } & Partial<KeyboardEvent> = event.nativeEvent;
       if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+      if (takesLines === 'typed' && !key.ctrlKey && !key.metaKey) return;
       event.preventDefault();
       add();
     },
@@ -57,10 +58,10 @@ export function AddLine({
           value={value}
           onChangeText={onChange}
           onSubmitEditing={add}
-          submitBehavior="submit"
+          submitBehavior={takesLines === 'typed' ? 'newline' : 'submit'}
           // react-native-web doesn't know `submitBehavior`.
           blurOnSubmit={false}
-          multiline={takesLines}
+          multiline={Boolean(takesLines)}
           {...(takesLines && Platform.OS === 'web' && inBrowser)}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}

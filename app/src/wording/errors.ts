@@ -4,6 +4,7 @@ import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
 import { MAX_DISH_REQUESTS, MAX_DISHES, MAX_MEALS_A_DAY } from '@friends/core/menu/limits';
+import { MAX_NOTES } from '@friends/core/notes/limits';
 import { MAX_COLUMNS, MAX_STEPS } from '@friends/core/tasks/limits';
 import { MAX_STOP_PHOTOS, MAX_STOPS, MAX_TRIPS } from '@friends/core/trips/limits';
 
@@ -35,6 +36,9 @@ const WORDS: Record<ApiError, string> = {
   more_than_owed: 'That is more than is still owed.',
   too_many_chats: `A group holds ${MAX_CHATS} chats. Delete one first.`,
   too_many_pins: `A chat holds ${MAX_PINS} pins. Unpin one first.`,
+  too_many_notes: `There is room for ${MAX_NOTES} notes here. Sort or delete one first.`,
+  note_full: 'Someone added to this note meanwhile, and both won’t fit. Put yours in a new note.',
+  note_stays: 'Only its writer can move a note, and only while none of it is sorted.',
   too_many_lists: `There is room for ${MAX_LISTS} lists here. Delete one first.`,
   list_full: `A list holds ${MAX_LIST_ITEMS} items. Clear some first.`,
   already_brought: 'Someone else is already bringing this.',

@@ -17,6 +17,7 @@ export const ActivityType = z.enum([
   'left',
   'removed',
   'chatCreated',
+  'noteAdded',
   'tripCreated',
   'stopAdded',
   'drawCreated',

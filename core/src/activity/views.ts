@@ -9,6 +9,7 @@ import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
 import { listTellers } from '../lists/activity';
 import { menuTellers } from '../menu/activity';
+import { noteTellers } from '../notes/activity';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
@@ -20,6 +21,7 @@ import type { Story, Teller } from './story';
 const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...groupTellers,
   ...chatTellers,
+  ...noteTellers,
   ...tripTellers,
   ...drawTellers,
   ...eventTellers,

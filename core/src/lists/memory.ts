@@ -17,6 +17,9 @@ const knownId = (name: string): string => derivedId(itemKey(name));
 export const storeFor = (reader: Reader, space: SpaceId, name: string): StoreType =>
   reader.get(KnownItem, space, knownId(name))?.data.storeType ?? guessStore(name);
 
+export const wasBoughtBefore = (reader: Reader, space: SpaceId, name: string): boolean =>
+  Boolean(reader.get(KnownItem, space, knownId(name))?.data.timesBought);
+
 /** `bought` is 1 for a tick, and -1 for taking one back. */
 export function remember(
   tx: Transaction,

@@ -3,6 +3,7 @@ import { repeatingBill } from '../expenses/repeats';
 import { listSweep } from '../lists/sweep';
 import { cookReminder } from '../menu/reminder';
 import { menuSweep } from '../menu/sweep';
+import { noteClearing } from '../notes/clearing';
 import { birthdayReminder } from '../people/birthdayReminder';
 import type { Refusal } from '../refusal';
 import { anyone, defineCommand } from '../sync/command';
@@ -21,6 +22,7 @@ const REMINDERS: readonly Reminder[] = [
   listSweep,
   cookReminder,
   menuSweep,
+  noteClearing,
   taskReminder,
   taskClearing,
   tripBin,

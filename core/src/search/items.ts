@@ -7,6 +7,7 @@ import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
 import { findableLists } from '../lists/search';
 import { findableDishes } from '../menu/search';
+import { findableNotes } from '../notes/search';
 import { findablePeople } from '../people/search';
 import { findableTips } from '../places/search';
 import { findableTasks } from '../tasks/search';
@@ -20,6 +21,7 @@ const FINDABLES: readonly Findable[] = [
   findablePeople,
   findableEvents,
   findableTasks,
+  findableNotes,
   findableDatePolls,
   findableExpenses,
   findableDraws,

@@ -12,6 +12,7 @@ import { seedGroups } from './groups';
 import { seedLists } from './lists';
 import { seedMenu } from './menu';
 import { seedNearby } from './nearby';
+import { seedNotes } from './notes';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
@@ -36,6 +37,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedEvents(circle);
   await seedDraws(circle);
   await seedDatePolls(circle);
+  await seedNotes(circle);
   await seedLists(circle);
   await seedMenu(circle);
   await seedFriends(circle);

@@ -20,6 +20,7 @@ import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 import { listMoves } from './lists';
 import { menuMoves } from './menu';
+import { noteMoves } from './notes';
 import { peopleMoves } from './people';
 import { placeMoves } from './places';
 import { nearbyMoves } from './nearby';
@@ -37,6 +38,7 @@ const MOVES = [
   ...eventMoves,
   ...expenseMoves,
   ...datePollMoves,
+  ...noteMoves,
   ...taskMoves,
   ...listMoves,
   ...menuMoves,

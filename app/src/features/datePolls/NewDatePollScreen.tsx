@@ -1,4 +1,5 @@
 import { createDatePoll } from '@friends/core/datePolls/commands';
+import { startingWords } from '@friends/core/events/startingWords';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,7 +10,6 @@ import { Loading } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { useCardOrigin } from '../cards/useCardOrigin';
-import { startingWords } from '../events/startingWords';
 import { useGroupsWith } from '../groups/useGroups';
 import { PollForm } from './PollForm';
 import { cardOf } from './useBallot';

@@ -6,12 +6,13 @@ import { drawsTile } from '../draws/tile';
 import { expensesTile } from '../expenses/tile';
 import { listsTile } from '../lists/tile';
 import { menuTile } from '../menu/tile';
+import { notesTile } from '../notes/tile';
 import { tripsTile } from '../trips/tile';
 import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [listsTile, expensesTile, menuTile, tripsTile, drawsTile];
+const TILES: readonly ToolTile[] = [listsTile, expensesTile, menuTile, notesTile, tripsTile, drawsTile];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

@@ -2,6 +2,7 @@ import { DRAW_TITLES } from '../draws/commandTitles';
 import { EXPENSE_TITLES } from '../expenses/commandTitles';
 import { LIST_TITLES } from '../lists/commandTitles';
 import { MENU_TITLES } from '../menu/commandTitles';
+import { NOTE_TITLES } from '../notes/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
@@ -47,6 +48,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   ...LIST_TITLES,
   ...MENU_TITLES,
   ...PLACE_TITLES,
+  ...NOTE_TITLES,
   createGroup: 'New group',
   editGroup: 'Group settings',
   switchTool: 'Switching a tool',

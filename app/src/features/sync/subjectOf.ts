@@ -4,6 +4,7 @@ import { datePollOf, Mark } from '@friends/core/datePolls/rows';
 import { drawOf } from '@friends/core/draws/rows';
 import { QUICK_REPLIES, QuickReply } from '@friends/core/events/eventChat';
 import { Answer, eventOf } from '@friends/core/events/rows';
+import { startingWords } from '@friends/core/events/startingWords';
 import { Cost } from '@friends/core/expenses/cost';
 import { expenseOf } from '@friends/core/expenses/rows';
 import { wordMoney } from '@friends/core/expenses/words';
@@ -13,6 +14,7 @@ import { PersonId, Uuid } from '@friends/core/ids';
 import { itemMeant } from '@friends/core/lists/access';
 import { listOf } from '@friends/core/lists/rows';
 import { anyDishOf, anyMealOf } from '@friends/core/menu/access';
+import { noteOf } from '@friends/core/notes/rows';
 import type { Reader } from '@friends/core/sync/source';
 import { taskOf } from '@friends/core/tasks/rows';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
@@ -34,6 +36,7 @@ const Names = z
     details: Priced,
     changes: Priced,
     pollId: Uuid,
+    noteId: Uuid,
     taskId: Uuid,
     drawId: Uuid,
     childId: Uuid,
@@ -68,6 +71,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     chatId && placeOf(reader, { groupId, chatId }, me)?.title,
     eventId && eventOf(reader, groupId, eventId)?.data.title,
     pollId && datePollOf(reader, groupId, pollId)?.data.title,
+    named.noteId && startingWords(noteOf(reader, { groupId, noteId: named.noteId })?.data.text ?? '').title,
     named.taskId && taskOf(reader, groupId, named.taskId)?.data.title,
     named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
     cost && wordMoney(cost),

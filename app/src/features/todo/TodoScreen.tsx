@@ -12,6 +12,7 @@ import { Tabs } from '../../ui/Tabs';
 import { CalendarPane, MyCalendarPage } from '../agenda/MyCalendar';
 import { TOOLS } from '../groups/emblems';
 import { MyListsPage } from '../lists/MyListsPage';
+import { MyNotesPage } from '../notes/MyNotesPage';
 import { useSearchAction } from '../search/useSearchAction';
 import { MyTasksPage, TasksPane } from '../tasks/MyTasks';
 
@@ -27,6 +28,7 @@ const PARTS: readonly Part[] = [
   { tool: 'tasks', Page: MyTasksPage, Pane: TasksPane },
   { tool: 'calendar', Page: MyCalendarPage },
   { tool: 'lists', Page: MyListsPage },
+  { tool: 'notes', Page: MyNotesPage },
 ];
 
 function useParts(): { shown?: Part; options: Option<Tool>[]; choose: (tool: Tool) => void } {

@@ -1,3 +1,4 @@
+import { startingWords } from '@friends/core/events/startingWords';
 import type { Audience } from '@friends/core/people/rows';
 import { addDays } from '@friends/core/time/days';
 import { createTrip, editTrip } from '@friends/core/trips/commands';
@@ -12,7 +13,6 @@ import { ChoiceList } from '../../ui/Choice';
 import { Loading } from '../../ui/EmptyState';
 import { Field } from '../../ui/Field';
 import { useCardOrigin } from '../cards/useCardOrigin';
-import { startingWords } from '../events/startingWords';
 import { AudiencePicker } from '../friends/AudiencePicker';
 import { GroupTile } from '../groups/GroupTile';
 import { useGroupsWith } from '../groups/useGroups';

@@ -13,6 +13,7 @@ import type { PersonId } from '@friends/core/ids';
 import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
 import { Attendance, Dish, DishRequest, Meal } from '@friends/core/menu/rows';
 import { LocationRule, Sharing } from '@friends/core/nearby/rows';
+import { Note, SortedLine } from '@friends/core/notes/rows';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
 import { Tip, TypedPlace } from '@friends/core/places/rows';
@@ -144,6 +145,7 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Following, 'trips followed', inOwnHome),
   rule(AlbumItem, 'photos', by('addedBy')),
   rule(AlbumLink, 'album links', by('addedBy')),
+  rule(Note, 'notes', startedBy('createdBy')),
   rule(List, 'lists', startedBy('createdBy')),
   rule(
     ListItem,
@@ -169,4 +171,12 @@ export const AUTHORSHIP: readonly Authorship[] = [
 ];
 
 /** What the app keeps for itself, and nobody wrote. */
-export const BOOKKEEPING: readonly Kind[] = [Alarm, AlbumTally, ErasedThread, Knock, Pair, HandIn];
+export const BOOKKEEPING: readonly Kind[] = [
+  Alarm,
+  AlbumTally,
+  ErasedThread,
+  Knock,
+  Pair,
+  SortedLine,
+  HandIn,
+];

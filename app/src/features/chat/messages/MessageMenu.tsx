@@ -24,6 +24,7 @@ import { Text } from '../../../ui/Text';
 import { useCopyToAlbum } from '../../albums/useCopyToAlbum';
 import { afterClosing, type OpenPerson } from '../../friends/useOpenPerson';
 import { isVisual } from '../../media/useFile';
+import { useKeepMessage } from '../../notes/useKeepMessage';
 import { useReport } from '../../reports/useReport';
 import { EmojiPicker } from '../emoji/EmojiPicker';
 import { QuickReactions } from '../emoji/QuickReactions';
@@ -62,6 +63,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
   // A picture is deleted where it can be seen, in the viewer.
   const documents = files.length > 1 ? files.filter((file) => !isVisual(file)) : [];
   const forward = useForward(message);
+  const keepAsNote = useKeepMessage(message);
   const copyToAlbum = useCopyToAlbum(chat.groupId, message, files);
   const deleteFile = useDeleteFile();
   const mayDelete = mayWrite && mayModerate(view, message, me);
@@ -133,6 +135,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
           },
           copyToAlbum !== undefined && { label: 'Add to album', icon: ImagePlus, onPress: copyToAlbum },
           ...cardMakers(message),
+          keepAsNote,
           mayWrite && { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
           data.authorId !== me && { label: 'Report', icon: Flag, onPress: () => report({ message }) },
           mayDelete &&

@@ -1,6 +1,7 @@
 import { ontoRepeat } from '@friends/core/events/changeSeries';
 import { createEvent } from '@friends/core/events/commands';
 import type { EventDetails } from '@friends/core/events/rows';
+import { startingWords } from '@friends/core/events/startingWords';
 import { defaultReminders } from '@friends/core/events/time';
 import { dateOf } from '@friends/core/time/localTime';
 import { type ReactNode, useState } from 'react';
@@ -18,7 +19,6 @@ import { useCardOrigin } from '../../cards/useCardOrigin';
 import { HomeChoices, HomeField } from '../../groups/HomeField';
 import { useHomes } from '../../groups/useHomes';
 import { suggestedTime } from '../editorTime';
-import { startingWords } from '../startingWords';
 import { cardOf, usePlan } from '../usePlans';
 import { copyOf, type Draft } from './draft';
 import { EventForm } from './EventForm';

@@ -1,3 +1,4 @@
+import { startingWords } from '@friends/core/events/startingWords';
 import { addTask } from '@friends/core/tasks/commands';
 import { type TaskDetails, TaskTitle } from '@friends/core/tasks/rows';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +10,6 @@ import { useDates } from '../../../session/useDates';
 import { useSave } from '../../../session/useRun';
 import { Loading } from '../../../ui/EmptyState';
 import { useCardOrigin } from '../../cards/useCardOrigin';
-import { startingWords } from '../../events/startingWords';
 import { useGroupsWith } from '../../groups/useGroups';
 import { cardOf } from '../TaskCard';
 import { useReadTask } from '../useReadTask';

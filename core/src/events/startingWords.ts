@@ -1,4 +1,4 @@
-import type { EventDetails } from '@friends/core/events/rows';
+import type { EventDetails } from './rows';
 
 /** A first line of title length, or else as many of its words as fit, or else its first characters. */
 const TITLE = /^.{1,50}(?=\s|$)|^.{1,50}/u;

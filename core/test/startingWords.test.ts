@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { startingWords } from '../src/features/events/startingWords';
+import { expect, test } from 'vitest';
+import { startingWords } from '../src/events/startingWords';
 
 test.each([
   ['Tacos?\nAt mine, from seven', 'Tacos?'],

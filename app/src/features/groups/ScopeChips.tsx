@@ -1,0 +1,47 @@
+import type { Tool } from '@friends/core/groups/tools';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSession } from '../../session/contexts';
+import { useRemembered } from '../../session/useRemembered';
+import type { Option } from '../../ui/Choice';
+import { FilterChip } from '../../ui/FilterChip';
+import { PERSONAL } from '../tasks/wording';
+import { TOOLS } from './emblems';
+import { useGroupsWith } from './useGroups';
+
+interface Scopes {
+  scopes: Option<string>[];
+  /** A home's id, or empty for all of mine. */
+  chosen: string;
+  choose: (scope: string) => void;
+}
+
+/** Whose things the To-do tab shows of a tool. The device remembers it. */
+export function useScopes(tool: Tool): Scopes {
+  const { personId } = useSession();
+  const groups = useGroupsWith(tool).map(({ id, data }) => ({ value: id, label: data.name }));
+  const scopes = [{ value: '', label: 'All' }, { value: personId, label: PERSONAL }, ...groups];
+  const [chosen = '', choose] = useRemembered(`${tool}/scope`, scopes);
+  return { scopes, chosen, choose };
+}
+
+export function ScopeChips({ tool }: { tool: Tool }): ReactNode {
+  const { scopes, chosen, choose } = useScopes(tool);
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <View role="radiogroup" aria-label={`${TOOLS[tool].label} of`} style={styles.chips}>
+        {scopes.map(({ value, label }) => (
+          <FilterChip
+            key={value}
+            type="radio"
+            label={label}
+            isOn={value === chosen}
+            onPress={() => choose(value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', gap: 6 } });
