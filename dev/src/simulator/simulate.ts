@@ -145,9 +145,9 @@ async function settle(server: TestServer, clock: TestClock, players: Player[]): 
 }
 
 async function checkEqualsFreshPull(server: TestServer, { name, device }: Player): Promise<void> {
-  const fresh = await contentsOf(await server.signIn(name), model);
-  assert.deepEqual(await contentsOf(device, model), fresh);
+  const fresh = await contentsOf(await server.signIn(name), server.pool, model);
+  assert.deepEqual(await contentsOf(device, server.pool, model), fresh);
   await device.restart();
   await device.session.refresh();
-  assert.deepEqual(await contentsOf(device, model), fresh);
+  assert.deepEqual(await contentsOf(device, server.pool, model), fresh);
 }

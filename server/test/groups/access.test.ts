@@ -25,7 +25,7 @@ async function startFurnishedWorld() {
 }
 
 test('an outsider is told that nothing is there, a member that they may not, and a former one why', async () => {
-  const { ana, bo, groupId, eventId, messageId, signIn } = await startFurnishedWorld();
+  const { server, ana, bo, groupId, eventId, messageId, signIn } = await startFurnishedWorld();
   const stranger = await signIn('Stranger');
   const input = { eventId, messageId, text: 'mine', changes: { title: 'Mine' } };
   const refusalsOf = async (device, inGroup = groupId) =>
@@ -38,12 +38,12 @@ test('an outsider is told that nothing is there, a member that they may not, and
 
   expect(await refusalsOf(bo)).toEqual(new Set(['not_allowed']));
   await ana.act(removeMember, { groupId, personId: bo.personId });
-  const before = await contentsOf(ana, model);
+  const before = await contentsOf(ana, server.pool, model);
   expect(await refusalsOf(bo)).toEqual(new Set(['no_longer_member']));
   expect(await refusalsOf(stranger)).toEqual(new Set(['not_found']));
   expect(await refusalsOf(stranger, await makeGroup(stranger))).toEqual(new Set(['not_found']));
   await ana.session.refresh();
-  expect(await contentsOf(ana, model)).toEqual(before);
+  expect(await contentsOf(ana, server.pool, model)).toEqual(before);
   expect(stranger.network.received.join()).not.toMatch(/hello|Dinner/);
 });
 

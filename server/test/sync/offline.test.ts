@@ -119,7 +119,7 @@ function failingStore(shouldFail) {
 }
 
 test('whichever storage call fails, no cursor is saved without its rows and nothing is lost', async () => {
-  const { ana, groupId, signIn } = await startWorld();
+  const { server, ana, groupId, signIn } = await startWorld();
   const healthy = await signIn('Bo');
   let callsLeft = Infinity;
   const bo = await signIn('Bo', { store: failingStore(() => callsLeft-- === 0) });
@@ -141,7 +141,7 @@ test('whichever storage call fails, no cursor is saved without its rows and noth
 
     await bo.restart();
     await Promise.all([reconnect(bo), healthy.session.refresh()]);
-    expect(await contentsOf(bo, probedModel)).toEqual(await contentsOf(healthy, probedModel));
+    expect(await contentsOf(bo, server.pool, probedModel)).toEqual(await contentsOf(healthy, server.pool, probedModel));
   }
   expect(failAt).toBeGreaterThan(15);
   expect(tallyOf(bo.view, groupId)).toBe(failAt);
