@@ -6,18 +6,28 @@ import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { Card } from '../../ui/Card';
 import { Chevron, Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
 import { ShowMore } from '../../ui/ShowMore';
 import { Tile } from '../../ui/Tile';
 import { TOOLS } from '../groups/emblems';
-import { useGroupsWith } from '../groups/useGroups';
 import { EntryRow } from './EntryList';
 import { usePeople } from './useLedger';
 
-/** One date's bills, and the way to add another, if its group has that tool. */
-export function EventExpenses({ guests, ...ref }: PlanRef & { guests: readonly Guest[] }): ReactNode {
-  const { groupId, eventId, occurrence } = ref;
+export function AddExpenseLink({ guests, ...ref }: PlanRef & { guests: readonly Guest[] }): ReactNode {
   const go = useGo();
-  const [group] = useGroupsWith('expenses', groupId);
+  const going = headCount(guests);
+  return (
+    <Row
+      title="Add an expense"
+      detail={going > 1 ? `Split between the ${going} going` : 'Share what it cost'}
+      leading={<Tile emblem={TOOLS.expenses} />}
+      trailing={<Chevron />}
+      onPress={() => go.to('NewExpense', ref)}
+    />
+  );
+}
+
+export function EventExpenses({ groupId, eventId, occurrence }: PlanRef): ReactNode {
   const people = usePeople(groupId);
   const bills = useLive(
     ({ view }) =>
@@ -29,24 +39,18 @@ export function EventExpenses({ guests, ...ref }: PlanRef & { guests: readonly G
       ),
     [eventId, groupId, occurrence],
   );
-  const going = headCount(guests);
-  if (!group) return null;
+  if (bills.length === 0) return null;
   return (
-    <ShowMore items={bills}>
-      {(shown) => (
-        <Card>
-          <Row
-            title="Add an expense"
-            detail={going > 1 ? `Split between the ${going} going` : 'Share what it cost'}
-            leading={<Tile emblem={TOOLS.expenses} />}
-            trailing={<Chevron />}
-            onPress={() => go.to('NewExpense', ref)}
-          />
-          {shown.map((entry) => (
-            <EntryRow key={entry.id} groupId={groupId} entry={entry} people={people} />
-          ))}
-        </Card>
-      )}
-    </ShowMore>
+    <Section title="Expenses">
+      <ShowMore items={bills}>
+        {(shown) => (
+          <Card>
+            {shown.map((entry) => (
+              <EntryRow key={entry.id} groupId={groupId} entry={entry} people={people} />
+            ))}
+          </Card>
+        )}
+      </ShowMore>
+    </Section>
   );
 }
