@@ -15,14 +15,12 @@ import { Screen } from '../../../ui/Screen';
 import { AlbumStrip } from '../../albums/AlbumStrip';
 import { MessageText } from '../../chat/messages/MessageText';
 import { LinkedDraws } from '../../draws/DrawList';
-import { EventExpenses } from '../../expenses/EventExpenses';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
 import { ANSWERS, refOf, usePlan, useRsvp } from '../usePlans';
 import { PERSONAL } from '../../groups/useHomes';
-import { BringLink } from '../../lists/BringLink';
 import { AnswersForOthers } from './AnswersForOthers';
-import { ChatLink } from './ChatLink';
+import { EventTools } from './EventTools';
 import { Facts } from './Facts';
 import { Guests } from './Guests';
 import { LaterDates } from './LaterDates';
@@ -88,9 +86,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
           <LinkedDraws plan={plan} />
           <Guests plan={plan} rsvp={rsvp} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
-          <ChatLink group={group} eventId={event.id} />
-          <EventExpenses {...refOf(plan)} guests={rsvp.guests} />
-          <BringLink groupId={groupId} eventId={event.id} />
+          <EventTools group={group} guests={rsvp.guests} {...refOf(plan)} />
         </>
       )}
     </Screen>
