@@ -34,7 +34,7 @@ test('four draw names with the organiser out: a child through her guardian, and 
   await button(ana, 'Back').click();
 
   await button(ana, /^Exclusions/).click();
-  await button(ana, 'Not within a household').click();
+  await button(ana, 'Add a couple or household').click();
   for (const name of ['Bo', 'Kim']) await tick(ana, name);
   await choose(ana, 'Add exclusion');
   await expect(shown(ana, 'Kim and Bo may only draw Cleo: 1 name for 2 people.')).toBeVisible();
@@ -47,7 +47,7 @@ test('four draw names with the organiser out: a child through her guardian, and 
   await choose(ana, 'Draw names');
   await expect(shown(ana, 'The names are drawn. You aren’t in this one.')).toBeVisible();
 
-  await button(ana, 'Get link for Gran').click();
+  await button(ana, /^Send Gran their link/).click();
   const link = await shown(ana, /\/gift\//).textContent();
   const [gran, other] = await Promise.all([newPage(), newPage()]);
   await gran.goto(link);

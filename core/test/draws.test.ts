@@ -60,6 +60,11 @@ function setDraw(seed = 1) {
     made,
     slipOf,
     lastMending: () => mended,
+    /** What the last mending told someone, other than a new name. */
+    toldTo: (me) =>
+      mended.news
+        .filter(({ space }) => space === mainSpace(groupId))
+        .flatMap((news) => alertFor(reader, news, me, { now: NOW, toolsOff: [] })?.body ?? []),
     seat: (...people) => act(ana, joinDraw, { people }),
     exclude: (people, giverId?) => made(ana, addExclusion, 'exclusionId', { people, giverId }),
     claim: (claims, actor) =>
@@ -146,7 +151,7 @@ test.each([
   'when one of six %s after the draw, only their giver gets a new name, and only they are told',
   (_, how) => {
     const table = setDraw();
-    const { reader, groupId, ana, bo, others, act, seat, pairs, slipOf, lastMending } = table;
+    const { reader, groupId, ana, bo, others, act, seat, pairs, slipOf, lastMending, toldTo } = table;
     seat(...others);
     act(ana, drawNames);
     const before = pairs();
@@ -156,7 +161,8 @@ test.each([
     expectWhole(pairs(), others.slice(1));
     expect([changed(before, pairs()), slipOf(bo)]).toEqual([[giver], undefined]);
     const { news } = lastMending();
-    expect(news.map(({ space }) => space)).toEqual([secretSpace(groupId, giver)]);
+    expect(news.map(({ space }) => space)).toEqual([secretSpace(groupId, giver), mainSpace(groupId)]);
+    expect([ana, ...others].flatMap(toldTo)).toEqual([]);
     expect(alertFor(reader, news[0], giver, { now: NOW, toolsOff: [] }).body).toBe(
       'Someone dropped out, so you have a new name to unwrap',
     );
@@ -177,7 +183,7 @@ test('a new name is unwrapped unseen by the group, and not by a late word about 
 });
 
 test('a drop-out that leaves no draw breaks no exclusion: the giver waits until one is removed', () => {
-  const { ana, bo, others, act, seat, exclude, pairs } = setDraw();
+  const { ana, bo, others, act, seat, exclude, pairs, toldTo } = setDraw();
   seat(...others);
   exclude(others.slice(0, 3));
   const exclusionId = exclude(others.slice(3));
@@ -187,6 +193,7 @@ test('a drop-out that leaves no draw breaks no exclusion: the giver waits until 
   expect(act(ana, removeExclusion, { exclusionId })).toBe('already_drawn');
   act(bo, leaveDraw, { personId: bo });
   expect([changed(before, pairs()), pairs().get(giver)]).toEqual([[giver], null]);
+  expect(toldTo(ana)).toEqual(['Someone dropped out, and now not everyone can get a name']);
   act(ana, removeExclusion, { exclusionId });
   expectWhole(pairs(), others.slice(1));
   expect(changed(before, pairs())).toEqual([giver]);
@@ -248,6 +255,13 @@ test('a replaced link ends, and the next one tells that the name has been seen',
     drawn: { recipient: { id: name } },
     wasOpenedBefore: true,
   });
+});
+
+test('after a drop-out, the organiser is told to have a held seat look again, whoever got a new name', () => {
+  const { ana, bo, cleo, linkId, act, open, toldTo } = setHeldSeat();
+  open(linkId, 'phone');
+  act(bo, leaveDraw, { personId: bo });
+  expect([ana, cleo].map(toldTo)).toEqual([['Someone dropped out. Ask Gran to open their link again'], []]);
 });
 
 test('whoever claims a held seat gets its name in place of the link', () => {

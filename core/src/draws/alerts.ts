@@ -1,8 +1,12 @@
+import { listed } from '../activity/views';
 import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
 import type { NewsType, Wording } from '../notifications/wording';
 import { drawPath } from '../paths';
 import { homeOf } from '../sync/space';
+import { mayOrganise } from './access';
+import { hatOf, obstacleIn } from './hat';
+import { mustLookAgain, participantsOf } from './participants';
 import { DrawEntry, drawOf, type DrawRow, Slip } from './rows';
 
 // An alert shows on a locked phone and passes through other companies, so none holds a name that was drawn.
@@ -38,4 +42,18 @@ const newName: NewsType = {
   },
 };
 
-export const drawNews = { addedToDraw, newName };
+/** Tells those who run a draw what a drop-out has left for them to do, if anything. */
+const drawMended: NewsType = {
+  word(reader, { space, id }, me) {
+    const draw = drawOf(reader, homeOf(space), id);
+    if (!draw || !mayOrganise(reader, draw, me)) return undefined;
+    const seats = participantsOf(reader, draw).flatMap((each) => (mustLookAgain(each) ? each.name : []));
+    const body = obstacleIn(hatOf(reader, draw))
+      ? 'Someone dropped out, and now not everyone can get a name'
+      : seats.length > 0 && `Someone dropped out. Ask ${listed(seats)} to open their link again`;
+    // A tag of its own, or it would take the place of the organiser's alert about a new name.
+    return body ? { ...about(draw, body), tag: `organise/${id}` } : undefined;
+  },
+};
+
+export const drawNews = { addedToDraw, newName, drawMended };

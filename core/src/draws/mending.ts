@@ -75,4 +75,5 @@ function closeGaps(tx: Transaction, draw: DrawRow, luck: readonly number[]): voi
   // No alert reaches a held seat. All of them are to look again, so that it doesn't show whose name changed.
   for (const { entry } of givers)
     if (entry.data.link && entry.data.hasUnwrapped) tx.update(DrawEntry, entry, { hasUnwrapped: false });
+  tx.tell('drawMended', Draw, draw.space, draw.id);
 }

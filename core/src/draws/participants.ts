@@ -28,5 +28,9 @@ export function participantsOf(reader: Reader, draw: DrawRow): Participant[] {
   return [...byId.values()];
 }
 
+/** A held seat whose link was last opened before its name was drawn, or may have changed. */
+export const mustLookAgain = ({ entry: { data } }: Participant): boolean =>
+  data.link?.opened !== undefined && !data.hasUnwrapped;
+
 export const participantIn = (reader: Reader, draw: DrawRow, personId: PersonId): Participant | undefined =>
   participantsOf(reader, draw).find(({ id }) => id === personId);

@@ -22,7 +22,7 @@ export function ParticipantsField(picker: ParticipantsFieldProps): ReactNode {
       {people.length > 2 && (
         <View style={styles.all}>
           <Chip
-            label={hasAll ? 'Untick everyone' : 'Tick everyone'}
+            label={hasAll ? 'Untick all' : 'Tick all'}
             onPress={() => onChange(hasAll ? [] : people.map(({ id }) => id))}
           />
         </View>

@@ -8,9 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
-import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
@@ -60,16 +59,11 @@ export function DrawForm({ group, initial, save, onSaved, children, ...words }: 
     onSaved();
   }
 
-  const wrong = ['title', 'budget'].find(form.errorAt);
+  const hasErrors = ['title', 'budget', 'occasion.date', 'description'].some(form.errorAt);
   return (
     <Screen
       header={<Header title={words.title} subtitle={group.data.name} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure ?? (wrong && `Check the ${wrong}.`)} />
-          <Button label={words.submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={words.submitLabel} hasErrors={hasErrors} />}
     >
       <TextField
         label="Title"

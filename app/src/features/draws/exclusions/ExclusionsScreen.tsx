@@ -144,8 +144,8 @@ function MoreExclusions({ shown }: OfShown): ReactNode {
           />
         )}
       </ListSection>
-      <Button icon={PURPOSES.household.icon} {...asking('Not within a household', false)} />
-      <Button variant="secondary" icon={ONE_WAY.icon} {...asking('One way only', true)} />
+      <Button icon={PURPOSES.household.icon} {...asking('Add a couple or household', false)} />
+      <Button variant="secondary" icon={ONE_WAY.icon} {...asking('Add a one-way exclusion', true)} />
       <Text variant="detail" color="muted" centered>
         Everyone in the group can see the exclusions.
       </Text>

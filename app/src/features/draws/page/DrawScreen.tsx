@@ -16,6 +16,7 @@ import { EXCLUDING } from '../exclusions/ExclusionsScreen';
 import { Notice } from '../Notice';
 import { type OfShown, useDraw, useObstacle } from '../useDraws';
 import { WishesOf } from '../WishesScreen';
+import { HeldSeats } from './HeldSeats';
 import { MyNames } from './MyNames';
 import { NextStep } from './NextStep';
 import { Participants } from './Participants';
@@ -50,6 +51,7 @@ function DrawPage({ shown }: OfShown): ReactNode {
       }
     >
       {obstacle !== undefined && <Notice title="Not everyone can get a name" body={obstacle} />}
+      {isOrganiser && stage === 'drawn' && <HeldSeats shown={shown} />}
       {stage === 'open' ? <TakingPart shown={shown} /> : <MyNames shown={shown} />}
       <DrawFacts
         {...draw.data}

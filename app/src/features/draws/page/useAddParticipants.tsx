@@ -4,7 +4,6 @@ import { mayDecideFor, type OfDraw } from '@friends/core/draws/access';
 import { joinDraw } from '@friends/core/draws/joining';
 import { addPlaceholder } from '@friends/core/groups/placeholders';
 import type { PersonId } from '@friends/core/ids';
-import Armchair from 'lucide-react-native/icons/armchair';
 import { type ReactNode, useState } from 'react';
 import { useClient, useSession } from '../../../session/contexts';
 import { useRun, useSave } from '../../../session/useRun';
@@ -19,6 +18,7 @@ import { NAME_PROMPT } from '../../groups/managed/namePrompt';
 import { usePeople } from '../../groups/useGroups';
 import { ParticipantsField } from '../ParticipantsField';
 import { useDraw } from '../useDraws';
+import { HELD_SEAT } from './HeldSeats';
 
 /** Returns a function that offers each way in which I may add someone to a draw. */
 export function useAddParticipants(of: OfDraw): () => void {
@@ -30,7 +30,7 @@ export function useAddParticipants(of: OfDraw): () => void {
     {
       title: 'Hold a seat',
       detail: 'Someone without the app gets a link',
-      emblem: { icon: Armchair, hue: 'violet' } as const,
+      emblem: HELD_SEAT,
       addToGroup: (personId: string, name: string) => save(addPlaceholder, { ...of, personId, name }),
     },
     {
