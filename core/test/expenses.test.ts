@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addChild, addChildToGroup } from '../src/children/commands';
+import { createDraw } from '../src/draws/commands';
 import { guessCategory } from '../src/expenses/categories';
 import { deleteExpense, editExpense, restoreExpense } from '../src/expenses/commands';
 import { BillCost, bookedAs } from '../src/expenses/cost';
@@ -168,6 +169,17 @@ test('only those on a bill are alerted, a child through its guardian, and a chil
   expect(told(pay({ from: bo, to: ana, amount: 100 }))[0]).toBe('Ana recorded that you paid Ana €1.00');
 });
 
+test('someone for whom a seat is held in a gift draw is on no bill unasked, until they have been on one', () => {
+  const { add, run, reader, newId, groupId, ana, bo, cleo } = setBooks();
+  const [gran, sam] = [newId(), newId()];
+  for (const personId of [gran, sam]) run(ana, addPlaceholder, { personId, name: 'Someone' });
+  const details = { title: 'Midwinter', description: '', budget: null, occasion: null };
+  run(ana, createDraw, { drawId: newId(), details, people: [ana, gran] });
+  expect(Object.keys(usualShares(reader, groupId))).toEqual([ana, bo, cleo, sam]);
+  add(gran, 900);
+  expect(usualShares(reader, groupId)).toHaveProperty(gran, 1);
+});
+
 test('spending leaves payments out, and counts either whole bills or one’s own share', () => {
   const { add, pay, ledger, ana, bo } = setBooks();
   add(ana, 900);
@@ -242,6 +254,15 @@ test('a repeat rests while its latest bill is deleted, and ends when someone on 
     /^Rent no longer repeats/,
   );
   expect(dates()).toEqual([TODAY, '2027-02-09']);
+});
+
+test('restoring a repeating bill months later adds no bills for the time that it rested', () => {
+  const { ring, run, dates, first, bo } = setRent(TODAY);
+  const { expenseId } = first;
+  run(bo, deleteExpense, { expenseId });
+  run(bo, restoreExpense, { expenseId }, Date.UTC(2027, 5, 20));
+  ring();
+  expect(dates()).toEqual([TODAY, '2027-07-09']);
 });
 
 test.each([

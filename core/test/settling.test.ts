@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteExpense } from '../src/expenses/commands';
+import { convertExpenses, convertibleIn, latestCosts } from '../src/expenses/converting';
 import { bookedAs } from '../src/expenses/cost';
 import { balancesOf } from '../src/expenses/debts';
 import { fewestPayments } from '../src/expenses/fewestPayments';
@@ -10,7 +11,9 @@ import { cancelOutDebts } from '../src/expenses/payments';
 import { stakesOf } from '../src/expenses/shares';
 import { deleteGroup } from '../src/groups/groupCommands';
 import { leaveGroup } from '../src/groups/memberCommands';
+import { DAY } from '../src/time/durations';
 import { euros, setBooks, TODAY } from './books';
+import { NOW } from './table';
 
 const SIZE = 6;
 const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
@@ -147,6 +150,32 @@ test('debts that only go round need no payment, and only those can be cancelled 
   expect([debts().length, suggestions()]).toEqual([3, []]);
   cancelOut();
   expect(debts()).toEqual([]);
+});
+
+test('what is still owed in another currency is converted once, at one rate, and can be changed back', () => {
+  const { add, pay, run, reader, groupId, debts, ana, bo } = setBooks();
+  const lend = (amount) => add(ana, 0, [bo], { cost: { amount, currency: 'CZK' } });
+  const repay = (amount) => pay({ from: bo, to: ana, amount, currency: 'CZK' });
+  for (const settledBefore of [lend, repay]) settledBefore(777);
+  const open = [lend(100_000), repay(25_000)];
+  add(bo, 1000, [ana]);
+  const expenseIds = convertibleIn(reader, groupId, 'CZK').map(({ id }) => id);
+  expect(expenseIds).toEqual(open.map(({ expenseId }) => expenseId));
+
+  function convert(rate) {
+    const conversion = rate && { to: 'EUR', base: 'EUR', rate };
+    return run(bo, convertExpenses, { expenseIds, currency: 'CZK', conversion }).refusal ?? debts();
+  }
+  expect(['0.04', '25', '20', null].map(convert)).toEqual([
+    'invalid',
+    ['Bo → Ana 2000 EUR'],
+    ['Bo → Ana 2000 EUR'],
+    ['Ana → Bo 1000 EUR', 'Bo → Ana 75000 CZK'],
+  ]);
+  expect([0, 30].map((days) => [...latestCosts(reader, groupId, NOW + days * DAY).values()])).toEqual([
+    [euros(1000), { amount: 100_000, currency: 'CZK' }],
+    [],
+  ]);
 });
 
 test.each([

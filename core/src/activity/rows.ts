@@ -35,6 +35,8 @@ export const ActivityType = z.enum([
   'eventCancelled',
   'eventRestored',
   'expenseAdded',
+  'expensesConverted',
+  'conversionUndone',
   'expenseChanged',
   'expenseDeleted',
   'expenseRestored',

@@ -43,6 +43,8 @@ export const expenseTellers = {
   expenseChanged: deed('changed'),
   expenseDeleted: deed('deleted'),
   expenseRestored: deed('restored'),
+  expensesConverted: about((_, { actor, part }) => `${actor} converted the expenses in ${part}`),
+  conversionUndone: about((_, { actor, part }) => `${actor} changed the converted expenses back to ${part}`),
   expenseRepeated: about(({ description }) => `${description} was added again`),
   expenseStopped: about(({ description }) => `${description} no longer repeats, as someone on it has left`),
 };

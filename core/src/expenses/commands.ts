@@ -123,5 +123,7 @@ function noteChange(tx: Transaction, expense: ExpenseRow, change: Omit<ExpenseCh
     data: { ...change, by: tx.actor, at: tx.at },
   });
   recordActivity(tx, groupId, { type: change.type, subjectId: id }, concernedBy(tx, groupId, data, now));
-  if (data.repeat ?? now.repeat) planNextBill(tx, expense);
+  // A series that is restored doesn't make up for the time that it rested.
+  const since = change.type === 'expenseRestored' ? tx.now : undefined;
+  if (data.repeat ?? now.repeat) planNextBill(tx, expense, since);
 }

@@ -3,7 +3,7 @@ import { Currency, digitsOf, minor, MinorUnits, type Money } from '../money/curr
 import { amountProblem } from '../money/readAmount';
 import { type CurrencyPair, Rate, RateSource } from './rates';
 
-const Conversion = z.object({
+export const Conversion = z.object({
   to: Currency,
   /** The rate is for one of this: the bill's own currency, or `to`. */
   base: Currency,

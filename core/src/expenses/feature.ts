@@ -1,5 +1,6 @@
 import type { Feature } from '../sync/model';
 import { addExpense, deleteExpense, editExpense, restoreExpense, setGroupCurrency } from './commands';
+import { convertExpenses } from './converting';
 import { settleFormerGroup } from './formerGroups';
 import { cancelOutDebts, editPayment, recordPayment } from './payments';
 import { Expense, ExpenseChange } from './rows';
@@ -11,6 +12,7 @@ export const expenses: Feature = {
     editExpense,
     deleteExpense,
     restoreExpense,
+    convertExpenses,
     recordPayment,
     editPayment,
     cancelOutDebts,

@@ -1,5 +1,6 @@
 import { type ActivityType, recordActivity } from '../activity/rows';
 import { currentId, isPresent, memberOf } from '../groups/rows';
+import type { PersonId } from '../ids';
 import { type Reminder, setAlarm, type Subject } from '../reminders/alarms';
 import { datesOf, nextDates } from '../repeats/engine';
 import type { Repeat } from '../repeats/repeat';
@@ -11,7 +12,7 @@ import { DAY } from '../time/durations';
 import { MORNING, toInstant } from '../time/localTime';
 import { concernedBy } from './access';
 import { Expense, type ExpenseRow } from './rows';
-import { everyoneOn } from './shares';
+import { type Division, everyoneOn } from './shares';
 
 /** A repeat that starts in the past adds the bills since then, up to this many days back. */
 const CATCH_UP_DAYS = 366;
@@ -21,6 +22,10 @@ export const missedDates = (rule: Repeat, first: string, today: string): string[
 
 export const latestOfSeries = (reader: Reader, bill: ExpenseRow): ExpenseRow =>
   reader.list(Expense, bill.space, bill.parent || bill.id).at(-1) ?? bill;
+
+/** They end a repeat: nobody runs up debts in a group that they have left, and only people can share out their part. */
+export const leaversOn = (reader: Reader, groupId: string, bill: Division): PersonId[] =>
+  everyoneOn(bill).filter((id) => !isPresent(memberOf(reader, groupId, currentId(reader, groupId, id))));
 
 function latestOf(reader: Reader, { space, id }: Subject): ExpenseRow | undefined {
   const first = reader.get(Expense, space, id);
@@ -49,15 +54,18 @@ export const repeatingBill: Reminder = {
       recordActivity(tx, groupId, { type, subjectId, actorId: data.addedBy }, concernedBy(tx, groupId, data));
 
     tx.update(Expense, latest, { repeat: null });
-    const people = everyoneOn(data).map((id) => memberOf(tx, groupId, currentId(tx, groupId, id)));
-    // Nobody runs up debts in a group that they have left, and only people can say who takes over their share.
-    if (!people.every(isPresent)) return tell('expenseStopped', latest.id);
-    const copy = { ...data, date, addedAt: tx.now, receipt: undefined, forEvent: undefined };
+    if (leaversOn(tx, groupId, data).length > 0) return tell('expenseStopped', latest.id);
+    const { description, category, cost, paidBy, split, note, repeat, addedBy } = data;
+    const copy = { description, category, cost, paidBy, split, note, repeat, addedBy, date, addedAt: tx.now };
     tx.create(Expense, series.space, { id: tx.commandId, parent: series.id, data: copy });
     if (tx.now - at < DAY) tell('expenseRepeated', tx.commandId);
   },
 };
 
-export function planNextBill(tx: Transaction, { space, id, parent }: Subject & { parent: string }): void {
-  setAlarm(tx, repeatingBill, { space, id: parent || id }, tx.now - CATCH_UP_DAYS * DAY);
+export function planNextBill(
+  tx: Transaction,
+  { space, id, parent }: Subject & { parent: string },
+  since = tx.now - CATCH_UP_DAYS * DAY,
+): void {
+  setAlarm(tx, repeatingBill, { space, id: parent || id }, since);
 }

@@ -26,5 +26,10 @@ export const EXPENSES_TOUR = [
   step('editPayment', 'member', { expenseId: paymentId, changes: { date: '2027-01-08' } }),
   server('settleFormerGroup', { ...paid, expenseId: formersPaymentId, from: former }, former),
   step('cancelOutDebts', 'member', { expenseId: clearingId, currency: 'EUR', date }),
+  step('convertExpenses', 'member', {
+    expenseIds: [expenseId, paymentId],
+    currency: 'EUR',
+    conversion: { to: 'GBP', base: 'EUR', rate: '0.87' },
+  }),
   step('setGroupCurrency', 'nobody', { currency: 'GBP' }),
 ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { OfExpense } from '@friends/core/expenses/access';
 import { addExpense, deleteExpense, editExpense, restoreExpense } from '@friends/core/expenses/commands';
+import { convertExpenses } from '@friends/core/expenses/converting';
 import { fewestPayments } from '@friends/core/expenses/fewestPayments';
 import { ledgerOf } from '@friends/core/expenses/ledger';
 import { editPayment, paymentIdsFor, recordPayment } from '@friends/core/expenses/payments';
@@ -30,6 +31,17 @@ function edit(turn: Turn): void {
   turn.device.session.run(editExpense, { ...someExpense(turn), changes });
 }
 
+function convert(turn: Turn): void {
+  const expenseIds = [someExpense(turn).expenseId, someExpense(turn).expenseId];
+  const conversion = turn.random.pick([{ to: 'GBP', base: 'EUR', rate: '0.87' }, null]) ?? null;
+  turn.device.session.run(convertExpenses, {
+    groupId: turn.groupId,
+    expenseIds,
+    currency: 'EUR',
+    conversion,
+  });
+}
+
 function paySuggestion({ device, groupId, random }: Turn): void {
   const suggested = random.pick(fewestPayments(ledgerOf(device.view, groupId).debts));
   if (!suggested) return;
@@ -56,6 +68,7 @@ export const expenseMoves: Move[] = [
       }),
   ],
   [2, edit],
+  [1, convert],
   [2, paySuggestion],
   [1, (turn) => turn.device.session.run(editPayment, { ...someExpense(turn), changes: { date } })],
   [1, (turn) => turn.device.session.run(deleteExpense, someExpense(turn))],

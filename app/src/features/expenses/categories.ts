@@ -3,6 +3,7 @@ import type { Expense } from '@friends/core/expenses/rows';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Baby from 'lucide-react-native/icons/baby';
 import Bus from 'lucide-react-native/icons/bus';
+import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
@@ -35,6 +36,7 @@ export const CATEGORIES: Record<Category, Emblem & { label: string }> = {
 };
 
 export const PAYMENT: Emblem = { icon: ArrowRightLeft, hue: 'green' };
+export const CONVERSION: Emblem = { icon: Coins, hue: 'amber' };
 
 export const emblemOf = ({ isPayment, category }: Expense): Emblem =>
   isPayment ? PAYMENT : CATEGORIES[category];

@@ -16,11 +16,14 @@ interface AmountFieldProps extends ValueFieldProps, InputOptions {
   currency: Currency;
   /** Lets the person pick another currency. */
   onCurrencyChange?: (currency: Currency) => void;
+  /** Offered first. */
+  likelyCurrencies?: readonly Currency[];
 }
 
 /** Holds the text as typed. Read it with `typedAmount` or `readAmount`, and fill it with `plainAmount`. */
-export function AmountField({ currency, onCurrencyChange, style, ...input }: AmountFieldProps): ReactNode {
-  const pickCurrency = usePickCurrency();
+export function AmountField(props: AmountFieldProps): ReactNode {
+  const { currency, onCurrencyChange, likelyCurrencies, style, ...input } = props;
+  const pickCurrency = usePickCurrency(likelyCurrencies);
   const { label, value, error } = input;
   // 2.345 may have been meant as 2.35.
   const surprise = /[.,]\d{3}\D*$/.test(value) ? readAnyAmount(value, currency).minor : undefined;

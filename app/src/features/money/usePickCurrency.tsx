@@ -19,7 +19,15 @@ const COMMON = ['EUR', 'USD', 'GBP'];
 
 type OnPick = (currency: Currency) => void;
 
-export function usePickCurrency(): (title: string, current: Currency, onPick: OnPick) => void {
+interface CurrencySearchProps {
+  current: Currency;
+  likely: readonly Currency[];
+  onPick: OnPick;
+}
+
+export function usePickCurrency(
+  likely: readonly Currency[] = [],
+): (title: string, current: Currency, onPick: OnPick) => void {
   const show = useDialog();
   return (title, current, onPick) =>
     show({
@@ -28,6 +36,7 @@ export function usePickCurrency(): (title: string, current: Currency, onPick: On
       render: (close) => (
         <CurrencySearch
           current={current}
+          likely={likely}
           onPick={(currency) => {
             close();
             onPick(currency);
@@ -37,14 +46,15 @@ export function usePickCurrency(): (title: string, current: Currency, onPick: On
     });
 }
 
-function CurrencySearch({ current, onPick }: { current: Currency; onPick: OnPick }): ReactNode {
+function CurrencySearch({ current, likely, onPick }: CurrencySearchProps): ReactNode {
   const { region } = useDevice().locale;
   const [typed, setTyped] = useState('');
   const query = parseQuery(typed);
   const isFound = (code: Currency): boolean =>
     query.length === 0 || matches(query, fold([code, nameOfCurrency(code), ...countriesOf(code)].join()));
   const typedCode = CURRENCIES.filter((code) => code === typed.trim().toUpperCase());
-  const options = [...new Set([...typedCode, current, currencyOfRegion(region), ...COMMON, ...CURRENCIES])]
+  const first = [...typedCode, current, ...likely, currencyOfRegion(region), ...COMMON];
+  const options = [...new Set([...first, ...CURRENCIES])]
     .filter(isFound)
     .map((code) => ({ value: code, label: nameOfCurrency(code), detail: code }));
 

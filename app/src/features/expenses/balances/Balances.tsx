@@ -14,8 +14,8 @@ import { counted } from '../../../wording/counts';
 import { DebtRow, keyOf } from './DebtRow';
 import { useSettleUp } from './useSettleUp';
 
-/** With no more debts than this, those between others are not folded away. */
-const FEW = 4;
+/** More rows than this would push the newest expense off a phone's screen. */
+const FEW = 5;
 
 export function Balances({ groupId, debts, people }: InGroup & Omit<Ledger, 'entries'>): ReactNode {
   const go = useGo();
@@ -23,15 +23,19 @@ export function Balances({ groupId, debts, people }: InGroup & Omit<Ledger, 'ent
   const settleUp = useSettleUp(groupId, people);
   const [isUnfolded, setIsUnfolded] = useState(false);
   if (debts.length === 0) return null;
-  const mine = debts.filter((debt) => involves(debt, personId));
+  const mine = [
+    ...debts.filter(({ from }) => from === personId),
+    ...debts.filter(({ to }) => to === personId),
+  ];
   const others = debts.filter((debt) => !involves(debt, personId));
-  const showsOthers = isUnfolded || debts.length <= FEW || others.length <= 1;
+  const listed = isUnfolded || debts.length <= FEW ? [...mine, ...others] : mine.slice(0, FEW - 1);
+  const folded = debts.length - listed.length;
   return (
     <Section
       title="Balances"
       action={{ label: 'Fewest payments', onPress: () => go.to('FewestPayments', { groupId }) }}
     >
-      <ShowMore items={showsOthers ? [...mine, ...others] : mine}>
+      <ShowMore items={listed}>
         {(shown) => (
           <Card>
             {shown.map((debt) => (
@@ -45,9 +49,13 @@ export function Balances({ groupId, debts, people }: InGroup & Omit<Ledger, 'ent
                 onSettle={settleUp}
               />
             ))}
-            {!showsOthers && (
+            {folded > 0 && (
               <Row
-                title={`${counted(others.length, 'balance')} between others`}
+                title={
+                  folded > others.length
+                    ? counted(folded, 'more balance')
+                    : `${counted(folded, 'balance')} between others`
+                }
                 color="muted"
                 trailing={<Icon glyph={ChevronDown} color="muted" />}
                 onPress={() => setIsUnfolded(true)}

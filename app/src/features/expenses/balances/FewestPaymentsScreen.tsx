@@ -19,6 +19,7 @@ import { counted } from '../../../wording/counts';
 import { PAYMENT } from '../categories';
 import { ExpensesPage } from '../ExpensesPage';
 import { useLedger } from '../useLedger';
+import { ConvertDebts } from './ConvertDebts';
 import { DebtRow, keyOf } from './DebtRow';
 import { useSettleUp } from './useSettleUp';
 
@@ -55,6 +56,7 @@ export function FewestPaymentsScreen({ route }: ScreenProps<'FewestPayments'>): 
           {`It takes ${counted(payments.length, 'payment')} to settle ${counted(debts.length, 'balance')}. Once one is recorded here, the balances follow this plan. Nobody’s total changes.`}
         </Text>
       )}
+      <ConvertDebts groupId={groupId} payments={payments} />
       <ListSection title="Yours" items={payments.filter((payment) => involves(payment, personId))}>
         {rowOf}
       </ListSection>

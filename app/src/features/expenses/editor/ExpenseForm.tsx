@@ -1,7 +1,10 @@
+import { latestCosts } from '@friends/core/expenses/converting';
 import type { BillDetails } from '@friends/core/expenses/rows';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
+import { useSession } from '../../../session/contexts';
+import { useDates } from '../../../session/useDates';
 import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
@@ -11,7 +14,7 @@ import type { OfGroup } from '../../groups/useGroups';
 import { AmountField } from '../../money/AmountField';
 import { ReceiptField } from '../../receipts/ReceiptField';
 import { useReceiptPhoto } from '../../receipts/useReceiptPhoto';
-import { convertingTo, type Draft } from './draft';
+import { convertingLike, convertingTo, type Draft } from './draft';
 import { CHECKED_FIELDS, TypedBill } from './readDraft';
 import { Terms } from './Terms';
 
@@ -31,6 +34,9 @@ interface ExpenseFormProps extends OfGroup {
 export function ExpenseForm(props: ExpenseFormProps): ReactNode {
   const { group, title, submitLabel, initial, isNew, isSuperseded, save, onSaved } = props;
   const go = useGo();
+  const { view } = useSession();
+  const { now } = useDates();
+  const [latest] = useState(() => latestCosts(view, group.id, now));
   const form = useForm({ schema: TypedBill, initial, onSubmit: submit });
   const allowLeaving = useDiscardGuard(form.isDirty);
   const photo = useReceiptPhoto((picked) => form.set('receipt', picked));
@@ -45,17 +51,17 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
     onSaved();
   }
 
-  function change(changes: Partial<Draft>): void {
-    const next = { currency, date, ...changes };
+  function conversionAfter(next: Pick<Draft, 'currency' | 'date'>): Draft['conversion'] {
+    const isOtherCurrency = next.currency !== currency;
+    const lastTime = isOtherCurrency && latest.get(next.currency)?.conversion;
+    if (lastTime && lastTime.to === group.data.currency) return convertingLike(lastTime);
     // A fetched rate follows the date until the bill is saved. From then on it is frozen.
-    const needsRate =
-      next.currency !== currency || (next.date !== date && conversion?.source && !initial.conversion);
-    form.change(
-      conversion && needsRate
-        ? { ...changes, conversion: convertingTo(conversion.to, next.currency) }
-        : changes,
-    );
+    const needsRate = isOtherCurrency || (next.date !== date && conversion?.source && !initial.conversion);
+    return conversion && needsRate ? convertingTo(conversion.to, next.currency) : conversion;
   }
+
+  const change = (changes: Partial<Draft>): void =>
+    form.change({ ...changes, conversion: conversionAfter({ currency, date, ...changes }) });
 
   return (
     <Screen
@@ -78,6 +84,7 @@ export function ExpenseForm(props: ExpenseFormProps): ReactNode {
       <AmountField
         label="Amount"
         currency={currency}
+        likelyCurrencies={[initial.currency, ...latest.keys()]}
         onCurrencyChange={(picked) => change({ currency: picked })}
         autoFocus={Boolean(initial.description) && !initial.amount}
         onSubmitEditing={form.submit}

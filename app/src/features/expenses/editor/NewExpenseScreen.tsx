@@ -64,7 +64,7 @@ function NewExpense({ group, forEvent, message, payer, sendCard }: NewExpensePro
       description: plan?.occurrence.title ?? description,
       amount: cost ? plainAmount(cost.amount, cost.currency) : '',
       currency: cost?.currency ?? currency,
-      date: today,
+      date: plan && plan.when.lastDay < today ? plan.when.firstDay : today,
       paidBy: payer ?? personId,
       shares: usualShares(view, groupId, plan),
     });

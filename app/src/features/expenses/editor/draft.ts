@@ -1,4 +1,5 @@
 import type { Category } from '@friends/core/expenses/categories';
+import type { Conversion } from '@friends/core/expenses/cost';
 import { type People, personAmong } from '@friends/core/expenses/ledger';
 import { baseFor, type RateSource } from '@friends/core/expenses/rates';
 import {
@@ -15,7 +16,7 @@ import { plainAmount } from '@friends/core/money/words';
 import type { NewAttachment } from '@friends/core/sync/files';
 import type { TypedParts } from './typedParts';
 
-interface DraftConversion {
+export interface DraftConversion {
   to: Currency;
   base: Currency;
   /** Undefined while it is to be fetched. */
@@ -61,6 +62,10 @@ export const newDraft = (given: Essentials & Partial<Draft>): Draft => ({
 
 export const convertingTo = (to: Currency, from: Currency): DraftConversion | null =>
   to === from ? null : { to, base: baseFor(from, to) };
+
+/** A typed rate, such as the one that cash was changed at, is kept. A published one is fetched afresh. */
+export const convertingLike = ({ to, base, rate, source }: Conversion): DraftConversion =>
+  source ? { to, base } : { to, base, rate };
 
 export function draftOf(bill: Expense, people: People): Draft {
   const { description, date, category, cost, paidBy, split } = bill;

@@ -1,24 +1,31 @@
 import { guessCategory } from '@friends/core/expenses/categories';
-import { bookedAs, type Cost, pairOf } from '@friends/core/expenses/cost';
+import { bookedAs, type Conversion, type Cost, pairOf } from '@friends/core/expenses/cost';
 import { readRate } from '@friends/core/expenses/rates';
 import { BillDetails, type Parts } from '@friends/core/expenses/rows';
 import type { Division } from '@friends/core/expenses/shares';
 import { wordMoney } from '@friends/core/expenses/words';
+import type { Currency } from '@friends/core/money/currency';
 import { amountProblem, readAmount } from '@friends/core/money/readAmount';
 import { z } from 'zod';
-import type { Draft } from './draft';
+import type { Draft, DraftConversion } from './draft';
 import { IN_PERCENT, inMoney, readParts } from './typedParts';
 
 /** Words for what is wrong, by field. */
 type Problems = Partial<Record<'amount' | 'conversion' | 'paidBy' | 'split', string>>;
 
+export const NO_RATE = 'Type the rate as a number, such as 1.16.';
+
+export function readConversion(currency: Currency, typed: DraftConversion): Conversion | undefined {
+  const rate = readRate(typed.rate ?? '', pairOf(currency, typed));
+  return rate ? { ...typed, rate } : undefined;
+}
+
 export function readCost({ amount: typed, currency, conversion }: Draft): Problems & { cost?: Cost } {
   const { minor: amount, error } = readAmount(typed, currency);
   if (amount === undefined) return { amount: error };
   if (!conversion) return { cost: { amount, currency } };
-  const rate = readRate(conversion.rate ?? '', pairOf(currency, conversion));
-  if (!rate) return { conversion: 'Type the rate as a number, such as 1.16.' };
-  const cost = { amount, currency, conversion: { ...conversion, rate } };
+  const cost = { amount, currency, conversion: readConversion(currency, conversion) };
+  if (!cost.conversion) return { conversion: NO_RATE };
   const booked = bookedAs(cost);
   const problem = amountProblem(booked.amount, booked.currency);
   return problem ? { conversion: `That makes ${wordMoney(booked)}. ${problem}` } : { cost };

@@ -1,9 +1,9 @@
+import { listed } from '@friends/core/activity/views';
 import { eventOf } from '@friends/core/events/rows';
 import { bookedAs } from '@friends/core/expenses/cost';
-import { latestOfSeries } from '@friends/core/expenses/repeats';
+import { latestOfSeries, leaversOn } from '@friends/core/expenses/repeats';
 import { asSentence, wordMoney, wordPayment } from '@friends/core/expenses/words';
 import { homeOf } from '@friends/core/sync/space';
-import Coins from 'lucide-react-native/icons/coins';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,10 +17,16 @@ import { space } from '../../../ui/theme';
 import { Tile } from '../../../ui/Tile';
 import { TOOLS } from '../../groups/emblems';
 import { wordRepeat } from '../../repeats/wording';
-import { CATEGORIES, emblemOf } from '../categories';
+import { CATEGORIES, CONVERSION, emblemOf } from '../categories';
 import { useNameOf } from '../useLedger';
 import { wordRate, wordSource } from '../wording';
 import type { PartProps } from './PartProps';
+
+function wordOutlook(leavers: string[], isLatest: boolean): string {
+  if (leavers.length > 0)
+    return `No more will follow, since ${listed(leavers)} left. Add a new repeating expense for those who stay.`;
+  return isLatest ? 'The next will be a copy of this one' : 'Open the latest to change or stop it';
+}
 
 export function Facts({ expense, people }: PartProps): ReactNode {
   const { data } = expense;
@@ -34,6 +40,7 @@ export function Facts({ expense, people }: PartProps): ReactNode {
     ({ view }) => forEvent && eventOf(view, groupId, forEvent.eventId),
     [forEvent, groupId],
   );
+  const leavers = useLive(({ view }) => leaversOn(view, groupId, latest.data), [groupId, latest]);
   const isLatest = latest.id === expense.id;
   const day = dates.dateAs('weekdayAndDate', data.date);
   return (
@@ -42,7 +49,7 @@ export function Facts({ expense, people }: PartProps): ReactNode {
         <Tile emblem={emblemOf(data)} size={56} />
         <View style={styles.words}>
           <Heading level={2}>{isPayment ? asSentence(wordPayment(data, nameOf)) : data.description}</Heading>
-          {!isPayment && <Text variant="title">{wordMoney(cost)}</Text>}
+          {(!isPayment || cost.conversion) && <Text variant="title">{wordMoney(cost)}</Text>}
           <Text variant="detail" color="muted">
             {isPayment ? day : `${day} · ${CATEGORIES[data.category].label}`}
           </Text>
@@ -52,13 +59,13 @@ export function Facts({ expense, people }: PartProps): ReactNode {
         <Row
           title={`Counts as ${wordMoney(bookedAs(cost))}`}
           detail={`${wordRate(cost.currency, cost.conversion)} · ${wordSource(cost.conversion.source, dates)}`}
-          leading={<Tile emblem={{ icon: Coins, hue: 'amber' }} />}
+          leading={<Tile emblem={CONVERSION} />}
         />
       )}
       {latest.data.repeat && !latest.data.isDeleted && (
         <Row
           title={wordRepeat(latest.data.repeat.rule, dates)}
-          detail={isLatest ? 'The next will be a copy of this one' : 'Open the latest to change or stop it'}
+          detail={wordOutlook(leavers.map(nameOf), isLatest)}
           leading={<Tile emblem={{ icon: Repeat, hue: 'violet' }} />}
           trailing={!isLatest && <Chevron />}
           onPress={isLatest ? undefined : () => go.onTo('Expense', { groupId, expenseId: latest.id })}
