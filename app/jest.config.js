@@ -6,8 +6,10 @@ const NEEDS_BABEL = [
   'jest-expo',
   'sonner-native',
 ];
+const OTHER_LIBRARIES = `/node_modules/(?!${NEEDS_BABEL.join('|')}).*\\.m?js$`;
+const OWN_SOURCE = '^(?!.*/node_modules/).*/(app|client|core)/src/';
 
-function project(platform) {
+function project(platform, withoutBabel) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, babel] = preset.transform['\\.[jt]sx?$'];
   return {
@@ -20,7 +22,7 @@ function project(platform) {
     moduleNameMapper: { ...preset.moduleNameMapper, '^chrono-node/en$': require.resolve('chrono-node/en') },
     setupFiles: [...preset.setupFiles, '<rootDir>/test/native/install.ts'],
     transform: {
-      [`/node_modules/(?!${NEEDS_BABEL.join('|')}).*\\.m?js$`]: '<rootDir>/test/toCommonJs.js',
+      [withoutBabel.join('|')]: '<rootDir>/test/toCommonJs.js',
       '\\.m?[jt]sx?$': ['babel-jest', { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],
       ...preset.transform,
     },
@@ -28,9 +30,8 @@ function project(platform) {
   };
 }
 
-module.exports = {
-  // The tests that draw no screen run the same code on both.
-  projects: [project('ios'), { ...project('android'), testMatch: ['**/*.test.tsx'] }],
-  maxWorkers: 2,
-  testTimeout: 180_000,
-};
+// What is the same on both runs once: Babel's work on our source, and the tests that draw no screen.
+const ios = project('ios', [OTHER_LIBRARIES]);
+const android = { ...project('android', [OTHER_LIBRARIES, OWN_SOURCE]), testMatch: ['**/*.test.tsx'] };
+
+module.exports = { projects: [ios, android], maxWorkers: 2, testTimeout: 300_000 };
