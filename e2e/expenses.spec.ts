@@ -73,8 +73,8 @@ test('acceptance 8: 10.00 among three, which is then edited, deleted, restored a
   await button(page, /^Balances/).click();
   await button(page, 'Flat You are owed €3.00').click();
   await expect(shown(page, 'Pasta')).toBeVisible();
-  await button(page, /^Settle up/).click();
-  await choose(page, 'Record payment');
+  await button(page, /^Show QR/).click();
+  await choose(page, 'Settle up', 'Record payment');
   await expect(shown(page, 'Nothing left to settle')).toBeVisible();
 });
 

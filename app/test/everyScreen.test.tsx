@@ -30,6 +30,7 @@ async function seedParameters() {
     from: rowsOf('friend')[0].id,
     to: rowsOf('expense')[0].data.addedBy,
     currency: 'EUR',
+    way: 'iban',
     channel: 'email',
     situation: 'home',
     tab: 'calendar',

@@ -14,9 +14,11 @@ import { menu } from './menu/feature';
 import { nearby } from './nearby/feature';
 import { notes } from './notes/feature';
 import { notifications } from './notifications/feature';
+import { payTo } from './payTo/feature';
 import { people } from './people/feature';
 import { places } from './places/feature';
 import { reminders } from './reminders/feature';
+import { splitwise } from './splitwise/feature';
 import { defineModel, type Feature, type Model } from './sync/model';
 import { tasks } from './tasks/feature';
 import { trips } from './trips/feature';
@@ -32,6 +34,8 @@ export const features: readonly Feature[] = [
   events,
   datePolls,
   expenses,
+  payTo,
+  splitwise,
   tasks,
   albums,
   trips,

@@ -11,8 +11,10 @@ export const eventPath = (groupId: string, eventId: string, occurrence: string):
 
 export const taskPath = (groupId: string, taskId: string): string => `${groupPath(groupId)}/tasks/${taskId}`;
 
+export const expensesPath = (groupId: string): string => `${groupPath(groupId)}/expenses`;
+
 export const expensePath = (groupId: string, expenseId: string): string =>
-  `${groupPath(groupId)}/expenses/${expenseId}`;
+  `${expensesPath(groupId)}/${expenseId}`;
 
 export const albumPath = (groupId: string, albumId: string): string =>
   `${groupPath(groupId)}/albums/${albumId}`;

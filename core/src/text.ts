@@ -7,6 +7,8 @@ const SOMETHING_VISIBLE = /[^\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u31
 
 export const hasSomethingVisible = (text: string): boolean => SOMETHING_VISIBLE.test(text);
 
+export const oneLine = (text: string): string => text.replaceAll(/[\s\p{Cc}]+/gu, ' ').trim();
+
 /** Text that a person typed. The messages are shown beside the field. */
 export function optionalText(max: number): z.ZodString {
   return z

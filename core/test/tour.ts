@@ -23,7 +23,9 @@ import {
 import { DRAWS_TOUR } from './tours/draws';
 import { EXPENSES_TOUR } from './tours/expenses';
 import { NOTES_TOUR } from './tours/notes';
+import { PAY_TO_TOUR } from './tours/payTo';
 import { PLACES_TOUR } from './tours/places';
+import { IMPORT_TOUR } from './tours/splitwise';
 import { LISTS_TOUR } from './tours/lists';
 import { MENU_TOUR } from './tours/menu';
 import { TASKS_TOUR } from './tours/tasks';
@@ -165,6 +167,8 @@ export const TOUR = [
 
   ...DRAWS_TOUR,
   ...EXPENSES_TOUR,
+  ...PAY_TO_TOUR,
+  ...IMPORT_TOUR,
 
   step('addPlaceholder', 'member', { personId: sam, name: 'Sam' }),
   step('renamePlaceholder', 'nobody', { personId: sam, name: 'Samira' }),

@@ -21,6 +21,8 @@ const OPENED_FROM: Partial<Record<string, keyof Routes | 'You' | 'Chats'>> = {
   NewChild: 'Children',
   MyBalances: 'You',
   FormerGroup: 'MyBalances',
+  PayTo: 'You',
+  WayToPay: 'PayTo',
   Friends: 'You',
   AddFriend: 'Friends',
   Contacts: 'AddFriend',

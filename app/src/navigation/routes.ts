@@ -21,8 +21,10 @@ import type { MenuRoutes } from '../features/menu/screens';
 import type { NearbyRoutes } from '../features/nearby/screens';
 import type { NoteRoutes } from '../features/notes/screens';
 import type { NotificationRoutes } from '../features/notifications/screens';
+import type { PayToRoutes } from '../features/payTo/screens';
 import type { PlaceRoutes } from '../features/places/screens';
 import type { SearchRoutes } from '../features/search/screens';
+import type { ImportRoutes } from '../features/splitwise/screens';
 import type { TaskRoutes } from '../features/tasks/screens';
 import type { TripRoutes } from '../features/trips/screens';
 
@@ -43,6 +45,8 @@ export type Routes = {
   ChatRoutes &
   EventRoutes &
   ExpenseRoutes &
+  PayToRoutes &
+  ImportRoutes &
   DatePollRoutes &
   AgendaRoutes &
   TaskRoutes &

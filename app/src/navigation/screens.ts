@@ -18,8 +18,10 @@ import { menuScreens } from '../features/menu/screens';
 import { nearbyScreens } from '../features/nearby/screens';
 import { noteScreens } from '../features/notes/screens';
 import { notificationScreens } from '../features/notifications/screens';
+import { payToScreens } from '../features/payTo/screens';
 import { placeScreens } from '../features/places/screens';
 import { searchScreens } from '../features/search/screens';
+import { importScreens } from '../features/splitwise/screens';
 import { NotSentScreen } from '../features/sync/NotSentScreen';
 import { taskScreens } from '../features/tasks/screens';
 import { tripScreens } from '../features/trips/screens';
@@ -33,6 +35,8 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...chatScreens,
   ...eventScreens,
   ...expenseScreens,
+  ...payToScreens,
+  ...importScreens,
   ...datePollScreens,
   ...agendaScreens,
   ...taskScreens,

@@ -42,6 +42,8 @@ export const ActivityType = z.enum([
   'expenseRestored',
   'expenseRepeated',
   'expenseStopped',
+  'expensesImported',
+  'importUndone',
   'datePollCreated',
   'timesOffered',
   'listCreated',

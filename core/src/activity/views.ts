@@ -10,6 +10,7 @@ import { PersonId } from '../ids';
 import { listTellers } from '../lists/activity';
 import { menuTellers } from '../menu/activity';
 import { noteTellers } from '../notes/activity';
+import { importTellers } from '../splitwise/activity';
 import type { Thread } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
@@ -26,6 +27,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...drawTellers,
   ...eventTellers,
   ...expenseTellers,
+  ...importTellers,
   ...datePollTellers,
   ...listTellers,
   ...menuTellers,

@@ -25,6 +25,7 @@ export function latestCosts(reader: Reader, groupId: string, now: number): Map<C
     if (
       data.addedAt > now - LATELY_MS &&
       !data.isPayment &&
+      !data.importId &&
       !data.isDeleted &&
       !costs.has(data.cost.currency)
     )

@@ -92,7 +92,7 @@ export const nothingIn = (currency: Currency): Division => ({
   split: { by: 'equally', parts: {} },
 });
 
-const paymentOf = (tx: Transaction, date: string, division: Division): Expense => ({
+export const paymentOf = (tx: Transaction, date: string, division: Division): Expense => ({
   ...division,
   isPayment: true,
   description: '',

@@ -13,6 +13,7 @@ import { Category } from './categories';
 import { BillCost, Cost } from './cost';
 
 export const MAX_DESCRIPTION = 100;
+export const MAX_NOTE = 1000;
 /** Percentages are counted in hundredths. */
 export const HUNDRED_PERCENT = 10_000;
 
@@ -38,7 +39,7 @@ export const BillDetails = z.object({
   /** One person, or what each of several paid. */
   paidBy: z.union([PersonId, Parts]),
   split: Split,
-  note: optionalText(1000).nullish(),
+  note: optionalText(MAX_NOTE).nullish(),
   /** Only the latest bill of a series has it. */
   repeat: z.object({ rule: Repeat, zone: Zone }).nullish(),
   receipt: NewPhoto.nullish(),
@@ -87,6 +88,9 @@ export const Expense = defineKind({
     /** What a payment moved between other pairs. It changes nobody's total. */
     passedOn: z.array(Debt).optional(),
     isDeleted: z.boolean().optional(),
+    importId: Uuid.optional(),
+    /** The entry of an earlier import that it took the place of. */
+    replaces: Uuid.optional(),
   }),
   files: ['receipt'],
 });

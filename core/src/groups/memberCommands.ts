@@ -4,6 +4,7 @@ import { participants } from '../chat/access';
 import { mendDrawsLater } from '../draws/mendLater';
 import { isPairHome } from '../homes';
 import { PersonId } from '../ids';
+import { refreshPayTo } from '../payTo/copies';
 import { profileOf } from '../people/rows';
 import { anyone, defineCommand } from '../sync/command';
 import { admins, groupHome, InGroup, membersOfAnyState } from './access';
@@ -110,5 +111,6 @@ export const refreshMembership = defineCommand({
     const { name, avatar } = profileOf(tx, tx.actor)?.data ?? {};
     if (member && (member.data.name !== name || member.data.avatar?.id !== avatar?.id))
       tx.update(Member, member, { name, avatar });
+    refreshPayTo(tx, groupId);
   },
 });

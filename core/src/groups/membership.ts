@@ -3,6 +3,7 @@ import { announce } from '../chat/notices';
 import { markEverythingRead } from '../chat/readMarkers';
 import { mendDrawsLater } from '../draws/mendLater';
 import type { PersonId } from '../ids';
+import { withdrawPayTo } from '../payTo/copies';
 import { spreadProfileJob } from '../people/commands';
 import { profileOf } from '../people/rows';
 import type { Refusal } from '../refusal';
@@ -64,13 +65,16 @@ export function admit(
   tx.enqueue(spreadProfileJob, { personId: applicant.personId });
 }
 
+type Managed = Pick<MemberData, 'personId' | 'name' | 'type' | 'guardians' | 'addedBy'>;
+
 /** Adds a child or a placeholder. */
-export function addManaged(
-  tx: Transaction,
-  groupId: string,
-  person: Pick<MemberData, 'personId' | 'name' | 'type' | 'guardians' | 'addedBy'>,
-): Refusal | void {
+export function addManaged(tx: Transaction, groupId: string, person: Managed): Refusal | void {
   recordActivity(tx, groupId, { type: 'personAdded', subjectId: person.personId }, NOBODY);
+  return seatManaged(tx, groupId, person);
+}
+
+/** The same without a line in the activity. */
+export function seatManaged(tx: Transaction, groupId: string, person: Managed): Refusal | void {
   return seat(tx, groupId, {
     ...NEWCOMER,
     ...person,
@@ -116,6 +120,7 @@ export function endMembership(
 
   for (const invite of tx.list(Invite, mainSpace(groupId)))
     if (invite.data.createdBy === member.id || invite.data.claims === member.id) tx.remove(Invite, invite);
+  withdrawPayTo(tx, groupId, member.id);
   releaseLoneChildren(tx, groupId);
   mendDrawsLater(tx, groupId, member.data.status === 'managed');
   if (member.data.status === 'active') announce(tx, groupId, how, member.data.personId);

@@ -3,7 +3,7 @@ import { capOf, type Currency, digitsOf, minor, type MinorUnits, scaleOf } from 
 import { currencyOfMark } from './marks';
 import { wordAmount } from './words';
 
-const MAX_AMOUNT_LENGTH = 40;
+export const MAX_AMOUNT_LENGTH = 40;
 
 /** An error is words to show beside the field. */
 type ReadAmount = { minor: MinorUnits; error?: undefined } | { minor?: undefined; error: string };

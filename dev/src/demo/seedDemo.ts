@@ -13,6 +13,7 @@ import { seedLists } from './lists';
 import { seedMenu } from './menu';
 import { seedNearby } from './nearby';
 import { seedNotes } from './notes';
+import { seedPayTo } from './payTo';
 import { demoPeople } from './people';
 import { seedPhotos } from './photos';
 import { seedPlaces } from './places';
@@ -34,6 +35,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
 
   const circle = await seedGroups({ ana, bo, cleo, dev, eli });
   await seedExpenses(circle);
+  await seedPayTo(circle);
   await seedEvents(circle);
   await seedDraws(circle);
   await seedDatePolls(circle);

@@ -6,6 +6,7 @@ import type { Reader } from './Reader';
 import { readReceipts } from './receipt';
 import { readRecipe } from './recipe';
 import { readRepeat } from './repeat';
+import { readSplitwise } from './splitwise';
 import { readTasks } from './task';
 
 const readers: Reader[] = [
@@ -16,6 +17,7 @@ const readers: Reader[] = [
   readReceipts,
   readRecipe,
   readRepeat,
+  readSplitwise,
   readTasks,
 ];
 

@@ -16,6 +16,8 @@ import { datePollMoves } from './datePolls';
 import { drawMoves } from './draws';
 import { eventMoves } from './events';
 import { expenseMoves } from './expenses';
+import { payToMoves } from './payTo';
+import { importMoves } from './splitwise';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
 import { listMoves } from './lists';
@@ -37,6 +39,8 @@ const MOVES = [
   ...drawMoves,
   ...eventMoves,
   ...expenseMoves,
+  ...payToMoves,
+  ...importMoves,
   ...datePollMoves,
   ...noteMoves,
   ...taskMoves,

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { Linking } from 'react-native';
-import { forgetDownloads, readBytes, release, save } from './phone/files';
+import { forgetDownloads, readBytes, release, save, writeBytes } from './phone/files';
 import { pickFiles } from './phone/pickers';
 import { posterOf, shrink } from './phone/pictures';
 import { openSound, record } from './phone/sound';
@@ -9,6 +9,7 @@ import type { MediaServices } from './services';
 export const createMedia = (): MediaServices => ({
   pick: pickFiles,
   read: readBytes,
+  write: writeBytes,
   shrink,
   posterOf,
   release,

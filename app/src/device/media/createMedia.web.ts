@@ -9,6 +9,7 @@ const PICTURE_CACHE = 'files';
 export const createMedia = (): MediaServices => ({
   pick: pickFiles,
   read: readBytes,
+  write: (bytes, type) => URL.createObjectURL(new Blob([bytes], { type })),
   shrink,
   posterOf,
   release: (uri) => URL.revokeObjectURL(uri),

@@ -79,6 +79,8 @@ export interface MediaServices {
   pick(source: PickSource, options: PickOptions): Promise<LocalFile[]>;
   /** Fewer than `length` at the end of the file. */
   read(uri: string, start: number, length: number): Promise<Uint8Array>;
+  /** Makes a temporary file, and returns its uri. */
+  write(bytes: Uint8Array<ArrayBuffer>, mimeType: string): string;
   /** Throws if the device can't decode the picture. */
   shrink(uri: string, shape: Shape): Promise<Still>;
   /** Throws if the device can't decode the video. */

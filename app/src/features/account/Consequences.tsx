@@ -30,7 +30,7 @@ export function Consequences(): ReactNode {
         <Card>
           <Row
             title="Your account and profile"
-            detail="Name, e-mail address, number, friends, settings and personal events"
+            detail="Name, e-mail address, number, payment details, friends, settings and personal events"
             leading={<Icon glyph={User} color="bad" />}
           />
           <Row

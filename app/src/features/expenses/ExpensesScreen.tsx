@@ -12,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { TOOLS } from '../groups/emblems';
 import { type OfGroup, useGroupsWith } from '../groups/useGroups';
+import { PAY_TO } from '../payTo/ways';
 import { ScanButton } from '../receipts/ScanButton';
 import { Balances } from './balances/Balances';
 import { Overall } from './balances/Overall';
@@ -53,6 +54,7 @@ function Expenses({ group }: OfGroup): ReactNode {
               icon: ChartColumn,
               onPress: () => go.to('Spending', { groupId }),
             },
+            { label: 'My payment QR', icon: PAY_TO.icon, onPress: () => go.to('PayTo', { groupId }) },
             { label: 'More options', icon: Ellipsis, onPress: showMenu },
           ]}
         />
@@ -65,6 +67,11 @@ function Expenses({ group }: OfGroup): ReactNode {
           body="Add what you paid for, and everyone sees who owes what."
         >
           {buttons}
+          <Button
+            variant="plain"
+            label="Import from Splitwise"
+            onPress={() => go.to('ImportExpenses', { groupId })}
+          />
         </EmptyState>
       ) : (
         <>

@@ -3,7 +3,9 @@ import { EXPENSE_TITLES } from '../expenses/commandTitles';
 import { LIST_TITLES } from '../lists/commandTitles';
 import { MENU_TITLES } from '../menu/commandTitles';
 import { NOTE_TITLES } from '../notes/commandTitles';
+import { PAY_TO_TITLES } from '../payTo/commandTitles';
 import { PLACE_TITLES } from '../places/commandTitles';
+import { IMPORT_TITLES } from '../splitwise/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
 import { tripCommandTitles } from '../trips/commandTitles';
@@ -45,6 +47,8 @@ export const COMMAND_TITLES: Record<string, string> = {
   nudgeDatePoll: 'Nudge',
   ...TASK_TITLES,
   ...EXPENSE_TITLES,
+  ...PAY_TO_TITLES,
+  ...IMPORT_TITLES,
   ...LIST_TITLES,
   ...MENU_TITLES,
   ...PLACE_TITLES,

@@ -16,6 +16,7 @@ import { FRIENDS } from '../friends/emblems';
 import { useFriendCount } from '../friends/useFriends';
 import { TOOLS } from '../groups/emblems';
 import { useEnterInvite } from '../invites/useEnterInvite';
+import { PAY_TO } from '../payTo/ways';
 import { ProfileTrips } from '../trips/ProfileTrips';
 import { MyProfile } from './MyProfile';
 
@@ -54,6 +55,13 @@ export function YouScreen(): ReactNode {
           leading={<Tile emblem={TOOLS.expenses} />}
           trailing={<Chevron />}
           onPress={() => go.to('MyBalances')}
+        />
+        <Row
+          title="Payment details"
+          detail="How friends pay you back"
+          leading={<Tile emblem={PAY_TO} />}
+          trailing={<Chevron />}
+          onPress={() => go.to('PayTo')}
         />
         <Row
           title="Settings"

@@ -15,9 +15,11 @@ import { Attendance, Dish, DishRequest, Meal } from '@friends/core/menu/rows';
 import { LocationRule, Sharing } from '@friends/core/nearby/rows';
 import { Note, SortedLine } from '@friends/core/notes/rows';
 import { AlertSettings, GroupAlerts } from '@friends/core/notifications/rows';
+import { PayTo, SharedPayTo } from '@friends/core/payTo/rows';
 import { About, Profile, Status } from '@friends/core/people/rows';
 import { Tip, TypedPlace } from '@friends/core/places/rows';
 import { Alarm } from '@friends/core/reminders/alarms';
+import { ExpenseImport } from '@friends/core/splitwise/rows';
 import { ErasedThread } from '@friends/core/sync/erasedThreads';
 import { uploaderOf } from '@friends/core/sync/files';
 import type { DataOf, Kind } from '@friends/core/sync/row';
@@ -136,6 +138,8 @@ export const AUTHORSHIP: readonly Authorship[] = [
       stillReads && [expense.addedBy, ...everyoneOn(expense)].some(isMe) && expense,
   ),
   rule(ExpenseChange, 'changes to expenses', by('by')),
+  rule(ExpenseImport, 'imports of expenses', by('by')),
+  rule(PayTo, 'payment details', inOwnHome),
   rule(
     Trip,
     'trips',
@@ -178,5 +182,6 @@ export const BOOKKEEPING: readonly Kind[] = [
   Knock,
   Pair,
   SortedLine,
+  SharedPayTo,
   HandIn,
 ];

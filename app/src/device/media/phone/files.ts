@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
@@ -24,6 +25,13 @@ export async function readBytes(uri: string, start: number, length: number): Pro
   } finally {
     handle.close();
   }
+}
+
+export function writeBytes(bytes: Uint8Array): string {
+  const file = new File(Paths.cache, randomUUID());
+  file.create();
+  file.write(bytes);
+  return file.uri;
 }
 
 export function release(uri: string): void {

@@ -11,6 +11,7 @@ import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { ShowMore } from '../../../ui/ShowMore';
 import { counted } from '../../../wording/counts';
+import { useShowCode } from '../../payTo/useShowCode';
 import { DebtRow, keyOf } from './DebtRow';
 import { useSettleUp } from './useSettleUp';
 
@@ -21,6 +22,7 @@ export function Balances({ groupId, debts, people }: InGroup & Omit<Ledger, 'ent
   const go = useGo();
   const { personId } = useSession();
   const settleUp = useSettleUp(groupId, people);
+  const showCode = useShowCode(groupId, people, settleUp);
   const [isUnfolded, setIsUnfolded] = useState(false);
   if (debts.length === 0) return null;
   const mine = [
@@ -47,6 +49,7 @@ export function Balances({ groupId, debts, people }: InGroup & Omit<Ledger, 'ent
                   go.to('Balance', { groupId, from: debt.from, to: debt.to, currency: debt.currency })
                 }
                 onSettle={settleUp}
+                onShowCode={showCode}
               />
             ))}
             {folded > 0 && (

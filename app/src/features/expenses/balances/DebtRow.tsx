@@ -14,18 +14,27 @@ interface DebtRowProps {
   verb?: 'owe' | 'pay';
   onOpen?: () => void;
   onSettle: (debt: Debt) => void;
+  /** Offered in place of settling up, on what I am owed. */
+  onShowCode?: (debt: Debt) => void;
 }
 
 export const keyOf = ({ from, to, currency }: Debt): string => from + to + currency;
 
-export function DebtRow({ debt, people, verb, onOpen, onSettle }: DebtRowProps): ReactNode {
+export function DebtRow({ debt, people, verb, onOpen, onSettle, onShowCode }: DebtRowProps): ReactNode {
   const { personId } = useSession();
   const words = wordDebt(debt, useNameOf(people), verb);
+  const showCode = debt.to === personId ? onShowCode : undefined;
   return (
     <Row
       title={words}
       leading={<Avatar person={personAmong(people, debt.from === personId ? debt.to : debt.from)} />}
-      controls={<Chip label="Settle up" about={`(${words})`} onPress={() => onSettle(debt)} />}
+      controls={
+        <Chip
+          label={showCode ? 'Show QR' : 'Settle up'}
+          about={`(${words})`}
+          onPress={() => (showCode ?? onSettle)(debt)}
+        />
+      }
       onPress={onOpen}
     />
   );

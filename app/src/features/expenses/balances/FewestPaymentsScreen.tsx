@@ -16,6 +16,7 @@ import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { counted } from '../../../wording/counts';
+import { useShowCode } from '../../payTo/useShowCode';
 import { PAYMENT } from '../categories';
 import { ExpensesPage } from '../ExpensesPage';
 import { useLedger } from '../useLedger';
@@ -31,6 +32,7 @@ export function FewestPaymentsScreen({ route }: ScreenProps<'FewestPayments'>): 
   const { personId } = useSession();
   const { debts, people } = useLedger(groupId);
   const settleUp = useSettleUp(groupId, people, { isSuggested: true });
+  const showCode = useShowCode(groupId, people, settleUp);
   const payments = useMemo(() => fewestPayments(debts), [debts]);
   const goingRound = [...new Set(debts.map(({ currency }) => currency))].filter(
     (each) => !payments.some(({ currency }) => currency === each),
@@ -43,7 +45,14 @@ export function FewestPaymentsScreen({ route }: ScreenProps<'FewestPayments'>): 
   }
 
   const rowOf = (payment: Debt): ReactNode => (
-    <DebtRow key={keyOf(payment)} verb="pay" debt={payment} people={people} onSettle={settleUp} />
+    <DebtRow
+      key={keyOf(payment)}
+      verb="pay"
+      debt={payment}
+      people={people}
+      onSettle={settleUp}
+      onShowCode={showCode}
+    />
   );
 
   return (

@@ -16,6 +16,7 @@ import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { wordError } from '../../../wording/errors';
 import { TOOLS } from '../../groups/emblems';
+import { useShowCode } from '../../payTo/useShowCode';
 import { CallFailed } from '../../sync/CallFailed';
 import { EntryList } from '../EntryList';
 import { DebtRow, keyOf } from './DebtRow';
@@ -55,6 +56,7 @@ function OwnLedger({ group: { groupId, entries, people }, onSettled }: OwnLedger
   const client = useClient();
   const show = useDialog();
   const { personId } = useSession();
+  const showCode = useShowCode(groupId, people, settleUp);
   const debts = ledgerFrom(entries, people).debts.filter((debt) => involves(debt, personId));
 
   function settleUp(debt: Debt): void {
@@ -73,7 +75,12 @@ function OwnLedger({ group: { groupId, entries, people }, onSettled }: OwnLedger
       title: 'Settle up',
       holdsInput: true,
       render: (close) => (
-        <PaymentForm debt={debt} people={people} save={(details) => record(details, close)} />
+        <PaymentForm
+          groupId={groupId}
+          debt={debt}
+          people={people}
+          save={(details) => record(details, close)}
+        />
       ),
     });
   }
@@ -86,7 +93,9 @@ function OwnLedger({ group: { groupId, entries, people }, onSettled }: OwnLedger
         </Text>
       </Overall>
       <ListSection title="Balances" items={debts}>
-        {(debt) => <DebtRow key={keyOf(debt)} debt={debt} people={people} onSettle={settleUp} />}
+        {(debt) => (
+          <DebtRow key={keyOf(debt)} debt={debt} people={people} onSettle={settleUp} onShowCode={showCode} />
+        )}
       </ListSection>
       <EntryList entries={entries} people={people} />
     </>

@@ -10,6 +10,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { Avatar } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
@@ -20,6 +21,7 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { useForm } from '../../../ui/useForm';
 import { AmountField } from '../../money/AmountField';
+import { HowToPay } from '../../payTo/HowToPay';
 import { useNameOf } from '../useLedger';
 import { wordSize } from '../wording';
 
@@ -27,14 +29,18 @@ interface PaymentFormProps {
   /** What is owed, or with `paidOn` what was recorded before. */
   debt: Debt;
   paidOn?: string;
+  /** Given while it has yet to be paid, to show how. */
+  groupId?: string;
   people: People;
   /** Returns words for what went wrong, if anything did. */
   save: (details: PaymentDetails) => string | void | Promise<string | void>;
 }
 
-export function PaymentForm({ debt, paidOn, people, save }: PaymentFormProps): ReactNode {
+export function PaymentForm({ debt, paidOn, groupId, people, save }: PaymentFormProps): ReactNode {
   const { from, to, currency } = debt;
   const { today } = useDates();
+  const { personId } = useSession();
+  const receiver = personAmong(people, to);
   const nameOf = useNameOf(people);
   const cap = paymentCapOf(currency);
   const form = useForm({
@@ -42,7 +48,8 @@ export function PaymentForm({ debt, paidOn, people, save }: PaymentFormProps): R
     initial: { amount: plainAmount(debt.amount, currency), date: paidOn ?? today },
     onSubmit: ({ amount, date }) => save({ cost: { amount, currency }, date }),
   });
-  const rest = minor(debt.amount - (readAmount(form.values.amount, currency, cap).minor ?? debt.amount));
+  const typed = readAmount(form.values.amount, currency, cap).minor;
+  const rest = minor(debt.amount - (typed ?? debt.amount));
   const outcome =
     rest === 0
       ? `To pay a part of the ${wordMoney(debt)}, change the amount.`
@@ -53,7 +60,7 @@ export function PaymentForm({ debt, paidOn, people, save }: PaymentFormProps): R
       <View style={styles.people}>
         <Avatar person={personAmong(people, from)} size={48} />
         <Icon glyph={ArrowRight} color="muted" />
-        <Avatar person={personAmong(people, to)} size={48} />
+        <Avatar person={receiver} size={48} />
       </View>
       <Text variant="row" centered>{`${asSentence(nameOf(from))} paid ${nameOf(to)}`}</Text>
       <AmountField
@@ -67,6 +74,9 @@ export function PaymentForm({ debt, paidOn, people, save }: PaymentFormProps): R
         <Text variant="detail" color="muted" aria-live="polite">
           {outcome}
         </Text>
+      )}
+      {groupId !== undefined && to !== personId && !receiver.type && (
+        <HowToPay groupId={groupId} receiver={receiver} currency={currency} amount={typed} />
       )}
       <DateTimeField label="Paid on" {...form.field('date')} />
       <ErrorText error={form.failure} />

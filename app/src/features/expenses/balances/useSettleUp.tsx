@@ -34,7 +34,12 @@ export function useSettleUp(
       title: 'Settle up',
       holdsInput: true,
       render: (close) => (
-        <PaymentForm debt={debt} people={people} save={(details) => record(details) ?? close()} />
+        <PaymentForm
+          groupId={groupId}
+          debt={debt}
+          people={people}
+          save={(details) => record(details) ?? close()}
+        />
       ),
     });
   };

@@ -54,7 +54,7 @@ export function History({ expense: { space, id, parent, data }, people }: PartPr
         )}
         {parent
           ? lineOf(id, data.addedBy, 'started the series', [`Repeated: ${dates.span(data.addedAt)}`])
-          : lineOf(id, data.addedBy, 'added it', [dates.span(data.addedAt)])}
+          : lineOf(id, data.addedBy, data.importId ? 'imported it' : 'added it', [dates.span(data.addedAt)])}
       </Card>
     </Section>
   );

@@ -1,0 +1,40 @@
+import type { Way, WayType } from '@friends/core/payTo/rows';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FilterChip } from '../../ui/FilterChip';
+import { space } from '../../ui/theme';
+import { nameOfWay } from './ways';
+
+interface WayChoiceProps {
+  ways: readonly Way[];
+  children: (chosen: Way) => ReactNode;
+}
+
+/** Shows one way at a time, under chips if there are several. */
+export function WayChoice({ ways, children }: WayChoiceProps): ReactNode {
+  const [picked, setPicked] = useState<WayType>();
+  const chosen = ways.find(({ type }) => type === picked) ?? ways[0];
+  return (
+    <View style={styles.stack}>
+      {ways.length > 1 && (
+        <View role="radiogroup" aria-label="Way to pay" style={styles.chips}>
+          {ways.map((way) => (
+            <FilterChip
+              key={way.type}
+              type="radio"
+              label={nameOfWay(way)}
+              isOn={way === chosen}
+              onPress={() => setPicked(way.type)}
+            />
+          ))}
+        </View>
+      )}
+      {chosen && children(chosen)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
