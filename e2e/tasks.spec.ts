@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { addTask } from '@friends/core/tasks/commands';
 import { snoozeTask } from '@friends/core/tasks/occurrenceCommands';
-import { lifetimePoints } from '@friends/core/tasks/points';
-import { BLANK_TASK } from '@friends/core/tasks/rows';
 import { addDays } from '@friends/core/time/days';
 import { dateOf, toInstant, toLocalTime } from '@friends/core/time/localTime';
 import { makeGroup, say } from '@friends/dev/harness/circle';
 import { makeChild } from '@friends/dev/harness/family';
+import { makeTask } from '@friends/dev/harness/points';
 import { pick, portrait } from './mediaSteps';
 import { act, button, chatPath, choose, expect, field, mainTab, shown, test, title } from './steps';
 
@@ -15,12 +12,6 @@ const ZONE = 'Europe/Amsterdam';
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const lane = (page, name) => page.getByRole('group', { name, exact: true });
 
-async function add(device, groupId, details) {
-  const task = { groupId, taskId: randomUUID() };
-  await device.act(addTask, { ...task, details: { ...BLANK_TASK, ...details } });
-  return task;
-}
-
 test('acceptance 6 and 7: a task for anyone pays its completer, and one that needs proof asks for it', async ({
   server,
   openAs,
@@ -28,8 +19,8 @@ test('acceptance 6 and 7: a task for anyone pays its completer, and one that nee
   const [ana, cleo] = await Promise.all([server.signIn('Ana'), server.signIn('Cleo')]);
   const groupId = await makeGroup(ana, [cleo], 'Flat', 'household');
   const mila = await makeChild(cleo, 'Mila', [groupId]);
-  await add(ana, groupId, { title: 'Water the plants', points: 5 });
-  await add(ana, groupId, {
+  await makeTask(ana, groupId, { title: 'Water the plants', points: 5 });
+  await makeTask(ana, groupId, {
     title: 'Tidy up',
     points: 10,
     assigneeIds: [mila],
@@ -37,8 +28,8 @@ test('acceptance 6 and 7: a task for anyone pays its completer, and one that nee
     needsApproval: true,
   });
   const page = await openAs('Cleo', `/groups/${groupId}/tasks`);
-  const points = () => [cleo.personId, mila].map((id) => lifetimePoints(ana.view, groupId, id));
 
+  await expect(button(page, '0 points earned by you')).toBeVisible();
   await tick(page, 'Water the plants').click();
   await expect(button(page, '5 points earned by you')).toBeVisible();
 
@@ -49,9 +40,11 @@ test('acceptance 6 and 7: a task for anyone pays its completer, and one that nee
   await tick(page, 'Tidy up').click();
   await pick(button(page, 'Choose a photo'), await portrait('room.jpg'));
   await expect(shown(page, 'Mila sent a photo')).toBeVisible();
-  expect(points()).toEqual([5, 0]);
+  await button(page, '5 points earned by you').click();
+  for (const score of [/^You 5 earned/, /^Ana 0 earned/, /^Mila 0 earned/])
+    await expect(button(page, score)).toBeVisible();
   await button(page, 'Approve Tidy up').click();
-  await expect.poll(points).toEqual([5, 10]);
+  await expect(button(page, /^Mila Rising star badge 10 earned/)).toBeVisible();
 });
 
 test('a message and a line become tasks, which move on a board, and today’s count follows the clock', async ({
@@ -64,9 +57,9 @@ test('a message and a line become tasks, which move on a board, and today’s co
   const day = addDays(dateOf(toLocalTime(Date.now(), ZONE)), 2);
   const midnight = toInstant(day, ZONE);
   const due = { start: day, end: null, zone: ZONE };
-  await add(ana, ana.personId, { title: 'Library', due });
+  await makeTask(ana, ana.personId, { title: 'Library', due });
   await ana.act(snoozeTask, {
-    ...(await add(ana, groupId, { title: 'Oven', due })),
+    ...(await makeTask(ana, groupId, { title: 'Oven', due })),
     round: 0,
     until: midnight + 300_000,
   });

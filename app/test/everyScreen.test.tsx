@@ -49,7 +49,7 @@ async function seedParameters() {
     ...(path.includes(':expenseId') && named('expenseId', rowsOf('expense')[0])),
     ...(path.includes(':listId') && { ...named('itemId', listItem), listId: listItem.parent }),
     ...(path.includes('/menu') && { ...named('mealId', rowsOf('meal')[0]), dishId: rowsOf('dish')[0].id }),
-    ...(path.includes('invite/') && named('personId', placeholder)),
+    ...(/(invite|points)\//.test(path) && named('personId', placeholder)),
     ...(path.includes(':drawId') && { ...named('personId', placeholder), drawId: seat.parent }),
   });
 }

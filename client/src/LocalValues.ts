@@ -32,13 +32,11 @@ export class LocalValues {
     this.signalOf(name).value = value;
     // A write that has not started yet will take this value too, so fast typing queues only one.
     return getOrCreate(this.queued, name, async () => {
-      const key = `${this.keys.local}|${name}`;
       try {
         await Promise.resolve();
         await this.store.transact((tx) => {
           this.queued.delete(name);
-          const latest = this.signalOf(name).peek();
-          return latest === undefined ? tx.delete(key) : tx.put([[key, JSON.stringify([name, latest])]]);
+          return this.write(tx, name, this.signalOf(name).peek());
         });
         return true;
       } catch {
@@ -46,6 +44,30 @@ export class LocalValues {
         return false;
       }
     });
+  }
+
+  /** For a value that tabs share: changes what the disk holds, and takes effect only if the disk took it. */
+  async update(name: string, change: (stored: string | undefined) => string | undefined): Promise<boolean> {
+    try {
+      this.signalOf(name).value = await this.store.transact(async (tx) => {
+        const [, stored]: Partial<Named> = JSON.parse((await tx.get(this.keyOf(name))) ?? '[]');
+        const value = change(stored);
+        if (value !== stored) await this.write(tx, name, value);
+        return value;
+      });
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  private write(tx: StoreTransaction, name: string, value: string | undefined): Promise<void> {
+    const key = this.keyOf(name);
+    return value === undefined ? tx.delete(key) : tx.put([[key, JSON.stringify([name, value])]]);
+  }
+
+  private keyOf(name: string): string {
+    return `${this.keys.local}|${name}`;
   }
 
   private signalOf(name: string): Signal<string | undefined> {

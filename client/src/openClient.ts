@@ -112,7 +112,8 @@ export async function openClient(ports: ClientPorts, openSession: SessionOpener)
     async signOut(how = 'signedOut') {
       const current = session.peek();
       if (!current) return;
-      const untold = { personId: current.personId, abandoned: current.uploads.unfinished() };
+      const abandoned = how === 'revoked' ? [] : current.uploads.unfinished();
+      const untold = { personId: current.personId, abandoned };
       await end(how, untold).finally(() => revoker.tell(untold));
     },
     async close() {

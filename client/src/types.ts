@@ -125,7 +125,7 @@ export interface Client {
   newId(): string;
   /** Ask for the code first, through `call(requestCodeEndpoint, …)`. */
   signIn(attempt: Address & { code: string }): Promise<Result<null>>;
-  /** Wipes all of the person's data at once, unsent commands too. The server hears when it can be reached. */
-  signOut(ending?: Exclude<Ending, 'revoked'>): Promise<void>;
+  /** Wipes the person's data at once: unless `revoked`, what is unsent too. The server hears when it can. */
+  signOut(ending?: Ending): Promise<void>;
   close(): Promise<void>;
 }

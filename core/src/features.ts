@@ -9,6 +9,7 @@ import { events } from './events/feature';
 import { expenses } from './expenses/feature';
 import { friends } from './friends/feature';
 import { groups } from './groups/feature';
+import { kids } from './kids/feature';
 import { lists } from './lists/feature';
 import { menu } from './menu/feature';
 import { nearby } from './nearby/feature';
@@ -37,6 +38,7 @@ export const features: readonly Feature[] = [
   payTo,
   splitwise,
   tasks,
+  kids,
   albums,
   trips,
   draws,

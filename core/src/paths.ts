@@ -11,6 +11,10 @@ export const eventPath = (groupId: string, eventId: string, occurrence: string):
 
 export const taskPath = (groupId: string, taskId: string): string => `${groupPath(groupId)}/tasks/${taskId}`;
 
+export const pointsPath = (groupId: string): string => `${groupPath(groupId)}/points`;
+
+export const scorePath = (groupId: string, personId: string): string => `${pointsPath(groupId)}/${personId}`;
+
 export const expensesPath = (groupId: string): string => `${groupPath(groupId)}/expenses`;
 
 export const expensePath = (groupId: string, expenseId: string): string =>

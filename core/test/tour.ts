@@ -22,6 +22,7 @@ import {
 } from './tours/cast';
 import { DRAWS_TOUR } from './tours/draws';
 import { EXPENSES_TOUR } from './tours/expenses';
+import { KIDS_TOUR } from './tours/kids';
 import { NOTES_TOUR } from './tours/notes';
 import { PAY_TO_TOUR } from './tours/payTo';
 import { PLACES_TOUR } from './tours/places';
@@ -85,6 +86,7 @@ export const TOUR = [
   step('setGroupAlerts', 'member', { level: 'mentions' }),
 
   ...TASKS_TOUR,
+  ...KIDS_TOUR,
   ...NOTES_TOUR,
 
   step('createChat', 'member', { chatId, name: 'Side' }),

@@ -40,7 +40,19 @@ export function createDevice(): DeviceServices {
     locale: readLocale(),
     copyText: (text) => setStringAsync(text),
     shareText: 'share' in navigator ? shareText : undefined,
+    otherTabs: reachOtherTabs(),
     onWake,
+  };
+}
+
+function reachOtherTabs(): DeviceServices['otherTabs'] {
+  const channel = new BroadcastChannel('friends');
+  return {
+    tell: () => channel.postMessage(null),
+    listen(listener) {
+      channel.addEventListener('message', listener);
+      return () => channel.removeEventListener('message', listener);
+    },
   };
 }
 

@@ -28,6 +28,8 @@ export interface DeviceServices {
   /** Opens the share sheet. Also resolves when the person dismisses it. */
   shareText?(text: string): Promise<void>;
   tapFeedback?(): void;
+  /** Says that something changed in the store that a browser's tabs share. `listen` returns how to stop. */
+  otherTabs?: { tell(): void; listen(listener: () => void): () => void };
   /** Calls `listener` when the app comes to the front or the network comes or goes. Returns how to stop. */
   onWake(listener: () => void): () => void;
 }

@@ -15,6 +15,7 @@ import type { EventRoutes } from '../features/events/screens';
 import type { ExpenseRoutes } from '../features/expenses/screens';
 import type { GroupRoutes } from '../features/groups/screens';
 import type { InviteRoutes } from '../features/invites/screens';
+import type { KidsRoutes } from '../features/kids/screens';
 import type { ListRoutes } from '../features/lists/screens';
 import type { MediaRoutes } from '../features/media/screens';
 import type { MenuRoutes } from '../features/menu/screens';
@@ -51,6 +52,7 @@ export type Routes = {
   AgendaRoutes &
   TaskRoutes &
   ChildRoutes &
+  KidsRoutes &
   DrawRoutes &
   AccountRoutes &
   DiscoveryRoutes &

@@ -12,6 +12,7 @@ import { eventScreens } from '../features/events/screens';
 import { expenseScreens } from '../features/expenses/screens';
 import { groupScreens } from '../features/groups/screens';
 import { inviteScreens } from '../features/invites/screens';
+import { kidsScreens } from '../features/kids/screens';
 import { listScreens } from '../features/lists/screens';
 import { mediaScreens } from '../features/media/screens';
 import { menuScreens } from '../features/menu/screens';
@@ -41,6 +42,7 @@ export const SCREENS: Screens<Exclude<keyof Routes, 'Tabs'>> = {
   ...agendaScreens,
   ...taskScreens,
   ...childScreens,
+  ...kidsScreens,
   ...drawScreens,
   ...accountScreens,
   ...discoveryScreens,

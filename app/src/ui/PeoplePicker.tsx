@@ -15,10 +15,19 @@ interface PeoplePickerProps extends FieldProps {
   picked: readonly PersonId[];
   /** Picking one takes the place of the one before. */
   isSingle?: boolean;
+  /** Whom it calls “You”, if not whoever is signed in. */
+  viewerId?: PersonId;
   onChange: (picked: PersonId[]) => void;
 }
 
-export function PeoplePicker({ people, picked, isSingle, onChange, ...field }: PeoplePickerProps): ReactNode {
+export function PeoplePicker({
+  people,
+  picked,
+  isSingle,
+  viewerId,
+  onChange,
+  ...field
+}: PeoplePickerProps): ReactNode {
   const styles = useStyles();
   const { personId: me } = useSession();
 
@@ -45,7 +54,7 @@ export function PeoplePicker({ people, picked, isSingle, onChange, ...field }: P
                 <TickMark isTicked={isPicked} />
               </View>
               <Text variant="detail" centered numberOfLines={2} style={styles.name}>
-                {person.id === me ? 'You' : person.name}
+                {person.id === (viewerId ?? me) ? 'You' : person.name}
               </Text>
             </Touchable>
           );

@@ -10,6 +10,8 @@ export function showToast(message: string, undo?: () => void): void {
   });
 }
 
+export const dismissToasts = (): void => void toast.dismiss();
+
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>

@@ -10,6 +10,8 @@ export function showToast(message: string, undo?: () => void): void {
   });
 }
 
+export const dismissToasts = (): void => void toast.dismiss();
+
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const offset = { bottom: useToastOffset(), left: 0, right: 0 };
   return (

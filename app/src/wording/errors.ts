@@ -3,6 +3,7 @@ import { MAX_POLL_TIMES } from '@friends/core/datePolls/limits';
 import { MAX_DRAWS, MAX_EXCLUDED, MAX_WISHES, MIN_PARTICIPANTS } from '@friends/core/draws/limits';
 import { YOUNGEST_AGE, MAX_FRIENDS, MAX_PINS, MAX_TIPS, MAX_CHATS, MAX_MEMBERS } from '@friends/core/limits';
 import { MAX_LIST_ITEMS, MAX_LISTS } from '@friends/core/lists/limits';
+import { MAX_REWARDS, MAX_VOUCHERS } from '@friends/core/kids/limits';
 import { MAX_DISH_REQUESTS, MAX_DISHES, MAX_MEALS_A_DAY } from '@friends/core/menu/limits';
 import { MAX_NOTES } from '@friends/core/notes/limits';
 import { MAX_COLUMNS, MAX_STEPS } from '@friends/core/tasks/limits';
@@ -31,6 +32,12 @@ const WORDS: Record<ApiError, string> = {
   proof_needed: 'This task needs a photo before it counts as done.',
   too_many_steps: `A task holds ${MAX_STEPS} checklist items and subtasks. Remove one first.`,
   too_many_columns: `A board holds ${MAX_COLUMNS} columns. Remove one first.`,
+  too_many_rewards: `A group holds ${MAX_REWARDS} rewards. Delete one first.`,
+  too_many_vouchers: `${MAX_VOUCHERS} rewards are still waiting to be given. Get those first.`,
+  not_enough_points: 'There aren’t enough points for this.',
+  cost_raised: 'This reward costs more now, so no points were spent.',
+  own_reward: 'You made or last changed this reward, so you can’t spend your own points on it.',
+  already_settled: 'Someone else has just given or refunded this reward.',
   nudged_lately: 'They were nudged in the last 12 hours. Try again later.',
   bill_changed: 'Someone else changed this expense, so the amounts no longer add up. Edit it again.',
   more_than_owed: 'That is more than is still owed.',

@@ -55,6 +55,9 @@ export const ActivityType = z.enum([
   'taskAdded',
   'taskDone',
   'taskDeleted',
+  'rewardAdded',
+  'rewardChanged',
+  'pointsSpent',
   'photosAdded',
 ]);
 export type ActivityType = z.infer<typeof ActivityType>;

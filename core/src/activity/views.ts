@@ -7,6 +7,7 @@ import { expenseTellers } from '../expenses/activity';
 import { groupTellers } from '../groups/activity';
 import { personIn } from '../groups/views';
 import { PersonId } from '../ids';
+import { kidsTellers } from '../kids/activity';
 import { listTellers } from '../lists/activity';
 import { menuTellers } from '../menu/activity';
 import { noteTellers } from '../notes/activity';
@@ -32,6 +33,7 @@ const TELLERS: Record<ActivityType, Teller | undefined> = {
   ...listTellers,
   ...menuTellers,
   ...taskTellers,
+  ...kidsTellers,
   ...albumTellers,
 };
 

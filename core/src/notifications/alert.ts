@@ -6,9 +6,9 @@ import type { PersonId } from '../ids';
 export const ALERT_KINDS = {
   messages: 'Messages',
   mentions: 'Mentions and replies',
-  reactions: 'Reactions to your messages',
+  reactions: 'Reactions to your messages and tasks',
   events: 'Events',
-  tasks: 'Tasks',
+  tasks: 'Tasks and rewards',
   reminders: 'Reminders',
   birthdays: 'Birthdays',
   expenses: 'Expenses and payments',

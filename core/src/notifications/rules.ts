@@ -8,6 +8,7 @@ import { groupOf, type GroupRow } from '../groups/rows';
 import type { Tool } from '../groups/tools';
 import { shownTools } from '../groups/views';
 import type { PersonId } from '../ids';
+import { kidsNews } from '../kids/alerts';
 import { menuNews } from '../menu/alerts';
 import { birthdayNews } from '../people/alerts';
 import type { News } from '../sync/news';
@@ -25,6 +26,7 @@ const NEWS_TYPES: Record<string, NewsType> = {
   ...activityNews,
   ...eventNews,
   ...taskNews,
+  ...kidsNews,
   ...groupNews,
   ...drawNews,
   ...friendNews,

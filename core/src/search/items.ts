@@ -5,6 +5,7 @@ import { findableEvents } from '../events/search';
 import { findableExpenses } from '../expenses/search';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
+import { findableRewards } from '../kids/search';
 import { findableLists } from '../lists/search';
 import { findableDishes } from '../menu/search';
 import { findableNotes } from '../notes/search';
@@ -25,6 +26,7 @@ const FINDABLES: readonly Findable[] = [
   findableDatePolls,
   findableExpenses,
   findableDraws,
+  findableRewards,
   findableTips,
   findableLists,
   findableDishes,

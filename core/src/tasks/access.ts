@@ -3,10 +3,11 @@ import { inAnyCalendar } from '../events/access';
 import { InGroup, isAdmin, mayActFor } from '../groups/access';
 import { activeMembers, currentId, memberOf } from '../groups/rows';
 import { type PersonId, Uuid } from '../ids';
+import type { Row } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
 import { Zone } from '../time/localTime';
-import { type HandInRow, Task, type TaskRow } from './rows';
+import { type HandInRow, Task } from './rows';
 import { presentAmong, type Todo } from './todo';
 
 /** For a personal task, `groupId` is the person's own id. `zone` is the device's, which says what day it is. */
@@ -25,7 +26,11 @@ const guardiansAmong = (reader: Reader, groupId: string, people: readonly Person
   );
 
 /** Who judges these people's work: the guardians of the children among them, or else its maker and the admins. */
-export function approversOf(reader: Reader, task: TaskRow, people: readonly PersonId[]): PersonId[] {
+export function approversOf(
+  reader: Reader,
+  task: Pick<Row<{ createdBy: PersonId }>, 'space' | 'data'>,
+  people: readonly PersonId[],
+): PersonId[] {
   const groupId = homeOf(task.space);
   const guardians = guardiansAmong(reader, groupId, people);
   if (guardians.length > 0) return guardians;

@@ -1,9 +1,10 @@
+import { sumOf } from '../collections';
 import { currentId } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
-import { mainSpace, type SpaceId } from '../sync/space';
+import { homeOf, mainSpace, type SpaceId } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { type Award, PointsTotal } from './rows';
+import { type Award, type CompletionRow, PointsTotal } from './rows';
 import type { Todo } from './todo';
 
 export const helperPoints = (points: number): number => Math.ceil(points / 2);
@@ -17,6 +18,11 @@ export function awardsFor(todo: Todo, doerId: PersonId, helperIds: readonly Pers
     points: inFull.includes(personId) ? todo.points : helperPoints(todo.points),
   }));
 }
+
+export const awardTo = (reader: Reader, { space, data }: CompletionRow, personId: PersonId): number =>
+  sumOf(data.awards, (award) =>
+    currentId(reader, homeOf(space), award.personId) === personId ? award.points : 0,
+  );
 
 /** A `sign` of -1 takes them back. */
 export function pay(tx: Transaction, space: SpaceId, awards: readonly Award[], sign: 1 | -1 = 1): void {

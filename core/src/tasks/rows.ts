@@ -8,7 +8,7 @@ import { type DataOf, defineKind, type RowOf } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import { Name } from '../sync/wire';
-import { optionalText, requiredText } from '../text';
+import { Emoji, optionalText, requiredText } from '../text';
 
 export const MAX_POINTS = 100;
 
@@ -134,8 +134,11 @@ export type Deed = z.infer<typeof Deed>;
 /** The history and the ledger: one for each occurrence that was done or skipped. Its `sort` is its time. */
 export const Completion = defineKind({
   name: 'completion',
-  /** `notes` are the task's, with its checklist, once the task itself has been cleared away. */
-  schema: Deed.extend({ notes: z.string().optional() }),
+  schema: Deed.extend({
+    /** The task's, with its checklist, once the task itself has been cleared away. */
+    notes: z.string().optional(),
+    reactions: z.array(z.object({ personId: PersonId, emoji: Emoji })).optional(),
+  }),
   paged: true,
   files: ['proof'],
 });

@@ -9,6 +9,7 @@ import { seedEvents } from './events';
 import { seedExpenses } from './expenses';
 import { seedFriends } from './friends';
 import { seedGroups } from './groups';
+import { seedKids } from './kids';
 import { seedLists } from './lists';
 import { seedMenu } from './menu';
 import { seedNearby } from './nearby';
@@ -46,6 +47,7 @@ export async function seedDemo(origin: string, inbox: CodeInbox): Promise<void> 
   await seedPlaces(circle);
   await seedDiscovery(circle, inbox);
   await seedTasks(circle);
+  await seedKids(circle);
   await seedTrips(circle);
   await seedNearby(circle, origin, inbox);
   await seedPhotos(circle);

@@ -20,6 +20,7 @@ import { payToMoves } from './payTo';
 import { importMoves } from './splitwise';
 import { faultMoves, makeUnreliable } from './faults';
 import { groupMoves } from './groups';
+import { kidsMoves } from './kids';
 import { listMoves } from './lists';
 import { menuMoves } from './menu';
 import { noteMoves } from './notes';
@@ -44,6 +45,7 @@ const MOVES = [
   ...datePollMoves,
   ...noteMoves,
   ...taskMoves,
+  ...kidsMoves,
   ...listMoves,
   ...menuMoves,
   ...albumMoves,

@@ -28,7 +28,7 @@ function someTask({ device, groupId, random }: Turn): OfRound {
   return { groupId, taskId: task?.id ?? randomUUID(), round: task?.data.occurrence.round ?? 0 };
 }
 
-function someCompletion({ device, groupId, random }: Turn): OfCompletion {
+export function someCompletion({ device, groupId, random }: Turn): OfCompletion {
   const completion = random.pick(device.view.list(Completion, mainSpace(groupId), ''));
   return {
     groupId,

@@ -19,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { Tile } from '../../ui/Tile';
 import { wordBirthday } from '../friends/birthdayWords';
 import { ProfileCard } from '../friends/ProfileCard';
+import { ChildScreens } from '../kids/lock/ChildScreenLinks';
 import { useChangePicture } from '../media/useChangePicture';
 import { AvatarButton } from '../you/AvatarButton';
 import { ChildGroups } from './ChildGroups';
@@ -73,6 +74,7 @@ export function ChildProfile({ child }: OfChild): ReactNode {
           <Chip label="Edit profile" icon={Pencil} onPress={() => go.to('EditChild', { childId })} />
         }
       />
+      <ChildScreens child={child} />
       <ChildGroups child={child} />
       <Guardians child={child} />
       <Card>

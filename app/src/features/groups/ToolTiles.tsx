@@ -4,6 +4,7 @@ import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
 import { drawsTile } from '../draws/tile';
 import { expensesTile } from '../expenses/tile';
+import { kidsTile } from '../kids/tile';
 import { listsTile } from '../lists/tile';
 import { menuTile } from '../menu/tile';
 import { notesTile } from '../notes/tile';
@@ -12,7 +13,15 @@ import { TOOLS } from './emblems';
 import type { ToolTile } from './ToolTile';
 import { type OfGroup, useTools } from './useGroups';
 
-const TILES: readonly ToolTile[] = [listsTile, expensesTile, menuTile, notesTile, tripsTile, drawsTile];
+const TILES: readonly ToolTile[] = [
+  listsTile,
+  expensesTile,
+  kidsTile,
+  menuTile,
+  notesTile,
+  tripsTile,
+  drawsTile,
+];
 
 export function ToolTiles({ group }: OfGroup): ReactNode {
   const tools = useTools(group);

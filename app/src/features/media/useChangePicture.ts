@@ -1,10 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { LocalFile } from '../../device/media/services';
-import { useDevice } from '../../session/contexts';
 import { useDialog } from '../../ui/dialogs';
-import { showToast } from '../../ui/toast';
-import { useMedia } from './MediaProvider';
-import { type NewPicture, preparePicture, type Purpose } from './preparePicture';
+import type { NewPicture, Purpose } from './preparePicture';
+import { useAttachPicture } from './useAttachPicture';
 import { usePhotoSources } from './usePhotoSources';
 
 interface PictureSlot {
@@ -17,17 +14,9 @@ interface PictureSlot {
 
 /** Returns a function that offers to choose, take or remove an avatar or a cover. */
 export function useChangePicture({ title, purpose, isFilled, set }: PictureSlot): () => void {
-  const { media } = useDevice();
-  const { preparer } = useMedia();
-  const sources = usePhotoSources((file) => void change(file), purpose === 'avatar');
+  const attach = useAttachPicture(purpose, set);
+  const sources = usePhotoSources((file) => void attach(file), purpose === 'avatar');
   const show = useDialog();
-
-  async function change(file: LocalFile): Promise<void> {
-    const picture = await preparePicture(preparer, media, file, purpose);
-    if (typeof picture === 'string') showToast(picture);
-    else if (set(picture)) preparer.start(picture);
-    else preparer.discard(picture);
-  }
 
   function remove(): void {
     show({

@@ -4,6 +4,7 @@ import { Navigation } from '../../navigation/Navigation';
 import { useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
 import { DiscoveryStep } from '../discovery/DiscoveryStep';
+import { ChildLockGate } from '../kids/lock/ChildLockGate';
 import { MediaProvider } from '../media/MediaProvider';
 import { FirstLoad } from './FirstLoad';
 import { NameStep } from './NameStep';
@@ -19,7 +20,7 @@ export function SignedInApp({
   return (
     <MediaProvider>
       <Onboarding invite={invite}>
-        <Navigation openingLink={openingLink} />
+        <ChildLockGate>{(link) => <Navigation openingLink={link ?? openingLink} />}</ChildLockGate>
       </Onboarding>
     </MediaProvider>
   );

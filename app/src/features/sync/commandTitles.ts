@@ -1,5 +1,6 @@
 import { DRAW_TITLES } from '../draws/commandTitles';
 import { EXPENSE_TITLES } from '../expenses/commandTitles';
+import { KIDS_TITLES } from '../kids/commandTitles';
 import { LIST_TITLES } from '../lists/commandTitles';
 import { MENU_TITLES } from '../menu/commandTitles';
 import { NOTE_TITLES } from '../notes/commandTitles';
@@ -46,6 +47,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   chooseTime: 'Choosing a time',
   nudgeDatePoll: 'Nudge',
   ...TASK_TITLES,
+  ...KIDS_TITLES,
   ...EXPENSE_TITLES,
   ...PAY_TO_TITLES,
   ...IMPORT_TITLES,

@@ -11,6 +11,7 @@ import { wordMoney } from '@friends/core/expenses/words';
 import { friendOf } from '@friends/core/friends/rows';
 import { groupOf, memberOf } from '@friends/core/groups/rows';
 import { PersonId, Uuid } from '@friends/core/ids';
+import { rewardOf } from '@friends/core/kids/rows';
 import { itemMeant } from '@friends/core/lists/access';
 import { listOf } from '@friends/core/lists/rows';
 import { anyDishOf, anyMealOf } from '@friends/core/menu/access';
@@ -38,6 +39,7 @@ const Names = z
     pollId: Uuid,
     noteId: Uuid,
     taskId: Uuid,
+    rewardId: Uuid,
     drawId: Uuid,
     childId: Uuid,
     tripId: Uuid,
@@ -73,6 +75,7 @@ export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: D
     pollId && datePollOf(reader, groupId, pollId)?.data.title,
     named.noteId && startingWords(noteOf(reader, { groupId, noteId: named.noteId })?.data.text ?? '').title,
     named.taskId && taskOf(reader, groupId, named.taskId)?.data.title,
+    named.rewardId && rewardOf(reader, groupId, named.rewardId)?.data.name,
     named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
     cost && wordMoney(cost),
     named.drawId && drawOf(reader, groupId, named.drawId)?.data.title,

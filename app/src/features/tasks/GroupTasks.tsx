@@ -1,3 +1,4 @@
+import { usesPoints } from '@friends/core/kids/scores';
 import { lifetimePoints } from '@friends/core/tasks/points';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -21,13 +22,13 @@ export function GroupTasks({ group: { id: groupId } }: OfGroup): ReactNode {
 function MyPoints({ groupId }: { groupId: string }): ReactNode {
   const go = useGo();
   const points = useLive(({ view, personId }) => lifetimePoints(view, groupId, personId), [groupId]);
-  if (points === 0) return null;
+  if (!useLive(({ view }) => usesPoints(view, groupId), [groupId])) return null;
   return (
     <Chip
       label={counted(points, 'point')}
       about="earned by you"
       icon={Star}
-      onPress={() => go.to('TaskHistory', { groupId })}
+      onPress={() => go.to('Points', { groupId })}
     />
   );
 }

@@ -10,6 +10,7 @@ import { everyoneOn } from '@friends/core/expenses/shares';
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
 import type { PersonId } from '@friends/core/ids';
+import { Purchase, Reward, SpentTotal, Voucher } from '@friends/core/kids/rows';
 import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
 import { Attendance, Dish, DishRequest, Meal } from '@friends/core/menu/rows';
 import { LocationRule, Sharing } from '@friends/core/nearby/rows';
@@ -75,6 +76,16 @@ function partOfMessage(
   return Boolean(yourReaction ?? yourVote) && { yourReaction, yourVote };
 }
 
+function partOfCompletion(
+  { doerId, title, at, isSkipped, proof, notes, reactions }: DataOf<typeof Completion>,
+  { isMe, stillReads }: Standing,
+): object | false {
+  const yourReaction = reactions?.find(({ personId }) => isMe(personId))?.emoji;
+  if (isMe(doerId) || (proof !== null && isMe(uploaderOf(proof.id))))
+    return { title, at, isSkipped, proof, notes: stillReads ? notes : undefined, yourReaction };
+  return yourReaction !== undefined && { title, yourReaction };
+}
+
 /** Whose each kind of row is. A test fails for a kind that is neither here nor in `BOOKKEEPING`. */
 export const AUTHORSHIP: readonly Authorship[] = [
   rule(Profile, 'profile', inOwnHome),
@@ -117,19 +128,10 @@ export const AUTHORSHIP: readonly Authorship[] = [
   rule(Slip, 'names drawn', startedBy('accountId')),
   rule(Task, 'tasks', startedBy('createdBy')),
   rule(ChecklistItem, 'checklist items', startedBy('addedBy')),
-  rule(
-    Completion,
-    'tasks done',
-    ({ doerId, title, at, isSkipped, proof, notes }, { isMe, stillReads }) =>
-      (isMe(doerId) || (proof !== null && isMe(uploaderOf(proof.id)))) && {
-        title,
-        at,
-        isSkipped,
-        proof,
-        notes: stillReads ? notes : undefined,
-      },
-  ),
+  rule(Completion, 'tasks done', partOfCompletion),
   rule(PointsTotal, 'points', by('personId')),
+  rule(Reward, 'rewards', by('setBy')),
+  rule(Purchase, 'points spent', by('personId')),
   rule(Board, 'task board', inOwnHome),
   rule(
     Expense,
@@ -184,4 +186,6 @@ export const BOOKKEEPING: readonly Kind[] = [
   SortedLine,
   SharedPayTo,
   HandIn,
+  Voucher,
+  SpentTotal,
 ];

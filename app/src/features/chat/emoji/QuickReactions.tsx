@@ -8,11 +8,16 @@ import { EmojiButton, type EmojiChoice } from './EmojiButton';
 
 const QUICK = ['👍', '❤️', '😂', '🎉', '😮', '😢'];
 
-export function QuickReactions({ onMore, ...choice }: EmojiChoice & { onMore: () => void }): ReactNode {
+interface QuickReactionsProps extends EmojiChoice {
+  quick?: readonly string[];
+  onMore: () => void;
+}
+
+export function QuickReactions({ quick = QUICK, onMore, ...choice }: QuickReactionsProps): ReactNode {
   const styles = useStyles();
   const { chosen } = choice;
   // One place goes to the margins and one to the last button.
-  const usual = QUICK.slice(0, Math.floor(useWindowDimensions().width / size.target) - 2);
+  const usual = quick.slice(0, Math.floor(useWindowDimensions().width / size.target) - 2);
   const offered = chosen && !usual.includes(chosen) ? [...usual.slice(0, -1), chosen] : usual;
   return (
     <View style={styles.quick}>
@@ -22,9 +27,11 @@ export function QuickReactions({ onMore, ...choice }: EmojiChoice & { onMore: ()
         ))}
         <IconButton label="More emoji" icon={Plus} onPress={onMore} />
       </View>
-      <Text variant="detail" color="muted" centered>
-        Tap to react. Hold to send a burst.
-      </Text>
+      {choice.onHold && (
+        <Text variant="detail" color="muted" centered>
+          Tap to react. Hold to send a burst.
+        </Text>
+      )}
     </View>
   );
 }

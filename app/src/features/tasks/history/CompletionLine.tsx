@@ -1,8 +1,11 @@
 import { groupOf } from '@friends/core/groups/rows';
+import type { PersonId } from '@friends/core/ids';
 import { homeOf } from '@friends/core/sync/space';
 import { mayUndo } from '@friends/core/tasks/access';
 import { undoCompletion } from '@friends/core/tasks/completing';
+import { awardTo } from '@friends/core/tasks/points';
 import { type CompletionRow, HandIn, taskOf } from '@friends/core/tasks/rows';
+import SmilePlus from 'lucide-react-native/icons/face-slightly-smiling-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
@@ -11,17 +14,23 @@ import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
 import { MenuBody, useDialog } from '../../../ui/dialogs';
+import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { counted } from '../../../wording/counts';
 import { TOOLS } from '../../groups/emblems';
+import { TaskReactions } from '../../kids/TaskReactions';
+import { wordReactions } from '../../kids/wording';
 import { DeedPicture } from '../DeedPicture';
 import { Points } from '../Points';
 import { joined, PERSONAL, wordPeople } from '../wording';
 
 interface CompletionLineProps {
   completion: CompletionRow;
+  /** Whose points it shows, if not the doer's. */
+  earnerId?: PersonId;
   showsGroup?: boolean;
+  showsDay?: boolean;
   /** It stands on its task's page, and not under its day in the history. */
   isOnItsTask?: boolean;
 }
@@ -29,7 +38,9 @@ interface CompletionLineProps {
 export const CompletionLine = memo(function CompletionLine({
   completion: { id: completionId, space, data },
   completion,
+  earnerId,
   showsGroup,
+  showsDay,
   isOnItsTask,
 }: CompletionLineProps): ReactNode {
   const { taskId, title, doerId, helperIds, at, isSkipped, awards, proof, notes } = data;
@@ -48,6 +59,8 @@ export const CompletionLine = memo(function CompletionLine({
     const [doer, helpers] = [[doerId], helperIds].map((ids) => wordPeople(view, groupId, ids, me));
     return groupId === me ? verb : `${verb} by ${doer}${helpers ? `, helped by ${helpers}` : ''}`;
   }, [data, groupId, isWaiting, me, view]);
+  const reactions = useLive(() => wordReactions(view, completion, me), [completion, me, view]);
+  const takesReactions = groupId !== me && !isSkipped;
 
   function drawSheet(close: () => void): ReactNode {
     const earned = awards.map(
@@ -76,20 +89,30 @@ export const CompletionLine = memo(function CompletionLine({
       <>
         <Text color="muted">{joined([deed, dates.span(at), ...(isWaiting ? [] : earned)])}</Text>
         {notes ? <Text selectable>{notes}</Text> : null}
+        {takesReactions && <TaskReactions completion={completion} close={close} />}
         {actions.some(Boolean) && <MenuBody actions={actions} close={close} />}
       </>
     );
   }
 
   const group = showsGroup && (groupOf(view, groupId)?.data.name ?? PERSONAL);
+  const facts = isOnItsTask
+    ? dates.span(at)
+    : joined([showsDay ? dates.stamp(at) : dates.time(at), group, deed]);
+  const points = earnerId ? awardTo(view, completion, earnerId) : (awards[0]?.points ?? 0);
   return (
     <Row
       title={isOnItsTask ? deed : title}
-      detail={isOnItsTask ? dates.span(at) : joined([dates.time(at), group, deed])}
-      maxLines={3}
+      detail={reactions ? `${facts}\n${reactions}` : facts}
+      maxLines={4}
       color={isSkipped ? 'muted' : 'text'}
       leading={<DeedPicture deed={completion} />}
-      trailing={!isWaiting && <Points points={awards[0]?.points ?? 0} />}
+      trailing={
+        <>
+          {!isWaiting && <Points points={points} />}
+          {takesReactions && <Icon glyph={SmilePlus} size={18} color="muted" />}
+        </>
+      }
       onPress={() => show({ type: 'custom', title, render: drawSheet })}
     />
   );

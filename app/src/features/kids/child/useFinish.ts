@@ -1,0 +1,43 @@
+import type { PersonId } from '@friends/core/ids';
+import { wordPoints } from '@friends/core/kids/words';
+import { completeTask, undoCompletion } from '@friends/core/tasks/completing';
+import type { Todo } from '@friends/core/tasks/todo';
+import { useClient, useDevice } from '../../../session/contexts';
+import { useRun } from '../../../session/useRun';
+import { showToast } from '../../../ui/toast';
+import type { NewPicture } from '../../media/preparePicture';
+import { useAttachPicture } from '../../media/useAttachPicture';
+import { useRoundRef } from '../../tasks/useTodos';
+
+export interface Chore {
+  todo: Todo;
+  childId: PersonId;
+}
+
+/** Completes a task as the child. Proof comes from the camera: the library and Settings are the guardian's. */
+export function useFinish({ todo, childId }: Chore, helperIds: PersonId[]): () => void {
+  const { needsProof, needsApproval } = todo.series;
+  const { media } = useDevice();
+  const client = useClient();
+  const run = useRun();
+  const ref = useRoundRef(todo);
+  const attach = useAttachPicture('proof', complete);
+
+  function complete(proof: NewPicture | null): boolean {
+    const completion = { ...ref, completionId: client.newId() };
+    if (!run(completeTask, { ...completion, personId: childId, helperIds, proof })) return false;
+    const isPaid = todo.points > 0 && !needsProof && !needsApproval;
+    const praise = isPaid ? `Well done! You earned ${wordPoints(todo.points)}.` : 'Well done!';
+    showToast(praise, () => run(undoCompletion, completion));
+    return true;
+  }
+
+  function takePhoto(): void {
+    void media.pick('camera', { limit: 1, onlyPhotos: true }).then(
+      ([file]) => file && attach(file),
+      () => showToast('The camera didn’t open. Ask a grown-up to allow it.'),
+    );
+  }
+
+  return () => (needsProof ? takePhoto() : complete(null));
+}
