@@ -54,6 +54,23 @@ test.each([
   ['Tomorrow 6pm eat leftovers', 'eat leftovers | 2027-01-10T18:00'],
   ['Buy sun cream on Monday', 'Buy sun cream | 2027-01-11'],
   ['Book Friday’s table tomorrow', 'Book Friday’s table | 2027-01-10'],
+  ['Call later today', 'Call | 2027-01-09'],
+  ['Call tomorrow lunchtime', 'Call | 2027-01-10T12:00'],
+  ['Call the day after tomorrow at 5', 'Call | 2027-01-11T17:00'],
+  ['Call a week on Friday', 'Call | 2027-01-22'],
+  ['Call in a fortnight', 'Call | 2027-01-23'],
+  ['Call by the end of the week', 'Call | 2027-01-10'],
+  ['Call by end of next week', 'Call | 2027-01-15'],
+  ['Call on Friday the 22nd at 9', 'Call | 2027-01-22T09:00'],
+  ['Call Fri 22nd October', 'Call | 2027-10-22'],
+  ['Gym every Mon-Fri', 'Gym | 2027-01-11 | Every weekday'],
+  ['Gym every Friday to Sunday at 7am', 'Gym | 2027-01-10T07:00 | Every Friday, Saturday and Sunday'],
+  ['Gym mon wed fri', 'Gym | 2027-01-11 | Every Monday, Wednesday and Friday'],
+  ['Gym every day except Sat and Sun', 'Gym | 2027-01-11 | Every weekday'],
+  ['Gym every weekday but Mon, Tue', 'Gym | 2027-01-13 | Every Wednesday, Thursday and Friday'],
+  ['Pills everyday', 'Pills | 2027-01-09 | Every day'],
+  ['Hoover every weekend', 'Hoover | 2027-01-09 | Every Saturday'],
+  ['Lie in at weekends', 'Lie in | 2027-01-09 | Every Saturday and Sunday'],
   ['bins every Tue', 'bins | 2027-01-12 | Every Tuesday'],
   ['Bins every other Tuesday at 7pm', 'Bins | 2027-01-12T19:00 | Every other Tuesday'],
   ['Gym every Mon, Wed and Fri 7am', 'Gym | 2027-01-11T07:00 | Every Monday, Wednesday and Friday'],
@@ -100,6 +117,9 @@ test.each([
   'Last night’s dishes',
   'Do it now',
   'Weekly shop',
+  'Buy everyday shoes',
+  'Tickets for 15 March concert',
+  'Lunchtime walk',
   'Check every window',
   'Drops twice daily',
   'Replace every 2nd bulb',
@@ -141,7 +161,8 @@ test.each([
   ['Bins @bo and @zoe +5', { title: 'Bins', assigneeIds: [bo, zoe], points: 5 }],
   ['Bo and Cleo: wash up for 3 points', { title: 'wash up', assigneeIds: [bo, cleo], points: 3 }],
   ['Ask Sam Okoro to fix the tap', { title: 'fix the tap', assigneeIds: [sam] }],
-  ['@Cleo can you wash up', { title: 'wash up', assigneeIds: [cleo] }],
+  ['@Cleo can you wash up?', { title: 'wash up', assigneeIds: [cleo] }],
+  ['Can someone please call the landlord tomorrow?', { title: 'call the landlord', assigneeIds: [] }],
   ['Remind me to call Bo', { title: 'call Bo', assigneeIds: [ana] }],
   ['Bins every Tue @Cleo @me in turns', { title: 'Bins', assigneeIds: [cleo, ana], takesTurns: true }],
   ...[
@@ -150,6 +171,7 @@ test.each([
     'Mail x@bo.example',
     'Fix @Bo’s bike',
     'Tap @Sam',
+    'New sofa?',
     'Call +31 6 1234',
   ].map((title) => [title, { title, assigneeIds: [], points: 0 }]),
 ])('in a group, “%s” names its people and points', (typed, details) => {
@@ -158,6 +180,7 @@ test.each([
 
 test('a personal line names nobody, unless it names a group too', () => {
   expect(readIn(ana, 'Bins @Bo +5')).toMatchObject({ groupId: ana, details: { title: 'Bins @Bo +5' } });
+  expect(readIn(ana, 'Remind me to call Bo tomorrow').details).toMatchObject({ title: 'call Bo' });
   expect(readIn(ana, 'Bins @Bo #canal')).toMatchObject({
     groupId,
     details: { title: 'Bins', assigneeIds: [bo] },

@@ -1,5 +1,6 @@
-import { casual, type Chrono, GB, type ParsedResult } from 'chrono-node/en';
+import { casual, Chrono, GB, type ParsedResult } from 'chrono-node/en';
 import { AT_AN_END } from './Line';
+import { SAYINGS } from './sayings';
 
 /** A stretch of a line that names a day, a time or both, with the word that leads up to it. */
 export interface Mention {
@@ -9,13 +10,17 @@ export interface Mention {
   result: ParsedResult;
 }
 
+const withSayings = ({ parsers, refiners }: Chrono): Chrono =>
+  new Chrono({ parsers: [...SAYINGS, ...parsers], refiners });
+const [MONTH_FIRST, DAY_FIRST] = [withSayings(casual), withSayings(GB)];
+
 const LEAD = /\b(?:(?:due|starting) )?(?:at|before|by|due|for|from|on|starting|till|until) (?:the )?$/i;
 const ENDS = new RegExp(`^${AT_AN_END}`, 'i');
 
 const NEVER = /\b(?:ago|last|now|past|seconds?|weekday|yesterday)\b|\d ?[ap]$/i;
 const LOOKS_AHEAD = /^(?:in|within|next) | from (?:now|today)/i;
 const AFTER_NO_DATE = /\b(?:a|about|after|black|easter|good|my|of|our|since|some|the|your) $/i;
-const CLOCK = /^(?:at|@)|\d ?[ap]\.?m|\d:\d|o\W?clock|noon|midday|midnight/i;
+const CLOCK = /^(?:at|@)|\d ?[ap]\.?m|\d:\d|o\W?clock|noon|midday|lunchtime|midnight/i;
 const FRACTION = /^(?:[1-7]\/[2-48]|24\/7)$/;
 const UNLIKELY_ZONE = / (?!(?:UTC|GMT|BST|CES?T|[ECMP][SD]?T)\b)\S+$/i;
 /** Each is a word too, or a number of things. */
@@ -41,7 +46,8 @@ function isMeant({ from, to, lead, result }: Mention, line: string): boolean {
   if (isRelative(result) && !LOOKS_AHEAD.test(text)) return false;
   if (!namesDay(result) && !(result.start.isCertain('hour') && CLOCK.test(text))) return false;
   if (NEEDS_AN_END.test(text) && (!ENDS.test(after) || lead.endsWith('the '))) return false;
-  if (lead) return true;
+  // In "tickets for 15 March concert" it says which concert.
+  if (lead) return !lead.startsWith('for ') || ENDS.test(after) || /^to/i.test(text);
   if (AFTER_NO_DATE.test(before) || FRACTION.test(text)) return false;
   return ENDS.test(after) || !NEEDS_A_LEAD_OR_AN_END.test(text);
 }
@@ -63,7 +69,7 @@ export function dateMentions(line: string, today: string, isMonthFirst = false):
   const masked = line
     .replaceAll(/[()]/g, ';')
     .replaceAll(DAY_PART_OF_A_NAME, (part) => 'x'.repeat(part.length));
-  return parse(masked, isMonthFirst ? casual : GB, midnight)
+  return parse(masked, isMonthFirst ? MONTH_FIRST : DAY_FIRST, midnight)
     .map((result) => {
       const lead = LEAD.exec(line.slice(0, result.index))?.[0].toLowerCase() ?? '';
       const to = result.index + result.text.replace(/[\s,]+$/, '').length;

@@ -3,14 +3,13 @@ import { weekdayOf } from '../time/days';
 import { MONTHS, WEEKDAYS } from '../time/words';
 import { AT_AN_END, type Line } from './Line';
 import { timeOfDayPart } from './timeOfDay';
+import { ALL_BUT_SOME, MORE_WEEKDAYS, THREE_OR_MORE, WEEKDAY, weekdaysIn } from './weekdays';
 
 const COUNTS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const NTHS = ['first', 'second', 'third', 'fourth'];
 
 const EVERY = '(?:every!?|each)';
 const COUNT = String.raw`(?:other|second|[1-9]\d?|${COUNTS.join('|')})`;
-const WEEKDAY = String.raw`(?:${WEEKDAYS.join('|')}|mon|tue|wed|thur?|fri|sat|sun|weekday|workday|weekend)s?\b`;
-const MORE_WEEKDAYS = `(?:(?:,? and |, ?| ?[&/] ?| )${WEEKDAY})*`;
 const NTH_WEEKDAY = `(?:${NTHS.join('|')}|last|1st|2nd|3rd|4th) (?!w..k)${WEEKDAY}`;
 const MONTH_DAY = String.raw`(?:${NTH_WEEKDAY}|last day|(?:first|(?:[12]?[1-9]|[123]0|31)(?:st|nd|rd|th))(?: day)?)`;
 const MONTH = String.raw`(?:${MONTHS.map((name) => `${name}|${name.slice(0, 3)}`).join('|')})\b`;
@@ -27,13 +26,15 @@ const FORMS = (
     ['month', 1, `${EVERY} ${MONTH_DAY} of the month`],
     ['week', 1, `${EVERY} (?:other |second )?${WEEKDAY}${MORE_WEEKDAYS}(?: ${DAY_PART})?`],
     ['month', 1, `${EVERY} ${MONTH_DAY}(?<![dh] day)${AT_AN_END}`],
-    ['day', 1, `${EVERY} (?:${COUNT} )?(?:days?|${DAY_PART})|(?:daily|once a day)${AT_AN_END}`],
+    ['week', 1, `(?:${EVERY} ?(?:day|${DAY_PART})|daily)${ALL_BUT_SOME}`],
+    ['day', 1, `${EVERY} (?:${COUNT} )?(?:days?|${DAY_PART})|(?:daily|everyday|once a day)${AT_AN_END}`],
     ['week', 1, `(?:${EVERY} (?:${COUNT} )?weeks?|(?:weekly|once a week)${AT_AN_END})${ON_WEEKDAYS}`],
     ['week', 2, `(?:${EVERY} fortnight|fortnightly${AT_AN_END})${ON_WEEKDAYS}`],
     ['month', 1, `(?:${EVERY} (?:${COUNT} )?months?|(?:monthly|once a month)${AT_AN_END})${ON_MONTH_DAY}`],
     ['month', 3, `(?:${EVERY} quarter|quarterly)${AT_AN_END}${ON_MONTH_DAY}`],
     ['year', 1, `${EVERY} (?:${COUNT} )?years?|(?:yearly|annually|once a year)${AT_AN_END}`],
     ['week', 1, `(?:on |at )?(?:${WEEKDAYS.join('|')}|weekday|weekend)s${MORE_WEEKDAYS}${AT_AN_END}`],
+    ['week', 1, `(?:on )?${THREE_OR_MORE}${AT_AN_END}`],
   ] as const
 ).map(([unit, times, form]) => ({
   unit,
@@ -49,18 +50,6 @@ export interface Rhythm {
   time?: string;
 }
 
-function weekdaysIn(words: readonly string[]): number[] {
-  const days = words.flatMap((word) => {
-    if (/^(?:week|work)day/.test(word)) return [1, 2, 3, 4, 5];
-    if (word.startsWith('weekend')) return [6, 7];
-    if (word.startsWith('month')) return [];
-    return WEEKDAYS.flatMap((name, index) =>
-      word.startsWith(name.slice(0, 3).toLowerCase()) ? index + 1 : [],
-    );
-  });
-  return [...new Set(days)].sort((a, b) => a - b);
-}
-
 function countOf(word = ''): number {
   return word === 'other' || word === 'second' ? 2 : Number(word) || COUNTS.indexOf(word) + 1 || 1;
 }
@@ -72,7 +61,7 @@ function nthOf(word: string): number {
 
 function repeatOf(text: string, { unit, times }: (typeof FORMS)[number], date: string): Repeat | undefined {
   const words = text.replace(/ (?:after|from) .*/, '').split(/\W+/);
-  const weekdays = weekdaysIn(words);
+  const weekdays = weekdaysIn(text);
   // In "every second Monday of the month" the word picks the day, and is no count.
   const isCounted = words[0]?.startsWith('e') && !words.includes('of');
   const nth = words

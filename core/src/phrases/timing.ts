@@ -6,6 +6,7 @@ import { dateOf, PlainDate, toLocalTime } from '../time/localTime';
 import { dateMentions, type Mention, namesDay } from './dateMentions';
 import { AT_AN_END, type Line } from './Line';
 import { takeRhythm } from './rhythms';
+import { comingNth, NTH_DAY } from './sayings';
 import { likelyHour, timeOfDayPart } from './timeOfDay';
 
 /** When and where a line was typed. */
@@ -24,7 +25,7 @@ export interface Timing {
 }
 
 const DAY_OF_MONTH = new RegExp(
-  `\\b(?:by|on|due|from) the ([12]?[1-9]|[123]0|31)(?:st|nd|rd|th)${AT_AN_END}`,
+  `\\b(?:by|on|due|from) the ${NTH_DAY}${AT_AN_END}`,
   'i',
 );
 
@@ -76,9 +77,8 @@ function takeDayAndTime(
     return { date: day && date, time, until };
   }
   const on = day ? undefined : Number(line.takeMatch('when', DAY_OF_MONTH)?.[1]);
-  const [date] = on ? nextDates({ unit: 'month', every: 1, on }, today, today) : [day && dateIn(day)];
   return {
-    date,
+    date: on ? comingNth(on, today) : day && dateIn(day),
     time: clock && timeIn(clock, wholeLine),
     until,
     isWeekday: day && !day.start.isCertain('day') && day.start.isCertain('weekday'),

@@ -8,6 +8,8 @@ import { BLANK_TASK, type TaskDetails } from './rows';
 
 const POINTS =
   /(?<= )(?:\+(\d\d?|100)(?= ?$| [^\d(])|(?:for |worth )?(\d\d?|100) ?(?:points?|pts?)(?!\w| of))/i;
+const ASKS_ANYONE = /^(?:can|could) (?:some|any)(?:one|body)(?: please)?(?= )/i;
+const ASKS = /\b(?:can|could) /i;
 const TURNS = /\b(?:take|takes|taking|in) turns\b/i;
 
 export interface QuickAddSetting extends Setting {
@@ -34,7 +36,9 @@ export function readTask(reader: Reader, typed: string, setting: QuickAddSetting
   const groupId = takeTagged(line, 'group', '#', groupNames).at(-1) ?? home;
   const isShared = groupId !== me;
   const people = everyoneIn(reader, groupId).map(({ data }) => ({ id: data.personId, name: data.name }));
-  const named = isShared ? takePeople(line, [...people, { id: me, name: 'me' }]) : [];
+  const named = takePeople(line, [...people, { id: me, name: 'me' }]);
+  if (isShared) line.takeMatch('people', ASKS_ANYONE);
+  const wasQuestion = line.phrases.some(({ text }) => ASKS.test(text));
   const [, signed, worded] = (isShared && line.takeMatch('points', POINTS)) || [];
   const timing = takeTiming(line, setting);
   const takesTurns = Boolean(isShared && timing?.repeat && line.takeMatch('turns', TURNS));
@@ -44,7 +48,7 @@ export function readTask(reader: Reader, typed: string, setting: QuickAddSetting
     phrases: line.phrases,
     details: {
       ...BLANK_TASK,
-      title: line.rest(),
+      title: wasQuestion ? line.rest().replace(/ ?\?+$/, '') : line.rest(),
       due: timing ? { start: timing.start, end: null, zone, repeat: timing.repeat } : null,
       countsFromDone: timing?.countsFromDone ?? false,
       assigneeIds: named.length > 0 ? named : everyone,
