@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { tasksOn } from '../src/agenda/taskSource';
 import { leaveGroup } from '../src/groups/memberCommands';
+import { groupOf } from '../src/groups/rows';
 import { addColumn, columnOf, columnsOf, editColumn, moveToColumn, removeColumn } from '../src/tasks/board';
 import { addChecklistItem, makeSubtask, stepsOf, tickChecklistItem } from '../src/tasks/checklist';
 import { addTask, deleteTask, editTask, restoreTask } from '../src/tasks/commands';
@@ -43,6 +45,44 @@ test('a skip keeps the turn, a take-over pays the taker alone, and a leaver’s 
   const moment = { now: noonOn('01-20') };
   const doers = () => todosIn(rota.reader, rota.groupId, moment, isOpen)[0].doerIds;
   expect([doers(), run(bo, leaveGroup) && doers()]).toEqual([[bo], [cleo]]);
+});
+
+test('a turn that is undone goes back to whoever had it, also after the rota was edited', () => {
+  const { ana, bo, cleo, mila, run, complete, todo } = setRota();
+  const { completionId } = complete(ana);
+  run(bo, editTask, { changes: { assigneeIds: [bo, cleo, ana, mila] } });
+  run(ana, undoCompletion, { completionId });
+  expect(todo().doerIds).toEqual([ana]);
+});
+
+test('my calendar has my own turns of a rota, and no dates that will be passed over', () => {
+  const { reader: view, groupId, ana, bo } = setRota();
+  const daysOf = (me, today = '2027-01-09', withOwn = true) =>
+    tasksOn(
+      { view, me, today, withOwn, zone: ZONE, groups: [groupOf(view, groupId)] },
+      { from: '2027-01-15', to: '2027-02-10' },
+    ).map(({ when }) => when.firstDay.slice(5));
+  expect([daysOf(ana), daysOf(bo)]).toEqual([['02-02'], ['01-19', '02-09']]);
+  expect(daysOf(bo, '2027-01-20')).toEqual(['01-26']);
+  expect(daysOf(bo, '2027-01-20', false)).toEqual(['01-26', '02-02', '02-09']);
+});
+
+test.each([
+  ['ticked before today’s time', 'T20:00', undefined, '2027-01-12T20:00'],
+  ['ticked after today’s time', 'T08:00', undefined, '2027-01-13T08:00'],
+  ['ticked, without a time', '', undefined, '2027-01-13'],
+  ['skipped', '', skipTask, '2027-01-12'],
+])('yesterday’s daily task, %s', (_, time, command, next) => {
+  const { ana, complete, todo } = setChore({ due: dueOn(`2027-01-11${time}`, DAILY) });
+  complete(ana, {}, noonOn('01-12'), command);
+  expect(todo().due.start).toBe(next);
+});
+
+test('a daily task that was put off to today is done for today', () => {
+  const { ana, run, complete, todo } = setChore({ due: dueOn('2027-01-11T20:00', DAILY) });
+  run(ana, editTaskOnce, { round: 0, changes: { due: dueOn('2027-01-12T20:00') } });
+  complete(ana, {}, noonOn('01-12'));
+  expect(todo().due.start).toBe('2027-01-13T20:00');
 });
 
 test('Tuesdays at 21:00 in Chicago, done that night, are next due on Tuesday 19 January at 21:00', () => {

@@ -6,7 +6,7 @@ import { taskPath } from '../paths';
 import { datesOf } from '../repeats/engine';
 import type { Repeat } from '../repeats/repeat';
 import type { TaskData, TaskRow } from '../tasks/rows';
-import { isFor, type Todo } from '../tasks/todo';
+import { goesInTurns, isFor, type Todo, turnOrder } from '../tasks/todo';
 import { isOpen, todosIn } from '../tasks/views';
 import { addDays, type Days, daysBetween } from '../time/days';
 import { dateOf, toInstant } from '../time/localTime';
@@ -20,6 +20,24 @@ export interface TaskEntry extends Entry {
 }
 
 /** A group's agenda has all of its tasks, and mine only those that are for me. */
+const isShown = ({ me, withOwn }: Outlook, todo: Pick<Todo, 'doerIds'>): boolean =>
+  !withOwn || isFor(todo, me);
+
+/** The times that follow the open one, if each turn is taken on its day. */
+function laterTimes(outlook: Outlook, { groupId, due: open, series }: Todo, days: Days): EventTime[] {
+  const { due } = series;
+  if (!open || !due?.repeat) return [];
+  const order = turnOrder(outlook.view, groupId, series);
+  const rotates = outlook.withOwn && goesInTurns(series) && order.length > 1;
+  if (!isShown(outlook, { doerIds: order })) return [];
+  const passed = isAllDay(due) ? outlook.today : addDays(outlook.today, -1);
+  // Turns are counted from the next one, wherever the days begin.
+  return datesOf(due.repeat, dateOf(due.start), rotates ? { ...days, from: outlook.today } : days)
+    .filter((date) => date > due.start && date > open.start && date > passed)
+    .filter((date, index) => date >= days.from && (!rotates || order[(index + 1) % order.length] === outlook.me))
+    .map((date) => movedBy(due, daysBetween(due.start, date)));
+}
+
 function entriesOf(
   { view, me, zone, groups, withOwn }: Outlook,
   now: number,
@@ -42,7 +60,6 @@ function entriesOf(
   });
   return [...(withOwn ? [undefined] : []), ...groups].flatMap((group) =>
     todosIn(view, group?.id ?? me, { now, zone }, (task) => isOpen(task) && keeps(task))
-      .filter((todo) => !withOwn || isFor(todo, me))
       .flatMap((todo) => timesOf(todo).map((time) => entryOf(todo, group, time))),
   );
 }
@@ -57,13 +74,10 @@ export function tasksOn(
   const isNear = (time: EventTime | null | undefined): time is EventTime =>
     Boolean(time && near.from <= time.start && dateOf(time.start) <= near.to);
 
-  function timesOf({ due: open, series: { due } }: Todo): EventTime[] {
-    const own = isNear(open) ? [open] : [];
-    if (!open || !due?.repeat || !unrolls(due.repeat)) return own;
-    const later = datesOf(due.repeat, dateOf(due.start), near).filter(
-      (date) => date > due.start && date > open.start,
-    );
-    return [...own, ...later.map((date) => movedBy(due, daysBetween(due.start, date)))];
+  function timesOf(todo: Todo): EventTime[] {
+    const own = isNear(todo.due) && isShown(outlook, todo) ? [todo.due] : [];
+    const repeat = todo.series.due?.repeat;
+    return repeat && unrolls(repeat) ? [...own, ...laterTimes(outlook, todo, near)] : own;
   }
 
   const mayBeNear = ({ due, occurrence }: TaskData): boolean =>
@@ -85,6 +99,6 @@ export const taskSource: AgendaSource<TaskEntry> = {
       outlook,
       now,
       ({ due }) => due !== null,
-      ({ due }) => (due ? [due] : []),
+      (todo) => (todo.due && isShown(outlook, todo) ? [todo.due] : []),
     ).filter((entry) => liesAhead(entry, now)),
 };

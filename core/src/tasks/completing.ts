@@ -26,18 +26,16 @@ function close(
   how: Pick<Deed, 'doerId' | 'helperIds' | 'awards' | 'proof' | 'isSkipped'>,
 ): Deed {
   const { task, groupId, series, round, title } = todo;
-  const { due, occurrence, turnId, latest: previous } = series;
+  const { due, occurrence, latest: previous } = series;
   const { at, commandId } = tx;
   const deed = { ...how, taskId: task.id, round, title, at, commandId, previous };
   tx.create(Completion, task.space, { id: completionId, sort: at, data: deed });
 
-  // Counted from today, a skip ahead of time could land on the very date that it skips.
-  const countsFromDone = series.countsFromDone && !how.isSkipped;
-  const next = nextOccurrence({ ...series, countsFromDone }, { now: at, zone });
-  const passesTurn = next && goesInTurns(series) && !how.isSkipped;
+  const next = nextOccurrence(series, { now: at, zone }, how.isSkipped);
+  const [turnId = series.turnId, nextTurnId] = goesInTurns(series) ? turnOrder(tx, groupId, series) : [];
   saveTask(tx, todo, {
     ...(next ?? { isDone: true }),
-    turnId: passesTurn ? turnOrder(tx, groupId, series)[1] : undefined,
+    turnId: next && !how.isSkipped ? nextTurnId : undefined,
     latest: { completionId, doerId: how.doerId, at, before: { due, occurrence, turnId } },
   });
   return deed;

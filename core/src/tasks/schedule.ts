@@ -27,6 +27,10 @@ export function dueFrom(due: EventTime, day: string): EventTime | undefined {
   return due.repeat && movedTo(due, nextDates(due.repeat, first, later(first, day))[0]);
 }
 
+/** The same, but never its open one. */
+const dueAfter = (due: EventTime, day: string): EventTime | undefined =>
+  dueFrom(due, later(day, addDays(dateOf(due.start), 1)));
+
 function countedFrom(due: EventTime, day: string): EventTime | undefined {
   const { repeat } = due;
   if (!repeat) return undefined;
@@ -46,20 +50,30 @@ export function caughtUp(task: TaskData, moment: Moment): TaskData | undefined {
   if (!due?.repeat || !task.isOptional || task.isDone) return task;
   const today = dayAt(moment, due);
   if (today <= dateOf((occurrence.changes?.due ?? due).start)) return task;
-  const next = dueFrom(due, later(today, addDays(dateOf(due.start), 1)));
+  const next = dueAfter(due, today);
   const { snoozedUntil, returned } = occurrence;
   return (
     next && { ...task, due: next, occurrence: { round: roundAfter(task, next), snoozedUntil, returned } }
   );
 }
 
-/** What follows once the open occurrence is done. Dates that went by meanwhile are passed over. */
-export function nextOccurrence(task: TaskData, moment: Moment): Omit<Progress, 'turnId'> | undefined {
-  const { due } = task;
+/** What follows once the open occurrence is done or skipped. Dates that went by meanwhile are passed over. */
+export function nextOccurrence(
+  task: TaskData,
+  moment: Moment,
+  isSkipped: boolean,
+): Omit<Progress, 'turnId'> | undefined {
+  const { due, occurrence } = task;
   if (!due?.repeat) return undefined;
   const today = dayAt(moment, due);
-  const next = task.countsFromDone
-    ? countedFrom(due, today)
-    : dueFrom(due, addDays(later(today, dateOf(due.start)), 1));
+  // Ticking last night's pills in the morning must not take tonight's away.
+  const leavesToday =
+    dateOf((occurrence.changes?.due ?? due).start) < today &&
+    (isSkipped || (!isAllDay(due) && toLocalTime(moment.now, due.zone) < today + due.start.slice(10)));
+  // Counted from today, a skip ahead of time could land on the very date that it skips.
+  const next =
+    task.countsFromDone && !isSkipped
+      ? countedFrom(due, today)
+      : dueAfter(due, leavesToday ? today : addDays(today, 1));
   return next && { due: next, occurrence: { round: roundAfter(task, next) } };
 }

@@ -69,5 +69,5 @@ export function todoOf(reader: Reader, task: TaskRow, moment: Moment): Todo {
 export const isSnoozed = ({ snoozedUntil }: Occurrence, now: number): boolean => now < (snoozedUntil ?? 0);
 
 /** Theirs, or for anyone and unclaimed. */
-export const isFor = ({ doerIds }: Todo, personId: PersonId): boolean =>
+export const isFor = ({ doerIds }: Pick<Todo, 'doerIds'>, personId: PersonId): boolean =>
   doerIds.length === 0 || doerIds.includes(personId);
