@@ -106,3 +106,6 @@ export function datesFor(languageTag: string, zone: string, now: number): Dates 
 
   return { now, zone, today, dayKey, isSameDay, time, day, date, dateAs, clock, span, stamp, stretch, tile };
 }
+
+export const writesMonthFirst = ({ dateAs }: Dates): boolean =>
+  !dateAs('shortDate', '2001-11-22').startsWith('22');

@@ -34,7 +34,9 @@ function laterTimes(outlook: Outlook, { groupId, due: open, series }: Todo, days
   // Turns are counted from the next one, wherever the days begin.
   return datesOf(due.repeat, dateOf(due.start), rotates ? { ...days, from: outlook.today } : days)
     .filter((date) => date > due.start && date > open.start && date > passed)
-    .filter((date, index) => date >= days.from && (!rotates || order[(index + 1) % order.length] === outlook.me))
+    .filter(
+      (date, index) => date >= days.from && (!rotates || order[(index + 1) % order.length] === outlook.me),
+    )
     .map((date) => movedBy(due, daysBetween(due.start, date)));
 }
 
@@ -59,8 +61,9 @@ function entriesOf(
     isLater: time !== todo.due,
   });
   return [...(withOwn ? [undefined] : []), ...groups].flatMap((group) =>
-    todosIn(view, group?.id ?? me, { now, zone }, (task) => isOpen(task) && keeps(task))
-      .flatMap((todo) => timesOf(todo).map((time) => entryOf(todo, group, time))),
+    todosIn(view, group?.id ?? me, { now, zone }, (task) => isOpen(task) && keeps(task)).flatMap((todo) =>
+      timesOf(todo).map((time) => entryOf(todo, group, time)),
+    ),
   );
 }
 

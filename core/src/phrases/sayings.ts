@@ -40,7 +40,10 @@ export const SAYINGS: Parser[] = [
       pattern: () => pattern,
       extract({ reference: { instant } }, [, ...groups]) {
         const today = utcDateAt(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()));
-        const [year, month, day] = dateOf(today, ...groups)?.split('-').map(Number) ?? [];
+        const [year, month, day] =
+          dateOf(today, ...groups)
+            ?.split('-')
+            .map(Number) ?? [];
         return day ? { year, month, day } : null;
       },
     };

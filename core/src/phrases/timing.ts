@@ -24,10 +24,7 @@ export interface Timing {
   countsFromDone: boolean;
 }
 
-const DAY_OF_MONTH = new RegExp(
-  `\\b(?:by|on|due|from) the ${NTH_DAY}${AT_AN_END}`,
-  'i',
-);
+const DAY_OF_MONTH = new RegExp(`\\b(?:by|on|due|from) the ${NTH_DAY}${AT_AN_END}`, 'i');
 
 const twoDigits = (number: number | null): string => String(number).padStart(2, '0');
 

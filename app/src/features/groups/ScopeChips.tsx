@@ -5,7 +5,7 @@ import { useSession } from '../../session/contexts';
 import { useRemembered } from '../../session/useRemembered';
 import type { Option } from '../../ui/Choice';
 import { FilterChip } from '../../ui/FilterChip';
-import { PERSONAL } from '../tasks/wording';
+import { PERSONAL } from '../../wording/people';
 import { TOOLS } from './emblems';
 import { useGroupsWith } from './useGroups';
 

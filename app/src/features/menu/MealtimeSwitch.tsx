@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from '../../ui/Choice';
 import { Segments } from '../../ui/Segments';
-import { capitalised } from '../tasks/wording';
+import { capitalised } from '../../wording/text';
 
 const MEALTIMES = Mealtime.options.map((value) => ({ value, label: capitalised(value) }));
 

@@ -5,8 +5,8 @@ import { menuOn, openAskings, weekFrom } from '@friends/core/menu/views';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { counted } from '../../wording/counts';
+import { joined } from '../../wording/text';
 import type { ToolTile } from '../groups/ToolTile';
-import { joined } from '../tasks/wording';
 import { wordWhen } from './wording';
 
 /** The last sitting of the first day that has any. */

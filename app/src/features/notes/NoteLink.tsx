@@ -8,9 +8,10 @@ import { useLive } from '../../session/useLive';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { counted } from '../../wording/counts';
+import { PERSONAL } from '../../wording/people';
+import { joined } from '../../wording/text';
 import { TOOLS } from '../groups/emblems';
 import { ResultRow } from '../search/ResultRow';
-import { joined, PERSONAL } from '../tasks/wording';
 import { wordOrigin } from './wording';
 
 interface NoteLinkProps {

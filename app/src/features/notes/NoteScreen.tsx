@@ -14,7 +14,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { useToastsAbove } from '../../ui/toastOffset';
-import { joined } from '../tasks/wording';
+import { joined } from '../../wording/text';
 import { NextStep } from './NextStep';
 import { Paper } from './Paper';
 import { Proposals } from './sorting/Proposals';

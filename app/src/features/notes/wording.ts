@@ -9,9 +9,11 @@ import type { Reader } from '@friends/core/sync/source';
 import { homeOf } from '@friends/core/sync/space';
 import { counted } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
+import { wordPeople } from '../../wording/people';
+import { capitalised, joined } from '../../wording/text';
 import { wordWhen } from '../events/wording';
 import { wordRepeat } from '../repeats/wording';
-import { capitalised, joined, wordDue, wordPeople, wordSeries } from '../tasks/wording';
+import { wordDue, wordSeries } from '../tasks/wording';
 
 /** Such as "Bo · Yesterday". */
 export function wordOrigin(

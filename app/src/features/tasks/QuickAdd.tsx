@@ -18,10 +18,12 @@ import { space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { ABOVE_TAB_BAR, useToastsAbove } from '../../ui/toastOffset';
 import { counted } from '../../wording/counts';
+import { wordPeople } from '../../wording/people';
+import { joined } from '../../wording/text';
 import { useGroupsWith } from '../groups/useGroups';
 import { useReadTask } from './useReadTask';
 import { useTaskLine } from './useTaskLine';
-import { joined, wordDue, wordPeople, wordSeries } from './wording';
+import { wordDue, wordSeries } from './wording';
 
 /** One line makes a task. */
 export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): ReactNode {

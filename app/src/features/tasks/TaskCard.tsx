@@ -3,6 +3,7 @@ import { HandIn, Task } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
 import type { ReactNode } from 'react';
 import { useLive } from '../../session/useLive';
+import { wordPeople } from '../../wording/people';
 import { CardFrame, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
@@ -11,7 +12,6 @@ import { TickRow } from './TickRow';
 import { useLingering } from './useLingering';
 import { useTick } from './useTick';
 import { useTodo } from './useTodos';
-import { wordPeople } from './wording';
 
 export const cardOf = (id: string): CardRef => ({ kind: Task.name, id });
 

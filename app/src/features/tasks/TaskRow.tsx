@@ -11,10 +11,12 @@ import { useLive } from '../../session/useLive';
 import { AvatarStack } from '../../ui/Avatar';
 import type { RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { PERSONAL } from '../../wording/people';
+import { capitalised, joined } from '../../wording/text';
 import { Points } from './Points';
 import { TickRow } from './TickRow';
 import { type OnTicked, useTick } from './useTick';
-import { capitalised, joined, PERSONAL, wordDoers, wordDue, wordOverdue, wordSnooze } from './wording';
+import { wordDoers, wordDue, wordOverdue, wordSnooze } from './wording';
 
 const HOW_OFTEN = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' };
 

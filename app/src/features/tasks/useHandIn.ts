@@ -6,7 +6,8 @@ import { useLive } from '../../session/useLive';
 import { useRun, useSave } from '../../session/useRun';
 import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { capitalised, joined, wordPeople } from './wording';
+import { wordPeople } from '../../wording/people';
+import { capitalised, joined } from '../../wording/text';
 
 interface ShownHandIn {
   /** Such as "Mila sent a photo". */

@@ -1,12 +1,9 @@
 import { type QuickAddSetting, readTask, type TaskReading } from '@friends/core/tasks/quickAdd';
 import { useDevice, useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
-import type { Dates } from '../../wording/dates';
+import { writesMonthFirst } from '../../wording/dates';
 
 type Where = Pick<QuickAddSetting, 'home' | 'groups' | 'rejected'>;
-
-export const writesMonthFirst = ({ dateAs }: Dates): boolean =>
-  !dateAs('shortDate', '2001-11-22').startsWith('22');
 
 /** Reads a line as I would mean it, here and now. */
 export function useReadTask(): (line: string, where: Where) => TaskReading {

@@ -7,10 +7,12 @@ import { useClient, useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { showToast } from '../../ui/toast';
+import { wordPeople } from '../../wording/people';
+import { joined } from '../../wording/text';
 import type { NewPicture } from '../media/preparePicture';
 import { useChangePicture } from '../media/useChangePicture';
 import { useRoundRef } from './useTodos';
-import { joined, wordDue, wordPeople } from './wording';
+import { wordDue } from './wording';
 
 /** Gets the occurrence in its new state, even if its task has moved on to the next. */
 export type OnTicked = (todo: Todo) => void;

@@ -1,6 +1,4 @@
-import { listed } from '@friends/core/activity/views';
 import { type EventTime, isAllDay, whenIn } from '@friends/core/events/time';
-import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import type { Reader } from '@friends/core/sync/source';
 import type { TaskDetails } from '@friends/core/tasks/rows';
@@ -9,20 +7,8 @@ import { dueDayOf } from '@friends/core/tasks/views';
 import { daysBetween } from '@friends/core/time/days';
 import { counted } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
+import { wordPeople } from '../../wording/people';
 import { wordRepeat } from '../repeats/wording';
-
-export const PERSONAL = 'Personal';
-
-export const joined = (parts: readonly (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
-export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
-
-/** "you", or "Bo and you". */
-export function wordPeople(reader: Reader, groupId: string, ids: readonly PersonId[], me: PersonId): string {
-  const people = ids.map((id) => personIn(reader, groupId, id));
-  return listed(people.map(({ id, name }) => (id === me ? 'you' : name)));
-}
 
 /** "anyone", "your turn" or "Bo and Cleo". */
 export function wordDoers(reader: Reader, todo: Todo, me: PersonId): string {

@@ -15,9 +15,9 @@ import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
 import { Tile } from '../../../ui/Tile';
+import { joined } from '../../../wording/text';
 import { useHistory } from '../../tasks/history/useHistory';
 import { Points } from '../../tasks/Points';
-import { joined } from '../../tasks/wording';
 import type { OfScore } from '../useScores';
 
 const PRAISE_LASTS_MS = 7 * DAY;

@@ -16,7 +16,8 @@ import { useDialog } from '../../../ui/dialogs';
 import type { Glyph } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { showToast } from '../../../ui/toast';
-import { capitalised, joined, wordPeople } from '../../tasks/wording';
+import { wordPeople } from '../../../wording/people';
+import { capitalised, joined } from '../../../wording/text';
 import { RewardPicture } from './RewardPicture';
 
 const STATES: Record<PurchaseState, { words: string; label: string; icon: Glyph }> = {

@@ -11,7 +11,7 @@ import { ShowMore } from '../../../ui/ShowMore';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
-import { joined } from '../../tasks/wording';
+import { joined } from '../../../wording/text';
 import { namedDish } from '../usePlanMeal';
 import { wordIngredients } from '../wording';
 import { DishTile } from './DishTile';

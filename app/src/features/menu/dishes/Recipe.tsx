@@ -15,8 +15,8 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { Tile } from '../../../ui/Tile';
 import { countedPeople } from '../../../wording/counts';
+import { capitalised } from '../../../wording/text';
 import { useStayAwake } from '../../lists/useStayAwake';
-import { capitalised } from '../../tasks/wording';
 
 interface RecipeProps {
   dish: DishRow;

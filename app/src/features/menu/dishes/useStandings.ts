@@ -2,7 +2,7 @@ import { groupBy } from '@friends/core/collections';
 import { nearestDates, openAskings } from '@friends/core/menu/views';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
-import { wordPeople } from '../../tasks/wording';
+import { wordPeople } from '../../../wording/people';
 import { wordPlanned } from '../wording';
 
 /** Words for how each of a group's dishes stands: who requests it, or else when it is or was eaten. */

@@ -14,9 +14,9 @@ import { useDialog } from '../../../ui/dialogs';
 import { PeoplePicker } from '../../../ui/PeoplePicker';
 import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
+import { capitalised } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { usePeople } from '../../groups/useGroups';
-import { capitalised } from '../../tasks/wording';
 import { usePickSitting } from '../usePickSitting';
 import { wordCook } from '../wording';
 

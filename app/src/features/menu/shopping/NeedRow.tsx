@@ -3,7 +3,7 @@ import { wordItem, wordQuantities } from '@friends/core/quantities/words';
 import type { ReactNode } from 'react';
 import { Row } from '../../../ui/Row';
 import { TickMark } from '../../../ui/Tick';
-import { capitalised, joined } from '../../tasks/wording';
+import { capitalised, joined } from '../../../wording/text';
 
 interface NeedRowProps {
   need: Need;

@@ -6,7 +6,7 @@ import { Card } from '../../../ui/Card';
 import { useDialog } from '../../../ui/dialogs';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { capitalised } from '../../tasks/wording';
+import { capitalised } from '../../../wording/text';
 
 /** What went on the list earlier or was at home, with a way to start afresh. */
 export function Provided({ needs, onForget }: { needs: readonly Need[]; onForget: () => void }): ReactNode {

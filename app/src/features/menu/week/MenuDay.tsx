@@ -15,7 +15,8 @@ import { Text } from '../../../ui/Text';
 import { radius, size, space } from '../../../ui/theme';
 import { DateTile } from '../../../ui/Tile';
 import { Touchable } from '../../../ui/Touchable';
-import { capitalised, joined, wordPeople } from '../../tasks/wording';
+import { wordPeople } from '../../../wording/people';
+import { capitalised, joined } from '../../../wording/text';
 import { wordCook, wordDay, wordEating } from '../wording';
 
 interface MenuDayProps {

@@ -20,7 +20,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { showToast } from '../../../ui/toast';
-import { capitalised, wordPeople } from '../../tasks/wording';
+import { wordPeople } from '../../../wording/people';
+import { capitalised } from '../../../wording/text';
 import { namedDish, usePlanDish } from '../usePlanMeal';
 import { wordPlanned } from '../wording';
 

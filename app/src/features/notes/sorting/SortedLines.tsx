@@ -13,8 +13,8 @@ import { ListSection } from '../../../ui/ListSection';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { Tile } from '../../../ui/Tile';
+import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
-import { joined } from '../../tasks/wording';
 import { wordOtherHome } from '../wording';
 
 /** Where a note's lines went. */

@@ -5,7 +5,7 @@ import { propose } from '@friends/core/notes/propose';
 import { useMemo, useState } from 'react';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
-import { writesMonthFirst } from '../../tasks/useReadTask';
+import { writesMonthFirst } from '../../../wording/dates';
 
 const NO_LINES: readonly NoteLine[] = [];
 

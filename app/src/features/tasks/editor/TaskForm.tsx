@@ -5,14 +5,13 @@ import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
 import { useLive } from '../../../session/useLive';
-import { Button } from '../../../ui/Button';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
 import { useForm } from '../../../ui/useForm';
+import { PERSONAL } from '../../../wording/people';
 import { useGroup } from '../../groups/useGroups';
-import { PERSONAL } from '../wording';
 import { Draft, draftOf } from './draft';
 import { DueFields } from './DueFields';
 import { GroupFields } from './GroupFields';
@@ -43,12 +42,7 @@ export function TaskForm({ title, submitLabel, groupId, initial, todo, save }: T
   return (
     <Screen
       header={<Header title={title} subtitle={group?.data.name ?? PERSONAL} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={hasErrors ? 'Not saved yet. Check the marked field.' : form.failure} />
-          <Button label={submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={submitLabel} hasErrors={hasErrors} />}
     >
       <TextField
         label="Title"

@@ -18,12 +18,13 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { counted } from '../../../wording/counts';
+import { PERSONAL, wordPeople } from '../../../wording/people';
+import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { TaskReactions } from '../../kids/TaskReactions';
 import { wordReactions } from '../../kids/wording';
 import { DeedPicture } from '../DeedPicture';
 import { Points } from '../Points';
-import { joined, PERSONAL, wordPeople } from '../wording';
 
 interface CompletionLineProps {
   completion: CompletionRow;

@@ -12,8 +12,10 @@ import { useDialog } from '../../../ui/dialogs';
 import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
 import { counted } from '../../../wording/counts';
+import { wordPeople } from '../../../wording/people';
+import { capitalised, joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
-import { capitalised, joined, wordDoers, wordDue, wordOverdue, wordPeople, wordSeries } from '../wording';
+import { wordDoers, wordDue, wordOverdue, wordSeries } from '../wording';
 import { WhoDoesIt } from './PeopleSheets';
 import { useReschedule } from './useDayMenus';
 

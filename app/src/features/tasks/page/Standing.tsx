@@ -8,8 +8,10 @@ import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
+import { wordPeople } from '../../../wording/people';
+import { capitalised } from '../../../wording/text';
 import { CompletionLine } from '../history/CompletionLine';
-import { capitalised, wordPeople, wordSnooze } from '../wording';
+import { wordSnooze } from '../wording';
 import { HandInCard } from './HandInCard';
 
 /** What has become of a task lately: handed in, done, sent back, snoozed or deleted. */
