@@ -9,6 +9,7 @@ import {
 } from '@friends/core/sync/row';
 import type { ListRef } from '@friends/core/sync/source';
 import type { Cursor } from '@friends/core/sync/wire';
+import { type Bundle, bundleNumberOf } from './bundles';
 import type { Absence, History } from './types';
 
 /** How much of a paged thread is in memory: every row from `oldest` on. */
@@ -29,6 +30,8 @@ export class HeldSpace {
   /** By row key: rows that were asked for one at a time, and are not here. */
   readonly absences = new Map<string, Absence>();
   private readonly kinds = new Map<string, KindRows>();
+  /** By kind and number: the bundles that nothing has looked into yet. */
+  private readonly packed = new Map<string, Map<number, Bundle>>();
   private readonly erased = new Set<string>();
 
   constructor(
@@ -49,8 +52,12 @@ export class HeldSpace {
     if (held && held.seq >= row.seq) return held;
     kind.byId.set(row.id, row);
     getOrCreate(kind.byParent, row.parent, () => new Map()).set(row.id, row);
-    kind.lastSorts.set(row.parent, Math.max(this.lastSort(row), row.sort));
+    kind.lastSorts.set(row.parent, Math.max(kind.lastSorts.get(row.parent) ?? 0, row.sort));
     return row;
+  }
+
+  keepPacked(bundle: Bundle): void {
+    getOrCreate(this.packed, bundle.kind, () => new Map()).set(bundle.number, bundle);
   }
 
   /** For good: a page that arrives later does not bring it back. */
@@ -63,18 +70,41 @@ export class HeldSpace {
   }
 
   lastSort({ kind, parent }: Thread): number {
+    this.unpackAll(kind);
     return this.kinds.get(kind)?.lastSorts.get(parent) ?? 0;
   }
 
   row({ kind, id }: RowRef): StoredRow | undefined {
+    this.unpackFor(kind, id);
     return this.kinds.get(kind)?.byId.get(id);
   }
 
   rows({ space, kind, parent }: ListRef): StoredRow[] {
+    this.unpackAll(kind);
     if (parent === undefined) return [...(this.kinds.get(kind)?.byId.values() ?? [])];
     const rows = [...(this.kinds.get(kind)?.byParent.get(parent)?.values() ?? [])];
     // An edit can bring a row from far before the window. It stays out of sight until its page loads.
     const oldest = this.windows.get(threadKey({ space, kind, parent }))?.oldest;
     return oldest ? rows.filter((row) => byPosition(row, oldest) >= 0) : rows;
+  }
+
+  private unpackFor(kind: string, id: string): void {
+    const bundles = this.packed.get(kind);
+    const bundle = bundles?.get(bundleNumberOf(id));
+    if (!bundle) return;
+    bundles?.delete(bundle.number);
+    this.unpack([bundle]);
+  }
+
+  private unpackAll(kind: string): void {
+    const bundles = this.packed.get(kind);
+    if (!bundles) return;
+    this.packed.delete(kind);
+    this.unpack([...bundles.values()]);
+  }
+
+  private unpack(bundles: readonly Bundle[]): void {
+    // Kept in order, so that each list of them finds little to sort.
+    for (const row of bundles.flatMap((bundle) => bundle.unpack()).sort(byPosition)) this.keep(row);
   }
 }

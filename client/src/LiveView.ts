@@ -1,12 +1,17 @@
+import { getOrCreate } from '@friends/core/collections';
 import type { Kind, Row } from '@friends/core/sync/row';
 import { Reader, type View } from '@friends/core/sync/source';
 import type { SpaceId } from '@friends/core/sync/space';
+import { computed, type ReadonlySignal } from '@preact/signals-core';
 import type { Changes } from './Changes';
 import type { Optimistic } from './Optimistic';
 import type { Pager } from './Pager';
 
 /** Reads that a `computed` or `effect` follows. */
 export class LiveView extends Reader implements View {
+  /** By kind, the spaces that hold any. Each friend adds two spaces, so there are hundreds. */
+  private readonly holders = new Map<string, ReadonlySignal<SpaceId[]>>();
+
   constructor(
     private readonly optimistic: Optimistic,
     private readonly changes: Changes,
@@ -31,8 +36,13 @@ export class LiveView extends Reader implements View {
   }
 
   all<Data extends object>(kind: Kind<Data>): Row<Data>[] {
-    this.changes.follow(kind.name);
-    return this.optimistic.spaces().flatMap((space) => super.list(kind, space));
+    const spaces = getOrCreate(this.holders, kind.name, () => computed(() => this.spacesWith(kind.name)));
+    return spaces.value.flatMap((space) => super.list(kind, space));
+  }
+
+  private spacesWith(kind: string): SpaceId[] {
+    this.changes.follow(kind);
+    return this.optimistic.spaces().filter((space) => this.source.rows({ space, kind }).length > 0);
   }
 
   private follow(kind: Kind, space: SpaceId, parent?: string): void {

@@ -4,6 +4,7 @@ import { batch } from '@preact/signals-core';
 import type { HeldSpace, Window } from './HeldSpace';
 import type { DeviceStore } from './ports';
 import type { Replica } from './Replica';
+import { sharedReads } from './sharedReads';
 import type { StoredReplica } from './StoredReplica';
 import type { Call, History } from './types';
 
@@ -21,8 +22,11 @@ export interface PagerParts {
 /** Brings pages of a thread into memory, from the disk if it has them and else from the server. */
 export class Pager {
   private readonly loads = new WeakMap<Window, Promise<void>>();
+  private readonly read: DeviceStore['transact'];
 
-  constructor(private readonly parts: PagerParts) {}
+  constructor(private readonly parts: PagerParts) {
+    this.read = sharedReads(parts.store);
+  }
 
   history(thread: Thread): History {
     this.parts.replica.changes.follow(thread.kind, thread.space);
@@ -64,8 +68,8 @@ export class Pager {
     const before = { sort, id };
     const asked = held.cursor;
 
-    const fromDisk = await store
-      .transact((tx) => stored.readPage(tx, thread, before, size, asked))
+    const fromDisk = await this
+      .read((tx) => stored.readPage(tx, thread, before, size, asked))
       .catch(() => undefined);
     const answer = fromDisk
       ? undefined

@@ -1,4 +1,4 @@
-import { erasedBy } from '@friends/core/sync/erasedThreads';
+import { erasedBy, ErasedThread } from '@friends/core/sync/erasedThreads';
 import { type RowRef, type StoredRow, type Thread, threadKey } from '@friends/core/sync/row';
 import type { ListRef, Source } from '@friends/core/sync/source';
 import type { SpaceId } from '@friends/core/sync/space';
@@ -12,10 +12,12 @@ export class Replica implements Source {
   readonly changes = new Changes();
   readonly spaces = new Map<SpaceId, HeldSpace>();
 
-  constructor({ cursors, rows }: StoredState) {
+  constructor({ cursors, bundles, strays }: StoredState) {
     for (const cursor of cursors) this.spaces.set(cursor.space, new HeldSpace(cursor, true));
-    for (const row of rows) this.spaces.get(row.space)?.keep(row);
-    for (const thread of erasedBy(rows)) this.spaces.get(thread.space)?.erase(thread);
+    for (const bundle of bundles) this.spaces.get(bundle.space)?.keepPacked(bundle);
+    for (const row of strays) this.spaces.get(row.space)?.keep(row);
+    for (const [space, held] of this.spaces)
+      for (const thread of erasedBy(held.rows({ space, kind: ErasedThread.name }))) held.erase(thread);
   }
 
   cursor(space: SpaceId): Cursor | undefined {

@@ -1,8 +1,10 @@
+import { getOrCreate } from '@friends/core/collections';
 import { erasedBy } from '@friends/core/sync/erasedThreads';
 import type { Model } from '@friends/core/sync/model';
 import { byPosition, type Position, type StoredRow, type Thread } from '@friends/core/sync/row';
 import type { SpaceId } from '@friends/core/sync/space';
 import type { Cursor, Page, PulledSpace } from '@friends/core/sync/wire';
+import { type Bundle, bundleOf, type BundleRef, readBundle, writeBundle } from './bundles';
 import type { StoreTransaction } from './ports';
 import { type StoreKeys, under } from './storeKeys';
 
@@ -13,7 +15,9 @@ export interface SpaceUpdate extends PulledSpace {
 
 export interface StoredState {
   cursors: Cursor[];
-  rows: StoredRow[];
+  bundles: Bundle[];
+  /** Rows that an older app stored in another way. `tidy` moves them. */
+  strays: StoredRow[];
   toolsOff: string[] | undefined;
 }
 
@@ -30,12 +34,15 @@ export class StoredReplica {
   /** All but the paged rows. */
   async read(tx: StoreTransaction): Promise<StoredState> {
     const toolsOff = await tx.get(this.keys.toolsOff);
-    const rows: StoredRow[] = (await tx.values(under(this.keys.rows))).map((text) => JSON.parse(text));
-    // An older app kept rows of a kind it did not know here, and this one knows that they are paged.
-    const misplaced = rows.filter((row) => this.isPaged(row));
-    await this.putRows(tx, misplaced);
-    for (const row of misplaced) await tx.delete(this.keys.row(row));
-    return { cursors: await this.cursors(tx), rows, toolsOff: toolsOff && JSON.parse(toolsOff) };
+    const unpaged = await this.readUnpaged(tx);
+    return { ...unpaged, cursors: await this.cursors(tx), toolsOff: toolsOff && JSON.parse(toolsOff) };
+  }
+
+  /** Puts the strays where they belong. */
+  async tidy(tx: StoreTransaction): Promise<void> {
+    const { bundles, strays } = await this.readUnpaged(tx);
+    await tx.deleteRange(under(this.keys.rows));
+    await this.putRows(tx, [...strays, ...bundles.flatMap((bundle) => bundle.unpack())]);
   }
 
   /** Returns false, and writes nothing, if the disk is behind this tab and so can't take the changes. */
@@ -136,14 +143,37 @@ export class StoredReplica {
     else await tx.delete(this.keys.edge(thread));
   }
 
-  private isPaged(row: StoredRow): boolean {
-    return this.model.kinds.get(row.kind)?.paged === true;
+  private isPaged({ kind }: { kind: string }): boolean {
+    return this.model.kinds.get(kind)?.paged === true;
+  }
+
+  private async readUnpaged(tx: StoreTransaction): Promise<Pick<StoredState, 'bundles' | 'strays'>> {
+    const bundles: Bundle[] = [];
+    const strays: StoredRow[] = [];
+    for (const text of await tx.values(under(this.keys.rows))) {
+      const bundle = readBundle(text);
+      if (!bundle) strays.push(JSON.parse(text));
+      // An app bundles the rows of a kind that it does not know, and a later one may know them to be paged.
+      else if (this.isPaged(bundle)) strays.push(...bundle.unpack());
+      else bundles.push(bundle);
+    }
+    return { bundles, strays };
   }
 
   private async putRows(tx: StoreTransaction, rows: readonly StoredRow[]): Promise<void> {
-    const keyOf = (row: StoredRow): string =>
-      this.isPaged(row) ? this.keys.pagedRow(row, row) : this.keys.row(row);
-    if (rows.length > 0) await tx.put(rows.map((row) => [keyOf(row), JSON.stringify(row)]));
+    const entries: [key: string, value: string][] = [];
+    const bundles = new Map<string, { ref: BundleRef; changed: StoredRow[] }>();
+    for (const row of rows) {
+      const ref = !this.isPaged(row) && bundleOf(row);
+      if (ref) getOrCreate(bundles, this.keys.bundle(ref), () => ({ ref, changed: [] })).changed.push(row);
+      else entries.push([this.keys.pagedRow(row, row), JSON.stringify(row)]);
+    }
+    const merges = [...bundles].map(async ([key, { ref, changed }]) => {
+      const stored = readBundle((await tx.get(key)) ?? '')?.unpack() ?? [];
+      entries.push([key, writeBundle(ref, newestOf([...stored, ...changed]))]);
+    });
+    await Promise.all(merges);
+    if (entries.length > 0) await tx.put(entries);
   }
 
   private async drop(tx: StoreTransaction, space: SpaceId): Promise<void> {
@@ -164,6 +194,11 @@ export class StoredReplica {
     const text = await tx.get(this.keys.edge(thread));
     return text && JSON.parse(text);
   }
+}
+
+/** The last version of each. */
+function newestOf(rows: StoredRow[]): StoredRow[] {
+  return [...new Map(rows.sort((a, b) => a.seq - b.seq).map((row) => [row.id, row])).values()];
 }
 
 function hasReached(stored: Cursor | undefined, cursor: Cursor): boolean {

@@ -46,6 +46,9 @@ export async function openSession(
       ] as const,
   );
 
+  // By itself, so that the app opens even if the disk is too full for it.
+  if (state.strays.length > 0) store.transact((tx) => stored.tidy(tx)).catch(() => {});
+
   const replica = new Replica(state);
   const outbox = new Outbox(store, keys, entries);
   const optimistic = new Optimistic(replica, model, credentials.personId);

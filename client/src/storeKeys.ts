@@ -1,5 +1,6 @@
-import { type Position, rowKey, type RowRef, type Thread, threadKey } from '@friends/core/sync/row';
+import { type Position, type Thread, threadKey } from '@friends/core/sync/row';
 import type { SpaceId } from '@friends/core/sync/space';
+import type { BundleRef } from './bundles';
 import type { KeyRange } from './ports';
 
 /** Every key that starts with `prefix|`. */
@@ -43,8 +44,9 @@ export class StoreKeys {
     return `${this.cursors}|${space}`;
   }
 
-  row(ref: RowRef): string {
-    return `${this.rows}|${rowKey(ref)}`;
+  /** An older app put each row here under its id, of which none starts with `#`. */
+  bundle({ space, kind, number }: BundleRef): string {
+    return `${this.rows}|${space}|${kind}|#${number}`;
   }
 
   /** Paged rows lie apart from the rest, so that start-up does not read them. */

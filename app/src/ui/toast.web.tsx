@@ -4,10 +4,13 @@ import { ToastCard, toastDuration } from './ToastCard';
 import { useToastOffset } from './toastOffset';
 
 export function showToast(message: string, undo?: () => void): void {
-  toast.custom((id) => <ToastCard message={message} undo={undo} dismiss={() => toast.dismiss(id)} />, {
-    duration: toastDuration(undo),
-    style: { width: '100%' },
-  });
+  // A frame later, so that what the tap changed is painted first.
+  requestAnimationFrame(() =>
+    toast.custom((id) => <ToastCard message={message} undo={undo} dismiss={() => toast.dismiss(id)} />, {
+      duration: toastDuration(undo),
+      style: { width: '100%' },
+    }),
+  );
 }
 
 export const dismissToasts = (): void => void toast.dismiss();
