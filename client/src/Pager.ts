@@ -68,9 +68,9 @@ export class Pager {
     const before = { sort, id };
     const asked = held.cursor;
 
-    const fromDisk = await this
-      .read((tx) => stored.readPage(tx, thread, before, size, asked))
-      .catch(() => undefined);
+    const fromDisk = await this.read((tx) => stored.readPage(tx, thread, before, size, asked)).catch(
+      () => undefined,
+    );
     const answer = fromDisk
       ? undefined
       : await call(pageEndpoint, { thread, before, size, floor: asked.floor });

@@ -33,7 +33,14 @@ export const bundleOf = ({ space, kind, id }: RowRef): BundleRef => ({
 
 /** A line that names the bundle, and a line of rows. */
 export function writeBundle(ref: BundleRef, rows: readonly StoredRow[]): string {
-  const packed = rows.map(({ id, parent, sort, seq, born, data }): PackedRow => [id, parent, sort, seq, born, data]);
+  const packed = rows.map(({ id, parent, sort, seq, born, data }): PackedRow => [
+    id,
+    parent,
+    sort,
+    seq,
+    born,
+    data,
+  ]);
   return `${JSON.stringify(ref)}\n${JSON.stringify(packed)}`;
 }
 
@@ -44,7 +51,16 @@ export function readBundle(text: string): Bundle | undefined {
   const { space, kind, number }: BundleRef = JSON.parse(text.slice(0, lineEnd));
   function unpack(): StoredRow[] {
     const packed: PackedRow[] = JSON.parse(text.slice(lineEnd));
-    return packed.map(([id, parent, sort, seq, born, data]) => ({ space, kind, id, parent, sort, seq, born, data }));
+    return packed.map(([id, parent, sort, seq, born, data]) => ({
+      space,
+      kind,
+      id,
+      parent,
+      sort,
+      seq,
+      born,
+      data,
+    }));
   }
   return { space, kind, number, unpack };
 }

@@ -3,6 +3,7 @@ import { type ReactNode, type RefObject, useRef } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { ErrorText, type ValueFieldProps } from './Field';
 import { IconButton } from './IconButton';
+import { LEAVES_FOCUS } from './leavesFocus';
 import { radius, size, space, themedStyles, typography, useTheme } from './theme';
 
 interface AddLineProps extends ValueFieldProps {
@@ -67,7 +68,9 @@ export function AddLine({
           keyboardAppearance={scheme}
           style={[styles.input, takesLines && styles.lines]}
         />
-        <IconButton variant="primary" label="Add" icon={Plus} onPress={add} />
+        <View {...LEAVES_FOCUS}>
+          <IconButton variant="primary" label="Add" icon={Plus} onPress={add} />
+        </View>
       </View>
     </>
   );

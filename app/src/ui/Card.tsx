@@ -1,19 +1,21 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { radius, space, themedStyles } from './theme';
+import { Platform, View } from 'react-native';
+import { radius, size, space, themedStyles } from './theme';
+
+const FEW = 12;
 
 /** Draws a line between its children. `padded` is for content other than rows. */
 export function Card({ children, padded }: { children: ReactNode; padded?: boolean }): ReactNode {
   const styles = useStyles();
+  const parts = Children.toArray(children).filter((child) => isValidElement(child));
+  const amongMany = parts.length > FEW && styles.skippedOutOfSight;
   return (
     <View style={styles.card}>
-      {Children.toArray(children)
-        .filter((child) => isValidElement(child))
-        .map((child, index) => (
-          <View key={child.key} style={[index > 0 && styles.divided, padded && styles.padded]}>
-            {child}
-          </View>
-        ))}
+      {parts.map((child, index) => (
+        <View key={child.key} style={[index > 0 && styles.divided, padded && styles.padded, amongMany]}>
+          {child}
+        </View>
+      ))}
     </View>
   );
 }
@@ -27,4 +29,14 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   divided: { borderTopWidth: 1, borderColor: colors.line },
   padded: { padding: space.gutter },
+  // A browser otherwise paints rows far off screen again at each tap. The margin is for focus rings.
+  skippedOutOfSight: {
+    ...Platform.select<object>({
+      web: {
+        contentVisibility: 'auto',
+        containIntrinsicHeight: `auto ${size.row}px`,
+        overflowClipMargin: '4px',
+      },
+    }),
+  },
 }));

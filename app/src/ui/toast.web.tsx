@@ -20,7 +20,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       {children}
-      <Toaster position="bottom-center" offset={offset} mobileOffset={offset} visibleToasts={1} />
+      <Toaster dir="ltr" position="bottom-center" offset={offset} mobileOffset={offset} visibleToasts={1} />
     </>
   );
 }

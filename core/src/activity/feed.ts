@@ -30,27 +30,40 @@ function isSameDeed({ data: newest }: ActivityRow, { data }: ActivityRow): boole
   return data.type === 'joined' || (data.actorId === newest.actorId && data.subjectId === newest.subjectId);
 }
 
+interface Selection {
+  limit?: number;
+  keeps?: (line: FeedLine) => unknown;
+}
+
 /** What the device has loaded, newest first, without what is gone or belongs to a tool that is off. */
 export function feedOf(
   reader: Reader,
   group: GroupRow,
   me: PersonId,
   toolsOff: readonly string[],
+  { limit = Infinity, keeps = () => true }: Selection = {},
 ): FeedLine[] {
+  const tools = shownTools(group, toolsOff);
+  const lines: FeedLine[] = [];
+  for (const { newest, earlier } of runsIn(reader, group)) {
+    const story = storyOf(reader, newest, me, earlier);
+    if (!story || (story.tool && !tools.includes(story.tool))) continue;
+    const { type, subjectId, actorId, at } = newest.data;
+    const person = personIn(reader, group.id, type === 'joined' ? PersonId.parse(subjectId) : actorId);
+    const line = { ...story, id: newest.id, group, person, at };
+    if (keeps(line) && lines.push(line) === limit) break;
+  }
+  return lines;
+}
+
+function runsIn(reader: Reader, group: GroupRow): Run[] {
   const runs: Run[] = [];
   for (const row of reader.list(Activity, mainSpace(group.id), '').reverse()) {
     const run = runFor(runs, row);
     if (run) run.earlier.push(row);
     else runs.push({ newest: row, earlier: [] });
   }
-  const tools = shownTools(group, toolsOff);
-  return runs.flatMap(({ newest, earlier }) => {
-    const story = storyOf(reader, newest, me, earlier);
-    if (!story || (story.tool && !tools.includes(story.tool))) return [];
-    const { type, subjectId, actorId, at } = newest.data;
-    const person = personIn(reader, group.id, type === 'joined' ? PersonId.parse(subjectId) : actorId);
-    return { ...story, id: newest.id, group, person, at };
-  });
+  return runs;
 }
 
 /** Looks past other runs of the same type, as when two people add their photos at the same time. */

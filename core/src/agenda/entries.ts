@@ -35,7 +35,7 @@ export function nextEntries(outlook: Outlook, now: number): AgendaEntry[] {
   return SOURCES.flatMap((source) => source.next(narrowed(outlook, source), now)).sort(earliestFirst);
 }
 
-/** The first of those that `keeps` wants. In a full agenda they are found without looking past the week. */
+/** The first of those that `keeps` wants. In a full agenda they are found without looking far ahead. */
 export function soonestEntries(
   outlook: Outlook,
   now: number,
@@ -43,11 +43,14 @@ export function soonestEntries(
   keeps: (entry: Entry) => boolean = () => true,
 ): AgendaEntry[] {
   const from = dateOf(toLocalTime(now, outlook.zone));
-  const week = entriesOn(outlook, { from, to: addDays(from, 6) }).filter((entry) => liesAhead(entry, now));
-  const near = [...groupBy(week, ({ subjectId }) => subjectId).values()]
-    .flatMap((each) => each.slice(0, 1))
-    .filter(keeps);
-  return (near.length >= count ? near : nextEntries(outlook, now).filter(keeps)).slice(0, count);
+  for (const to of [from, addDays(from, 6)]) {
+    const ahead = entriesOn(outlook, { from, to }).filter((entry) => liesAhead(entry, now));
+    const near = [...groupBy(ahead, ({ subjectId }) => subjectId).values()]
+      .flatMap((each) => each.slice(0, 1))
+      .filter(keeps);
+    if (near.length >= count) return near.slice(0, count);
+  }
+  return nextEntries(outlook, now).filter(keeps).slice(0, count);
 }
 
 /** Latest first. */

@@ -35,11 +35,12 @@ export function entriesOf(
   groupId: string,
   isWanted: (expense: Expense) => unknown = ({ isDeleted }) => !isDeleted,
 ): ExpenseRow[] {
-  return reader
-    .list(Expense, mainSpace(groupId))
-    .filter(({ data }) => isWanted(data))
-    .sort(({ data: a }, { data: b }) => (a.date === b.date ? 0 : a.date < b.date ? -1 : 1))
-    .reverse();
+  const wanted = reader.list(Expense, mainSpace(groupId)).filter(({ data }) => isWanted(data));
+  // Sorting the dates alone takes a fraction of the time of sorting the rows.
+  const byDate = groupBy(wanted, ({ data }) => data.date);
+  const entries: ExpenseRow[] = [];
+  for (const date of [...byDate.keys()].sort()) for (const row of byDate.get(date) ?? []) entries.push(row);
+  return entries.reverse();
 }
 
 const asToday = (people: People, debts: readonly Debt[]): Debt[] =>

@@ -14,7 +14,7 @@ const LIMIT = 3;
 export function LatestActivity({ group }: OfGroup): ReactNode {
   const go = useGo();
   const dates = useDates();
-  const lines = useFeed(group);
+  const lines = useFeed(group, LIMIT);
   if (useFeedHistory(group.id) === 'opening') return null;
   return (
     <Section
@@ -22,7 +22,7 @@ export function LatestActivity({ group }: OfGroup): ReactNode {
       action={{ label: 'All activity', onPress: () => go.to('Activity', { groupId: group.id }) }}
     >
       <Card>
-        {lines.slice(0, LIMIT).map((line) => (
+        {lines.map((line) => (
           <FeedRow key={line.id} line={line} detail={dates.span(line.at)} />
         ))}
         {lines.length === 0 && <Row title="Nothing new" color="muted" />}

@@ -4,8 +4,11 @@ import { activityThread } from '@friends/core/activity/views';
 import type { GroupRow } from '@friends/core/groups/rows';
 import { useLive } from '../../session/useLive';
 
-export function useFeed(group: GroupRow): FeedLine[] {
-  return useLive(({ view, personId, toolsOff }) => feedOf(view, group, personId, toolsOff.value), [group]);
+export function useFeed(group: GroupRow, limit?: number): FeedLine[] {
+  return useLive(
+    ({ view, personId, toolsOff }) => feedOf(view, group, personId, toolsOff.value, { limit }),
+    [group, limit],
+  );
 }
 
 export function useFeedHistory(groupId: string): History {

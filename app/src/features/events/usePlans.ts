@@ -5,6 +5,7 @@ import { type Plan, planNear, type PlanRef } from '@friends/core/events/views';
 import { type Guest, guestsOf, isGoing } from '@friends/core/events/guests';
 import type { Person } from '@friends/core/people/person';
 import { useSession } from '../../session/contexts';
+import { shared } from '../../session/shared';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import type { Option } from '../../ui/Choice';
@@ -53,16 +54,20 @@ interface Rsvp {
   answer: GiveAnswer;
 }
 
-/** For the parts of an event's page, which works out its guests once. */
-export interface WithRsvp {
+export interface OfPlan {
   plan: Plan;
-  rsvp: Rsvp;
 }
+
+// Each part of an event's page asks for itself, so that an answer draws only those parts again.
+const guestLists = shared<Guest[]>();
 
 export function useRsvp(plan: Plan): Rsvp {
   const { personId } = useSession();
   const answer = useAnswer(plan);
-  const guests = useLive(({ view }) => guestsOf(view, plan), [plan]);
+  const guests = useLive(
+    ({ view }) => guestLists(plan, personId, () => guestsOf(view, plan)),
+    [personId, plan],
+  );
   const me = guests.find(({ person }) => person.id === personId);
   return {
     guests,

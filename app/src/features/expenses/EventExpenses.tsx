@@ -1,4 +1,4 @@
-import { type Guest, headCount } from '@friends/core/events/guests';
+import { headCount } from '@friends/core/events/guests';
 import type { PlanRef } from '@friends/core/events/views';
 import { entriesOf } from '@friends/core/expenses/ledger';
 import type { ReactNode } from 'react';
@@ -9,20 +9,21 @@ import { Chevron, Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { ShowMore } from '../../ui/ShowMore';
 import { Tile } from '../../ui/Tile';
+import { type OfPlan, refOf, useRsvp } from '../events/usePlans';
 import { TOOLS } from '../groups/emblems';
 import { EntryRow } from './EntryList';
 import { usePeople } from './useLedger';
 
-export function AddExpenseLink({ guests, ...ref }: PlanRef & { guests: readonly Guest[] }): ReactNode {
+export function AddExpenseLink({ plan }: OfPlan): ReactNode {
   const go = useGo();
-  const going = headCount(guests);
+  const going = headCount(useRsvp(plan).guests);
   return (
     <Row
       title="Add an expense"
       detail={going > 1 ? `Split between the ${going} going` : 'Share what it cost'}
       leading={<Tile emblem={TOOLS.expenses} />}
       trailing={<Chevron />}
-      onPress={() => go.to('NewExpense', ref)}
+      onPress={() => go.to('NewExpense', refOf(plan))}
     />
   );
 }

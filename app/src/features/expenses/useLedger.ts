@@ -10,19 +10,25 @@ import { expenseOf, type ExpenseRow } from '@friends/core/expenses/rows';
 import type { NameOf } from '@friends/core/expenses/words';
 import type { GroupRow } from '@friends/core/groups/rows';
 import { type Currency, currencyOfRegion } from '@friends/core/money/currency';
-import { useMemo } from 'react';
+import type { View } from '@friends/core/sync/source';
 import { useDevice, useSession } from '../../session/contexts';
+import { shared } from '../../session/shared';
 import { useLive } from '../../session/useLive';
 
+const [peoples, ledgers] = [shared<People>(), shared<Ledger>()];
+
+const peopleIn = (view: View, groupId: string): People =>
+  peoples(view, groupId, () => peopleOf(view, groupId));
+
 export const usePeople = (groupId: string): People =>
-  useLive(({ view }) => peopleOf(view, groupId), [groupId]);
+  useLive(({ view }) => peopleIn(view, groupId), [groupId]);
 
 /** Its `people` stay the same object when a bill changes, so that other bills' rows are not drawn again. */
-export function useLedger(groupId: string): Ledger {
-  const people = usePeople(groupId);
-  const entries = useLive(({ view }) => entriesOf(view, groupId), [groupId]);
-  return useMemo(() => ledgerFrom(entries, people), [entries, people]);
-}
+export const ledgerIn = (view: View, groupId: string): Ledger =>
+  ledgers(view, groupId, () => ledgerFrom(entriesOf(view, groupId), peopleIn(view, groupId)));
+
+export const useLedger = (groupId: string): Ledger =>
+  useLive(({ view }) => ledgerIn(view, groupId), [groupId]);
 
 export const useExpense = (groupId: string, expenseId: string): ExpenseRow | undefined =>
   useLive(({ view }) => expenseOf(view, groupId, expenseId), [expenseId, groupId]);

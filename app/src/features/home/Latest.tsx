@@ -19,9 +19,9 @@ const LIMIT = 3;
 function doneByOthers(session: Session, groups: readonly GroupRow[]): FeedLine[] | undefined {
   const { view, personId, toolsOff } = session;
   if (groups.map(({ id }) => session.history(activityThread(id))).includes('opening')) return undefined;
+  const keeps = ({ tool, person }: FeedLine): unknown => tool && person.id !== personId;
   return groups
-    .flatMap((group) => feedOf(view, group, personId, toolsOff.value))
-    .filter(({ tool, person }) => tool && person.id !== personId)
+    .flatMap((group) => feedOf(view, group, personId, toolsOff.value, { limit: LIMIT, keeps }))
     .sort((a, b) => b.at - a.at);
 }
 

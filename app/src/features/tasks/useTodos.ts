@@ -1,15 +1,14 @@
-import { getOrCreate } from '@friends/core/collections';
 import { myGroupsWith } from '@friends/core/groups/views';
 import type { OfRound } from '@friends/core/tasks/access';
 import { type TaskData, taskOf } from '@friends/core/tasks/rows';
 import { isFor, type Todo, todoOf } from '@friends/core/tasks/todo';
 import { isOpen, todayFor, todosIn } from '@friends/core/tasks/views';
-import { computed, type ReadonlySignal } from '@preact/signals-core';
+import { computed } from '@preact/signals-core';
 import { useMemo } from 'react';
 import { useSession } from '../../session/contexts';
+import { shared } from '../../session/shared';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
-import type { Dates } from '../../wording/dates';
 
 /** All the tasks of a group, or with my own id my personal ones. Without one, all that are for me. */
 export interface TaskScope {
@@ -59,17 +58,15 @@ export function useTodo(groupId: string, taskId: string): Todo | undefined {
 }
 
 // The tab bars and Home's cards all ask, so each home is counted once for each minute's `Dates`.
-const counts = new WeakMap<Dates, Map<string, ReadonlySignal<number>>>();
+const counts = shared<number>();
 
 export function useTodayCount(groupId?: string): number {
   const dates = useDates();
   const homes = useTaskHomes(groupId);
   return useLive(
     ({ view, personId }) => {
-      const byHome = counts.get(dates) ?? new Map<string, ReadonlySignal<number>>();
-      counts.set(dates, byHome);
       const countIn = (home: string): number =>
-        getOrCreate(byHome, home, () => computed(() => todayFor(view, home, personId, dates).length)).value;
+        counts(dates, home, () => todayFor(view, home, personId, dates).length);
       return homes.reduce((sum, home) => sum + countIn(home), 0);
     },
     [dates, homes],

@@ -10,6 +10,7 @@ import { type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorText } from '../../../ui/Field';
 import { IconButton } from '../../../ui/IconButton';
+import { LEAVES_FOCUS } from '../../../ui/leavesFocus';
 import { column, size, space, themedStyles, typography, useTheme } from '../../../ui/theme';
 import { useToastsAbove } from '../../../ui/toastOffset';
 import { AttachmentTray } from '../../media/AttachmentTray';
@@ -23,9 +24,6 @@ import { useDraft } from './useDraft';
 import { useIncomingFiles } from './useIncomingFiles';
 import { useMentions } from './useMentions';
 import { useSendWhenPrepared } from './useSendWhenPrepared';
-
-// In a browser a pressed button takes the focus, and with it the keyboard.
-const LEAVES_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
 
 function problemWith(text: string): string | undefined {
   const excess = text.length - MAX_MESSAGE_LENGTH;

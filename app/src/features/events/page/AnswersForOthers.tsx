@@ -11,15 +11,15 @@ import { Chip } from '../../../ui/Chip';
 import { useDialog } from '../../../ui/dialogs';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { ANSWERS, type WithRsvp } from '../usePlans';
+import { ANSWERS, type OfPlan, useRsvp } from '../usePlans';
 import { ANSWER_WORDS, wordWaiting } from '../wording';
 import { hasLaterDates } from './LaterDates';
 
 /** For my children, and for those who haven't joined. */
-export function AnswersForOthers({ plan, rsvp }: WithRsvp): ReactNode {
+export function AnswersForOthers({ plan }: OfPlan): ReactNode {
   const session = useSession();
   const show = useDialog();
-  const { guests, answer: give } = rsvp;
+  const { guests, answer: give } = useRsvp(plan);
   const others = useLive(
     ({ view, personId }) =>
       guests

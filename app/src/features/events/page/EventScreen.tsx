@@ -17,7 +17,7 @@ import { MessageText } from '../../chat/messages/MessageText';
 import { LinkedDraws } from '../../draws/DrawList';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
-import { ANSWERS, refOf, usePlan, useRsvp } from '../usePlans';
+import { ANSWERS, type OfPlan, usePlan, useRsvp } from '../usePlans';
 import { PERSONAL } from '../../groups/useHomes';
 import { AnswersForOthers } from './AnswersForOthers';
 import { EventTools } from './EventTools';
@@ -46,7 +46,6 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
     ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
     [groupId, organiserId],
   );
-  const rsvp = useRsvp(plan);
   const takesAnswers = group && !occurrence.cancelled;
   const whose = group ? `${group.data.name} · by ${organiser}` : 'Only you see this';
 
@@ -69,28 +68,31 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
         />
       }
     >
-      {takesAnswers && (
-        <ChoicePills label="Your answer" options={ANSWERS} value={rsvp.myAnswer} onChange={rsvp.answer} />
-      )}
-      {takesAnswers && <LaterDates plan={plan} rsvp={rsvp} />}
+      {takesAnswers && <MyAnswer plan={plan} />}
+      {takesAnswers && <LaterDates plan={plan} />}
       <Facts plan={plan} onStep={onStep} />
-      {takesAnswers && <Places plan={plan} rsvp={rsvp} />}
+      {takesAnswers && <Places plan={plan} />}
       {occurrence.description ? (
         <Card padded>
           <MessageText text={occurrence.description} ink="text" style={styles.description} />
         </Card>
       ) : null}
-      {takesAnswers && <AnswersForOthers plan={plan} rsvp={rsvp} />}
+      {takesAnswers && <AnswersForOthers plan={plan} />}
       {group && (
         <>
           <LinkedDraws plan={plan} />
-          <Guests plan={plan} rsvp={rsvp} />
+          <Guests plan={plan} />
           <AlbumStrip groupId={groupId} albumId={event.id} />
-          <EventTools group={group} guests={rsvp.guests} {...refOf(plan)} />
+          <EventTools group={group} plan={plan} />
         </>
       )}
     </Screen>
   );
+}
+
+function MyAnswer({ plan }: OfPlan): ReactNode {
+  const { myAnswer, answer } = useRsvp(plan);
+  return <ChoicePills label="Your answer" options={ANSWERS} value={myAnswer} onChange={answer} />;
 }
 
 const styles = StyleSheet.create({ description: { userSelect: 'text' } });

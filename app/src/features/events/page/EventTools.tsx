@@ -1,22 +1,18 @@
-import type { Guest } from '@friends/core/events/guests';
-import type { PlanRef } from '@friends/core/events/views';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
 import { AddExpenseLink, EventExpenses } from '../../expenses/EventExpenses';
 import { type OfGroup, useTools } from '../../groups/useGroups';
 import { BringLink } from '../../lists/BringLink';
+import { type OfPlan, refOf } from '../usePlans';
 import { ChatLink } from './ChatLink';
 
 /** What the group's other tools do for an event. */
-export function EventTools({
-  group,
-  guests,
-  ...ref
-}: OfGroup & PlanRef & { guests: readonly Guest[] }): ReactNode {
+export function EventTools({ group, plan }: OfGroup & OfPlan): ReactNode {
+  const ref = refOf(plan);
   const tools = useTools(group);
   const links = [
     tools.includes('chat') && <ChatLink key="chat" {...ref} />,
-    tools.includes('expenses') && <AddExpenseLink key="expenses" {...ref} guests={guests} />,
+    tools.includes('expenses') && <AddExpenseLink key="expenses" plan={plan} />,
     tools.includes('lists') && <BringLink key="lists" {...ref} />,
   ];
   return (

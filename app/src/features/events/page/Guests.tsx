@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { PeopleGrid } from '../../groups/PeopleGrid';
 import { Nudge } from '../Nudge';
-import { refOf, useMayChange, type WithRsvp } from '../usePlans';
+import { type OfPlan, refOf, useMayChange, useRsvp } from '../usePlans';
 import { wordTurnout } from '../wording';
 
 const KINDS: Record<string, (guest: Guest) => boolean> = {
@@ -21,8 +21,8 @@ const KINDS: Record<string, (guest: Guest) => boolean> = {
   'No answer yet': ({ answer }) => !answer,
 };
 
-export function Guests({ plan, rsvp }: WithRsvp): ReactNode {
-  const { guests } = rsvp;
+export function Guests({ plan }: OfPlan): ReactNode {
+  const { guests } = useRsvp(plan);
   return (
     <Section title="Guests" note={wordTurnout(guests)}>
       <View style={styles.kinds}>

@@ -6,15 +6,15 @@ import type { ReactNode } from 'react';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import type { WithRsvp } from '../usePlans';
+import { type OfPlan, useRsvp } from '../usePlans';
 import { ANSWER_WORDS } from '../wording';
 
 export const hasLaterDates = (reader: Reader, { event, occurrence }: Plan): boolean =>
   new Series(reader, event).beside(occurrence.key, 1) !== undefined;
 
 /** Makes my answer to this date a standing one. */
-export function LaterDates({ plan, rsvp }: WithRsvp): ReactNode {
-  const { myAnswer, answer } = rsvp;
+export function LaterDates({ plan }: OfPlan): ReactNode {
+  const { myAnswer, answer } = useRsvp(plan);
   const hasLater = useLive(({ view }) => hasLaterDates(view, plan), [plan]);
   const standing = useLive(({ view, personId }) => answerFrom(view, plan, personId), [plan]);
   if (!myAnswer || !hasLater) return null;

@@ -11,14 +11,14 @@ import { Row } from '../../../ui/Row';
 import { Stepper } from '../../../ui/Stepper';
 import { Tile } from '../../../ui/Tile';
 import { counted } from '../../../wording/counts';
-import type { WithRsvp } from '../usePlans';
+import { type OfPlan, useRsvp } from '../usePlans';
 import { wordWaiting } from '../wording';
 
 /** The places that are left, mine among them, and whom I bring. */
-export function Places({ plan, rsvp }: WithRsvp): ReactNode {
+export function Places({ plan }: OfPlan): ReactNode {
   const { seats, allowsPlusOnes } = plan.occurrence;
   const { now } = useDates();
-  const { guests, me, answer } = rsvp;
+  const { guests, me, answer } = useRsvp(plan);
   const left = seatsLeft(plan.occurrence, guests);
   const mayBring = allowsPlusOnes && me?.answer === 'going';
   if (!me || !(seats || mayBring) || isOver(plan.when, now)) return null;

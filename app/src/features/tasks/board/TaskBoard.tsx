@@ -3,7 +3,7 @@ import { DONE_COLUMN } from '@friends/core/tasks/board';
 import type { TaskData } from '@friends/core/tasks/rows';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDevice, useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
@@ -19,7 +19,6 @@ import { Drag } from './Drag';
 import { useColumnEdits } from './useColumnEdits';
 
 const LANE_WIDTH = 250;
-const SCREENFUL = 6;
 
 const isOnBoard = ({ isDeleted }: TaskData): boolean => !isDeleted;
 
@@ -33,7 +32,6 @@ export function TaskBoard({ groupId }: TaskScope): ReactNode {
   const todos = useTodos(groupId, isOnBoard);
   const lanes = useLive(({ view }) => lanesOf(view, homes, todos, zone), [homes, todos, zone]);
   const { askForNew, showMenu } = useColumnEdits(groupId ?? personId);
-  const cardsDrawn = useDeferredValue(Infinity, SCREENFUL);
 
   const [drag] = useState(() => new Drag(clock));
   const { setFrame, setScroller, setScrolled } = drag;
@@ -67,7 +65,7 @@ export function TaskBoard({ groupId }: TaskScope): ReactNode {
             />
           ) : null}
         </View>
-        <ShowMore items={within.slice(0, cardsDrawn)}>
+        <ShowMore items={within}>
           {(shown) =>
             shown.map((todo) => (
               <BoardCard
