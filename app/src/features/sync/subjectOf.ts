@@ -9,6 +9,7 @@ import { Cost } from '@friends/core/expenses/cost';
 import { expenseOf } from '@friends/core/expenses/rows';
 import { wordMoney } from '@friends/core/expenses/words';
 import { friendOf } from '@friends/core/friends/rows';
+import { InGroup } from '@friends/core/groups/access';
 import { groupOf, memberOf } from '@friends/core/groups/rows';
 import { PersonId, Uuid } from '@friends/core/ids';
 import { rewardOf } from '@friends/core/kids/rows';
@@ -24,72 +25,66 @@ import { z } from 'zod';
 import type { Dates } from '../../wording/dates';
 import { ANSWER_WORDS } from '../events/wording';
 
-const Priced = z.object({ cost: Cost.optional() });
+interface Context {
+  reader: Reader;
+  me: PersonId;
+  groupId: string;
+  dates: Dates;
+}
 
-/** The fields by which any command's input says what it is about. */
-const Names = z
-  .object({
-    groupId: Uuid,
-    chatId: Uuid,
-    eventId: Uuid,
-    albumId: Uuid,
-    expenseId: Uuid,
-    details: Priced,
-    changes: Priced,
-    pollId: Uuid,
-    noteId: Uuid,
-    taskId: Uuid,
-    rewardId: Uuid,
-    drawId: Uuid,
-    childId: Uuid,
-    tripId: Uuid,
-    listId: Uuid,
-    itemId: Uuid,
-    dishId: Uuid,
-    mealId: Uuid,
-    personId: PersonId,
-    occurrence: PlainDate,
-    date: PlainDate,
-    timeKey: z.string().transform(dateOf).pipe(PlainDate),
-    answer: Answer.nullable(),
-    mark: Mark.nullable(),
-    reply: QuickReply,
-  })
-  .partial();
+/** Words for any input that has these fields. */
+const when =
+  <Shape extends z.ZodRawShape>(
+    fields: Shape,
+    word: (found: z.output<z.ZodObject<Shape>> & Context) => string | undefined,
+  ) =>
+  (input: unknown, context: Context): string | undefined => {
+    const { data } = z.object(fields).safeParse(input);
+    return data && word({ ...data, ...context });
+  };
 
+const Priced = z.object({ cost: Cost });
 const MARK_WORDS: Record<Mark, string> = { ...ANSWER_WORDS, yes: 'Yes' };
 
-/** Such as "Flat · Dinner · Friday · Going", as far as the device still knows those. */
+const PARTS = [
+  when({}, (it) => groupOf(it.reader, it.groupId)?.data.name),
+  when({ chatId: Uuid }, (it) => placeOf(it.reader, it, it.me)?.title),
+  when({ eventId: Uuid }, (it) => eventOf(it.reader, it.groupId, it.eventId)?.data.title),
+  when({ albumId: Uuid }, (it) => eventOf(it.reader, it.groupId, it.albumId)?.data.title),
+  when({ pollId: Uuid }, (it) => datePollOf(it.reader, it.groupId, it.pollId)?.data.title),
+  when({ noteId: Uuid }, (it) => startingWords(noteOf(it.reader, it)?.data.text ?? '').title),
+  when({ taskId: Uuid }, (it) => taskOf(it.reader, it.groupId, it.taskId)?.data.title),
+  when({ rewardId: Uuid }, (it) => rewardOf(it.reader, it.groupId, it.rewardId)?.data.name),
+  when({ expenseId: Uuid }, (it) => expenseOf(it.reader, it.groupId, it.expenseId)?.data.description),
+  when({ details: Priced }, (it) => wordMoney(it.details.cost)),
+  when({ changes: Priced }, (it) => wordMoney(it.changes.cost)),
+  when({ drawId: Uuid }, (it) => drawOf(it.reader, it.groupId, it.drawId)?.data.title),
+  when({ childId: Uuid }, (it) => childOf(it.reader, it.childId)?.data.name),
+  when({ listId: Uuid }, (it) => listOf(it.reader, it)?.data.name),
+  when({ listId: Uuid, itemId: Uuid }, (it) => itemMeant(it.reader, it)?.data.name),
+  when({ dishId: Uuid }, (it) => anyDishOf(it.reader, it)?.data.name),
+  when({ mealId: Uuid }, ({ reader, groupId, mealId }) => {
+    const dishId = anyMealOf(reader, { groupId, mealId })?.data.dishId;
+    return dishId && anyDishOf(reader, { groupId, dishId })?.data.name;
+  }),
+  when({ tripId: Uuid }, (it) => anyTripOf(it.reader, it)?.data.title),
+  when(
+    { personId: PersonId },
+    ({ reader, me, groupId, personId }) =>
+      (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
+  ),
+  when({ occurrence: PlainDate }, (it) => it.dates.date(it.occurrence)),
+  when({ date: PlainDate }, (it) => it.dates.date(it.date)),
+  when({ timeKey: z.string().transform(dateOf).pipe(PlainDate) }, (it) => it.dates.date(it.timeKey)),
+  when({ answer: Answer }, (it) => ANSWER_WORDS[it.answer]),
+  when({ mark: Mark }, (it) => MARK_WORDS[it.mark]),
+  when({ reply: QuickReply }, (it) => QUICK_REPLIES[it.reply]),
+];
+
+/** What a command's input is about, such as "Flat · Dinner · Friday · Going", as far as the device still knows. */
 export function subjectOf(reader: Reader, me: PersonId, input: unknown, dates: Dates): string {
-  const named = Names.safeParse(input).data ?? {};
-  const { groupId = me, chatId, eventId = named.albumId, pollId, listId, itemId, childId, personId } = named;
-  const date = named.occurrence ?? named.timeKey ?? named.date;
-  const cost = (named.details ?? named.changes)?.cost;
-  const dishId = named.mealId
-    ? anyMealOf(reader, { groupId, mealId: named.mealId })?.data.dishId
-    : named.dishId;
-  const parts = [
-    groupOf(reader, groupId)?.data.name,
-    chatId && placeOf(reader, { groupId, chatId }, me)?.title,
-    eventId && eventOf(reader, groupId, eventId)?.data.title,
-    pollId && datePollOf(reader, groupId, pollId)?.data.title,
-    named.noteId && startingWords(noteOf(reader, { groupId, noteId: named.noteId })?.data.text ?? '').title,
-    named.taskId && taskOf(reader, groupId, named.taskId)?.data.title,
-    named.rewardId && rewardOf(reader, groupId, named.rewardId)?.data.name,
-    named.expenseId && expenseOf(reader, groupId, named.expenseId)?.data.description,
-    cost && wordMoney(cost),
-    named.drawId && drawOf(reader, groupId, named.drawId)?.data.title,
-    childId && childOf(reader, childId)?.data.name,
-    listId && listOf(reader, { groupId, listId })?.data.name,
-    listId && itemId && itemMeant(reader, { groupId, listId, itemId })?.data.name,
-    dishId && anyDishOf(reader, { groupId, dishId })?.data.name,
-    named.tripId && anyTripOf(reader, { groupId, tripId: named.tripId })?.data.title,
-    personId && (memberOf(reader, groupId, personId) ?? friendOf(reader, me, personId))?.data.name,
-    date && dates.date(date),
-    named.answer && ANSWER_WORDS[named.answer],
-    named.mark && MARK_WORDS[named.mark],
-    named.reply && QUICK_REPLIES[named.reply],
-  ];
+  const groupId = InGroup.safeParse(input).data?.groupId ?? me;
+  const parts = PARTS.map((part) => part(input, { reader, me, groupId, dates }));
   // A group's first chat has the group's name.
   return [...new Set(parts.filter(Boolean))].join(' · ');
 }

@@ -7,10 +7,11 @@ import { latestFixOf } from '../../nearby/locations';
 import { childrenOf, homesNaming } from '../../people/homesNaming';
 import type { Services } from '../../Services';
 import { readRows } from '../../sync/readRows';
-import { AUTHORSHIP, type Authorship } from './authorship';
+import { AUTHORSHIP } from './authorship';
 import { type KnownHome, knownHome } from './homes';
 import { asJson, jsonList } from './json';
 import { READ_ME } from './readMe';
+import type { Authorship } from './standing';
 import { type KindInSpace, kindsIn, pagesOf } from './storedRows';
 
 const KINDS = AUTHORSHIP.map(({ kind }) => kind.name);

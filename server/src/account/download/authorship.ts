@@ -9,7 +9,6 @@ import { Expense, ExpenseChange } from '@friends/core/expenses/rows';
 import { everyoneOn } from '@friends/core/expenses/shares';
 import { Block, Friend, Knock, Pair } from '@friends/core/friends/rows';
 import { Application, Group, Invite, Member } from '@friends/core/groups/rows';
-import type { PersonId } from '@friends/core/ids';
 import { Purchase, Reward, SpentTotal, Voucher } from '@friends/core/kids/rows';
 import { KnownItem, List, ListItem } from '@friends/core/lists/rows';
 import { Attendance, Dish, DishRequest, Meal } from '@friends/core/menu/rows';
@@ -27,43 +26,7 @@ import type { DataOf, Kind } from '@friends/core/sync/row';
 import { Board } from '@friends/core/tasks/board';
 import { ChecklistItem, Completion, HandIn, PointsTotal, Task } from '@friends/core/tasks/rows';
 import { Following, Stop, Trip } from '@friends/core/trips/rows';
-
-/** How the person who downloads stands to a row. */
-export interface Standing {
-  isMe: (personId: PersonId | undefined) => boolean;
-  isOwnHome: boolean;
-  /** False in a group that they have left. */
-  stillReads: boolean;
-  ownsParent: boolean;
-}
-
-export interface Authorship {
-  kind: Kind;
-  fileName: string;
-  /** The part of a row's data that is the person's, if any. */
-  partOf(data: object, standing: Standing): object | false;
-}
-
-function rule<Data extends object>(
-  kind: Kind<Data>,
-  fileName: string,
-  partOf: (data: NoInfer<Data>, standing: Standing) => object | false,
-): Authorship {
-  return { kind, fileName, partOf };
-}
-
-const inOwnHome = (data: object, { isOwnHome }: Standing): object | false => isOwnHome && data;
-
-const by =
-  <Field extends string>(author: Field) =>
-  (data: Partial<Record<Field, PersonId>>, { isMe }: Standing): object | false =>
-    isMe(data[author]) && data;
-
-/** For what others can edit too, so that a former member learns of no later change. */
-const startedBy =
-  <Field extends string>(author: Field) =>
-  (data: Partial<Record<Field, PersonId>>, standing: Standing): object | false =>
-    standing.stillReads && by(author)(data, standing);
+import { type Authorship, by, inOwnHome, rule, type Standing, startedBy } from './standing';
 
 function partOfMessage(
   { reactions, poll, ...message }: DataOf<typeof Message>,
