@@ -54,6 +54,7 @@ test.each(
     'thousands separators': saved(',', numbers('en')),
     'semicolons and German numbers': saved(';', numbers('de')),
     'Swedish numbers': saved(';', numbers('sv', { minimumFractionDigits: 2 })),
+    'French numbers in Windows-1252': saved(';', numbers('fr')).replaceAll('\u202f', '\ufffd'),
     'Swiss numbers': saved(';', numbers('de-CH')),
     'an accountant’s format': saved(
       ',',

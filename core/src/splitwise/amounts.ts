@@ -23,10 +23,9 @@ export function readCell(cell: string, currency: Currency): number | undefined {
   if (/^[-–\p{Sc} ]*$/u.test(cell)) return 0;
   const unsigned = MINUS.exec(cell)?.slice(1).join('');
   // A spreadsheet's currency format puts one sign on a whole column, whatever each row is in.
-  const size = readAnyAmount(
-    (unsigned ?? cell).replace(/^\+|[A-Z]{0,2}\p{Sc}/u, ''),
-    writtenAs(currency),
-  ).minor;
+  const number = (unsigned ?? cell).replace(/^\+|[A-Z]{0,2}\p{Sc}/u, '');
+  // An older encoding loses the no-break space between thousands, and no digit.
+  const size = readAnyAmount(number.replaceAll('\ufffd', ' '), writtenAs(currency)).minor;
   return unsigned && size ? 0 - size : size;
 }
 
