@@ -62,11 +62,19 @@ test('hiding removes a check-in, takes none, ends by itself, and is not undone b
   expect(sharingOf(reader, ana, NOW + HOUR).checkIn).toBeNull();
 });
 
+test('an hour’s hiding from a device that was offline doesn’t cut undercover short', () => {
+  const { run, ana, viewersAt } = setFriends();
+  run(ana, hideLocation, { hours: null });
+  run(ana, hideLocation, { hours: 1 }, NOW - MINUTE);
+  expect(viewersAt(0, 10, NOW + 2 * HOUR)).toEqual([]);
+});
+
 test('widening is for one check-in, and doesn’t lengthen its two hours', () => {
   const { run, reader, ana } = setFriends();
   const audienceAfter = (ms) => sharingOf(reader, ana, NOW + ms).checkIn?.audience;
   run(ana, checkIn, { place: CAFE, audience: 'closeFriends' });
   run(ana, setCheckInAudience, { placeId: 'osm-n2', audience: 'friends' });
+  run(ana, setCheckInAudience, { placeId: CAFE.id, audience: 'friends' }, NOW - HOUR);
   expect(audienceAfter(0)).toBe('closeFriends');
   run(ana, setCheckInAudience, { placeId: CAFE.id, audience: 'friends' }, NOW + HOUR);
   expect([2 * HOUR - 1, 2 * HOUR].map(audienceAfter)).toEqual(['friends', undefined]);
@@ -94,6 +102,16 @@ test('friends are listed nearest first, no longer at a place that they have left
     ['Bo', 3050, 'Corner Café'],
   ]);
   expect([30, 31].map((minutes) => isLastSeen(NOW, NOW + minutes * MINUTE))).toEqual([false, true]);
+});
+
+test('a check-in at a typed name doesn’t pass an old point off as where someone is', () => {
+  const { reader, ana, bo } = setFriends();
+  const typed = { place: { ...CAFE, point: undefined }, at: NOW };
+  const hasPointAfter = (minutes) => {
+    const fix = { ...north(0), accuracy: 10, at: NOW - minutes * MINUTE };
+    return seenFriends(reader, ana, new Map([[bo, { fix, checkIn: typed }]]))[0].point !== undefined;
+  };
+  expect([30, 31].map(hasPointAfter)).toEqual([true, false]);
 });
 
 test('“On my way” offers only close friends who are coming, and nothing while hidden', () => {

@@ -7,12 +7,12 @@ import { Audience, spaceFor } from '../src/people/rows';
 import { NO_ONE } from '../src/reminders/alarms';
 import { ringAlarm } from '../src/reminders/ringAlarm';
 import { DAY } from '../src/time/durations';
-import { createTrip, deleteTrip, editTrip, restoreTrip, shareTrip } from '../src/trips/commands';
+import { comeOnTrip, createTrip, deleteTrip, editTrip, restoreTrip, shareTrip } from '../src/trips/commands';
 import { exploredOn } from '../src/trips/explored';
 import { MAX_STOP_PHOTOS, MAX_STOPS } from '../src/trips/limits';
 import { anyTripOf, ownRef, Stop, stopsOf, Trip, tripOf } from '../src/trips/rows';
 import { addStop, deleteStop, editStop, restoreStop } from '../src/trips/stopCommands';
-import { tripsIn, withoutCopies } from '../src/trips/views';
+import { travellersOn, tripsIn, withoutCopies } from '../src/trips/views';
 import { NOW, setTable } from './table';
 
 /** Ana's own trip for an audience, or without one her group's. */
@@ -200,4 +200,18 @@ test('a trip and a stop refuse what is past their limits', () => {
   );
   for (let count = 1; count < MAX_STOPS; count++) stop(ana, stopAt('Paris'));
   expect(run(ana, addStop, { stopId: newId(), details: stopAt('Lille') }).refusal).toBe('too_many_stops');
+});
+
+test('a newcomer is on the group’s coming trips, and on those that were over only if they say so', () => {
+  const { run, reader, admit, newId, ana, ref } = setOff();
+  const [coming, writtenUpLater] = [newId(), newId()];
+  const dates = { from: '2027-01-01', to: '2027-01-09' };
+  run(ana, createTrip, { tripId: coming, details: { ...HOLIDAY, dates } });
+  const dev = admit('Dev');
+  run(ana, createTrip, { tripId: writtenUpLater, details: HOLIDAY });
+  const hasDev = (tripId) =>
+    travellersOn(reader, tripOf(reader, { ...ref, tripId })).some(({ id }) => id === dev);
+  expect([ref.tripId, coming, writtenUpLater].map(hasDev)).toEqual([false, true, true]);
+  run(dev, comeOnTrip, { isComing: true });
+  expect(hasDev(ref.tripId)).toBe(true);
 });

@@ -4,7 +4,7 @@ import { tripPath } from '../paths';
 import { homeOf } from '../sync/space';
 import type { Days } from '../time/days';
 import { dateOf, toLocalTime } from '../time/localTime';
-import { tripsIn, withoutCopies } from '../trips/views';
+import { isOnTrip, tripsIn, withoutCopies } from '../trips/views';
 import type { AgendaSource, Entry, Outlook } from './entry';
 
 export interface TripEntry extends Entry {
@@ -17,16 +17,18 @@ function tripEntries(
 ): TripEntry[] {
   const homes = [...groups.map(({ id }) => id), ...(withOwn ? [me] : [])];
   const trips = homes.flatMap((home) => tripsIn(view, home)).filter(({ data }) => keeps(data.dates));
-  return withoutCopies(trips, me).map(({ space, id, data: { title, dates, stayingHome } }) => ({
+  return withoutCopies(trips, me).map((trip) => {
+    const { space, id, data } = trip;
+    return {
     kind: 'trip',
     key: `${space}/${id}`,
     subjectId: id,
-    title,
-    when: whenIn(zone, { start: dates.from, end: dates.to, zone }),
+    title: data.title,
+    when: whenIn(zone, { start: data.dates.from, end: data.dates.to, zone }),
     path: tripPath(homeOf(space), id),
     group: groupOf(view, homeOf(space)),
-    state: stayingHome.includes(me) ? 'declined' : undefined,
-  }));
+    state: isOnTrip(view, trip, me) ? undefined : 'declined',
+  };});
 }
 
 /** My own and my groups'. */

@@ -62,6 +62,8 @@ export const Member = defineKind({
     claims: PersonId.optional(),
     /** The main space's counter on joining, which orders members by standing. */
     joinedSeq: z.int(),
+    /** Absent for the founder, and for those who joined under the first release. */
+    joinedAt: z.int().optional(),
     /** The chat space's counter on joining. */
     chatFloor: z.int(),
     withHistory: z.boolean(),

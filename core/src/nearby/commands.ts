@@ -91,13 +91,13 @@ export const shareFromDevice = defineCommand({
   run: ({ device }, tx) => change(tx, { device, since: Math.max(stateIn(tx).since, tx.now) }),
 });
 
-/** Its hours run from when the server hears, so that time offline doesn't shorten them. */
+/** Its hours run from when the server hears, and never cut short what another device chose. */
 export const hideLocation = defineCommand({
   name: 'hideLocation',
   input: z.object({ hours: Hours }),
   ...atHome,
   run({ hours }, tx) {
-    const hiddenUntil = hoursAfter(tx.now, hours);
+    const hiddenUntil = Math.max(hoursAfter(tx.now, hours), stateIn(tx).hiddenUntil ?? 0);
     withdraw(tx, { hiddenUntil, since: hiddenUntil, checkIn: null });
   },
 });
@@ -138,14 +138,15 @@ export const checkIn = defineCommand({
   },
 });
 
-/** It names the place, so that it can't widen a later check-in. */
+/** It can't widen a later check-in, at the same place or another. */
 export const setCheckInAudience = defineCommand({
   name: 'setCheckInAudience',
   input: z.object({ placeId: PlaceId, audience: CheckIn.shape.audience }),
   ...atHome,
   run({ placeId, audience }, tx) {
     const current = stateIn(tx).checkIn;
-    if (current?.place.id === placeId) change(tx, { checkIn: { ...current, audience } });
+    if (current?.place.id !== placeId || (audience === 'friends' && tx.at < current.at)) return;
+    change(tx, { checkIn: { ...current, audience } });
   },
 });
 

@@ -50,7 +50,8 @@ export function seenFriends(
       const { fix, headingTo } = sighting;
       const checkIn = hasMovedOn(sighting) ? undefined : sighting.checkIn;
       const at = Math.max(fix?.at ?? 0, checkIn?.at ?? 0);
-      const point = at === fix?.at ? fix : (checkIn?.place.point ?? fix);
+      const recentFix = fix && !isLastSeen(fix.at, at) ? fix : undefined;
+      const point = at === fix?.at ? fix : (checkIn?.place.point ?? recentFix);
       const metres = point && myPoint && metresBetween(point, myPoint);
       return { person, point, at, metres, place: checkIn?.place, headingTo };
     })

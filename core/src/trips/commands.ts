@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
 import { mayChangeEvent } from '../events/access';
+import type { PersonId } from '../ids';
 import { Audience, spaceFor } from '../people/rows';
 import { defineCommand } from '../sync/command';
 import type { DataOf } from '../sync/row';
@@ -101,8 +102,12 @@ export const comeOnTrip = defineCommand({
   run({ isComing, ...ref }, tx) {
     const trip = tripOf(tx, ref);
     if (!trip) return 'not_found';
-    const others = trip.data.stayingHome.filter((personId) => personId !== tx.actor);
-    tx.update(Trip, trip, { stayingHome: isComing ? others : [...others, tx.actor] });
+    const withActorIf = (isListed: boolean, people: PersonId[] = []): PersonId[] =>
+      people.filter((personId) => personId !== tx.actor).concat(isListed ? tx.actor : []);
+    tx.update(Trip, trip, {
+      stayingHome: withActorIf(!isComing, trip.data.stayingHome),
+      cameAlong: withActorIf(isComing, trip.data.cameAlong),
+    });
   },
 });
 

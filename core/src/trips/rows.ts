@@ -38,6 +38,8 @@ export const Trip = defineKind({
     organiserId: PersonId,
     /** Members who say that they are not on it. */
     stayingHome: z.array(PersonId),
+    /** Members who say that they are. */
+    cameAlong: z.array(PersonId).optional(),
     deleted: z.object({ at: z.int(), audience: Audience }).nullable(),
     // These sum up the stops, so that lists and the world map load none.
     stopCount: z.int(),

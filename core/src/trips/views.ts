@@ -8,6 +8,7 @@ import { metresBetween, type Point } from '../places/geo';
 import type { Reader, View } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import type { Days } from '../time/days';
+import { DAY } from '../time/durations';
 import { Following, isGroupTrip, ownRef, refOf, type StopRow, Trip, tripOf, type TripRow } from './rows';
 
 export type Phase = 'upcoming' | 'now' | 'past';
@@ -45,6 +46,14 @@ export function withoutCopies(trips: readonly TripRow[], personId: string): Trip
   return trips.filter((trip) => isGroupTrip(trip) || !copies.has(trip.id));
 }
 
+/** Unless they say otherwise, a member is on every trip but those that were there, and over, when they joined. */
+export function isOnTrip(reader: Reader, { space, born, data }: TripRow, personId: string): boolean {
+  if (data.stayingHome.some((id) => id === personId)) return false;
+  if (data.cameAlong?.some((id) => id === personId)) return true;
+  const { joinedSeq = 0, joinedAt = -Infinity } = memberOf(reader, homeOf(space), personId)?.data ?? {};
+  return joinedSeq < born || joinedAt < Date.parse(data.dates.to) + DAY;
+}
+
 /** Those that I may see: their own, and those that they are on in my groups. Latest first. */
 export function tripsOfPerson(
   view: View,
@@ -55,7 +64,7 @@ export function tripsOfPerson(
   const together = myGroupsWith('trip', view, me, toolsOff)
     .filter(({ id }) => memberOf(view, id, personId)?.data.status === 'active')
     .flatMap(({ id }) => tripsIn(view, id))
-    .filter(({ data }) => data.stayingHome.every((id) => id !== personId));
+    .filter((trip) => isOnTrip(view, trip, personId));
   const own = showsTrips(view, me, personId, toolsOff) ? tripsIn(view, personId) : [];
   return withoutCopies([...together, ...own], personId).sort(latestFirst);
 }
@@ -66,10 +75,10 @@ export function followedTrips(reader: Reader, me: PersonId, toolsOff: readonly s
     .flatMap(({ data }) => (showsTrips(reader, me, data.groupId, toolsOff) && tripOf(reader, data)) || []);
 }
 
-export function travellersOn(reader: Reader, { space, data }: TripRow): Person[] {
-  return activeMembers(reader, homeOf(space))
-    .map((member) => personIn(reader, homeOf(space), member.data.personId))
-    .filter(({ id }) => !data.stayingHome.includes(id));
+export function travellersOn(reader: Reader, trip: TripRow): Person[] {
+  return activeMembers(reader, homeOf(trip.space))
+    .map((member) => personIn(reader, homeOf(trip.space), member.data.personId))
+    .filter(({ id }) => isOnTrip(reader, trip, id));
 }
 
 /** A stop at a typed place has no point, and is left out. */

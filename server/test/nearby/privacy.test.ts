@@ -121,7 +121,8 @@ test('over random friendships, zones, timers and blocks, a coordinate reaches ex
   async function hide(one) {
     const hours = random.pick([1, 8, null]);
     await run(one, commands.hideLocation, { hours });
-    Object.assign(one, { hiddenUntil: endAfter(hours), journey: undefined, checkIn: undefined });
+    const hiddenUntil = Math.max(endAfter(hours), one.hiddenUntil ?? 0);
+    Object.assign(one, { hiddenUntil, journey: undefined, checkIn: undefined });
     // From another device, which was offline.
     await pushDirectly(one.device, [commands.startSharing, { device: one.phone, hours: 1 }, clock.now() - 1]);
   }

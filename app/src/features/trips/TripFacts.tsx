@@ -59,13 +59,14 @@ export function TripFacts({
 function ComingRow({ trip }: OfTrip): ReactNode {
   const { personId: me } = useSession();
   const run = useRun();
-  const others = useLive(({ view }) => travellersOn(view, trip).filter(({ id }) => id !== me), [trip, me]);
+  const travellers = useLive(({ view }) => travellersOn(view, trip), [trip]);
+  const others = travellers.filter(({ id }) => id !== me);
   return (
     <SwitchRow
       title="I’m on this trip"
       detail={others.length > 0 && `With ${listed(others.map(({ name }) => name))}`}
       leading={<Tile emblem={TOOLS.trip} />}
-      isOn={!trip.data.stayingHome.includes(me)}
+      isOn={travellers.some(({ id }) => id === me)}
       onChange={(isComing) => run(comeOnTrip, { ...refOf(trip), isComing })}
     />
   );
