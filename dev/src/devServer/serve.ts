@@ -9,6 +9,7 @@ import { startupAdvice } from '@friends/server/startupAdvice';
 import envPaths from 'env-paths';
 import { createAlertInbox } from '../alertInbox';
 import { createCodeInbox } from '../codeInbox';
+import { runDemoPhones } from '../demo/nearby';
 import { SAMPLE_PLACES } from '../demo/places';
 import { isDemoSeeded, seedDemo } from '../demo/seedDemo';
 import { createDatabaseIfMissing, databaseName, localDatabaseUrl } from '../harness/databases';
@@ -61,6 +62,7 @@ async function serve(metroHost: string): Promise<Listening> {
 
   await saveListings(server.pool, Object.values(SAMPLE_PLACES));
   if (!(await isDemoSeeded(server.pool))) await seedDemo(origin, inbox);
+  await runDemoPhones(server.pool, origin, inbox);
   inbox.codes.length = 0;
   isSeeding = false;
   return { port: Number(new URL(origin).port || 80) };

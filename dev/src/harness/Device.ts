@@ -23,6 +23,7 @@ import { until } from './until';
 export interface DeviceOptions {
   /** `<name>@example.com` unless given. */
   email?: string;
+  deviceName?: string;
   store?: DeviceStore;
   copies?: FileCopies;
   vault?: TokenVault;
@@ -61,7 +62,7 @@ export class Device {
       vault: options.vault ?? { read: async () => token, write: async (next) => void (token = next) },
       clock: options.clock ?? systemClock,
       newId: randomUUID,
-      deviceName: 'Node',
+      deviceName: options.deviceName ?? 'Node',
     };
     return new Device(origin, options.model, ports, await clientOn(ports, options.model));
   }
