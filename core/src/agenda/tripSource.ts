@@ -20,15 +20,16 @@ function tripEntries(
   return withoutCopies(trips, me).map((trip) => {
     const { space, id, data } = trip;
     return {
-    kind: 'trip',
-    key: `${space}/${id}`,
-    subjectId: id,
-    title: data.title,
-    when: whenIn(zone, { start: data.dates.from, end: data.dates.to, zone }),
-    path: tripPath(homeOf(space), id),
-    group: groupOf(view, homeOf(space)),
-    state: isOnTrip(view, trip, me) ? undefined : 'declined',
-  };});
+      kind: 'trip',
+      key: `${space}/${id}`,
+      subjectId: id,
+      title: data.title,
+      when: whenIn(zone, { start: data.dates.from, end: data.dates.to, zone }),
+      path: tripPath(homeOf(space), id),
+      group: groupOf(view, homeOf(space)),
+      state: isOnTrip(view, trip, me) ? undefined : 'declined',
+    };
+  });
 }
 
 /** My own and my groups'. */

@@ -55,7 +55,13 @@ export function admit(
   const joinedSeq = tx.head(mainSpace(groupId));
   if (claims) claim(tx, groupId, claims, applicant.personId);
   const chatFloor = tx.head(chatSpace(groupId));
-  const refusal = seat(tx, groupId, { ...applicant, status: 'active', chatFloor, joinedSeq, joinedAt: tx.now });
+  const refusal = seat(tx, groupId, {
+    ...applicant,
+    status: 'active',
+    chatFloor,
+    joinedSeq,
+    joinedAt: tx.now,
+  });
   if (refusal) return refusal;
   const application = applicationOf(tx, groupId, applicant.personId);
   if (application) tx.remove(Application, application);

@@ -5,6 +5,8 @@ export type Point = z.infer<typeof Point>;
 
 const EARTH_RADIUS_METRES = 6_371_008.8;
 export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+/** Of latitude. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * radians(1);
 
 /** As the crow flies. */
 export function metresBetween(a: Point, b: Point): number {

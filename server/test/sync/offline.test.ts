@@ -141,7 +141,9 @@ test('whichever storage call fails, no cursor is saved without its rows and noth
 
     await bo.restart();
     await Promise.all([reconnect(bo), healthy.session.refresh()]);
-    expect(await contentsOf(bo, server.pool, probedModel)).toEqual(await contentsOf(healthy, server.pool, probedModel));
+    expect(await contentsOf(bo, server.pool, probedModel)).toEqual(
+      await contentsOf(healthy, server.pool, probedModel),
+    );
   }
   expect(failAt).toBeGreaterThan(15);
   expect(tallyOf(bo.view, groupId)).toBe(failAt);

@@ -11,6 +11,7 @@ import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
 import { column, space } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { OnTheirWay } from '../nearby/OnTheirWay';
 import { useOfferJourney } from '../nearby/useOfferJourney';
 import { useAskIfFinal } from './useAnswer';
 import { useChatPlan } from './useEventChat';
@@ -59,6 +60,7 @@ function Replies({ plan }: { plan: Plan }): ReactNode {
       style={styles.bar}
       contentContainerStyle={styles.replies}
     >
+      <OnTheirWay plan={plan} />
       {QuickReply.options.map((reply) => (
         <Chip key={reply} label={QUICK_REPLIES[reply]} onPress={actions[reply]} />
       ))}

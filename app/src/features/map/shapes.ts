@@ -1,4 +1,4 @@
-import { metresBetween, type Point } from '@friends/core/places/geo';
+import { METRES_PER_DEGREE, type Point } from '@friends/core/places/geo';
 import { geoCircle } from 'd3-geo';
 import type { FeatureCollection, Geometry, MultiPolygon } from 'geojson';
 import { type LngLat, toLngLat } from './camera';
@@ -6,8 +6,6 @@ import type { MapCircle } from './Drawing';
 
 export const LINE_WIDTH = 3;
 export const CIRCLE = { edgeWidth: 1.5, opacity: 0.15 };
-
-const METRES_PER_DEGREE = metresBetween({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
 export const circlesShape = (circles: readonly MapCircle[]): MultiPolygon => ({
   type: 'MultiPolygon',

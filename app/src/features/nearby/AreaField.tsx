@@ -1,5 +1,5 @@
 import type { Area, ZoneName } from '@friends/core/nearby/rows';
-import type { Point } from '@friends/core/places/geo';
+import { METRES_PER_DEGREE, type Point } from '@friends/core/places/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +9,6 @@ import { Chip } from '../../ui/Chip';
 import { ChoicePills } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
 import { radius as corners, space } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 import { wordDistance } from '../../wording/distances';
 import { MapView } from '../map/MapView';
 import { IconPin } from '../map/pins';
@@ -18,7 +17,6 @@ import { useMyPosition } from './useMyPosition';
 import { SITUATIONS } from './wording';
 
 const RADII = [200, 500, 1000] as const;
-const METRES_PER_DEGREE = 111_200;
 
 interface AreaFieldProps {
   zone: ZoneName;
@@ -31,14 +29,13 @@ const topAndBottomOf = ({ centre, radius }: Area): Point[] =>
 
 export function AreaField({ zone, value, onChange }: AreaFieldProps): ReactNode {
   const { region } = useDevice().locale;
-  const { point: myPoint, permission, ask } = useMyPosition();
+  const { point: myPoint, devicePoint, permission, ask } = useMyPosition();
   const pickPlace = usePlacePicker();
   const [jumps, setJumps] = useState(0);
   const { label, icon } = SITUATIONS[zone];
   const moveTo = (centre: Point): void => onChange({ centre, radius: value?.radius ?? RADII[0] });
 
-  function jumpTo(point: Point | undefined): void {
-    if (!point) return showToast('That name isn’t on the map. Pick a place near it.');
+  function jumpTo(point: Point): void {
     moveTo(point);
     setJumps(jumps + 1);
   }
@@ -56,13 +53,19 @@ export function AreaField({ zone, value, onChange }: AreaFieldProps): ReactNode 
           style={styles.map}
         />
         <View style={styles.ways}>
-          {myPoint && <Chip label="Where I am now" icon={LocateFixed} onPress={() => jumpTo(myPoint)} />}
+          {devicePoint && (
+            <Chip label="Where I am now" icon={LocateFixed} onPress={() => jumpTo(devicePoint)} />
+          )}
           {permission === 'unasked' && <Chip label="Find me" icon={LocateFixed} onPress={() => void ask()} />}
           <Chip
             label="Search"
             icon={Search}
             onPress={() =>
-              pickPlace({ title: `Near ${zone}`, isPrivate: true, onPick: ({ point }) => jumpTo(point) })
+              pickPlace({
+                title: `Near ${zone}`,
+                needsPoint: true,
+                onPick: ({ point }) => point && jumpTo(point),
+              })
             }
           />
         </View>

@@ -23,6 +23,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { AUDIENCES, wordPeople } from '../friends/AudiencePicker';
+import { useCloseFriendsSheet } from './CloseFriendsSheet';
 import { LocationNotice } from './LocationNotice';
 import { useHasNearby, useSharing, useSharingDevice } from './useSharing';
 import { useSharingSheets } from './useSharingSheets';
@@ -31,12 +32,16 @@ import { SITUATIONS, SWITCHED_OFF, wordUntil } from './wording';
 
 export function LocationSettingsScreen(): ReactNode {
   const go = useGo();
+  const chooseCloseFriends = useCloseFriendsSheet();
   return (
     <Screen header={<Header title="Location" onBack={go.back} />}>
       {!useHasNearby() && <Text color="muted">{SWITCHED_OFF}</Text>}
       <LocationNotice />
       <Switches />
-      <Section title="Who sees me where" action={{ label: 'Close friends', onPress: () => go.to('Friends') }}>
+      <Section
+        title="Who sees me where"
+        action={{ label: 'Close friends', onPress: () => chooseCloseFriends() }}
+      >
         <Card>
           {Situation.options.map((situation) => (
             <SituationRow key={situation} situation={situation} />

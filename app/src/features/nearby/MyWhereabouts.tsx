@@ -36,7 +36,6 @@ export function MyWhereabouts(): ReactNode {
     pickPlace({
       title: 'Check in',
       prefers: 'nearby',
-      isPrivate: true,
       onPick: (place) => arrive(place, () => openPlace(place)),
     });
 

@@ -89,7 +89,7 @@ function wordPoint(
   if (!point)
     return {
       headline: 'Waiting for your location',
-      detail: `Sharing is on, but ${device} has sent nothing yet.`,
+      detail: `Sharing is on, but ${device} has sent nothing yet. Check that its location is switched on.`,
     };
   const zones = point.situations.flatMap((each) => (each === 'elsewhere' ? [] : SITUATIONS[each].where));
   return {

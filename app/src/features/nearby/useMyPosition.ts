@@ -4,10 +4,13 @@ import { use, useEffect, useState } from 'react';
 import type { LocationPermission } from '../../device/location/services';
 import { useDevice } from '../../session/contexts';
 import { useIsAppInFront } from '../../session/useIsAppInFront';
-import { InFrontContext, useSignal } from '../../session/useLive';
+import { InFrontContext, useLive, useSignal } from '../../session/useLive';
+import { myFixIn } from './useSharing';
 
-export interface MyPosition {
+interface MyPosition {
   /** Undefined without permission, and until the device has found itself. */
+  devicePoint: Point | undefined;
+  /** Where distances run from: this device or, if it doesn't know where it is, the one that I share from. */
   point: Point | undefined;
   /** Undefined until the system has said. */
   permission: LocationPermission | undefined;
@@ -21,16 +24,18 @@ export function useMyPosition(): MyPosition {
   const permission = useSignal(location.permission);
   const isUncovered = use(InFrontContext);
   const isWatching = useIsAppInFront() && permission === 'granted';
-  const [point, setPoint] = useState<Point>();
+  const [found, setFound] = useState<Point>();
+  const shared = useLive(myFixIn, []);
 
   useEffect(
     () =>
       effect(() =>
         isWatching && isUncovered.value
-          ? location.watch(({ lat, lng }) => setPoint({ lat, lng }))
+          ? location.watch(({ lat, lng }) => setFound({ lat, lng }))
           : undefined,
       ),
     [isUncovered, isWatching, location],
   );
-  return { point: permission === 'granted' ? point : undefined, permission, ask: location.ask };
+  const devicePoint = permission === 'granted' ? found : undefined;
+  return { devicePoint, point: devicePoint ?? shared, permission, ask: location.ask };
 }

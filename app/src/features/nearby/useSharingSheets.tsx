@@ -2,13 +2,12 @@ import { hideLocation, startSharing } from '@friends/core/nearby/commands';
 import { closeFriendsOf } from '@friends/core/nearby/views';
 import Clock from 'lucide-react-native/icons/clock';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
-import { useGo } from '../../navigation/useGo';
 import { useDevice, useSession } from '../../session/contexts';
 import { useRun } from '../../session/useRun';
-import { Button } from '../../ui/Button';
 import { MenuBody, useDialog } from '../../ui/dialogs';
 import { Text } from '../../ui/Text';
 import { wordPeople } from '../friends/AudiencePicker';
+import { useCloseFriendsSheet } from './CloseFriendsSheet';
 import { useSharingDevice } from './useSharing';
 import { DURATIONS, wordReach } from './wording';
 
@@ -17,7 +16,7 @@ export function useSharingSheets(): { share: () => void; hide: () => void } {
   const { view, personId } = useSession();
   const { location } = useDevice();
   const { withAnyDevice } = useSharingDevice();
-  const go = useGo();
+  const chooseCloseFriends = useCloseFriendsSheet();
   const run = useRun();
   const show = useDialog();
 
@@ -39,30 +38,9 @@ export function useSharingSheets(): { share: () => void; hide: () => void } {
     });
   }
 
-  function askForCloseFriends(): void {
-    show({
-      type: 'custom',
-      title: 'Choose close friends first',
-      render: (close) => (
-        <>
-          <Text color="muted">
-            Only close friends can ever see your location. They aren’t told that you chose them.
-          </Text>
-          <Button
-            label="Choose close friends"
-            onPress={() => {
-              close();
-              go.to('Friends');
-            }}
-          />
-        </>
-      ),
-    });
-  }
-
   function share(): void {
     const closeFriends = closeFriendsOf(view, personId);
-    if (closeFriends.length === 0) return askForCloseFriends();
+    if (closeFriends.length === 0) return chooseCloseFriends(share);
     askHowLong(
       'Share my location',
       `Only close friends can see it: ${wordPeople(closeFriends)}. ${wordReach(location)} The server keeps just your latest point, for a day at most.`,

@@ -32,7 +32,6 @@ export function PlaceField({ form }: { form: Pick<Form<Venue>, 'values' | 'set'>
           onPress={() =>
             pickPlace({
               title: 'Place',
-              isPrivate: true,
               initialText: place?.point ? '' : placeName,
               onPick: setPlace,
             })

@@ -25,8 +25,8 @@ import { wordFailure, wordNothing } from './wording';
 interface PlacePickerProps {
   /** What is listed first. `nearby` also leaves the keyboard down. */
   prefers?: FirstList;
-  /** For something that few may see: others find a typed name only if its author switches that on. */
-  isPrivate?: boolean;
+  /** Leaves out typed names, which aren't on the map. */
+  needsPoint?: boolean;
   initialText?: string;
   onPick: (place: Place) => void;
 }
@@ -51,14 +51,14 @@ export function usePlacePicker(): (picker: PlacePickerProps & { title: string })
     });
 }
 
-function PlacePicker({ prefers, isPrivate = false, initialText = '', onPick }: PlacePickerProps): ReactNode {
+function PlacePicker({ prefers, needsPoint = false, initialText = '', onPick }: PlacePickerProps): ReactNode {
   const session = useSession();
   const { point, permission, ask } = useMyPosition();
   const [typed, setTyped] = useState(initialText);
   const text = typed.trim();
   const known = useKnownPlaces(text);
   const { found, isWaiting, error, retry } = usePlaceSearch(text, point);
-  const lists = placeLists(text, known, found, prefers);
+  const lists = placeLists(text, known, found, prefers, needsPoint);
   // Tall from the start, so that the field stays put as results come and go.
   const minHeight = useWindowDimensions().height * 0.83;
 
@@ -79,7 +79,7 @@ function PlacePicker({ prefers, isPrivate = false, initialText = '', onPick }: P
   return (
     <View style={[styles.picker, { minHeight }]}>
       <TextField
-        label="Search or type a name"
+        label={needsPoint ? 'Search' : 'Search or type a name'}
         placeholder={prefers === 'cities' ? 'A city, a hotel, a sight…' : 'A café, a shop, a city…'}
         role="searchbox"
         autoFocus={prefers !== 'nearby'}
@@ -120,13 +120,13 @@ function PlacePicker({ prefers, isPrivate = false, initialText = '', onPick }: P
           )}
         </ListSection>
       ))}
-      <TypedName text={text} isPrivate={isPrivate} onPick={pick} />
+      {!needsPoint && <TypedName text={text} onPick={pick} />}
       <Text role="status" variant="detail" color="muted" centered>
         {error
-          ? wordFailure(error)
+          ? wordFailure(error, needsPoint)
           : isWaiting
             ? 'Searching…'
-            : lists.length === 0 && wordNothing(text, permission)}
+            : lists.length === 0 && wordNothing(text, permission, needsPoint)}
       </Text>
       {error && <Button variant="plain" label="Try again" isBusy={isWaiting} onPress={retry} />}
       <Credit places={lists.flatMap(({ items }) => items)} />

@@ -18,18 +18,17 @@ export const FINDABLE_SWITCH = {
 
 interface TypedNameProps {
   text: string;
-  isPrivate: boolean;
   onPick: (place: Place) => void;
 }
 
 /** Takes what was typed as the place. */
-export function TypedName({ text, isPrivate, onPick }: TypedNameProps): ReactNode {
+export function TypedName({ text, onPick }: TypedNameProps): ReactNode {
   const { personId } = useSession();
   const run = useRun();
   const name = PlaceName.safeParse(text).data ?? '';
   const place = typedPlace(personId, name);
   const wasShared = useLive(({ view }) => isSharedBy(view, personId, place.id), [personId, place.id]);
-  const [isShared = wasShared || !isPrivate, setIsShared] = useState<boolean>();
+  const [isShared = wasShared, setIsShared] = useState<boolean>();
   // A link to a call lets in whoever has it.
   const isLink = WebAddress.safeParse(name).success;
 

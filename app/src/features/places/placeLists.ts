@@ -16,6 +16,7 @@ export function placeLists(
   known: Place[],
   found: FoundPlaces & { cities: Place[] },
   first: FirstList | undefined,
+  needsPoint: boolean,
 ): { title: string; items: Place[] }[] {
   const isShortcut = SHORTCUTS.some((category) => CATEGORY_LABELS[category] === text);
   const ours = {
@@ -28,7 +29,8 @@ export function placeLists(
     items: first === 'cities' ? found.cities : found.cities.slice(0, isShortcut ? 0 : FEW_CITIES),
   };
   const seen = new Set<string>();
+  const isListed = ({ id, point }: Place): unknown => (point ?? !needsPoint) && !seen.has(id) && seen.add(id);
   return [first ? { nearby, cities }[first] : ours, ours, nearby, cities]
-    .map(({ title, items }) => ({ title, items: items.filter(({ id }) => !seen.has(id) && seen.add(id)) }))
+    .map(({ title, items }) => ({ title, items: items.filter(isListed) }))
     .filter(({ items }) => items.length > 0);
 }

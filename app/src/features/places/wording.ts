@@ -11,12 +11,17 @@ export function describePlace({ category, address, city }: Place): string {
   return [category !== 'other' && CATEGORY_LABELS[category], where].filter(Boolean).join(' · ');
 }
 
-export const wordFailure = (error: ApiError): string =>
+export const wordFailure = (error: ApiError, needsPoint: boolean): string =>
   error === 'unavailable'
-    ? 'Can’t reach the server, so places may be missing. You can still type a name.'
+    ? `Can’t reach the server, so places may be missing.${needsPoint ? '' : ' You can still type a name.'}`
     : wordError(error);
 
-export function wordNothing(text: string, permission: LocationPermission | undefined): string {
+export function wordNothing(
+  text: string,
+  permission: LocationPermission | undefined,
+  needsPoint: boolean,
+): string {
+  if (needsPoint) return 'Search for the town or a place close by. Street addresses aren’t listed.';
   if (text) return 'Nothing goes by that name, but you can use it as it is.';
   return permission === 'blocked'
     ? 'Location is off for this app, so search by name.'

@@ -10,6 +10,8 @@ import { PinRing } from '../map/pins';
 import { StopBadge } from './StopBadge';
 
 const SHARE_OF_WINDOW = 0.34;
+/** More than this, moved aside, would bury the route. */
+const ALWAYS_ALL_SHOWN = 8;
 
 interface RouteMapProps {
   stops: readonly StopRow[];
@@ -48,7 +50,7 @@ export function RouteMap({ stops, route, closeUp, onPressStop, onShowAll }: Rout
         focus={closeUp ? [closeUp] : route}
         focusKey={`${closeUp?.lat} ${closeUp?.lng}`}
         markers={markers}
-        whenCrowded="leaveOut"
+        whenCrowded={markers.length > ALWAYS_ALL_SHOWN ? 'leaveOut' : 'moveAside'}
         line={route}
       />
       {closeUp && (

@@ -19,7 +19,7 @@ import { useMedia } from '../media/MediaProvider';
 import { useAttachments } from '../media/useAttachments';
 import { usePlacePicker } from '../places/PlacePicker';
 import { PhotosField } from './PhotosField';
-import { useWhoSees } from './useSharing';
+import { useWhoSees } from './useTripAudience';
 import type { OfTrip } from './useTrips';
 
 const PHOTO_ROOM = { limit: MAX_STOP_PHOTOS, onlyPhotos: true, whenFull: wordError('too_many_stop_photos') };
@@ -90,7 +90,6 @@ export function StopForm({ trip, stopId, title, submitLabel, stop, save }: StopF
           pickPlace({
             title: 'Where is this stop?',
             prefers: 'cities',
-            isPrivate: true,
             onPick: (picked) => form.set('place', picked),
           })
         }

@@ -19,7 +19,7 @@ import { counted } from '../../wording/counts';
 import { wordDistance } from '../../wording/distances';
 import { AUDIENCES } from '../friends/AudiencePicker';
 import { TOOLS } from '../groups/emblems';
-import { useSharing } from './useSharing';
+import { useTripAudience } from './useTripAudience';
 import type { OfTrip } from './useTrips';
 import { lengthInDays } from './wording';
 
@@ -86,7 +86,7 @@ function FollowRow({ trip }: OfTrip): ReactNode {
 }
 
 function AudienceRow({ trip }: OfTrip): ReactNode {
-  const { own, audience, choose } = useSharing(trip);
+  const { own, audience, choose } = useTripAudience(trip);
   const { label, icon } = AUDIENCES[audience];
   const inGroup = audience === 'nobody' ? 'Only the group' : `The group and ${label.toLowerCase()}`;
   const meaning = isGroupTrip(trip) ? 'Who sees your stops' : 'Who sees this trip';

@@ -11,7 +11,7 @@ import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 import { useShowInChat } from '../cards/useShowInChat';
 import { cardOf } from './TripCard';
-import { useSharing } from './useSharing';
+import { useTripAudience } from './useTripAudience';
 
 /** For a trip of mine or of my group's. */
 export function useTripMenu(trip: TripRow): () => void {
@@ -21,7 +21,7 @@ export function useTripMenu(trip: TripRow): () => void {
   const show = useDialog();
   const ref = refOf(trip);
   const showInChat = useShowInChat(ref.groupId, cardOf(trip.id));
-  const { own } = useSharing(trip);
+  const { own } = useTripAudience(trip);
 
   function remove(): void {
     go.back();

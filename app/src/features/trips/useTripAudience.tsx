@@ -8,14 +8,14 @@ import { Text } from '../../ui/Text';
 import { AudiencePicker, AUDIENCES } from '../friends/AudiencePicker';
 import { useHomeName } from './useTrips';
 
-interface Sharing {
+interface TripAudience {
   /** My own trip itself, or my copy of a group's. */
   own: TripRow | undefined;
   audience: Audience;
   choose: () => void;
 }
 
-export function useSharing(trip: TripRow): Sharing {
+export function useTripAudience(trip: TripRow): TripAudience {
   const run = useRun();
   const show = useDialog();
   const own = useLive(({ view, personId }) => tripOf(view, ownRef(refOf(trip), personId)), [trip]);
@@ -47,7 +47,7 @@ export function useSharing(trip: TripRow): Sharing {
 
 /** Who sees a stop that I add, such as "Lisbon and close friends". */
 export function useWhoSees(trip: TripRow): string {
-  const { audience } = useSharing(trip);
+  const { audience } = useTripAudience(trip);
   const readers = [
     useHomeName(refOf(trip).groupId),
     audience !== 'nobody' && AUDIENCES[audience].label.toLowerCase(),
