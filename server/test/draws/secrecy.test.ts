@@ -105,7 +105,7 @@ test('no device, the organiser’s included, gets another’s result by frame, p
     );
   const drawn = 'Flat: Ana drew the names for Midwinter';
   expect(devices.map(alertsTo)).toEqual([
-    [],
+    ['Midwinter · Flat: Someone dropped out. Ask Fay to open their link again'],
     [drawn],
     [drawn, 'Midwinter · Flat: Someone dropped out, so you have a new name to unwrap'],
     [drawn],

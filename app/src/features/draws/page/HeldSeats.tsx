@@ -14,7 +14,7 @@ export const HELD_SEAT: Emblem = { icon: Armchair, hue: 'violet' };
 export function HeldSeats({ shown: { draw, participants } }: OfShown): ReactNode {
   const go = useGo();
   const waiting = participants.filter(
-    ({ type, entry }) => type === 'placeholder' && !entry.data.hasUnwrapped,
+    (seat) => mustLookAgain(seat) || (seat.type === 'placeholder' && !seat.entry.data.link?.opened),
   );
   return (
     <ListSection title="Left for you to do" items={waiting}>
