@@ -6,6 +6,7 @@ import { deleteExpense, editExpense } from '../src/expenses/commands';
 import { balancesOf } from '../src/expenses/debts';
 import { entriesOf } from '../src/expenses/ledger';
 import { addsUp } from '../src/expenses/shares';
+import { usualShares } from '../src/expenses/usualShares';
 import { leaveGroup } from '../src/groups/memberCommands';
 import { removeManaged } from '../src/groups/placeholders';
 import { ringAlarm } from '../src/reminders/ringAlarm';
@@ -17,7 +18,9 @@ import { importOf, importsOf } from '../src/splitwise/rows';
 import { leftOverFrom, undoImport } from '../src/splitwise/undo';
 import { writeExport } from '../src/splitwise/writeExport';
 import { mainSpace } from '../src/sync/space';
+import { DAY } from '../src/time/durations';
 import { setBooks, TODAY } from './books';
+import { NOW } from './table';
 
 const NAMES = ['Ana Silva', 'Bo', 'Kim'];
 const TEA = '2026-01-05,Tea,General,6.00,EUR,4.00,-2.00,-2.00';
@@ -146,11 +149,18 @@ test('undoing leaves the group’s own bills, keeps an edited entry restorable, 
   expect(entriesOf(reader, groupId, ({ isDeleted }) => isDeleted)).toMatchObject([
     { data: { note: 'To the airport' } },
   ]);
-  expect(leftOverFrom(reader, done)).toEqual([kim]);
+  expect([NOW, NOW + DAY].map((now) => leftOverFrom(reader, done, now))).toEqual([[kim], []]);
 
   run(bo, removeManaged, { personId: kim });
   load(csvOf(NAMES, [TEA, TAXI]));
   expect(totals()).toEqual(after);
+});
+
+test('someone who had left the Splitwise group keeps their history, but is on no new bill', () => {
+  const { reader, groupId, ana, bo, cleo, load, totals } = setImports();
+  for (const rows of [[TEA], [TEA, TEA]]) load(csvOf(['Ana', 'Bo', 'Kim (removed)'], rows));
+  expect(totals()).toEqual({ 'Ana EUR': 800, 'Bo EUR': -400, 'Kim EUR': -400 });
+  expect(Object.keys(usualShares(reader, groupId))).toEqual([ana, bo, cleo]);
 });
 
 test('names are matched as before, by name, or by a first name that fits only one', () => {

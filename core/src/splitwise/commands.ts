@@ -9,14 +9,15 @@ import { Expense, expenseOf, type ExpenseRow } from '../expenses/rows';
 import { groupBy } from '../collections';
 import { seatManaged } from '../groups/membership';
 import { TheirName } from '../groups/placeholders';
-import { memberOf } from '../groups/rows';
+import { Member, memberOf } from '../groups/rows';
 import { isFreeHome } from '../homes';
 import { MAX_MEMBERS } from '../limits';
+import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { entryOf, sumProblem } from './entry';
-import { idFrom } from './keys';
+import { HAS_LEFT, idFrom } from './keys';
 import { Column, countEntries, entriesFrom, ExpenseImport, importOf, Line, OfImport } from './rows';
 import { wasUndone } from './undo';
 
@@ -38,13 +39,14 @@ export const startImport = defineCommand({
   ],
   run({ groupId, importId, columns: named }, tx) {
     const columns: Column[] = [];
-    for (const { key, name, personId, isNew } of named) {
+    for (const column of named) {
+      const { key, personId, isNew } = column;
       // Someone else's import of the same file may have added them first.
       const isMissing = !memberOf(tx, groupId, personId);
       columns.push({ key, personId, isNew: isMissing });
       if (!isMissing) continue;
       if (!isNew || !isFreeHome(tx, personId)) return 'invalid';
-      const refusal = seatManaged(tx, groupId, { personId, name, type: 'placeholder', addedBy: tx.actor });
+      const refusal = addPerson(tx, groupId, column);
       if (refusal) return refusal;
     }
     tx.create(ExpenseImport, mainSpace(groupId), {
@@ -53,6 +55,15 @@ export const startImport = defineCommand({
     });
   },
 });
+
+/** Someone who had left is added as having left, or every new bill would be split with them. */
+function addPerson(tx: Transaction, groupId: string, { personId, name: given }: NamedColumn): Refusal | void {
+  const name = given.replace(HAS_LEFT, '');
+  const refusal = seatManaged(tx, groupId, { personId, name, type: 'placeholder', addedBy: tx.actor });
+  const member = memberOf(tx, groupId, personId);
+  if (member && name !== given) tx.update(Member, member, { status: 'removed' });
+  return refusal;
+}
 
 /** Passes over a line whose entry is there, or was and has been deleted. */
 export const importLines = defineCommand({

@@ -6,8 +6,10 @@ const IMPORTS = '0b6f3c1e-58a4-4d27-9c83-e41a7f52d9b6';
 
 export const idFrom = (...parts: (string | number)[]): string => v5(parts.join('\n'), IMPORTS);
 
-/** Splitwise marks someone who has left its group. */
-export const plainName = (name: string): string => fold(name).replace(/ \(removed\)$/, '');
+/** How Splitwise marks the name of someone who has left its group. */
+export const HAS_LEFT = / \(removed\)$/i;
+
+export const plainName = (name: string): string => fold(name).replace(HAS_LEFT, '');
 
 /** Returns a function that says how often it has been given this key before. */
 export function counter(): (key: string) => number {

@@ -9,6 +9,7 @@ import type { PersonId } from '../ids';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
+import { HOUR } from '../time/durations';
 import { countEntries, entriesFrom, ExpenseImport, importOf, type ImportRow, OfImport } from './rows';
 
 /** Not every member, as for one bill: only the file can bring it back. */
@@ -48,8 +49,10 @@ export const undoImport = defineCommand({
 export const wasUndone = (reader: Reader, { space, data: { importId, isDeleted } }: ExpenseRow): boolean =>
   Boolean(isDeleted && importId && !importOf(reader, { groupId: homeOf(space), importId }));
 
-/** The placeholders that an import added, and that no entry names any more. */
-export function leftOverFrom(reader: Reader, { space, data }: ImportRow): PersonId[] {
+/** The placeholders that an import has just added, and that no entry names any more. */
+export function leftOverFrom(reader: Reader, { space, data }: ImportRow, now: number): PersonId[] {
+  // Later they may have tasks, an invite or a name in a gift draw, which leaving would take from them.
+  if (now - data.at > HOUR) return [];
   const groupId = homeOf(space);
   const named = new Set(entriesOf(reader, groupId).flatMap((entry) => everyoneOn(entry.data)));
   return data.columns
