@@ -14,7 +14,6 @@ import { Card } from '../../ui/Card';
 import { ErrorText } from '../../ui/Field';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useIsWide } from '../../ui/useIsWide';
 import { useGroup } from '../groups/useGroups';
 import { Code } from './Code';
 import { CopyRow } from './CopyRow';
@@ -34,8 +33,8 @@ export function HowToPay({ groupId, receiver: { id, name }, currency, amount }: 
   const group = useGroup(groupId);
   const shared = useLive(({ view }) => sharedWays(view, groupId, id), [groupId, id]);
   const ways = shared.filter((way) => takes(way, currency));
-  // A phone can't scan its own screen.
-  const [showsCode, setShowsCode] = useState(useIsWide());
+  // A phone can't scan its own screen, and the code would push the button that records the payment out of sight.
+  const [showsCode, setShowsCode] = useState(false);
   if (!group || ways.length === 0)
     return (
       <Text variant="detail" color="muted">

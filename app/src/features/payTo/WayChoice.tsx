@@ -1,7 +1,7 @@
 import type { Way, WayType } from '@friends/core/payTo/rows';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterChip } from '../../ui/FilterChip';
+import { ChoiceChips } from '../../ui/ChoiceChips';
 import { space } from '../../ui/theme';
 import { nameOfWay } from './ways';
 
@@ -17,24 +17,16 @@ export function WayChoice({ ways, children }: WayChoiceProps): ReactNode {
   return (
     <View style={styles.stack}>
       {ways.length > 1 && (
-        <View role="radiogroup" aria-label="Way to pay" style={styles.chips}>
-          {ways.map((way) => (
-            <FilterChip
-              key={way.type}
-              type="radio"
-              label={nameOfWay(way)}
-              isOn={way === chosen}
-              onPress={() => setPicked(way.type)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          label="Way to pay"
+          options={ways.map((way) => ({ value: way.type, label: nameOfWay(way) }))}
+          value={chosen?.type ?? null}
+          onChange={setPicked}
+        />
       )}
       {chosen && children(chosen)}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});
+const styles = StyleSheet.create({ stack: { gap: space.sm } });

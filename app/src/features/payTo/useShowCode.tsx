@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { useDialog } from '../../ui/dialogs';
 import { Text } from '../../ui/Text';
 import { MyCode } from './MyCode';
+import { OfferToShare } from './OfferToShare';
 
 /** Returns a function that shows my code for what someone owes me, from which they can be marked as having paid. */
 export function useShowCode(
@@ -30,7 +31,10 @@ export function useShowCode(
       render: (close) => (
         <>
           {hasCode ? (
-            <MyCode ways={ways} money={debt} note={groupOf(view, groupId)?.data.name} />
+            <>
+              <MyCode ways={ways} money={debt} note={groupOf(view, groupId)?.data.name} />
+              <OfferToShare groupId={groupId} />
+            </>
           ) : (
             <>
               <Text color="muted">

@@ -50,6 +50,7 @@ export function PaymentForm({ debt, paidOn, groupId, people, save }: PaymentForm
   });
   const typed = readAmount(form.values.amount, currency, cap).minor;
   const rest = minor(debt.amount - (typed ?? debt.amount));
+  const verb = from === personId && !paidOn ? 'pay' : 'paid';
   const outcome =
     rest === 0
       ? `To pay a part of the ${wordMoney(debt)}, change the amount.`
@@ -62,7 +63,7 @@ export function PaymentForm({ debt, paidOn, groupId, people, save }: PaymentForm
         <Icon glyph={ArrowRight} color="muted" />
         <Avatar person={receiver} size={48} />
       </View>
-      <Text variant="row" centered>{`${asSentence(nameOf(from))} paid ${nameOf(to)}`}</Text>
+      <Text variant="row" centered>{`${asSentence(nameOf(from))} ${verb} ${nameOf(to)}`}</Text>
       <AmountField
         label="Amount"
         currency={currency}

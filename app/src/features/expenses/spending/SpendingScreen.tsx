@@ -4,10 +4,9 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../session/contexts';
+import { ChoiceChips } from '../../../ui/ChoiceChips';
 import { EmptyState } from '../../../ui/EmptyState';
-import { FilterChip } from '../../../ui/FilterChip';
 import { Segments } from '../../../ui/Segments';
-import { space } from '../../../ui/theme';
 import { TOOLS } from '../../groups/emblems';
 import { ExpensesPage } from '../ExpensesPage';
 import { useLedger } from '../useLedger';
@@ -39,17 +38,12 @@ export function SpendingScreen({ route }: ScreenProps<'Spending'>): ReactNode {
         <Segments label="Whose spending" options={WHOSE} value={whose} onChange={setWhose} />
       </View>
       {spending.length > 1 && (
-        <View role="radiogroup" aria-label="Currency" style={[styles.line, styles.chips]}>
-          {spending.map(([each]) => (
-            <FilterChip
-              key={each}
-              type="radio"
-              label={each}
-              isOn={each === currency}
-              onPress={() => setPicked(each)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          label="Currency"
+          options={spending.map(([each]) => ({ value: each, label: each }))}
+          value={currency ?? null}
+          onChange={setPicked}
+        />
       )}
       {currency && outlays ? (
         <Breakdown
@@ -71,7 +65,4 @@ export function SpendingScreen({ route }: ScreenProps<'Spending'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  chips: { flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.sm },
-});
+const styles = StyleSheet.create({ line: { flexDirection: 'row' } });
