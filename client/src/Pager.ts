@@ -22,6 +22,7 @@ export interface PagerParts {
 /** Brings pages of a thread into memory, from the disk if it has them and else from the server. */
 export class Pager {
   private readonly loads = new WeakMap<Window, Promise<void>>();
+  private readonly unannounced: Thread[] = [];
   private readonly read: DeviceStore['transact'];
 
   constructor(private readonly parts: PagerParts) {
@@ -87,8 +88,17 @@ export class Pager {
         .transact((tx) => stored.writePage(tx, thread, before, cursor, { ...answer.value, rows }))
         .catch(() => {});
     }
+    await this.announce(thread);
+  }
+
+  /** Together with the other pages that came in the same read. */
+  private async announce(thread: Thread): Promise<void> {
+    this.unannounced.push(thread);
+    await Promise.resolve();
+    const threads = this.unannounced.splice(0);
+    if (threads.length === 0) return;
     batch(() => {
-      replica.changes.announce(kind, space);
+      for (const { kind, space } of threads) this.parts.replica.changes.announce(kind, space);
       this.parts.onLoaded();
     });
   }

@@ -1,6 +1,6 @@
 import { DINNER } from '@friends/dev/harness/circle';
 import { expect, test } from 'vitest';
-import { feedOf } from '../src/activity/feed';
+import { doneByOthers, feedOf } from '../src/activity/feed';
 import { addToAlbum } from '../src/albums/commands';
 import { createEvent, deleteEvent } from '../src/events/commands';
 import { switchTool } from '../src/groups/groupCommands';
@@ -47,6 +47,10 @@ test('runs of photos are added up, and what is deleted or switched off is left o
   const start = ['Bo and Cleo joined', 'You created the group'];
   expect(feedFor(table, ana)).toEqual([...photos, 'Bo planned Dinner', ...start]);
   expect(feedFor(table, ana, ['photos'])).toEqual(['Bo planned Dinner', ...start]);
+  const onHomeOf = (me) =>
+    doneByOthers(table.reader, [groupOf(table.reader, groupId)], me, [], 3).map(({ sentence }) => sentence);
+  expect(onHomeOf(ana)).toEqual(photos.slice(0, 3));
+  expect(onHomeOf(bo)).toEqual(['Cleo added 3 photos']);
   run(bo, deleteEvent, { eventId });
   expect(feedFor(table, ana)).toEqual([...photos.toSpliced(1, 1), ...start]);
   run(ana, switchTool, { tool: 'photos', on: false });

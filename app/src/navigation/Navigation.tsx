@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentProps, type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useDevice } from '../session/contexts';
 import { DatesProvider } from '../session/useDates';
 import { DialogHost } from '../ui/dialogs';
@@ -14,6 +15,9 @@ import { Shell } from './Shell';
 import { TabScreens } from './TabScreens';
 
 const Stack = createNativeStackNavigator();
+
+// Under any other, a browser drops the layout of the screens below. `restWhileCovered` hides them instead.
+const presentation = Platform.select({ web: 'transparentModal' } as const);
 
 const shell = ({ state, children }: ComponentProps<typeof Shell>): ReactElement => (
   <Shell state={state}>{children}</Shell>
@@ -50,7 +54,12 @@ export function Navigation({ openingLink }: { openingLink: string | null }): Rea
             <Stack.Navigator
               layout={shell}
               screenLayout={restWhileCovered}
-              screenOptions={{ headerShown: false, animation }}
+              screenOptions={{
+                headerShown: false,
+                animation,
+                presentation,
+                contentStyle: { backgroundColor: colors.background },
+              }}
             >
               <Stack.Screen name="Tabs" component={TabScreens} />
               {Object.entries(SCREENS).map(([name, { Screen, title }]) => (

@@ -5,8 +5,8 @@ import { Platform, View } from 'react-native';
 import { InFrontContext } from '../session/useLive';
 
 const FILL = { flex: 1 };
-// Otherwise the Tab key walks through tabs that lie behind the current one.
-const COVERED = Platform.select<object>({ web: { visibility: 'hidden' } });
+// Out of sight and out of the Tab key's way, but it keeps its layout, so that going back to it is quick.
+const COVERED = Platform.select<object>({ web: { contentVisibility: 'hidden' } });
 
 function RestWhileCovered({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();

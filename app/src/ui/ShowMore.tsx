@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from './Button';
+import { useFirstFew } from './useFirstFew';
 
 const STEP = 20;
-/** The others are mostly out of sight, and follow once these are painted. */
 const DRAWN_FIRST = 6;
 
 interface ShowMoreProps<Item> {
@@ -13,11 +13,11 @@ interface ShowMoreProps<Item> {
 /** Draws the start of a list that may be long, so that its screen opens at once. */
 export function ShowMore<Item>({ items, children }: ShowMoreProps<Item>): ReactNode {
   const [limit, setLimit] = useState(STEP);
-  const isOpening = useDeferredValue(false, items.length > DRAWN_FIRST);
+  const ready = useFirstFew(items, DRAWN_FIRST);
   return (
     <>
-      {children(items.slice(0, isOpening ? DRAWN_FIRST : limit))}
-      {!isOpening && items.length > limit && (
+      {children(ready.slice(0, limit))}
+      {ready.length > limit && (
         <Button variant="plain" label="Show more" onPress={() => setLimit(limit + STEP)} />
       )}
     </>

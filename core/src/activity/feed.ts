@@ -1,4 +1,4 @@
-import type { GroupRow } from '../groups/rows';
+import { currentId, type GroupRow } from '../groups/rows';
 import { personIn, shownTools } from '../groups/views';
 import { PersonId } from '../ids';
 import type { Person } from '../people/person';
@@ -21,6 +21,7 @@ export interface FeedLine extends Story {
 }
 
 interface Run {
+  group: GroupRow;
   newest: ActivityRow;
   earlier: ActivityRow[];
 }
@@ -30,10 +31,8 @@ function isSameDeed({ data: newest }: ActivityRow, { data }: ActivityRow): boole
   return data.type === 'joined' || (data.actorId === newest.actorId && data.subjectId === newest.subjectId);
 }
 
-interface Selection {
-  limit?: number;
-  keeps?: (line: FeedLine) => unknown;
-}
+const doerOf = ({ data }: ActivityRow): PersonId =>
+  data.type === 'joined' ? PersonId.parse(data.subjectId) : data.actorId;
 
 /** What the device has loaded, newest first, without what is gone or belongs to a tool that is off. */
 export function feedOf(
@@ -41,19 +40,58 @@ export function feedOf(
   group: GroupRow,
   me: PersonId,
   toolsOff: readonly string[],
-  { limit = Infinity, keeps = () => true }: Selection = {},
+  limit = Infinity,
 ): FeedLine[] {
-  const tools = shownTools(group, toolsOff);
+  return firstLines(runsIn(reader, group), limit, (run) => lineOf(reader, run, me, toolsOff));
+}
+
+/** The newest of what other people did with these groups' tools. */
+export function doneByOthers(
+  reader: Reader,
+  groups: readonly GroupRow[],
+  me: PersonId,
+  toolsOff: readonly string[],
+  limit: number,
+): FeedLine[] {
+  const runs = groups
+    .flatMap((group) => runsIn(reader, group))
+    .filter(({ group, newest }) => currentId(reader, group.id, doerOf(newest)) !== me)
+    .sort((a, b) => b.newest.data.at - a.newest.data.at);
+  return firstLines(runs, limit, (run) => {
+    const line = lineOf(reader, run, me, toolsOff);
+    return line?.tool && line;
+  });
+}
+
+/** Tells no more runs than it must, since each reads its subject. */
+function firstLines(
+  runs: readonly Run[],
+  limit: number,
+  tell: (run: Run) => FeedLine | undefined,
+): FeedLine[] {
   const lines: FeedLine[] = [];
-  for (const { newest, earlier } of runsIn(reader, group)) {
-    const story = storyOf(reader, newest, me, earlier);
-    if (!story || (story.tool && !tools.includes(story.tool))) continue;
-    const { type, subjectId, actorId, at } = newest.data;
-    const person = personIn(reader, group.id, type === 'joined' ? PersonId.parse(subjectId) : actorId);
-    const line = { ...story, id: newest.id, group, person, at };
-    if (keeps(line) && lines.push(line) === limit) break;
+  for (const run of runs) {
+    const line = tell(run);
+    if (line && lines.push(line) === limit) break;
   }
   return lines;
+}
+
+function lineOf(
+  reader: Reader,
+  { group, newest, earlier }: Run,
+  me: PersonId,
+  toolsOff: readonly string[],
+): FeedLine | undefined {
+  const story = storyOf(reader, newest, me, earlier);
+  if (!story || (story.tool && !shownTools(group, toolsOff).includes(story.tool))) return undefined;
+  return {
+    ...story,
+    id: newest.id,
+    group,
+    person: personIn(reader, group.id, doerOf(newest)),
+    at: newest.data.at,
+  };
 }
 
 function runsIn(reader: Reader, group: GroupRow): Run[] {
@@ -61,7 +99,7 @@ function runsIn(reader: Reader, group: GroupRow): Run[] {
   for (const row of reader.list(Activity, mainSpace(group.id), '').reverse()) {
     const run = runFor(runs, row);
     if (run) run.earlier.push(row);
-    else runs.push({ newest: row, earlier: [] });
+    else runs.push({ group, newest: row, earlier: [] });
   }
   return runs;
 }

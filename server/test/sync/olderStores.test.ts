@@ -39,6 +39,32 @@ test('a store that holds each row by itself opens whole, and takes later changes
   }
 });
 
+test('a tab that still runs the older app can change, delete and drop rows beside a newer one', async () => {
+  const { bo, groupId } = await startWorld();
+  for (const id of ['changed', 'deleted', 'left']) await bo.act(count, { homes: [groupId], id });
+  bo.network.become('offline');
+  const space = mainSpace(groupId);
+  const [changed, deleted] = bo.view.list(Tally, space);
+  const rows = `replica|${bo.personId}|row`;
+  const written = [
+    { ...changed, seq: changed.seq + 3, data: { count: 2, note: '' } },
+    { ...deleted, seq: deleted.seq + 3, data: null },
+  ];
+  const { transact } = bo.ports.store;
+  await transact((tx) => tx.put(written.map((row) => [`${rows}|${rowKey(row)}`, JSON.stringify(row)])));
+
+  for (let starts = 0; starts < 2; starts++) {
+    await bo.restart();
+    expect(bo.view.list(Tally, space).map(({ id, data }) => `${id} ${data.count}`)).toEqual([
+      'changed 2',
+      'left 1',
+    ]);
+  }
+  await transact((tx) => tx.deleteRange(under(`${rows}|${space}`)));
+  await bo.restart();
+  expect(bo.view.list(Tally, space)).toEqual([]);
+});
+
 test('stored rows of a kind that a later app pages are still found offline', async () => {
   const { server, bo, groupId } = await startWorld();
   await bo.act(count, { homes: [groupId] });

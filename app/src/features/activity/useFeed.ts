@@ -6,7 +6,7 @@ import { useLive } from '../../session/useLive';
 
 export function useFeed(group: GroupRow, limit?: number): FeedLine[] {
   return useLive(
-    ({ view, personId, toolsOff }) => feedOf(view, group, personId, toolsOff.value, { limit }),
+    ({ view, personId, toolsOff }) => feedOf(view, group, personId, toolsOff.value, limit),
     [group, limit],
   );
 }

@@ -5,6 +5,7 @@ import { useGo } from '../../navigation/useGo';
 import { radius, size, space, themedStyles } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { TileCard, TileGrid } from '../../ui/TileCard';
+import { useFirstFew } from '../../ui/useFirstFew';
 import { useIsWide } from '../../ui/useIsWide';
 import { counted, countedPeople } from '../../wording/counts';
 import { useUnreadCount } from '../chat/useChats';
@@ -14,11 +15,16 @@ import { type OfGroup, usePeopleCount } from '../groups/useGroups';
 import { Picture } from '../media/Picture';
 import { useTodayCount } from '../tasks/useTodos';
 
+const IN_SIGHT = 4;
+
 /** A strip to swipe on a phone. In a wide window they wrap, since a mouse can't swipe. */
 export function GroupCards({ groups }: { groups: readonly GroupRow[] }): ReactNode {
   const styles = useStyles();
-  const cards = groups.map((group) => <GroupCard key={group.id} group={group} />);
-  if (useIsWide() || groups.length <= 2) return <TileGrid>{cards}</TileGrid>;
+  const isWide = useIsWide();
+  const cards = useFirstFew(groups, isWide ? Infinity : IN_SIGHT).map((group) => (
+    <GroupCard key={group.id} group={group} />
+  ));
+  if (isWide || groups.length <= 2) return <TileGrid>{cards}</TileGrid>;
   return (
     <ScrollView
       horizontal

@@ -1,5 +1,5 @@
 import type { Session } from '@friends/client/types';
-import { type FeedLine, feedOf } from '@friends/core/activity/feed';
+import { doneByOthers, type FeedLine } from '@friends/core/activity/feed';
 import { activityThread } from '@friends/core/activity/views';
 import type { GroupRow } from '@friends/core/groups/rows';
 import type { ReactNode } from 'react';
@@ -16,28 +16,26 @@ import { useChats } from '../chat/useChats';
 const LIMIT = 3;
 
 /** Undefined until every group's page is read from disk, so that Home is drawn again once and not for each. */
-function doneByOthers(session: Session, groups: readonly GroupRow[]): FeedLine[] | undefined {
+function linesFor(session: Session, groups: readonly GroupRow[]): FeedLine[] | undefined {
   const { view, personId, toolsOff } = session;
   if (groups.map(({ id }) => session.history(activityThread(id))).includes('opening')) return undefined;
-  const keeps = ({ tool, person }: FeedLine): unknown => tool && person.id !== personId;
-  return groups
-    .flatMap((group) => feedOf(view, group, personId, toolsOff.value, { limit: LIMIT, keeps }))
-    .sort((a, b) => b.at - a.at);
+  return doneByOthers(view, groups, personId, toolsOff.value, LIMIT);
 }
 
 /** The chats that were last written in, and what others did with their groups' tools. */
 export function Latest({ groups }: { groups: readonly GroupRow[] }): ReactNode {
   const dates = useDates();
   const chats = useChats().filter(({ latest }) => latest);
-  const lines = useLive((session) => doneByOthers(session, groups), [groups]) ?? [];
+  const done = useLive((session) => linesFor(session, groups), [groups]);
+  const lines = done ?? [];
   if (chats.length + lines.length === 0) return null;
   return (
     <Section title="Latest">
-      <View style={styles.lists}>
+      <View aria-busy={!done} style={styles.lists}>
         {chats.length > 0 && <ChatList chats={chats.slice(0, LIMIT)} />}
         {lines.length > 0 && (
           <Card>
-            {lines.slice(0, LIMIT).map((line) => (
+            {lines.map((line) => (
               <FeedRow
                 key={line.id}
                 line={line}

@@ -1,5 +1,5 @@
 import { profileOf } from '@friends/core/people/rows';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { Navigation } from '../../navigation/Navigation';
 import { useSession } from '../../session/contexts';
 import { useLive, useSignal } from '../../session/useLive';
@@ -17,6 +17,11 @@ export function SignedInApp({
   invite: ReactNode;
   openingLink: string | null;
 }): ReactNode {
+  const [hasArrived, setHasArrived] = useState(false);
+  // React draws lazily loaded code in slices, and would start over when a page came from the disk meanwhile.
+  // oxlint-disable-next-line react/set-state-in-effect -- an update from here is drawn in one go
+  useLayoutEffect(() => setHasArrived(true), []);
+  if (!hasArrived) return null;
   return (
     <MediaProvider>
       <Onboarding invite={invite}>
