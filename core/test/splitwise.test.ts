@@ -135,6 +135,22 @@ test('a bill that was corrected in Splitwise replaces its earlier version, until
   expect(described()).toEqual(['Taxi 2000', 'Taxi 3000', 'Tea 600']);
 });
 
+test('a bill that was moved to another day in Splitwise counts once, and one that was deleted there is pointed out', () => {
+  const { groupId, loadRows, described } = setImports();
+  const { columns } = loadRows(TEA, TAXI);
+  const moved = TAXI.replace('01-06', '01-08');
+  loadRows(TEA, moved);
+  expect(described()).toEqual(['Taxi 2000', 'Tea 600']);
+  loadRows(moved, TEA.replace('01-05', '02-05'));
+  expect(described()).toEqual(['Taxi 2000', 'Tea 600', 'Tea 600']);
+
+  const other = setImports();
+  other.loadRows(TEA, TAXI);
+  const droppedBy = (row) =>
+    compare(other.reader, groupId, mustRead(csvOf(NAMES, [row])).lines, columns).dropped;
+  expect([TEA, TAXI].map(droppedBy)).toMatchObject([[{ data: { description: 'Taxi' } }], []]);
+});
+
 test('undoing leaves the group’s own bills, keeps an edited entry restorable, and lets the file be imported again', () => {
   const { reader, run, groupId, ana, bo, cleo, add, load, described, totals } = setImports();
   add(ana, 900);

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { bookedAs } from '../expenses/cost';
-import { type People, peopleOf, personalStakes } from '../expenses/ledger';
+import { type Entry, type People, peopleOf, personalStakes } from '../expenses/ledger';
 import { Expense, type ExpenseRow } from '../expenses/rows';
 import type { PersonId } from '../ids';
 import type { Money } from '../money/currency';
@@ -18,6 +18,8 @@ export interface Comparison {
   /** Each has the day, the people and the amounts of an entry with another description, its `twin`. */
   alike: (Line & { twin: string })[];
   present: Line[];
+  /** Entries that an earlier export gave and that this one lacks. An older file lacks them too, so they stay. */
+  dropped: Entry[];
 }
 
 interface Facts {
@@ -26,11 +28,14 @@ interface Facts {
   occasion: string;
   /** Its day, and all that it does to the balances. */
   effect: string;
+  /** Its description, and all that it does to the balances. */
+  undated: string;
 }
 
 function factsOf(id: string, date: string, what: string, money: Money, nets: [PersonId, number][]): Facts {
   const stakes = nets.flatMap(([personId, net]) => (net ? personId + net : [])).sort();
-  return { id, occasion: date + fold(what), effect: [date, money.amount, money.currency, ...stakes].join() };
+  const [words, sums] = [fold(what), [money.amount, money.currency, ...stakes].join()];
+  return { id, occasion: date + words, effect: date + sums, undated: `${sums}\n${words}` };
 }
 
 function factsOfEntry({ id, data }: ExpenseRow, people: People): Facts {
@@ -85,9 +90,15 @@ export function compare(
     ({ occasion }) => occasion,
     ({ importId, isDeleted, isPayment }) => overlapping.has(importId) && !isDeleted && !isPayment,
   );
+  // A file that starts later says nothing of last month's rent, which looks just like this month's.
+  const [firstDay = ''] = lines.map(({ date }) => date).sort();
+  const isMissed = ({ importId, isDeleted, date, cost }: Expense): boolean =>
+    overlapping.has(importId) && !isDeleted && date >= firstDay && cost.amount > 0;
+  const moved = pairOff(({ undated }) => undated, isMissed);
   return {
+    dropped: [...openEntries].filter(({ data }) => isMissed(data)),
     fresh: [
-      ...changed.map(({ line, id }) => ({ ...line, replaces: id })),
+      ...[...changed, ...moved].map(({ line, id }) => ({ ...line, replaces: id })),
       ...[...openLines].map(({ line }) => line),
     ],
     alike: alike.map(({ line, data }) => ({ ...line, twin: data.description })),

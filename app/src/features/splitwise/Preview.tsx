@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ErrorText } from '../../ui/Field';
 import { Header } from '../../ui/Header';
+import { ListSection } from '../../ui/ListSection';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -17,6 +18,7 @@ import { Tile } from '../../ui/Tile';
 import { showToast } from '../../ui/toast';
 import { counted } from '../../wording/counts';
 import { wordError } from '../../wording/errors';
+import { EntryRow } from '../expenses/EntryList';
 import { BalancesAfter } from './BalancesAfter';
 import { IMPORT } from './emblem';
 import { Lines } from './Lines';
@@ -95,6 +97,9 @@ export function Preview({ groupId, file, onBack }: PreviewProps): ReactNode {
           />
         )}
       </Card>
+      <ListSection title="No longer in the file" note="Open to delete" items={preview.dropped}>
+        {(entry) => <EntryRow key={entry.id} groupId={groupId} entry={entry} people={preview.people} />}
+      </ListSection>
       <Matches
         groupId={groupId}
         columns={plan.columns}
