@@ -4,7 +4,8 @@ import { StoreType } from './storeTypes';
 // Only words that mean one thing in a shop: not "bulb", "nuts" or "tablets".
 const WORDS: Record<StoreType, string> = {
   // Everything else is a grocery. These would be mistaken for something below.
-  grocery: 'vitamin water,flower water,edible flower,cheese board,bow tie,coffee filter,jacket potato',
+  grocery: `bow tie,cheese board,coffee filter,courgette flower,edible flower,fabric conditioner,flower water,
+    jacket potato,vitamin water`,
   pharmacy: `after sun,aftersun,allergy,antacid,antihistamine,antiseptic,acetaminophen,advil,aspirin,band aid,
     bandage,blister,body lotion,calpol,conditioner,condom,contact lens,cotton bud,cotton pad,cotton wool,cough,
     decongestant,deodorant,ear drops,earplugs,eye drops,eyeliner,face cream,face wash,first aid,floss,gauze,

@@ -5,6 +5,7 @@ import type { Quantity } from './quantity';
 const MAX_AMOUNT = 100_000;
 
 const WHOLES = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+const TEENS = 'thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
 const WORDS = new Map<string, number>([
   ...WHOLES.map((word, index) => [`${word} and a half`, index + 1.5] as const),
   ['one half', 1 / 2],
@@ -19,19 +20,16 @@ const WORDS = new Map<string, number>([
   ['half', 1 / 2],
   ['quarter', 1 / 4],
   ['couple', 2],
-  ['fifteen', 15],
-  ['sixteen', 16],
-  ['eighteen', 18],
   ['twenty four', 24],
   ['twenty', 20],
   ['thirty', 30],
-  ...WHOLES.map((word, index) => [word, index + 1] as const),
+  ...[...WHOLES, ...TEENS].map((word, index) => [word, index + 1] as const),
 ]);
 
 const FRACTION = String.raw`(?:[¼-¾⅐-⅞]|[1-9] ?[/⁄] ?(?:1[026]|[2-8])(?!\d))`;
 const THOUSANDS = String.raw`[1-9]\d{0,2},\d{3}(?!\d)`;
 const IN_FIGURES = [
-  String.raw`(?:\d+(?:[ -]| and | & |(?=\D|[13]/[2-4])))?${FRACTION}`,
+  String.raw`(?:\d+(?:[ -]| and | [&+] |(?=\D|[13]/[2-4])))?${FRACTION}`,
   THOUSANDS,
   String.raw`\d+,\d+|\d*\.\d+|\d+`,
 ].join('|');
@@ -51,7 +49,7 @@ const HAS_THOUSANDS = new RegExp(`^${THOUSANDS}`);
 function numberOf(text: string): number {
   const spaced = text.toLowerCase().replaceAll('-', ' ');
   const figures = spaced
-    .replace(/ (and|&) /, ' ')
+    .replace(/ (and|[&+]) /, ' ')
     // Copying "1½" from a page can give "11/2".
     .replace(/ ?(\d) ?[/⁄] ?/, ' $1/')
     .replace(',', HAS_THOUSANDS.test(text) ? '' : '.');

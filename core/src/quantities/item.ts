@@ -18,10 +18,12 @@ export type Item = z.infer<typeof Item>;
 /** The same for names of the same thing, whatever their case, accents, hyphens and plurals. */
 export const itemKey = (name: string): string =>
   fold(name)
+    .replaceAll('&', ' and ')
     .split(/[\s,.!-]+/)
     .filter(Boolean)
-    // English has no rule for whether "-ies" was "-y", "-ie" or "-i".
-    .map((word) => (word.length > 3 ? pluralize.singular(word).replace(/(ie|y)$/, 'i') : word))
+    .map((word) => (word.length > 3 ? pluralize.singular(word) : word))
+    // English has no rule for whether "-ies" was "-y", "-ie" or "-i", or "-ches" was "-ch" or "-che".
+    .map((word) => word.replace(/(ie|y)$/, 'i').replace(/che$/, 'ch'))
     .join(' ');
 
 const isAtMostOne = (quantities: readonly Quantity[]): boolean =>

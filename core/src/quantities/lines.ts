@@ -5,8 +5,14 @@ import { breaksIn } from './remarks';
 
 const MAX_LINES = 200;
 
-const BULLET = /^(?:(?:[-–—*•·◦▪‣●○▢□☐☑✓✔✅]\ufe0f?|\[[ x]?\]|\d{1,3}[.)] |[+>] ) ?){1,3}/i;
+const BULLET = /^(?:(?:[-–—*•·◦▪‣●○▢□☐☑✓✔✅]\ufe0f?|\[[ x]?\]|\d{1,3}[.)](?= |[a-z]{2})|[+>] ) ?){1,3}/i;
 const HEADING = /:$|^#+ |^(?:ingredients|shopping list)$|^for the \D+$/i;
+
+/** Any "and" but that of "salt and vinegar crisps" and the like. */
+const AND =
+  /,? (?:and|[&+]) (?!\d\/|(?<=salt \S+ )(?:vinegar|pepper)\b|(?<=\bmac\w* \S+ )cheese|(?<=cheese \S+ )onion |(?<=sweet \S+ )sour|(?:a |(?<=half \S+ ))half|jerry|shoulders)/i;
+
+export const splitAtAnd = (text: string): string[] => text.split(AND);
 
 export const isHeading = (line: string): boolean => HEADING.test(line);
 
@@ -38,15 +44,16 @@ export const ItemsText = optionalText(20_000).superRefine((text, context) => {
     context.addIssue(`Use at most ${MAX_ITEM_LENGTH} characters a line.`);
 });
 
-/** "Milk, 6 eggs" is two things, and "2 onions, sliced" is one. */
+/** "Milk, 6 eggs and tea" is three things, and "2 onions, sliced" is one. */
 export function phrasesIn(line: string): string[] {
-  const ends = breaksIn(line).flatMap(({ at, startsRemark }) => (startsRemark ? [] : at));
-  const phrases = [-1, ...ends].map((at, index) =>
-    line
+  const ends = breaksIn(line);
+  const phrases = [-1, ...ends].flatMap((at, index) => {
+    const phrase = line
       .slice(at + 1, ends[index])
       .replace(/^ and /, '')
-      .trim(),
-  );
+      .trim();
+    return at === ends.at(-1) && !/[,(]/.test(phrase) ? splitAtAnd(phrase) : phrase;
+  });
   return phrases.some(hasSomethingVisible) ? phrases.filter(hasSomethingVisible) : [line];
 }
 

@@ -1,5 +1,6 @@
 import { AMOUNT, amountOf, FIGURES, RANGE_SIGN } from './amounts';
-import { addQuantities, convert, mostOf, type Quantity, sum, times } from './quantity';
+import { BIGNESS } from './descriptions';
+import { addQuantities, convert, mostOf, type Quantity, subtractQuantities, sum, times } from './quantity';
 import { isContainer, isMeasure, spellingsOf, unitSpelled } from './units';
 import { wordQuantities } from './words';
 
@@ -8,19 +9,24 @@ const at = (pattern: string): RegExp => new RegExp(`^(?:${pattern})`, 'i');
 const HEDGE = String.raw`(?:(?:about|approx\.?|approximately|around|roughly|up to|at least) |~ ?)`;
 const FULLNESS =
   '(?:scant|heaped|heaping|level|rounded|generous|good|(?:(?:light|loose|firm|tight)ly )?packed)';
-const BIGNESS = '(?:extra-large|large|medium|small|big|tiny|fat|thin|thick|thumb)(?:[ -]sized?)?';
 const ADJECTIVES = `((?:(?:very|${FULLNESS}|${BIGNESS}) ){0,3})`;
 const CONTAINER = `(?:${spellingsOf(isContainer)})`;
 const UNIT_END = String.raw`(?:\(s\)|\.| or ${CONTAINER})?(?=[ ,;/()]|[-–]\d|$)`;
 const MEASURE = `${FIGURES}[ -]{0,3}(${spellingsOf(isMeasure)})(?:-(?:long|thick|wide))?${UNIT_END}`;
 
-const OPENING = at(String.raw`${HEDGE}?(?:(?:an? )?(${FULLNESS}) (?=[\d¼-¾⅐-⅞]))?`);
+const OPENING = at(String.raw`${HEDGE}?(?:(?:(?:an? )?(${FULLNESS}) |[x×] ?)(?=[\d¼-¾⅐-⅞]))?`);
 const COUNT = at(AMOUNT);
 /** "2-15 oz cans" is no range. */
 const DASHED_COUNT = at(`([1-4]) ?- ?(?!\\d/)(?=(?:[6-9]|\\d\\d)[\\d.]*[ -]?(?:oz|ounce)\\.? ${CONTAINER})`);
 const ARTICLE = at('an?(?= )(?! (?:\\w+ )?(?:few|little|bit|lot|amount|selection|mix|mixture|variety)\\b)');
-/** Without "of", only these are sure to be units: compare "tin foil" and "can opener". */
-const UNCOUNTED = at(`${ADJECTIVES}(?:(pinch|handful|bunch|dash|splash|knob|sprig|dozen)|(\\w+) of) `);
+/** Without "of" or a size, only these are sure to be units: compare "tin foil" and "can opener". */
+const UNCOUNTED = at(
+  `${ADJECTIVES}(?:(pinch|handful|bunch|dash|splash|knob|sprig|dozen|${BIGNESS} (?:pack|packet|bag|pot|tub|jar|glass|piece|head))|(\\w+) of) `,
+);
+/** Units in the singular that can't be a part of the name, as those of "2 tin openers" and "6 pack beer" are. */
+const SURE_UNIT = at(
+  ' (?:clove|slice|pinch|bunch|dash|sprig|handful|can|tin|jar|bottle|packet) (?!opener|brush|lid|foil)',
+);
 const OF_A = at('(?: of)?[ -]an?(?=[ -])| of(?= )');
 const DOZEN = at('[ -]doz(?:en|\\.)?(?= |$)');
 const TIMES = at(String.raw` ?[x×*](?=[ \d]|$)`);
@@ -28,11 +34,13 @@ const SIZE = at(String.raw` ?${MEASURE}| ?\( ?${HEDGE}?${MEASURE}([^()]*)\)`);
 const UNIT = at(`[ -]?${ADJECTIVES}(?![tc] (?:shirt|bone|batter))(${spellingsOf(() => true)})${UNIT_END}`);
 const UP_TO = at(RANGE_SIGN + MEASURE);
 const PLUS = at(String.raw`,? (?:plus|and|\+) ${MEASURE}`);
+const MINUS = at(`,? (?:minus|less) ${MEASURE}`);
+const AND_A_HALF = at(' and a half(?= )');
 const OUNCES = at(` ${FIGURES} ?(oz|ounces?)${UNIT_END}`);
 const IN_OTHER_UNITS = at(
   `(?:(?: ?[/|] ?|[-–])${HEDGE}?${MEASURE}(?: ${FIGURES} ?(?:oz|ounces?|fl ?oz)${UNIT_END})?)+`,
 );
-const PACKED_IN = at(` (${CONTAINER})(?= \\w)`);
+const PACKED_IN = at(` (${CONTAINER}|ball|bar|block)(?= \\w)`);
 const ASIDE = at(String.raw` ?\(([^()]*)\)`);
 
 interface Reading {
@@ -94,9 +102,9 @@ function takeSize(scanner: Scanner): Pick<Quantity, 'size'> {
 }
 
 function takeUnit(scanner: Scanner, count: Quantity): Pick<Quantity, 'unit'> {
-  // "2 tins tomatoes" has a unit, and "2 tin openers" has none.
   const agrees = ([, spelling = '']: Groups): boolean =>
     mostOf(count) <= 1 ||
+    SURE_UNIT.test(scanner.rest) ||
     isMeasure(unitSpelled(spelling)) ||
     unitSpelled(spelling) !== spelling.toLowerCase();
   const [adjectives, spelling] = scanner.take(UNIT, agrees) ?? [];
@@ -111,13 +119,14 @@ function takeRestOfMeasure(scanner: Scanner, first: Quantity): Quantity {
     return measure && convert(measure, first);
   };
   const top = inSameUnit(scanner.take(UP_TO, inSameUnit));
-  const more = inSameUnit(
-    scanner.take(PLUS, inSameUnit) ?? (first.unit === 'lb' ? scanner.take(OUNCES) : undefined),
-  );
+  const more = scanner.take(AND_A_HALF)
+    ? { ...first, amount: 1 / 2 }
+    : inSameUnit(scanner.take(PLUS, inSameUnit) ?? (first.unit === 'lb' ? scanner.take(OUNCES) : undefined));
+  const less = inSameUnit(scanner.take(MINUS, inSameUnit));
   scanner.take(IN_OTHER_UNITS);
   scanner.remark(scanner.take(ASIDE)?.[0]);
   if (top && top.amount > first.amount) return { ...first, upTo: top.amount };
-  return (more && sum(first, more)) ?? first;
+  return (more && sum(first, more)) ?? (less && subtractQuantities([first], [less])[0]) ?? first;
 }
 
 /** The quantity that a text starts with, if it does. */
