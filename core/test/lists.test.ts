@@ -146,6 +146,29 @@ test('a repeating item unticks itself when due, with its usual quantity, and is 
   ]);
 });
 
+test('undoing a repeating item’s tick keeps what was added for once', () => {
+  const { add, on, shelves } = setList('1 leek');
+  on('leek', editItem, { changes: { repeats: { repeat: TUESDAYS, from: '2027-01-09', zone: ZONE } } });
+  add('2 leeks');
+  on('leek', tickItem);
+  on('leek', untickItems);
+  expect(shelves()).toEqual({ grocery: '3 leeks' });
+  on('leek', tickItem);
+  on('leek', untickItems, {}, { now: NOW + DAY });
+  expect(shelves(NOW + DAY)).toEqual({ grocery: '1 leek' });
+});
+
+test('a tick made without a signal leaves alone what was asked for after that trip', () => {
+  const { add, on, shelves } = setList('milk, bread');
+  add('bread', NOW + HOUR / 2);
+  add('milk', NOW + 2 * DAY);
+  for (const name of ['milk', 'bread']) on(name, tickItem, { askedAt: NOW });
+  expect(shelves(NOW + 2 * DAY)).toEqual({ grocery: 'milk', ticked: 'bread' });
+  // From a phone whose clock is behind.
+  on('milk', tickItem, { askedAt: NOW + 2 * DAY });
+  expect(Object.keys(shelves(NOW + 2 * DAY))).toEqual(['ticked']);
+});
+
 test('a store type is guessed from the words that matter', () => {
   const names = ['nails', 'nail polish', 'light bulbs', 'garlic bulb', 'Vitamin D', 'stamps', 'stroopwafels'];
   expect(names.map(guessStore).join(' ')).toBe('hardware pharmacy hardware grocery pharmacy other grocery');
@@ -222,6 +245,18 @@ test('the first claim holds until it is released or its person leaves, and the l
   expect(bringerOf(reader, itemsOn(reader, list)[0])).toBe(sam);
   run(ana, deleteEvent, { eventId: list.id });
   expect([List, ListItem].flatMap((kind) => reader.list(kind, mainSpace(groupId)))).toEqual([]);
+});
+
+test('nobody adds to what someone else has promised to bring', () => {
+  const { on, run, add, reader, list, ana, bo, cleo } = setList('6 beers', 'event');
+  on('beers', claimItem);
+  for (const text of ['beer', '4 beers']) run(cleo, addItems, { text });
+  run(ana, addItems, { text: '1 beer' });
+  add('2 beers');
+  expect(itemsOn(reader, list).map((item) => [wordItem(item.data), bringerOf(reader, item)])).toEqual([
+    ['8 beers', bo],
+    ['5 beers', undefined],
+  ]);
 });
 
 test('going shopping alerts the others once an hour', () => {

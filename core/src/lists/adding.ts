@@ -7,6 +7,7 @@ import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
 import type { Transaction } from '../sync/transaction';
 import { inLists, OfList } from './access';
+import { bringerOf } from './claims';
 import { MAX_LIST_ITEMS } from './limits';
 import { startList } from './listCommands';
 import { storeFor } from './memory';
@@ -34,9 +35,19 @@ export function itemIdOn(reader: Reader, list: ListRow, name: string): string {
 export const itemsIn = (text: string, list: ListRow | undefined): Item[] =>
   list && !countsThings(list) ? linesOf(text).map(wholeLine) : readItems(text);
 
-/** Adds to the open item of that name, or takes the place of a ticked or removed one. */
-export function putItem(tx: Transaction, list: ListRow, item: ListItemData): void {
-  const id = itemIdOn(tx, list, item.name);
+/** More of what someone else has promised to bring stands apart, so that their promise doesn't grow. */
+function idToAddTo(tx: Transaction, list: ListRow, { name, quantities }: Item): string {
+  function isPromised(id: string): boolean {
+    const item = tx.get(ListItem, list.space, id);
+    return item !== undefined && !item.data.removedAt && (bringerOf(tx, item) ?? tx.actor) !== tx.actor;
+  }
+  let id = itemIdOn(tx, list, name);
+  while (quantities.length > 0 && isPromised(id)) id = derivedId(id);
+  return id;
+}
+
+/** Adds to the open item with that id, or takes the place of a ticked or removed one. */
+export function putItem(tx: Transaction, list: ListRow, id: string, item: ListItemData): void {
   const before = tx.get(ListItem, list.space, id)?.data;
   const data = before && !before.removedAt ? together(before, item, tx.at) : item;
   tx.put(ListItem, list.space, { id, parent: list.id, data });
@@ -47,7 +58,8 @@ function together(before: ListItemData, item: ListItemData, at: number): ListIte
   if (!isOpen(before, at)) return { ...item, repeats };
   if (!isOpen(item, at)) return { ...before, repeats };
   const claimedBy = before.claimedBy ?? item.claimedBy;
-  return { ...before, ...mergeItems(before, item), order: item.order, tick: null, repeats, claimedBy };
+  const { order, askedAt } = item;
+  return { ...before, ...mergeItems(before, item), order, askedAt, tick: null, repeats, claimedBy };
 }
 
 /** For any command that puts things on a list. It starts an event's list or a first shopping list if need be. */
@@ -56,9 +68,11 @@ export function addToList(tx: Transaction, ref: ListRef, items: readonly Item[])
   const list = listOf(tx, ref);
   if (refusal || !list) return refusal || 'not_found';
   const top = tx.head(list.space) + items.length;
-  for (const [index, { name, quantities, note }] of items.entries()) {
-    const storeType = storeFor(tx, list.space, name);
-    putItem(tx, list, { name, quantities, note, storeType, order: top - index, addedBy: tx.actor });
+  const asked = { addedBy: tx.actor, askedAt: tx.at };
+  for (const [index, item] of items.entries()) {
+    const { name, quantities, note } = item;
+    const [id, storeType] = [idToAddTo(tx, list, item), storeFor(tx, list.space, name)];
+    putItem(tx, list, id, { name, quantities, note, storeType, order: top - index, ...asked });
   }
   if (itemsOn(tx, list).length > MAX_LIST_ITEMS) return 'list_full';
 }

@@ -35,7 +35,7 @@ export const editItem = defineCommand({
     if (changes.storeType) remember(tx, list.space, data.name, { storeType: changes.storeType });
     const id = changes.name ? itemIdOn(tx, list, changes.name) : item.id;
     if (id === item.id) return tx.update(ListItem, item, data);
-    putItem(tx, list, data);
+    putItem(tx, list, id, data);
     tx.update(ListItem, item, { removedAt: tx.now, movedTo: id });
     setAlarm(tx, listSweep, list);
   },

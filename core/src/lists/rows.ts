@@ -28,8 +28,12 @@ export const ListItem = defineKind({
     /** The highest is shown first. */
     order: z.int(),
     addedBy: PersonId,
-    /** A repeating item's tick counts only until `backAt`. */
-    tick: z.object({ by: PersonId, at: z.int(), backAt: z.int().optional() }).nullish(),
+    /** When someone last added it, or added to it. */
+    askedAt: z.int().optional(),
+    /** A repeating item's tick counts only until `backAt`, and `covered` is what it asked for that time. */
+    tick: z
+      .object({ by: PersonId, at: z.int(), backAt: z.int().optional(), covered: Quantities.optional() })
+      .nullish(),
     /** The part that someone ticked who had not yet heard that more is wanted. */
     bought: Quantities.optional(),
     claimedBy: PersonId.nullish(),

@@ -28,7 +28,8 @@ const byList = (items: readonly ListItemRow[]): (ListRef & { itemIds: string[] }
 export function useTicking(): Ticking {
   const run = useRun();
   return {
-    tick: (item) => run(tickItem, { ...itemRefOf(item), seen: item.data.quantities }),
+    tick: (item) =>
+      run(tickItem, { ...itemRefOf(item), seen: item.data.quantities, askedAt: item.data.askedAt }),
     untick: (items) => byList(items).forEach((input) => run(untickItems, input)),
     clear(items) {
       const cleared = byList(items).filter((input) => run(clearTicked, input));
