@@ -91,6 +91,14 @@ test('2 leeks and 1 leek are 3, 300 g and 0.5 kg of rice are 800 g, and adding t
   expect(items()[0].note).toBe('Risotto (sliced); Paella');
 });
 
+test('recipes that word a thing differently ask for one item, and tins are bought whole', () => {
+  const { plan, shop, items } = setMenu();
+  plan('Chilli', 0, '1 large onion\n2 celery sticks\n400g can beans\n1 tbsp finely chopped dill', 3);
+  plan('Stew', 1, '2 onions sliced\n1 stick celery\n1 x 400g tin beans\ndill to serve');
+  expect(shop()).toEqual(['4 onions', '4 sticks celery', '3 × 400 g cans beans', '1⅓ tbsp dill']);
+  expect(items()[0].note).toBe('Chilli (large); Stew (sliced)');
+});
+
 test('a dish for 4 with 400 g of pasta, planned for 6, needs 600 g', () => {
   const { plan, shop, run, ana, cleo } = setMenu();
   plan('Pasta', 0, '400 g pasta');

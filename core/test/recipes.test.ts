@@ -15,6 +15,7 @@ test.each([
   'Servings:\n6',
   '6 servings',
   'Yield: 6 to 8 servings',
+  'Original recipe (1X) yields 6 servings',
   'For 6 people:',
   'Ingredients (serves 6)',
   'Ingredients for 6 people',
@@ -57,6 +58,15 @@ test('a whole recipe gives the name, the link, the method and the ingredients un
     ['TOPPING', '¾ cup breadcrumbs'],
     ['To serve', 'basil'],
   ]);
+});
+
+test.each([
+  '1/2x\n1x\n2x\nUS Customary – Metric\n1 leek, finely sliced\n1½ cups rice\nAdd to shopping list',
+  '1\nleek\nfinely sliced\n1½\ncups rice',
+  '1 leek finely sliced\n1½ cups rice\nMethod: boil 2 l water',
+  '1 leek, finely sliced\nFor serving\n1½ cups rice\n\n1. Boil 2 l water.',
+])('%j, as copied from a page, reads like a clean recipe', (text) => {
+  expect(ingredientsIn(text)).toEqual(ingredientsIn('1 leek, finely sliced\n1½ cups rice'));
 });
 
 test('what only looks like a heading or a fact stays an ingredient', () => {

@@ -12,6 +12,7 @@ import { roundForShop } from '../quantities/rounding';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import type { Days } from '../time/days';
+import { asSold } from './asSold';
 import { ingredientsIn } from './recipe';
 import { Meal, type MealRow } from './rows';
 import { inOrderEaten, isWithin, plannedMeal } from './views';
@@ -44,7 +45,8 @@ function usesOf(reader: Reader, { space, id: mealId }: MealRow): Need['uses'] {
   const planned = plannedMeal(reader, { groupId: homeOf(space), mealId });
   if (!planned?.eaters.count) return [];
   const { name, ingredients, servings } = planned.dish.data;
-  return ingredientsIn(ingredients).map((item) => {
+  const items = ingredientsIn(ingredients).map(asSold);
+  return items.map((item) => {
     const note = item.note ? `${name} (${item.note})` : name;
     const scaled = scaleItem(
       { ...item, quantities: item.quantities.map(atMost) },

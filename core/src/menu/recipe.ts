@@ -6,11 +6,19 @@ import { readItem } from '../quantities/readItem';
 import { splitRemarks } from '../quantities/remarks';
 import { roundForKitchen } from '../quantities/rounding';
 import { optionalText } from '../text';
+import { mendCopiedLines } from './copiedLines';
 import { MAX_SERVINGS } from './limits';
 
 const MAX_LINES = 100;
 
-const METHOD = /^[ \t#*]*(?:method|instructions|directions|preparation|steps)[ \t:*]*$/im;
+const METHOD = new RegExp(
+  [
+    String.raw`^[ \t#*]*(?:method|instructions|directions|steps|how to make(?: it)?)[ \t*]*(?::\**|$)`,
+    String.raw`^[ \t#*]*preparation[ \t:*]*$`,
+    String.raw`^(?=step 1\b|1[.)] (?:preheat|heat|put|place|mix|whisk|bring|combine|melt|in a|chop|cook|boil|peel|beat) )`,
+  ].join('|'),
+  'im',
+);
 const INGREDIENTS = /^(?:#+ )?ingredients(?::?$| \(\D*\d| for \d)/i;
 const YIELD = '(?:serves|servings|feeds|portions|yields?|makes)';
 const TIME = '(?:prep|preparation|cook|cooking|total)(?: time\\b|(?=:))';
@@ -19,19 +27,22 @@ const HEADING_BEFORE_ITEM = /^((?:for the [^:\n]+|to serve|ingredients):) /gim;
 const SERVES = new RegExp(
   [
     String.raw`(?:^\D*|[|·•] )\b(?:serves|servings|feeds|portions):? (?:about )?${AMOUNT}`,
-    String.raw`^(?:(?:ingredients|${YIELD}):? )?\(?(?:for |about )?${AMOUNT} (?:servings?|portions?|people|persons?)\W*$`,
+    String.raw`^(?:\w+ recipe (?:\S+ )?)?(?:(?:ingredients|${YIELD}):? )?\(?(?:for |about )?${AMOUNT} (?:servings?|portions?|people|persons?)\W*$`,
   ].join('|'),
   'i',
 );
 const LINK = /^https?:\/\/\S+$/i;
 const FACTS = [SERVES, LINK, new RegExp(`^(?:${YIELD}\\b|${TIME})`, 'i')];
 const RECIPE_HEADINGS = [
-  /^(?:to (?:serve|garnish|decorate|finish)|ingredients (?:for |\().*)$/i,
+  /^(?:to (?:serve|garnish|decorate|finish)|for (?:serving|garnish)|ingredients (?:for |\().*)$/i,
   // In small letters, "sauce" may be something to buy.
   /^(?:THE )?(?:BASE|BATTER|DOUGH|DRESSING|FILLING|GARNISH|GLAZE|MARINADE|SAUCE|TOPPINGS?)$/,
 ];
 
 const isFact = (line: string): boolean => FACTS.some((fact) => fact.test(line));
+
+const startsPart = (line: string): boolean =>
+  isHeading(line) || RECIPE_HEADINGS.some((heading) => heading.test(line));
 
 /** The parts of a pasted recipe, as far as it has them. */
 interface Outline {
@@ -71,14 +82,12 @@ export function outlineOf(text: string): Outline {
     .split('\n')
     .filter(Boolean);
   const start = introLength(lines);
+  const isContent = (line: string): boolean => !isFact(line) && !INGREDIENTS.test(line);
   return {
-    title: lines
-      .slice(0, start)
-      .find((line) => !isFact(line))
-      ?.replace(/^#+ /, ''),
+    title: lines.slice(0, start).find(isContent)?.replace(/^#+ /, ''),
     servings: lines.flatMap(servingsIn)[0],
     url: lines.find((line) => LINK.test(line)),
-    lines: lines.slice(start).filter((line) => !isFact(line) && !INGREDIENTS.test(line)),
+    lines: mendCopiedLines(lines.slice(start).filter(isContent), startsPart),
     opening,
     method: text.slice(index + heading.length).trim(),
   };
@@ -112,8 +121,7 @@ function readIngredients(text: string): RecipePart[] {
   const { lines } = outlineOf(text);
   const parts: RecipePart[] = [{ heading: '', items: [] }];
   for (const line of lines.length === 1 ? lines.flatMap(phrasesIn) : lines)
-    if (isHeading(line) || RECIPE_HEADINGS.some((heading) => heading.test(line)))
-      parts.push({ heading: line.replaceAll(/^#+ |:$/g, ''), items: [] });
+    if (startsPart(line)) parts.push({ heading: line.replaceAll(/^#+ |:$/g, ''), items: [] });
     else parts.at(-1)?.items.push(readIngredient(line));
   return parts.filter(({ items }) => items.length > 0);
 }
