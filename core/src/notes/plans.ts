@@ -8,9 +8,10 @@ import { endOfRange } from '../phrases/ranges';
 import { type Setting, takeTiming } from '../phrases/timing';
 import { ItemsText } from '../quantities/lines';
 import type { Reader } from '../sync/source';
-import { type QuickAddSetting, readTask } from '../tasks/quickAdd';
+import { type QuickAddSetting, readTask, type TaskReading } from '../tasks/quickAdd';
 import { BLANK_TASK, type TaskDetails, TaskTitle } from '../tasks/rows';
 import { type NoteLine, withoutHeadingSigns } from './lines';
+import { VERB_FIRST } from './words';
 
 /** An opening such as "Buy" or "We're out of". */
 export const ASKS_TO_BUY =
@@ -66,8 +67,16 @@ function taskPlan(toId: string, details: TaskDetails, lines: readonly NoteLine[]
   return { tool: 'tasks', toId, details: { ...details, title, notes } };
 }
 
+/** "Bo to book the van" asks Bo, while "Mila to football" asks nobody. */
+function readAsRequest(text: string, setting: Desk & Setting): TaskReading | undefined {
+  const [, deed = ''] = / to (.+)/i.exec(text) ?? [];
+  const reading = VERB_FIRST.test(deed) ? readTask(setting.reader, `Ask ${text}`, setting) : undefined;
+  return reading?.details.title.startsWith('Ask ') ? undefined : reading;
+}
+
 export function asTask(desk: Desk, lines: readonly NoteLine[]): TaskPlan {
-  const { groupId, details } = readTask(desk.reader, ...firstOf(desk, lines));
+  const first = firstOf(desk, lines);
+  const { groupId, details } = readAsRequest(...first) ?? readTask(desk.reader, ...first);
   return taskPlan(groupId, details, lines);
 }
 
