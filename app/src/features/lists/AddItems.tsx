@@ -1,11 +1,11 @@
 import { addItems, itemIdOn, itemsIn } from '@friends/core/lists/adding';
 import { countsThings, type ListRow } from '@friends/core/lists/rows';
 import { ItemsText } from '@friends/core/quantities/lines';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../session/contexts';
-import { useLive } from '../../session/useLive';
+import { useDraftLine } from '../../session/useDraftLine';
 import { useSave } from '../../session/useRun';
 import { AddLine } from '../../ui/AddLine';
 import { column, space } from '../../ui/theme';
@@ -20,21 +20,15 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
   const save = useSave();
   const keepToastsAbove = useToastsAbove();
   const input = useRef<TextInput>(null);
-  const draftName = `listDraft/${list.id}`;
-  const typed = useLive(({ local }) => local.get(draftName) ?? '', [draftName]);
-  const [error, setError] = useState<string>();
-
-  function type(text: string): void {
-    setError(undefined);
-    void session.local.set(draftName, text || undefined);
-  }
+  const [line, setError] = useDraftLine(`listDraft/${list.id}`);
+  const typed = line.value;
 
   function add(text: string): void {
     const failure =
       ItemsText.safeParse(text).error?.issues[0]?.message ?? save(addItems, { ...refOf(list), text });
     if (failure) return setError(failure);
     if (typed) input.current?.focus();
-    type('');
+    line.onChange('');
     const [first] = itemsIn(text, list);
     if (first) onAdded(itemIdOn(session.view, list, first.name));
   }
@@ -48,9 +42,7 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
           takesLines
           label="Add an item"
           placeholder={countsThings(list) ? 'Add “2 kg potatoes”' : 'Add an item'}
-          value={typed}
-          error={error}
-          onChange={type}
+          {...line}
           onAdd={() => add(typed)}
         />
       </View>

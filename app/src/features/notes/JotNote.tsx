@@ -1,9 +1,9 @@
 import { addNote } from '@friends/core/notes/commands';
 import { NoteText } from '@friends/core/notes/rows';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClient, useSession } from '../../session/contexts';
-import { useLive } from '../../session/useLive';
+import { useClient } from '../../session/contexts';
+import { useDraftLine } from '../../session/useDraftLine';
 import { useSave } from '../../session/useRun';
 import { AddLine } from '../../ui/AddLine';
 import { space } from '../../ui/theme';
@@ -21,26 +21,19 @@ interface JotNoteProps {
 }
 
 export function JotNote({ groupId, place, below }: JotNoteProps): ReactNode {
-  const session = useSession();
   const client = useClient();
   const save = useSave();
   const group = useGroup(groupId);
   const keepToastsAbove = useToastsAbove(below);
-  const draftName = `noteDraft/${place}`;
-  const text = useLive(({ local }) => local.get(draftName) ?? '', [draftName]);
-  const [error, setError] = useState<string>();
-
-  function type(typed: string): void {
-    setError(undefined);
-    void session.local.set(draftName, typed || undefined);
-  }
+  const [line, setError] = useDraftLine(`noteDraft/${place}`);
 
   function add(): void {
+    const text = line.value;
     const failure =
       NoteText.safeParse(text).error?.issues[0]?.message ??
       save(addNote, { groupId, noteId: client.newId(), text });
     if (failure) setError(failure);
-    else type('');
+    else line.onChange('');
   }
 
   return (
@@ -49,9 +42,7 @@ export function JotNote({ groupId, place, below }: JotNoteProps): ReactNode {
         takesLines="typed"
         label="Jot a note"
         placeholder={group ? 'Jot a group note' : 'Jot a personal note'}
-        value={text}
-        error={error}
-        onChange={type}
+        {...line}
         onAdd={add}
       />
     </View>
