@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
-import { inGroupCalendar, mayChangeEvent } from '../events/access';
+import { inGroupCalendar } from '../events/access';
 import { eventOf, EventWords, withWholePlace } from '../events/rows';
 import type { EventTime } from '../events/time';
-import { InGroup } from '../groups/access';
+import { InGroup, mayChangePlan } from '../groups/access';
 import { Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
@@ -43,7 +43,7 @@ export const editDatePoll = defineCommand({
   run({ groupId, pollId, changes }, tx) {
     const poll = datePollOf(tx, groupId, pollId);
     if (!poll) return 'not_found';
-    if (!mayChangeEvent(tx, poll, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, poll, tx.actor)) return 'not_allowed';
     if (poll.data.chosen) return 'poll_closed';
     tx.update(DatePoll, poll, changes);
   },
@@ -56,7 +56,7 @@ export const deleteDatePoll = defineCommand({
   run({ groupId, pollId }, tx) {
     const poll = datePollOf(tx, groupId, pollId);
     if (!poll) return 'not_found';
-    if (!mayChangeEvent(tx, poll, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, poll, tx.actor)) return 'not_allowed';
     if (poll.data.chosen) return 'poll_closed';
     tx.remove(DatePoll, poll);
   },

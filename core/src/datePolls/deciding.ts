@@ -1,10 +1,10 @@
-import { inGroupCalendar, mayChangeEvent } from '../events/access';
+import { inGroupCalendar } from '../events/access';
 import { answerEvent, gatheringOf } from '../events/answers';
 import { createEvent } from '../events/commands';
 import { guestsOf } from '../events/guests';
 import { type Answer, Event, eventOf, Rsvp, rsvpId } from '../events/rows';
 import { defaultReminders } from '../events/time';
-import { mayActFor } from '../groups/access';
+import { mayActFor, mayChangePlan } from '../groups/access';
 import { PersonId } from '../ids';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
@@ -76,7 +76,7 @@ export const chooseTime = defineCommand({
     const poll = datePollOf(tx, groupId, eventId);
     const tally = poll && talliesOf(tx, poll, 'UTC').find(({ key }) => key === chosen);
     if (!tally) return 'not_found';
-    if (!mayChangeEvent(tx, poll, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, poll, tx.actor)) return 'not_allowed';
     if (poll.data.chosen) return poll.data.chosen === chosen ? undefined : 'poll_closed';
 
     const { title, placeName, place, description, organiserId } = poll.data;

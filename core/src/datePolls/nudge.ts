@@ -1,6 +1,7 @@
-import { inGroupCalendar, mayChangeEvent } from '../events/access';
+import { inGroupCalendar } from '../events/access';
 import { isNudgedLately } from '../events/answers';
-import { speakersFor } from '../events/guests';
+import { mayChangePlan } from '../groups/access';
+import { speakersFor } from '../groups/rows';
 import { defineCommand } from '../sync/command';
 import { OfPoll } from './commands';
 import { DatePoll, datePollOf } from './rows';
@@ -14,7 +15,7 @@ export const nudgeDatePoll = defineCommand({
   run({ groupId, pollId }, tx) {
     const poll = datePollOf(tx, groupId, pollId);
     if (!poll) return 'not_found';
-    if (!mayChangeEvent(tx, poll, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, poll, tx.actor)) return 'not_allowed';
     if (poll.data.chosen) return 'poll_closed';
     if (isNudgedLately(poll.data.nudgedAt, tx.now)) return 'nudged_lately';
     tx.update(DatePoll, poll, { nudgedAt: tx.now });

@@ -1,6 +1,6 @@
-import { mayChangeEvent } from '../events/access';
 import { type When, whenIn } from '../events/time';
 import { isOver } from '../events/views';
+import { mayChangePlan } from '../groups/access';
 import { currentId, everyoneIn } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
@@ -58,7 +58,7 @@ export function bestOf(tallies: readonly Tally[], now: number): Tally[] {
 }
 
 export function mayWithdraw(reader: Reader, poll: DatePollRow, offer: DateOfferRow, me: PersonId): boolean {
-  return offer.data.offeredBy === me || mayChangeEvent(reader, poll, me);
+  return offer.data.offeredBy === me || mayChangePlan(reader, poll, me);
 }
 
 /** Those whose time is not chosen yet. */

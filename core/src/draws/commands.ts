@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import { PersonId } from '../ids';
 import { MAX_MEMBERS } from '../limits';
 import { defineCommand } from '../sync/command';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import { defineCommand } from '../sync/command';
 import { asOrganiser, inDraws, OfDraw, OfParticipant, onDraw } from './access';
 import { hatOf } from './hat';

@@ -1,4 +1,4 @@
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { Person } from '../people/person';

@@ -1,5 +1,6 @@
 import { listed } from '../activity/views';
 import { datePollNudge } from '../datePolls/alerts';
+import { speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { NewsType, Wording } from '../notifications/wording';
 import { eventPath } from '../paths';
@@ -7,7 +8,7 @@ import { homeOf } from '../sync/space';
 import { MINUTE } from '../time/durations';
 import { wordMinutes } from '../time/words';
 import { answerEvent, gatheringOf } from './answers';
-import { type Guest, guestsOf, isGoing, speakersFor } from './guests';
+import { type Guest, guestsOf, isGoing } from './guests';
 import { isReminded, isTimeToRemind } from './reminder';
 import { Answer } from './rows';
 import type { Occurrence } from './Series';

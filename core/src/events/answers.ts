@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { mayActFor } from '../groups/access';
+import { mayActFor, mayChangePlan } from '../groups/access';
 import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
 import { HOUR } from '../time/durations';
-import { inGroupCalendar, mayChangeEvent, OfOccurrence } from './access';
+import { inGroupCalendar, OfOccurrence } from './access';
 import { answersOf, type Gathering, guestsOf, tellGuests } from './guests';
 import { Answer, Event, eventOf, MAX_PLUS_ONES, Rsvp, rsvpId } from './rows';
 import { tellSeatMoves, unseated } from './seating';
@@ -74,7 +74,7 @@ export const nudgeGuests = defineCommand({
     const gathering = gatheringOf(tx, input);
     if (!gathering) return 'not_found';
     const { event, occurrence } = gathering;
-    if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, event, tx.actor)) return 'not_allowed';
     if (occurrence.cancelled) return 'event_cancelled';
     if (isNudgedLately(event.data.nudgedAt, tx.now)) return 'nudged_lately';
     tx.update(Event, event, { nudgedAt: tx.now });

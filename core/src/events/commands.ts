@@ -2,6 +2,8 @@ import type { z } from 'zod';
 import { type ActivityType, recordActivity } from '../activity/rows';
 import { eraseChat } from '../chat/chatCommands';
 import { DatePoll, datePollOf } from '../datePolls/rows';
+import { mayChangePlan } from '../groups/access';
+import { speakersFor } from '../groups/rows';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
 import { isSameRepeat } from '../repeats/choices';
@@ -9,10 +11,10 @@ import { defineCommand } from '../sync/command';
 import { homeOf, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { dateOf, PlainDate } from '../time/localTime';
-import { inAnyCalendar, mayChangeEvent, OfEvent } from './access';
+import { inAnyCalendar, OfEvent } from './access';
 import { answerEvent } from './answers';
 import { changeSeries, ontoRepeat, putChange, type Reach, timeAfterEdit } from './changeSeries';
-import { guestsOf, idsOf, speakersFor } from './guests';
+import { guestsOf, idsOf } from './guests';
 import { eventReminder } from './reminder';
 import { Event, EventDetails, eventOf, Scope, withWholePlace } from './rows';
 import { seatingsIn, tellSeatMoves } from './seating';
@@ -97,7 +99,7 @@ export const deleteEvent = defineCommand({
   run({ groupId, eventId }, tx) {
     const event = eventOf(tx, groupId, eventId);
     if (!event) return 'not_found';
-    if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
+    if (!mayChangePlan(tx, event, tx.actor)) return 'not_allowed';
     eraseChat(tx, { groupId, chatId: eventId }, eventId);
     // An event that was made from a poll has the poll's id.
     const poll = datePollOf(tx, groupId, eventId);
@@ -159,7 +161,7 @@ function changeEvent(
   const series = event && new Series(tx, event);
   const named = series?.at(occurrence ?? series.event.data.firstOccurrence);
   if (!series || !named) return 'not_found';
-  if (!mayChangeEvent(tx, event, tx.actor)) return 'not_allowed';
+  if (!mayChangePlan(tx, event, tx.actor)) return 'not_allowed';
   const reach = { occurrence: named.key, scope: series.repeats() ? scope : 'all' } as const;
   return change(series, reach, named) ?? setAlarm(tx, eventReminder, event);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { currentId, isPresent, Member, memberOf, type MemberRow } from '../groups/rows';
+import { currentId, isPresent, Member, type MemberRow, speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { Person } from '../people/person';
@@ -117,11 +117,6 @@ export function guestsOf(reader: Reader, { event, occurrence }: Gathering): Gues
   for (const guest of guests.filter(({ answer }) => answer === 'going'))
     guest.isWaiting = (wanted += 1 + guest.plusOnes) > (occurrence.seats ?? Infinity);
   return guests;
-}
-
-/** Whom to alert about these people: themselves, and for a child its guardians. */
-export function speakersFor(reader: Reader, groupId: string, people: readonly PersonId[]): PersonId[] {
-  return [...new Set(people.flatMap((id) => memberOf(reader, groupId, id)?.data.guardians ?? id))];
 }
 
 export const idsOf = (guests: readonly Guest[]): PersonId[] => guests.map(({ person }) => person.id);

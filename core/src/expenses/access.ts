@@ -1,7 +1,6 @@
 import type { z } from 'zod';
-import { speakersFor } from '../events/guests';
 import { groupHome, InGroup, members } from '../groups/access';
-import { currentId, memberOf } from '../groups/rows';
+import { currentId, memberOf, speakersFor } from '../groups/rows';
 import { type PersonId, Uuid } from '../ids';
 import type { Reader } from '../sync/source';
 import { type Division, everyoneOn } from './shares';

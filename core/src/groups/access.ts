@@ -3,8 +3,9 @@ import { isPairHome } from '../homes';
 import { type PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import type { Grant } from '../sync/model';
+import type { Row } from '../sync/row';
 import type { Reader } from '../sync/source';
-import { chatSpace, mainSpace } from '../sync/space';
+import { chatSpace, homeOf, mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { activeMembers, chatFloorOf, groupOf, type InviteRow, memberOf, type MemberRow } from './rows';
 
@@ -27,6 +28,10 @@ export function members(input: InGroup, tx: Transaction): Refusal | undefined {
   return membersOfAnyState(input, tx) ?? (isDeleted ? 'group_deleted' : undefined);
 }
 
+/** For a tool that people also have for themselves, where `groupId` is their own id. */
+export const membersOrSelf = (input: InGroup, tx: Transaction): Refusal | undefined =>
+  input.groupId === tx.actor ? undefined : members(input, tx);
+
 export function admins(input: InGroup, tx: Transaction): Refusal | undefined {
   return members(input, tx) ?? (isAdmin(tx, input.groupId, tx.actor) ? undefined : 'not_allowed');
 }
@@ -34,6 +39,20 @@ export function admins(input: InGroup, tx: Transaction): Refusal | undefined {
 export function isAdmin(reader: Reader, groupId: string, personId: string): boolean {
   const member = memberOf(reader, groupId, personId)?.data;
   return member?.status === 'active' && member.role === 'admin';
+}
+
+/** Who may change an event, a date poll or a trip: its organiser and the admins, and in a household all. */
+export function mayChangePlan(
+  reader: Reader,
+  { space, data }: Row<{ organiserId: PersonId }>,
+  memberId: PersonId,
+): boolean {
+  const groupId = homeOf(space);
+  return (
+    data.organiserId === memberId ||
+    isAdmin(reader, groupId, memberId) ||
+    groupOf(reader, groupId)?.data.purpose === 'household'
+  );
 }
 
 /** A member acts for themselves, for their children in the group, and for any placeholder. */

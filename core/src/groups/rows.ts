@@ -132,3 +132,14 @@ export function activeMembers(reader: Reader, groupId: string): MemberRow[] {
 export function currentId(reader: Reader, groupId: string, personId: PersonId): PersonId {
   return memberOf(reader, groupId, personId)?.data.sameAs ?? personId;
 }
+
+/** Whom to alert about these people: themselves, and for a child its guardians. */
+export function speakersFor(reader: Reader, groupId: string, people: readonly PersonId[]): PersonId[] {
+  return [...new Set(people.flatMap((id) => memberOf(reader, groupId, id)?.data.guardians ?? id))];
+}
+
+/** Who these are today, each once, without those who are not in the group. */
+export function presentAmong(reader: Reader, groupId: string, ids: readonly PersonId[]): PersonId[] {
+  const current = new Set(ids.map((id) => currentId(reader, groupId, id)));
+  return [...current].filter((id) => isPresent(memberOf(reader, groupId, id)));
+}

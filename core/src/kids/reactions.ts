@@ -1,10 +1,9 @@
-import { speakersFor } from '../events/guests';
+import { presentAmong, speakersFor } from '../groups/rows';
 import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import { inAnyTasks } from '../tasks/access';
 import { OfCompletion } from '../tasks/completing';
 import { Completion } from '../tasks/rows';
-import { presentAmong } from '../tasks/todo';
 import { Emoji } from '../text';
 
 /** Replaces the actor's reaction. Null takes it back. */

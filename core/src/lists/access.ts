@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { inAnyCalendar } from '../events/access';
-import { InGroup, isAdmin } from '../groups/access';
+import { groupHome, InGroup, isAdmin, membersOrSelf } from '../groups/access';
 import { type PersonId, Uuid } from '../ids';
 import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
@@ -12,7 +11,7 @@ export const OfItem = OfList.extend({ itemId: Uuid });
 export type OfItem = z.infer<typeof OfItem>;
 export const OfItems = OfList.extend({ itemIds: z.array(Uuid).min(1).max(MAX_LIST_ITEMS) });
 
-export const inLists = { ...inAnyCalendar, tool: 'lists' };
+export const inLists = { tool: 'lists', homes: groupHome, allow: membersOrSelf };
 
 /** Its maker and the admins. An event's list lasts as long as the event. */
 export const mayDeleteList = (reader: Reader, list: ListRow, personId: PersonId): boolean =>

@@ -1,7 +1,6 @@
-import { mayChangeEvent } from '../events/access';
 import { eventOf } from '../events/rows';
-import { mayActFor, members } from '../groups/access';
-import { currentId, isPresent, memberOf } from '../groups/rows';
+import { mayActFor, mayChangePlan, members } from '../groups/access';
+import { presentAmong } from '../groups/rows';
 import { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
@@ -12,9 +11,7 @@ import { ListItem, type ListItemRow } from './rows';
 
 /** Nobody, once the one who claimed it has left the group. */
 export function bringerOf(reader: Reader, { space, data }: ListItemRow): PersonId | undefined {
-  if (!data.claimedBy) return undefined;
-  const personId = currentId(reader, homeOf(space), data.claimedBy);
-  return isPresent(memberOf(reader, homeOf(space), personId)) ? personId : undefined;
+  return data.claimedBy ? presentAmong(reader, homeOf(space), [data.claimedBy])[0] : undefined;
 }
 
 /** The bringer, those who act for them, and those who may change the event. */
@@ -23,7 +20,7 @@ export function mayRelease(reader: Reader, item: ListItemRow, actor: PersonId): 
   const event = eventOf(reader, groupId, item.parent);
   return (
     mayActFor(reader, groupId, actor, bringerOf(reader, item) ?? actor) ||
-    (event !== undefined && mayChangeEvent(reader, event, actor))
+    (event !== undefined && mayChangePlan(reader, event, actor))
   );
 }
 

@@ -1,4 +1,4 @@
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { AlertKind } from '../notifications/alert';
 import type { NewsType } from '../notifications/wording';

@@ -1,6 +1,5 @@
 import { NOBODY, recordActivity } from '../activity/rows';
-import { speakersFor } from '../events/guests';
-import { memberOf } from '../groups/rows';
+import { memberOf, speakersFor } from '../groups/rows';
 import { PersonId } from '../ids';
 import { derivedId } from '../lists/rows';
 import type { Refusal } from '../refusal';

@@ -1,4 +1,4 @@
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import type { Reminder } from '../reminders/alarms';
 import { homeOf } from '../sync/space';
 import { addDays } from '../time/days';

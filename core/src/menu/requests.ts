@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
-import { speakersFor } from '../events/guests';
 import { InGroup, mayActFor } from '../groups/access';
+import { speakersFor } from '../groups/rows';
 import { PersonId, Uuid } from '../ids';
 import { derivedId } from '../lists/rows';
 import type { Refusal } from '../refusal';

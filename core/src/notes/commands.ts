@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NOBODY, recordActivity } from '../activity/rows';
-import { inAnyCalendar } from '../events/access';
+import { groupHome, membersOrSelf } from '../groups/access';
 import { Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
@@ -14,7 +14,7 @@ import { mergeEdits } from './merge';
 import { isFinished, Note, type NoteData, noteOf, NoteText, OfNote } from './rows';
 import { mayMove } from './views';
 
-export const inNotes = { ...inAnyCalendar, tool: 'notes' };
+export const inNotes = { tool: 'notes', homes: groupHome, allow: membersOrSelf };
 
 /** Call it after sorting too: it counts the lines that are left. */
 export function saveNote(tx: Transaction, ref: OfNote, changes: Partial<NoteData> = {}): Refusal | void {

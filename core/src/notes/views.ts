@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
-import { mayChangeEvent } from '../events/access';
 import { eventOf } from '../events/rows';
+import { mayChangePlan } from '../groups/access';
 import type { PersonId } from '../ids';
 import { listOf } from '../lists/rows';
 import { eventPath, listPath, taskPath } from '../paths';
@@ -29,7 +29,7 @@ export const mayMove = (reader: Reader, note: NoteRow, personId: PersonId): bool
 /** Any member, but for an event only those who may change it. */
 export function mayTakeBack(reader: Reader, { toId, thingId }: SortedLineData, personId: PersonId): boolean {
   const event = eventOf(reader, toId, thingId);
-  return !event || mayChangeEvent(reader, event, personId);
+  return !event || mayChangePlan(reader, event, personId);
 }
 
 /** The address of what a line became. Undefined once that is deleted. */

@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import { inAnyCalendar } from '../events/access';
-import { InGroup, isAdmin, mayActFor } from '../groups/access';
-import { activeMembers, currentId, memberOf } from '../groups/rows';
+import { groupHome, InGroup, isAdmin, mayActFor, membersOrSelf } from '../groups/access';
+import { activeMembers, currentId, memberOf, presentAmong } from '../groups/rows';
 import { type PersonId, Uuid } from '../ids';
 import type { Row } from '../sync/row';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
 import { Zone } from '../time/localTime';
 import { type HandInRow, Task } from './rows';
-import { presentAmong, type Todo } from './todo';
+import type { Todo } from './todo';
 
 /** For a personal task, `groupId` is the person's own id. `zone` is the device's, which says what day it is. */
 export const OfTask = InGroup.extend({ taskId: Uuid, zone: Zone.optional() });
@@ -16,7 +15,7 @@ export type OfTask = z.infer<typeof OfTask>;
 export const OfRound = OfTask.extend({ round: z.int() });
 export type OfRound = z.infer<typeof OfRound>;
 
-export const inAnyTasks = { ...inAnyCalendar, tool: 'tasks' };
+export const inAnyTasks = { tool: 'tasks', homes: groupHome, allow: membersOrSelf };
 
 const guardiansAmong = (reader: Reader, groupId: string, people: readonly PersonId[]): PersonId[] =>
   presentAmong(

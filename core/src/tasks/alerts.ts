@@ -1,6 +1,6 @@
 import { listed } from '../activity/views';
-import { speakersFor } from '../events/guests';
 import { wordTimeAndPlace } from '../events/words';
+import { speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { NewsType, Wording } from '../notifications/wording';

@@ -1,5 +1,4 @@
-import { speakersFor } from '../events/guests';
-import { currentId } from '../groups/rows';
+import { currentId, speakersFor } from '../groups/rows';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import type { RowRef } from '../sync/row';

@@ -1,4 +1,4 @@
-import { speakersFor } from '../events/guests';
+import { speakersFor } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import { setAlarm, type Subject } from '../reminders/alarms';

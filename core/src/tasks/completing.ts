@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { NOBODY, recordActivity, withdrawActivity } from '../activity/rows';
 import { mayActFor } from '../groups/access';
+import { presentAmong } from '../groups/rows';
 import { PersonId, Uuid } from '../ids';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
@@ -12,7 +13,7 @@ import { saveOccurrence, saveTask, todoFor, withOpenRound } from './changeTask';
 import { awardsFor, pay } from './points';
 import { Completion, type Deed, HandIn, type Occurrence, People } from './rows';
 import { nextOccurrence } from './schedule';
-import { goesInTurns, presentAmong, type Todo, turnOrder } from './todo';
+import { goesInTurns, type Todo, turnOrder } from './todo';
 
 const Closing = OfRound.extend({ completionId: Uuid });
 export const OfCompletion = OfTask.extend({ completionId: Uuid });

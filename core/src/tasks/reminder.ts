@@ -1,6 +1,6 @@
-import { speakersFor } from '../events/guests';
 import { anchorOf } from '../events/reminder';
 import type { EventTime } from '../events/time';
+import { speakersFor } from '../groups/rows';
 import type { Reminder } from '../reminders/alarms';
 import { addDays, utcDateAt } from '../time/days';
 import { HOUR, MINUTE } from '../time/durations';

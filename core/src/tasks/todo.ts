@@ -1,4 +1,4 @@
-import { currentId, isPresent, memberOf } from '../groups/rows';
+import { currentId, presentAmong } from '../groups/rows';
 import type { PersonId } from '../ids';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
@@ -18,12 +18,6 @@ export interface Todo extends Occurrence, Pick<TaskDetails, 'title' | 'notes' | 
   isForAnyone: boolean;
   /** Who is to do it this time. */
   doerIds: PersonId[];
-}
-
-/** Who these are today, each once, without those who are not in the group. */
-export function presentAmong(reader: Reader, groupId: string, ids: readonly PersonId[]): PersonId[] {
-  const current = new Set(ids.map((id) => currentId(reader, groupId, id)));
-  return [...current].filter((id) => isPresent(memberOf(reader, groupId, id)));
 }
 
 /** The assignees, from whoever has the turn. That of someone who has left passes to the next. */

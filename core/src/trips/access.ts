@@ -1,14 +1,13 @@
-import { inAnyCalendar } from '../events/access';
-import type { InGroup } from '../groups/access';
+import { type InGroup, membersOrSelf } from '../groups/access';
 import type { PersonId } from '../ids';
 import type { Refusal } from '../refusal';
 import type { Transaction } from '../sync/transaction';
 import { ownRef, tripOf, type TripRef, type TripRow } from './rows';
 
 export const inTrips = {
-  ...inAnyCalendar,
   tool: 'trip',
   homes: ({ groupId }: InGroup, actor: PersonId): string[] => [...new Set([groupId, actor])],
+  allow: membersOrSelf,
 };
 
 /** Changes a trip and, if it is a group's, the actor's own copy of it, where a refusal is no matter. */

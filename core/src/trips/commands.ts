@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
-import { mayChangeEvent } from '../events/access';
+import { mayChangePlan } from '../groups/access';
 import type { PersonId } from '../ids';
 import { Audience, spaceFor } from '../people/rows';
 import { defineCommand } from '../sync/command';
@@ -120,7 +120,7 @@ export const deleteTrip = defineCommand({
       tx,
       ref,
       (trip) => {
-        if (!mayChangeEvent(tx, trip, tx.actor)) return 'not_allowed';
+        if (!mayChangePlan(tx, trip, tx.actor)) return 'not_allowed';
         if (trip.data.deleted) return;
         moveTrip(tx, trip, 'nobody', { at: tx.now, audience: audienceOf(trip) });
         emptyBinLater(tx, trip);
@@ -140,7 +140,7 @@ export const restoreTrip = defineCommand({
       ref,
       (trip) => {
         const { deleted } = trip.data;
-        if (!mayChangeEvent(tx, trip, tx.actor)) return 'not_allowed';
+        if (!mayChangePlan(tx, trip, tx.actor)) return 'not_allowed';
         // A copy that was deleted by itself stays so.
         if (!deleted || deleted.at !== deletedAt) return;
         if (isFull(tx, homeOf(trip.space))) return 'too_many_trips';

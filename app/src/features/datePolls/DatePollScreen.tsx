@@ -1,9 +1,8 @@
 import { nudgeDatePoll } from '@friends/core/datePolls/nudge';
 import { datePollOf, type DatePollRow } from '@friends/core/datePolls/rows';
 import { silentIn } from '@friends/core/datePolls/views';
-import { mayChangeEvent } from '@friends/core/events/access';
 import { eventOf } from '@friends/core/events/rows';
-import { mayActFor } from '@friends/core/groups/access';
+import { mayActFor, mayChangePlan } from '@friends/core/groups/access';
 import { everyoneIn } from '@friends/core/groups/rows';
 import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
@@ -66,7 +65,7 @@ function DatePollPage({ group, poll }: OfGroup & { poll: DatePollRow }): ReactNo
       return {
         everyone: people,
         markedFor: people.filter(({ id }) => id !== me && mayActFor(view, group.id, me, id)),
-        mayChange: mayChangeEvent(view, poll, me),
+        mayChange: mayChangePlan(view, poll, me),
       };
     },
     [group.id, me, poll],

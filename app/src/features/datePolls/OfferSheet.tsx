@@ -1,8 +1,8 @@
-import { mayChangeEvent } from '@friends/core/events/access';
 import { offerTimes, withdrawTime } from '@friends/core/datePolls/commands';
 import { chooseTime } from '@friends/core/datePolls/deciding';
 import type { DatePollRow } from '@friends/core/datePolls/rows';
 import { mayWithdraw, talliesOf } from '@friends/core/datePolls/views';
+import { mayChangePlan } from '@friends/core/groups/access';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
@@ -34,7 +34,7 @@ export function OfferSheet({ poll, timeKey, close }: OfferSheetProps): ReactNode
   const found = useLive(
     ({ view, personId }) => {
       const tally = talliesOf(view, poll, zone).find(({ key }) => key === timeKey);
-      const canChoose = mayChangeEvent(view, poll, personId);
+      const canChoose = mayChangePlan(view, poll, personId);
       return tally && { ...tally, canChoose, canWithdraw: mayWithdraw(view, poll, tally.offer, personId) };
     },
     [poll, timeKey, zone],

@@ -1,8 +1,8 @@
 import type { CardRef } from '@friends/core/chat/rows';
-import { mayChangeEvent } from '@friends/core/events/access';
 import { Answer, Event, type EventRow } from '@friends/core/events/rows';
 import { type Plan, planNear, type PlanRef } from '@friends/core/events/views';
 import { type Guest, guestsOf, isGoing } from '@friends/core/events/guests';
+import { mayChangePlan } from '@friends/core/groups/access';
 import type { Person } from '@friends/core/people/person';
 import { useSession } from '../../session/contexts';
 import { shared } from '../../session/shared';
@@ -42,7 +42,7 @@ export function usePlan({ groupId, eventId, occurrence }: PlanRef): Plan | undef
 }
 
 export function useMayChange(event: EventRow): boolean {
-  return useLive(({ view, personId }) => mayChangeEvent(view, event, personId), [event]);
+  return useLive(({ view, personId }) => mayChangePlan(view, event, personId), [event]);
 }
 
 interface Rsvp {

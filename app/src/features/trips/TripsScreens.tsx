@@ -1,5 +1,4 @@
-import { mayChangeEvent } from '@friends/core/events/access';
-import type { InGroup } from '@friends/core/groups/access';
+import { type InGroup, mayChangePlan } from '@friends/core/groups/access';
 import { DAYS_KEPT } from '@friends/core/trips/bin';
 import { restoreTrip } from '@friends/core/trips/commands';
 import { refOf, type TripRow } from '@friends/core/trips/rows';
@@ -105,7 +104,7 @@ function DeletedTrips({ groupId }: InGroup): ReactNode {
   const run = useRun();
   const trips = useLive(
     ({ view, personId }) =>
-      deletedTripsIn(view, groupId).filter((trip) => mayChangeEvent(view, trip, personId)),
+      deletedTripsIn(view, groupId).filter((trip) => mayChangePlan(view, trip, personId)),
     [groupId],
   );
   return (

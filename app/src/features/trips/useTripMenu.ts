@@ -1,4 +1,4 @@
-import { mayChangeEvent } from '@friends/core/events/access';
+import { mayChangePlan } from '@friends/core/groups/access';
 import { deleteTrip, restoreTrip } from '@friends/core/trips/commands';
 import { isGroupTrip, refOf, type TripRow } from '@friends/core/trips/rows';
 import Eye from 'lucide-react-native/icons/eye';
@@ -41,7 +41,7 @@ export function useTripMenu(trip: TripRow): () => void {
             icon: Eye,
             onPress: () => go.to('Trip', refOf(own)),
           },
-        mayChangeEvent(view, trip, personId) && {
+        mayChangePlan(view, trip, personId) && {
           label: 'Delete trip',
           icon: Trash,
           isDestructive: true,
