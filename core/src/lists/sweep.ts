@@ -1,16 +1,13 @@
 import type { Reminder } from '../reminders/alarms';
-import { type Expiry, sweepOf } from '../reminders/sweep';
+import { type Expiry, keptUntil, sweepOf } from '../reminders/sweep';
 import type { Kind } from '../sync/row';
-import { DAY } from '../time/durations';
 import { forgetLongUnused } from './memory';
 import { List, ListItem, type ListItemRow, type ListRow } from './rows';
-
-export const KEPT_DAYS = 30;
 
 const expiryOf = (kind: Kind, row: ListRow | ListItemRow): Expiry => ({
   kind,
   row,
-  at: (row.data.removedAt ?? Infinity) + KEPT_DAYS * DAY,
+  at: keptUntil(row.data.removedAt),
 });
 
 const sweep = sweepOf('listSweep', (reader, { space, id }) => {

@@ -1,23 +1,18 @@
 import { groupBy } from '../collections';
-import { KEPT_DAYS } from '../lists/sweep';
 import { setAlarm, type Subject } from '../reminders/alarms';
-import { type Expiry, sweepOf } from '../reminders/sweep';
+import { type Expiry, keptUntil, sweepOf } from '../reminders/sweep';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
-import { DAY } from '../time/durations';
 import { MENU_REACH_DAYS } from './limits';
 import { Attendance, Dish, DishRequest, Meal, type MealRow, type Sitting } from './rows';
 import { askingsIn, deletedDishes } from './views';
 
 const ANSWER_KEPT_DAYS = 7;
 
-const daysAfter = (at: number | null | undefined, days: number): number => (at ?? Infinity) + days * DAY;
+const endOfDay = ({ date }: Sitting): number => keptUntil(Date.parse(date), MENU_REACH_DAYS + 1);
 
-const endOfDay = ({ date }: Sitting): number => daysAfter(Date.parse(date), MENU_REACH_DAYS + 1);
-
-const endOfMeal = ({ data }: MealRow): number =>
-  Math.min(endOfDay(data), daysAfter(data.removedAt, KEPT_DAYS));
+const endOfMeal = ({ data }: MealRow): number => Math.min(endOfDay(data), keptUntil(data.removedAt));
 
 function expiriesIn(reader: Reader, { space, id: groupId }: Subject): Expiry[] {
   const meals = reader.list(Meal, space);
@@ -28,15 +23,12 @@ function expiriesIn(reader: Reader, { space, id: groupId }: Subject): Expiry[] {
     ...askingsIn(reader, groupId).map(({ request: row, meal }) => ({
       kind: DishRequest,
       row,
-      at: daysAfter(meal ? Date.parse(meal.data.date) : row.data.declined?.at, ANSWER_KEPT_DAYS),
+      at: keptUntil(meal ? Date.parse(meal.data.date) : row.data.declined?.at, ANSWER_KEPT_DAYS),
     })),
     ...deletedDishes(reader, groupId).map((row) => ({
       kind: Dish,
       row,
-      at: Math.max(
-        daysAfter(row.data.removedAt, KEPT_DAYS),
-        ...(mealsByDish.get(row.id) ?? []).map(endOfMeal),
-      ),
+      at: Math.max(keptUntil(row.data.removedAt), ...(mealsByDish.get(row.id) ?? []).map(endOfMeal)),
     })),
   ];
 }

@@ -1,6 +1,13 @@
 import type { Kind, Row } from '../sync/row';
 import type { Reader } from '../sync/source';
+import { DAY } from '../time/durations';
 import type { Reminder, Subject } from './alarms';
+
+/** How long what was deleted can be brought back. */
+export const KEPT_DAYS = 30;
+
+export const keptUntil = (since: number | null | undefined, days = KEPT_DAYS): number =>
+  (since ?? Infinity) + days * DAY;
 
 export interface Expiry {
   kind: Kind;

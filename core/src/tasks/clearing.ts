@@ -1,10 +1,8 @@
 import type { Reminder } from '../reminders/alarms';
+import { keptUntil } from '../reminders/sweep';
 import type { Reader } from '../sync/source';
 import type { Transaction } from '../sync/transaction';
-import { DAY } from '../time/durations';
 import { ChecklistItem, Completion, HandIn, Task, type TaskRow } from './rows';
-
-export const KEPT_DAYS = 30;
 
 const hasEnded = (reader: Reader, { space, id, data }: TaskRow): boolean =>
   (data.isDone || data.isDeleted) && reader.list(HandIn, space, id).length === 0;
@@ -28,7 +26,7 @@ export const taskClearing: Reminder = {
   next(reader, { space, id }, after) {
     const task = reader.get(Task, space, id);
     if (!task || !hasEnded(reader, task)) return undefined;
-    const at = task.data.changedAt + KEPT_DAYS * DAY;
+    const at = keptUntil(task.data.changedAt);
     return at > after ? { at, lapsesAt: Infinity } : undefined;
   },
 

@@ -13,7 +13,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useGo } from '../../navigation/useGo';
+import { useDeleteAndLeave } from '../../navigation/useDeleteAndLeave';
 import { useSession } from '../../session/contexts';
 import { useCopy } from '../../session/useCopy';
 import { useDates } from '../../session/useDates';
@@ -33,7 +33,6 @@ const asLine = (item: ListItemRow): string =>
 export function useListMenu({ list, title, home }: OpenList, items: readonly ListItemRow[]): () => void {
   const { view, personId } = useSession();
   const { now } = useDates();
-  const go = useGo();
   const run = useRun();
   const save = useSave();
   const show = useDialog();
@@ -41,6 +40,7 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
   const { tick, untick } = useTicking();
   const showInChat = useShowInChat(home.id, { kind: List.name, id: list.id });
   const ref = refOf(list);
+  const remove = useDeleteAndLeave(deleteList, restoreList, ref, 'List deleted');
 
   function askName(): void {
     show({
@@ -52,12 +52,6 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
       submitLabel: 'Save',
       onSubmit: (name) => save(editList, { ...ref, changes: { name } }),
     });
-  }
-
-  function deleteWithUndo(): void {
-    if (!run(deleteList, ref)) return;
-    go.back();
-    showToast('List deleted', () => run(restoreList, ref));
   }
 
   function untickWithUndo(ticked: readonly ListItemRow[]): void {
@@ -89,7 +83,7 @@ export function useListMenu({ list, title, home }: OpenList, items: readonly Lis
         label: 'Delete list',
         icon: Trash,
         isDestructive: true,
-        onPress: deleteWithUndo,
+        onPress: remove,
       },
     ];
     return (

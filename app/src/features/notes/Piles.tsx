@@ -1,7 +1,7 @@
 import { groupBy } from '@friends/core/collections';
-import { KEPT_DAYS } from '@friends/core/notes/clearing';
 import { isFinished, type Pile, pileOf } from '@friends/core/notes/rows';
 import { notesIn } from '@friends/core/notes/views';
+import { KEPT_DAYS } from '@friends/core/reminders/sweep';
 import { type ReactNode, useState } from 'react';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';

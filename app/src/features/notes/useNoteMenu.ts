@@ -4,6 +4,7 @@ import { mayMove, refOf } from '@friends/core/notes/views';
 import Copy from 'lucide-react-native/icons/copy';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Trash from 'lucide-react-native/icons/trash';
+import { useDeleteAndLeave } from '../../navigation/useDeleteAndLeave';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useSession } from '../../session/contexts';
 import { useCopy } from '../../session/useCopy';
@@ -20,6 +21,7 @@ export function useNoteMenu(note: NoteRow): () => void {
   const copy = useCopy();
   const show = useDialog();
   const ref = refOf(note);
+  const remove = useDeleteAndLeave(deleteNote, restoreNote, ref, 'Note deleted');
   const others = useHomes('notes').filter(({ id }) => id !== ref.groupId);
 
   function move({ id: toId, name, isPersonal }: Home): void {
@@ -40,12 +42,6 @@ export function useNoteMenu(note: NoteRow): () => void {
         onPress: () => move(home),
       })),
     });
-  }
-
-  function remove(): void {
-    if (!run(deleteNote, ref)) return;
-    go.back();
-    showToast('Note deleted', () => run(restoreNote, ref));
   }
 
   const { text, isDeleted } = note.data;

@@ -1,5 +1,4 @@
 import { type InGroup, mayChangePlan } from '@friends/core/groups/access';
-import { DAYS_KEPT } from '@friends/core/trips/bin';
 import { restoreTrip } from '@friends/core/trips/commands';
 import { refOf, type TripRow } from '@friends/core/trips/rows';
 import { deletedTripsIn, type Phase, phaseOf, tripsIn } from '@friends/core/trips/views';
@@ -14,11 +13,10 @@ import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
+import { DeletedSection } from '../../ui/DeletedSection';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { ListSection } from '../../ui/ListSection';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { TOOLS } from '../groups/emblems';
 import { ExploredLink, useExplored } from './ExploredLink';
@@ -108,17 +106,13 @@ function DeletedTrips({ groupId }: InGroup): ReactNode {
     [groupId],
   );
   return (
-    <ListSection title="Deleted" note={`Kept for ${DAYS_KEPT} days`} items={trips}>
-      {(trip) => (
-        <Row
-          key={trip.id}
-          title={trip.data.title}
-          leading={<TripCover trip={trip} />}
-          controls={
-            <Chip label="Restore" about={trip.data.title} onPress={() => run(restoreTrip, refOf(trip))} />
-          }
-        />
-      )}
-    </ListSection>
+    <DeletedSection
+      items={trips.map((trip) => ({
+        key: trip.id,
+        title: trip.data.title,
+        leading: <TripCover trip={trip} />,
+        onRestore: () => run(restoreTrip, refOf(trip)),
+      }))}
+    />
   );
 }

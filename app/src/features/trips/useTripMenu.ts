@@ -4,11 +4,10 @@ import { isGroupTrip, refOf, type TripRow } from '@friends/core/trips/rows';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useDeleteAndLeave } from '../../navigation/useDeleteAndLeave';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
-import { useRun } from '../../session/useRun';
 import { useDialog } from '../../ui/dialogs';
-import { showToast } from '../../ui/toast';
 import { useShowInChat } from '../cards/useShowInChat';
 import { cardOf } from './TripCard';
 import { useTripAudience } from './useTripAudience';
@@ -17,16 +16,11 @@ import { useTripAudience } from './useTripAudience';
 export function useTripMenu(trip: TripRow): () => void {
   const { view, personId } = useSession();
   const go = useGo();
-  const run = useRun();
   const show = useDialog();
   const ref = refOf(trip);
   const showInChat = useShowInChat(ref.groupId, cardOf(trip.id));
   const { own } = useTripAudience(trip);
-
-  function remove(): void {
-    go.back();
-    if (run(deleteTrip, ref)) showToast('Trip deleted', () => run(restoreTrip, ref));
-  }
+  const remove = useDeleteAndLeave(deleteTrip, restoreTrip, ref, 'Trip deleted');
 
   return () =>
     show({

@@ -7,11 +7,11 @@ import { homeOf } from '@friends/core/sync/space';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useDeleteAndLeave } from '../../../navigation/useDeleteAndLeave';
 import { useGo } from '../../../navigation/useGo';
-import { useRun, useSave } from '../../../session/useRun';
+import { useSave } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
 import { useDialog } from '../../../ui/dialogs';
-import { showToast } from '../../../ui/toast';
 import { changedFields } from '../../../ui/useForm';
 import { useShowInChat } from '../../cards/useShowInChat';
 import { PaymentForm } from '../balances/PaymentForm';
@@ -24,10 +24,15 @@ export function useExpenseActions(
   const ref = { groupId: homeOf(space), expenseId: id };
   const noun = data.isPayment ? 'Payment' : 'Expense';
   const go = useGo();
-  const run = useRun();
   const save = useSave();
   const show = useDialog();
   const showInChat = useShowInChat(ref.groupId, { kind, id });
+  const remove = useDeleteAndLeave(
+    deleteExpense,
+    restoreExpense,
+    ref,
+    `${noun} deleted${data.repeat ? '. It no longer repeats.' : ''}`,
+  );
   const transfer = transferOf(data);
 
   function editTransfer(paid: Debt): void {
@@ -49,21 +54,13 @@ export function useExpenseActions(
     });
   }
 
-  function deleteWithUndo(): void {
-    if (!run(deleteExpense, ref)) return;
-    go.back();
-    showToast(`${noun} deleted${data.repeat ? '. It no longer repeats.' : ''}`, () =>
-      run(restoreExpense, ref),
-    );
-  }
-
   function showMenu(): void {
     show({
       type: 'menu',
       title: data.description || noun,
       actions: [
         !data.isPayment && showInChat,
-        { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteWithUndo },
+        { label: 'Delete', icon: Trash, isDestructive: true, onPress: remove },
       ],
     });
   }

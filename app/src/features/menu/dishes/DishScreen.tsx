@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useDeleteAndLeave } from '../../../navigation/useDeleteAndLeave';
 import { useGo } from '../../../navigation/useGo';
 import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
@@ -41,13 +42,8 @@ function DishPage({ group, dish }: OfGroup & { dish: DishRow }): ReactNode {
   const plan = usePlanDish(group.id);
   const standingOf = useStandings(group.id);
   const showInChat = useShowInChat(group.id, { kind: Dish.name, id: dish.id });
+  const remove = useDeleteAndLeave(deleteDish, restoreDish, ref, 'Dish deleted');
   const [servings = dish.data.servings, setServings] = useState<number>();
-
-  function deleteWithUndo(): void {
-    if (!run(deleteDish, ref)) return;
-    go.back();
-    showToast('Dish deleted', () => run(restoreDish, ref));
-  }
 
   function showMenu(): void {
     show({
@@ -60,7 +56,7 @@ function DishPage({ group, dish }: OfGroup & { dish: DishRow }): ReactNode {
           onPress: () => run(requestDish, namedDish(dish)) && showToast('Requested'),
         },
         showInChat,
-        { label: 'Delete dish', icon: Trash, isDestructive: true, onPress: deleteWithUndo },
+        { label: 'Delete dish', icon: Trash, isDestructive: true, onPress: remove },
       ],
     });
   }

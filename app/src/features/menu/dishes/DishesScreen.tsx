@@ -1,6 +1,6 @@
-import { KEPT_DAYS } from '@friends/core/lists/sweep';
 import { restoreDish } from '@friends/core/menu/dishes';
 import { deletedDishes, dishesOf } from '@friends/core/menu/views';
+import { KEPT_DAYS } from '@friends/core/reminders/sweep';
 import { DAY } from '@friends/core/time/durations';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -10,10 +10,8 @@ import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
 import { Button } from '../../../ui/Button';
-import { Chip } from '../../../ui/Chip';
+import { DeletedSection } from '../../../ui/DeletedSection';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ListSection } from '../../../ui/ListSection';
-import { Row } from '../../../ui/Row';
 import { TOOLS } from '../../groups/emblems';
 import { MenuPage } from '../MenuPage';
 import { DishFinder } from './DishFinder';
@@ -39,17 +37,14 @@ export function DishesScreen({ route }: ScreenProps<'Dishes'>): ReactNode {
           {add}
         </EmptyState>
       )}
-      <ListSection title="Deleted" note={`In the last ${KEPT_DAYS} days`} items={deleted}>
-        {({ id: dishId, data: { name } }) => (
-          <Row
-            key={dishId}
-            title={name}
-            controls={
-              <Chip label="Restore" about={name} onPress={() => run(restoreDish, { groupId, dishId })} />
-            }
-          />
-        )}
-      </ListSection>
+      <DeletedSection
+        note={`In the last ${KEPT_DAYS} days`}
+        items={deleted.map(({ id, data }) => ({
+          key: id,
+          title: data.name,
+          onRestore: () => run(restoreDish, { groupId, dishId: id }),
+        }))}
+      />
     </MenuPage>
   );
 }

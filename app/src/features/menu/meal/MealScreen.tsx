@@ -5,13 +5,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useDeleteAndLeave } from '../../../navigation/useDeleteAndLeave';
 import { useGo } from '../../../navigation/useGo';
 import { useLive } from '../../../session/useLive';
-import { useRun } from '../../../session/useRun';
 import { Button } from '../../../ui/Button';
 import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
-import { showToast } from '../../../ui/toast';
 import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { useGroupsWith } from '../../groups/useGroups';
@@ -23,18 +22,12 @@ export function MealScreen({ route }: ScreenProps<'Meal'>): ReactNode {
   const { groupId, mealId } = route.params;
   const ref = { groupId, mealId };
   const go = useGo();
-  const run = useRun();
+  const remove = useDeleteAndLeave(removeMeal, restoreMeal, ref, 'Taken off the menu');
   const [group] = useGroupsWith('menu', groupId);
   const hasLists = useGroupsWith('lists', groupId).length > 0;
   const planned = useLive(({ view }) => plannedMeal(view, { groupId, mealId }), [groupId, mealId]);
   if (!group || !planned) return <Missing what="meal" groupId={groupId} tool="menu" />;
   const { meal, dish, eaters } = planned;
-
-  function removeWithUndo(): void {
-    if (!run(removeMeal, ref)) return;
-    go.back();
-    showToast('Taken off the menu', () => run(restoreMeal, ref));
-  }
 
   return (
     <Screen
@@ -50,7 +43,7 @@ export function MealScreen({ route }: ScreenProps<'Meal'>): ReactNode {
               icon: Pencil,
               onPress: () => go.to('EditDish', { groupId, dishId: dish.id }),
             },
-            { label: 'Take off the menu', icon: Trash, onPress: removeWithUndo },
+            { label: 'Take off the menu', icon: Trash, onPress: remove },
           ]}
         />
       }

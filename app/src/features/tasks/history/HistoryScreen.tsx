@@ -1,15 +1,13 @@
-import { KEPT_DAYS } from '@friends/core/tasks/clearing';
 import { restoreTask } from '@friends/core/tasks/commands';
 import type { TaskData } from '@friends/core/tasks/rows';
+import type { Todo } from '@friends/core/tasks/todo';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGo } from '../../../navigation/useGo';
 import { useRun } from '../../../session/useRun';
-import { Chip } from '../../../ui/Chip';
+import { DeletedSection } from '../../../ui/DeletedSection';
 import { Header } from '../../../ui/Header';
-import { ListSection } from '../../../ui/ListSection';
-import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Tabs } from '../../../ui/Tabs';
 import { useGroup } from '../../groups/useGroups';
@@ -40,11 +38,7 @@ export function HistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactNode 
       }
     >
       {part === 'deleted' && deleted.length > 0 ? (
-        <ListSection title="Deleted" note={`Kept for ${KEPT_DAYS} days`} items={deleted}>
-          {(todo) => (
-            <DeletedRow key={keyOf(todo)} groupId={todo.groupId} taskId={todo.task.id} title={todo.title} />
-          )}
-        </ListSection>
+        <DeletedTasks todos={deleted} />
       ) : (
         <Completions groupId={groupId} />
       )}
@@ -52,14 +46,17 @@ export function HistoryScreen({ route }: ScreenProps<'TaskHistory'>): ReactNode 
   );
 }
 
-function DeletedRow({ title, ...ref }: { groupId: string; taskId: string; title: string }): ReactNode {
+function DeletedTasks({ todos }: { todos: readonly Todo[] }): ReactNode {
   const go = useGo();
   const run = useRun();
-  return (
-    <Row
-      title={title}
-      controls={<Chip label="Restore" about={title} onPress={() => run(restoreTask, ref)} />}
-      onPress={() => go.to('Task', ref)}
-    />
-  );
+  const items = todos.map((todo) => {
+    const ref = { groupId: todo.groupId, taskId: todo.task.id };
+    return {
+      key: keyOf(todo),
+      title: todo.title,
+      onPress: () => go.to('Task', ref),
+      onRestore: () => run(restoreTask, ref),
+    };
+  });
+  return <DeletedSection items={items} />;
 }

@@ -1,4 +1,4 @@
-import { KEPT_DAYS } from '@friends/core/tasks/clearing';
+import { KEPT_DAYS } from '@friends/core/reminders/sweep';
 import { Completion, HandIn } from '@friends/core/tasks/rows';
 import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
 import { historyThread } from '@friends/core/tasks/views';

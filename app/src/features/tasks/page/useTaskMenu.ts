@@ -3,10 +3,10 @@ import { shareTask } from '@friends/core/tasks/sharing';
 import type { Todo } from '@friends/core/tasks/todo';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
+import { useDeleteAndLeave } from '../../../navigation/useDeleteAndLeave';
 import { useGo } from '../../../navigation/useGo';
 import { useRun } from '../../../session/useRun';
 import { useDialog } from '../../../ui/dialogs';
-import { showToast } from '../../../ui/toast';
 import { useShowInChat } from '../../cards/useShowInChat';
 import { useGroupsWith } from '../../groups/useGroups';
 import { cardOf } from '../TaskCard';
@@ -17,6 +17,7 @@ export function useTaskMenu(todo: Todo): () => void {
   const run = useRun();
   const show = useDialog();
   const ref = useRoundRef(todo);
+  const remove = useDeleteAndLeave(deleteTask, restoreTask, ref, 'Task deleted');
   const showInChat = useShowInChat(todo.groupId, cardOf(todo.task.id));
   const groups = useGroupsWith('tasks').map(({ id: groupId, data }) => {
     const moved = { groupId, taskId: todo.task.id };
@@ -24,12 +25,6 @@ export function useTaskMenu(todo: Todo): () => void {
   });
   const share = (): void =>
     show({ type: 'menu', title: 'Move it to which group? All its members will see it.', actions: groups });
-
-  function remove(): void {
-    if (!run(deleteTask, ref)) return;
-    go.back();
-    showToast('Task deleted', () => run(restoreTask, ref));
-  }
 
   const actions = [
     showInChat,
