@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSession } from '../../session/contexts';
-import { ChoiceList, type Option } from '../../ui/Choice';
-import { useDialog } from '../../ui/dialogs';
+import type { Option } from '../../ui/Choice';
 import { FilterChip } from '../../ui/FilterChip';
 import { column, space } from '../../ui/theme';
+import { useChoiceSheet } from '../../ui/usePickerSheet';
 import { useGroups } from '../groups/useGroups';
 import { ENTRY_KINDS } from './entryKinds';
 import type { PlanningFilter } from './usePlanning';
@@ -77,24 +77,20 @@ function PickOne<Value extends string>({
   value,
   onChange,
 }: PickOneProps<Value>): ReactNode {
-  const show = useDialog();
-  const render = (close: () => void): ReactNode => (
-    <ChoiceList<Value | ''>
-      label={name}
-      options={[{ value: '', label: all }, ...options]}
-      value={value ?? ''}
-      onChange={(picked) => {
-        close();
-        onChange(picked || undefined);
-      }}
-    />
-  );
+  const showChoice = useChoiceSheet();
+  const ask = (): void =>
+    showChoice<Value | ''>({
+      label: name,
+      options: [{ value: '', label: all }, ...options],
+      value: value ?? '',
+      onChange: (picked) => onChange(picked || undefined),
+    });
   return (
     <FilterChip
       type="button"
       label={options.find((option) => option.value === value)?.label ?? name}
       isOn={value !== undefined}
-      onPress={() => show({ type: 'custom', title: name, render })}
+      onPress={ask}
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { Tool } from '@friends/core/groups/tools';
 import type { ReactNode } from 'react';
 import { ChoiceList, type ChoiceProps } from '../../ui/Choice';
-import { useDialog } from '../../ui/dialogs';
 import { PickerField } from '../../ui/PickerField';
 import { Tile } from '../../ui/Tile';
+import { usePickerSheet } from '../../ui/usePickerSheet';
 import { type Home, useHomes } from './useHomes';
 
 const QUESTION = 'Who is it for?';
@@ -30,22 +30,15 @@ export function HomeField({
   value: Home;
   onChange: (id: string) => void;
 }): ReactNode {
-  const show = useDialog();
-  const render = (close: () => void): ReactNode => (
-    <HomeChoices
-      tool={tool}
-      value={value.id}
-      onChange={(id) => {
-        close();
-        onChange(id);
-      }}
-    />
+  const showPicker = usePickerSheet();
+  const render = (pick: (id: string) => void): ReactNode => (
+    <HomeChoices tool={tool} value={value.id} onChange={pick} />
   );
   return (
     <PickerField
       label="For"
       value={value.name}
-      onPress={() => show({ type: 'custom', title: QUESTION, render })}
+      onPress={() => showPicker({ title: QUESTION, onPick: onChange, render })}
     />
   );
 }

@@ -7,8 +7,8 @@ import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { useDialog } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
+import { usePickerSheet } from '../../ui/usePickerSheet';
 import { DayPicker } from '../agenda/DayPicker';
 import { MealtimeSwitch } from './MealtimeSwitch';
 
@@ -16,21 +16,12 @@ type OnPick = (sitting: Sitting) => void;
 
 /** Asks for a day and a mealtime. `current` is where a meal is now. */
 export function usePickSitting(groupId: string): (title: string, onPick: OnPick, current?: Sitting) => void {
-  const show = useDialog();
+  const showPicker = usePickerSheet();
   return (title, onPick, current) =>
-    show({
-      type: 'custom',
+    showPicker({
       title,
-      render: (close) => (
-        <SittingPicker
-          groupId={groupId}
-          current={current}
-          onPick={(sitting) => {
-            close();
-            onPick(sitting);
-          }}
-        />
-      ),
+      onPick,
+      render: (pick) => <SittingPicker groupId={groupId} current={current} onPick={pick} />,
     });
 }
 

@@ -10,10 +10,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../session/contexts';
 import { ChoiceList } from '../../ui/Choice';
-import { useDialog } from '../../ui/dialogs';
 import { ShowMore } from '../../ui/ShowMore';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { usePickerSheet } from '../../ui/usePickerSheet';
 
 const COMMON = ['EUR', 'USD', 'GBP'];
 
@@ -28,21 +28,12 @@ interface CurrencySearchProps {
 export function usePickCurrency(
   likely: readonly Currency[] = [],
 ): (title: string, current: Currency, onPick: OnPick) => void {
-  const show = useDialog();
+  const showPicker = usePickerSheet();
   return (title, current, onPick) =>
-    show({
-      type: 'custom',
+    showPicker({
       title,
-      render: (close) => (
-        <CurrencySearch
-          current={current}
-          likely={likely}
-          onPick={(currency) => {
-            close();
-            onPick(currency);
-          }}
-        />
-      ),
+      onPick,
+      render: (pick) => <CurrencySearch current={current} likely={likely} onPick={pick} />,
     });
 }
 

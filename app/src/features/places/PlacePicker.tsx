@@ -7,11 +7,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSession } from '../../session/contexts';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { useDialog } from '../../ui/dialogs';
 import { ListSection } from '../../ui/ListSection';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
+import { usePickerSheet } from '../../ui/usePickerSheet';
 import { useMyPosition } from '../nearby/useMyPosition';
 import { Credit } from './Credit';
 import { PLACE_EMBLEMS } from './emblems';
@@ -31,23 +31,14 @@ interface PlacePickerProps {
   onPick: (place: Place) => void;
 }
 
-/** Returns how to open the picker in a sheet, which a pick closes. */
 export function usePlacePicker(): (picker: PlacePickerProps & { title: string }) => void {
-  const show = useDialog();
+  const showPicker = usePickerSheet();
   return ({ title, onPick, ...picker }) =>
-    show({
-      type: 'custom',
+    showPicker({
       title,
       holdsInput: true,
-      render: (close) => (
-        <PlacePicker
-          {...picker}
-          onPick={(place) => {
-            close();
-            onPick(place);
-          }}
-        />
-      ),
+      onPick,
+      render: (pick) => <PlacePicker {...picker} onPick={pick} />,
     });
 }
 

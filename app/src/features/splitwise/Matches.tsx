@@ -5,12 +5,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session/contexts';
 import { Avatar } from '../../ui/Avatar';
-import { ChoiceList, type Option } from '../../ui/Choice';
-import { useDialog } from '../../ui/dialogs';
+import type { Option } from '../../ui/Choice';
 import { Icon } from '../../ui/Icon';
 import { ListSection } from '../../ui/ListSection';
 import { Row } from '../../ui/Row';
 import { Tile } from '../../ui/Tile';
+import { useChoiceSheet } from '../../ui/usePickerSheet';
 import { INVITING } from '../invites/LinkToShare';
 
 const NEW: Option<string> = {
@@ -30,7 +30,7 @@ interface MatchesProps {
 /** Who each name in the file is. */
 export function Matches({ groupId, columns, candidates, onChange }: MatchesProps): ReactNode {
   const { view, personId: me } = useSession();
-  const show = useDialog();
+  const showChoice = useChoiceSheet();
   const options = candidates.map((person) => ({
     value: person.id,
     label: person.id === me ? 'You' : person.name,
@@ -46,19 +46,12 @@ export function Matches({ groupId, columns, candidates, onChange }: MatchesProps
   }
 
   function ask(column: NamedColumn): void {
-    const title = `Who is ${column.name}?`;
-    const render = (close: () => void): ReactNode => (
-      <ChoiceList
-        label={title}
-        options={[...options, NEW]}
-        value={optionOf(column).value}
-        onChange={(value) => {
-          close();
-          match(column, value);
-        }}
-      />
-    );
-    show({ type: 'custom', title, render });
+    showChoice({
+      label: `Who is ${column.name}?`,
+      options: [...options, NEW],
+      value: optionOf(column).value,
+      onChange: (value) => match(column, value),
+    });
   }
 
   return (

@@ -7,13 +7,11 @@ import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
 import { Avatar } from '../../../ui/Avatar';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
-import { useDialog } from '../../../ui/dialogs';
-import { PeoplePicker } from '../../../ui/PeoplePicker';
 import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
+import { usePersonSheet } from '../../../ui/usePersonSheet';
 import { capitalised } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { usePeople } from '../../groups/useGroups';
@@ -24,30 +22,20 @@ import { wordCook } from '../wording';
 export function Facts({ groupId, meal, cook }: PlannedMeal & { groupId: string }): ReactNode {
   const { personId: me } = useSession();
   const run = useRun();
-  const show = useDialog();
   const dates = useDates();
-  const people = usePeople(groupId);
+  const pickPerson = usePersonSheet(usePeople(groupId));
   const pickSitting = usePickSitting(groupId);
   const ref = { groupId, mealId: meal.id };
   const setCook = (cookId: PersonId | null): boolean => run(editMeal, { ...ref, changes: { cookId } });
   const move = (): void => pickSitting('Move to', (changes) => run(editMeal, { ...ref, changes }), meal.data);
 
   function askWhoCooks(): void {
-    show({
-      type: 'custom',
+    pickPerson({
       title: 'Who cooks?',
-      render: (close) => (
-        <>
-          <PeoplePicker
-            isSingle
-            label="Cook"
-            people={people}
-            picked={cook ? [cook.id] : []}
-            onChange={([picked = null]) => setCook(picked) && close()}
-          />
-          {cook && <Button variant="secondary" label="Nobody yet" onPress={() => setCook(null) && close()} />}
-        </>
-      ),
+      label: 'Cook',
+      nobodyLabel: 'Nobody yet',
+      value: cook?.id,
+      onPick: setCook,
     });
   }
 

@@ -1,3 +1,4 @@
+import type { EventTime } from '@friends/core/events/time';
 import { isLeft, type NoteLine } from '@friends/core/notes/lines';
 import {
   asEvent,
@@ -10,9 +11,10 @@ import {
 } from '@friends/core/notes/plans';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useDates } from '../../../session/useDates';
-import { ChoiceList, type Option } from '../../../ui/Choice';
+import type { Option } from '../../../ui/Choice';
 import { useDialog } from '../../../ui/dialogs';
 import { Tile } from '../../../ui/Tile';
+import { useChoiceSheet, usePickerSheet } from '../../../ui/usePickerSheet';
 import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { wordList, wordPlan } from '../wording';
@@ -32,21 +34,16 @@ export function usePlanSheets({ desk, whole, choose, chooseOnly }: Choices): {
   changeAll: () => void;
 } {
   const show = useDialog();
+  const showPicker = usePickerSheet();
+  const showChoice = useChoiceSheet();
   const dates = useDates();
 
   function take(lines: readonly NoteLine[], offer: Offer): void {
     if (!offer || !('words' in offer)) return choose({ lines, plan: offer });
-    show({
-      type: 'custom',
+    showPicker({
       title: `When is “${offer.words.title}”?`,
-      render: (close) => (
-        <WhenForm
-          onSave={(time) => {
-            close();
-            choose({ lines, plan: withTime(offer, time) });
-          }}
-        />
-      ),
+      onPick: (time: EventTime) => choose({ lines, plan: withTime(offer, time) }),
+      render: (pick) => <WhenForm onSave={pick} />,
     });
   }
 
@@ -63,20 +60,12 @@ export function usePlanSheets({ desk, whole, choose, chooseOnly }: Choices): {
     const [line, second] = lines;
     if (!line || second) return changeAll();
     const offers = [...plansFor(desk, line), null];
-    show({
-      type: 'custom',
+    showChoice({
       title: line.text,
-      render: (close) => (
-        <ChoiceList
-          label="Sort into"
-          options={offers.map(optionOf)}
-          value={idOf(plan)}
-          onChange={(id) => {
-            close();
-            take(lines, offers.find((offer) => idOf(offer) === id) ?? null);
-          }}
-        />
-      ),
+      label: 'Sort into',
+      options: offers.map(optionOf),
+      value: idOf(plan),
+      onChange: (id) => take(lines, offers.find((offer) => idOf(offer) === id) ?? null),
     });
   }
 

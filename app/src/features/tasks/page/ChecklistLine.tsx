@@ -1,5 +1,4 @@
 import { personIn } from '@friends/core/groups/views';
-import type { PersonId } from '@friends/core/ids';
 import {
   addChecklistItem,
   editChecklistItem,
@@ -18,11 +17,10 @@ import type { ReactNode } from 'react';
 import { useLive } from '../../../session/useLive';
 import { useRun, useSave } from '../../../session/useRun';
 import { AvatarStack } from '../../../ui/Avatar';
-import { Button } from '../../../ui/Button';
 import { useDialog } from '../../../ui/dialogs';
 import { Icon } from '../../../ui/Icon';
-import { PeoplePicker } from '../../../ui/PeoplePicker';
 import { showToast } from '../../../ui/toast';
+import { usePersonSheet } from '../../../ui/usePersonSheet';
 import { usePeople } from '../../groups/useGroups';
 import { TickRow } from '../TickRow';
 import { useRoundRef } from '../useTodos';
@@ -34,29 +32,20 @@ export function ChecklistLine({ todo, item }: { todo: Todo; item: ChecklistItemR
   const run = useRun();
   const save = useSave();
   const show = useDialog();
-  const people = usePeople(groupId);
+  const pickPerson = usePersonSheet(usePeople(groupId));
   const person = useLive(({ view }) => personId && personIn(view, groupId, personId), [groupId, personId]);
   const ref = { ...useRoundRef(todo), itemId: item.id };
   const isTicked = tickedIn === round;
   const tick = (ticked: boolean): boolean => run(tickChecklistItem, { ...ref, isTicked: ticked });
 
-  function drawPeople(close: () => void): ReactNode {
-    function giveTo(picked: PersonId | null = null): void {
-      close();
-      run(editChecklistItem, { ...ref, changes: { personId: picked } });
-    }
-    return (
-      <>
-        <PeoplePicker
-          isSingle
-          label="Who does it?"
-          people={people}
-          picked={person ? [person.id] : []}
-          onChange={([id]) => giveTo(id)}
-        />
-        {person && <Button variant="secondary" label="Nobody in particular" onPress={giveTo} />}
-      </>
-    );
+  function askWho(): void {
+    pickPerson({
+      title: text,
+      label: 'Who does it?',
+      nobodyLabel: 'Nobody in particular',
+      value: person?.id,
+      onPick: (picked) => run(editChecklistItem, { ...ref, changes: { personId: picked } }),
+    });
   }
 
   function reword(): void {
@@ -78,11 +67,7 @@ export function ChecklistLine({ todo, item }: { todo: Todo; item: ChecklistItemR
   }
 
   const actions = [
-    !isPersonal && {
-      label: 'Give to someone',
-      icon: User,
-      onPress: () => show({ type: 'custom', title: text, render: drawPeople }),
-    },
+    !isPersonal && { label: 'Give to someone', icon: User, onPress: askWho },
     !task.parent &&
       !isTicked && { label: 'Make it a subtask', icon: ListTree, onPress: () => run(makeSubtask, ref) },
     { label: 'Edit', icon: Pencil, onPress: reword },

@@ -11,6 +11,7 @@ import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
 import { useDialog } from '../../../ui/dialogs';
+import { usePickerSheet } from '../../../ui/usePickerSheet';
 import { DayPicker } from '../../agenda/DayPicker';
 import { useRoundRef } from '../useTodos';
 import { useChangeThisOne } from './useChangeThisOne';
@@ -19,23 +20,14 @@ const EVENING = '18:00';
 
 /** The usual days to put something off to, and any other. */
 function useLaterDays(onPick: (day: string) => void): Action[] {
-  const show = useDialog();
+  const showPicker = usePickerSheet();
   const { today } = useDates();
 
   function askForDay(): void {
-    show({
-      type: 'custom',
+    showPicker({
       title: 'Pick a day',
-      render: (close) => (
-        <DayPicker
-          initial={today}
-          earliest={today}
-          onPick={(day) => {
-            close();
-            onPick(day);
-          }}
-        />
-      ),
+      onPick,
+      render: (pick) => <DayPicker initial={today} earliest={today} onPick={pick} />,
     });
   }
 
