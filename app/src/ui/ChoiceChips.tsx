@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ChipRow } from './ChipRow';
 import type { ChoiceProps } from './Choice';
 import { FilterChip } from './FilterChip';
-import { space } from './theme';
 
-/** One of several, as chips that wrap. */
+/** One of several, as chips. */
 export function ChoiceChips<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  isInStrip,
+}: ChoiceProps<Value> & { isInStrip?: boolean }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <ChipRow role="radiogroup" aria-label={label} isInStrip={isInStrip}>
       {options.map((option) => (
         <FilterChip
           key={option.value}
@@ -22,8 +22,6 @@ export function ChoiceChips<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

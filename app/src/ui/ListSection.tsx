@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { Card } from './Card';
+import { CardList, type CardListProps } from './CardList';
 import { Section } from './Section';
-import { ShowMore } from './ShowMore';
 
-interface ListSectionProps<Item> {
+interface ListSectionProps<Item> extends CardListProps<Item> {
   title: string;
   note?: string;
-  items: readonly Item[];
-  children: (item: Item) => ReactNode;
 }
 
-/** A card of rows under a heading, or nothing without any. Give each row its key. */
+/** A card of rows under a heading, or nothing without any. */
 export function ListSection<Item>({ items, children: rowOf, ...section }: ListSectionProps<Item>): ReactNode {
   if (items.length === 0) return null;
   return (
     <Section {...section}>
-      <ShowMore items={items}>{(shown) => <Card>{shown.map(rowOf)}</Card>}</ShowMore>
+      <CardList items={items}>{rowOf}</CardList>
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Chevron } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { radius, size, space, themedStyles } from '../../ui/theme';
+import { type Color, radius, size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export function CardFrame({ label, children }: { label: string; children: ReactNode }): ReactNode {
@@ -17,18 +17,37 @@ export function CardFrame({ label, children }: { label: string; children: ReactN
 
 interface CardHeadProps {
   tile: ReactNode;
+  title: string;
+  titleColor?: Color;
+  detail: string;
   onPress: () => void;
   onLongPress?: () => void;
-  children: ReactNode;
+  /** More lines. */
+  children?: ReactNode;
 }
 
 /** A card's top, which opens what it shows. */
-export function CardHead({ tile, children, ...presses }: CardHeadProps): ReactNode {
+export function CardHead({
+  tile,
+  title,
+  titleColor,
+  detail,
+  children,
+  ...presses
+}: CardHeadProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable {...presses} style={styles.head}>
       {tile}
-      <View style={styles.headWords}>{children}</View>
+      <View style={styles.headWords}>
+        <Text variant="row" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {detail}
+        </Text>
+        {children}
+      </View>
       <Chevron />
     </Touchable>
   );

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
-import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { counted } from '../../wording/counts';
 import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
@@ -40,14 +39,13 @@ function OpenPoll({ poll, onLongPress }: Pick<CardProps, 'onLongPress'> & { poll
   const open = (): void => go.to('DatePoll', refOf(poll));
   return (
     <CardFrame label={`Date poll: ${poll.data.title}`}>
-      <CardHead tile={<Tile emblem={DATE_POLL} />} onPress={open} onLongPress={onLongPress}>
-        <Text variant="row" numberOfLines={2}>
-          {poll.data.title}
-        </Text>
-        <Text variant="detail" color="muted">
-          {offers.length > 0 ? 'When can you?' : 'No time on offer'}
-        </Text>
-      </CardHead>
+      <CardHead
+        tile={<Tile emblem={DATE_POLL} />}
+        title={poll.data.title}
+        detail={offers.length > 0 ? 'When can you?' : 'No time on offer'}
+        onPress={open}
+        onLongPress={onLongPress}
+      />
       {offers.slice(0, TIMES_SHOWN).map((offer) => (
         <OfferRow key={offer.key} offer={offer} />
       ))}

@@ -3,12 +3,12 @@ import { EventWords } from '@friends/core/events/rows';
 import type { EventTime } from '@friends/core/events/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { ErrorText } from '../../ui/Field';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -90,12 +90,10 @@ export function PollForm({
             <TextField label="Details" placeholder="Optional" multiline {...form.field('description')} />
           </>
         ) : (
-          <View style={styles.more}>
+          <ChipRow>
             <Chip label="Add a place or details" icon={Plus} onPress={() => setHasMore(true)} />
-          </View>
+          </ChipRow>
         ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ more: { flexDirection: 'row' } });

@@ -4,11 +4,12 @@ import { type Discovery, profileOf } from '@friends/core/people/rows';
 import Contact from 'lucide-react-native/icons/contact';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { useRun } from '../../session/useRun';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -39,12 +40,12 @@ export function DiscoverySettings(): ReactNode {
       <Text aria-live="polite" variant="detail" color="muted" style={styles.meaning}>
         {state && meaningOf(choice, state)}
       </Text>
-      <View style={styles.steps}>
+      <ChipRow>
         {state?.hasNumber === false && (
           <Chip label="Add a number" icon={Phone} onPress={() => go.to('Account')} />
         )}
         <Chip label="Your contacts" icon={Contact} onPress={() => go.to('Contacts')} />
-      </View>
+      </ChipRow>
     </Section>
   );
 }
@@ -52,5 +53,4 @@ export function DiscoverySettings(): ReactNode {
 const styles = StyleSheet.create({
   // Two lines high from the start, so that nothing moves under a finger when the answer comes.
   meaning: { minHeight: 36, marginTop: space.sm },
-  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -30,14 +30,13 @@ export function DrawCard({ group, card, onLongPress }: CardProps): ReactNode {
   const open = (): void => go.to('Draw', ref);
   return (
     <CardFrame label={`Gift draw: ${draw.data.title}`}>
-      <CardHead tile={<Tile emblem={TOOLS.draws} />} onPress={open} onLongPress={onLongPress}>
-        <Text variant="row" numberOfLines={2}>
-          {draw.data.title}
-        </Text>
-        <Text variant="detail" color="muted">
-          {wordTerms(day, draw.data.budget, dates) || 'Gift draw'}
-        </Text>
-      </CardHead>
+      <CardHead
+        tile={<Tile emblem={TOOLS.draws} />}
+        title={draw.data.title}
+        detail={wordTerms(day, draw.data.budget, dates) || 'Gift draw'}
+        onPress={open}
+        onLongPress={onLongPress}
+      />
       <View style={styles.body}>
         <View style={styles.people}>
           {participants.length > 0 && <AvatarStack people={participants} label={wordPeople(participants)} />}

@@ -1,32 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { TOOLS } from '../groups/emblems';
-import { useGroupsWith } from '../groups/useGroups';
+import { ToolPage } from '../groups/ToolPage';
 import { DrawList } from './DrawList';
 import { useDraws } from './useDraws';
 
 export function DrawsScreen({ route }: ScreenProps<'Draws'>): ReactNode {
   const { groupId } = route.params;
   const go = useGo();
-  const [group] = useGroupsWith('draws', groupId);
   const draws = useDraws(groupId);
-  if (!group) return <Missing what="tool" groupId={groupId} tool="draws" />;
 
   const earlier = draws.filter(({ stage }) => stage === 'over');
   const start = <Button label="Start a draw" icon={Plus} onPress={() => go.to('NewDraw', { groupId })} />;
   return (
-    <Screen
-      header={<Header title="Gift draws" subtitle={group.data.name} onBack={go.back} />}
-      footer={draws.length > 0 && start}
-    >
+    <ToolPage tool="draws" groupId={groupId} title="Gift draws" footer={draws.length > 0 && start}>
       {draws.length === 0 && (
         <EmptyState
           emblems={[TOOLS.draws]}
@@ -42,6 +34,6 @@ export function DrawsScreen({ route }: ScreenProps<'Draws'>): ReactNode {
           <DrawList draws={earlier} />
         </Section>
       )}
-    </Screen>
+    </ToolPage>
   );
 }

@@ -1,8 +1,8 @@
 import type { PersonId } from '@friends/core/ids';
 import type { Person } from '@friends/core/people/person';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { PeoplePicker } from '../../ui/PeoplePicker';
 
 interface ParticipantsFieldProps {
@@ -20,15 +20,13 @@ export function ParticipantsField(picker: ParticipantsFieldProps): ReactNode {
     <>
       <PeoplePicker {...picker} />
       {people.length > 2 && (
-        <View style={styles.all}>
+        <ChipRow>
           <Chip
             label={hasAll ? 'Untick all' : 'Tick all'}
             onPress={() => onChange(hasAll ? [] : people.map(({ id }) => id))}
           />
-        </View>
+        </ChipRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ all: { flexDirection: 'row' } });

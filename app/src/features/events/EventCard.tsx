@@ -29,15 +29,12 @@ function PlanCard({ plan, onLongPress }: Pick<CardProps, 'onLongPress'> & { plan
     <CardFrame label={`Event: ${title}`}>
       <CardHead
         tile={<DateTile {...dates.tile(plan.when.startsAt)} />}
+        title={title}
+        titleColor={cancelled ? 'muted' : 'text'}
+        detail={wordWhen(plan.when, dates)}
         onPress={() => go.to('Event', refOf(plan))}
         onLongPress={onLongPress}
       >
-        <Text variant="row" color={cancelled ? 'muted' : 'text'} numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="detail" color="muted">
-          {wordWhen(plan.when, dates)}
-        </Text>
         {placeName ? (
           <Text variant="detail" color="muted" numberOfLines={1}>
             {placeName}

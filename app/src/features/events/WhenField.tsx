@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { space } from '../../ui/theme';
 import { ToggleChip } from '../../ui/ToggleChip';
@@ -61,19 +62,18 @@ export function WhenField({ value, onChange, errors }: WhenFieldProps): ReactNod
           onChange={pickEnd}
         />
       )}
-      <View style={styles.chips}>
+      <ChipRow>
         <ToggleChip label="All day" isOn={isAllDay(value)} onChange={switchAllDay} />
         {value.end === null ? (
           <Chip label={`Add ${end}`} icon={Plus} onPress={() => onChange(withSuggestedEnd(value))} />
         ) : (
           <Chip label={`Remove ${end}`} icon={X} onPress={() => onChange({ ...value, end: null })} />
         )}
-      </View>
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -5,8 +5,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { TOOLS } from '../groups/emblems';
+import { ToolPage } from '../groups/ToolPage';
 import { EntryList } from './EntryList';
-import { ExpensesPage } from './ExpensesPage';
 import { usePeople } from './useLedger';
 
 export function DeletedExpensesScreen({ route }: ScreenProps<'DeletedExpenses'>): ReactNode {
@@ -14,7 +14,7 @@ export function DeletedExpensesScreen({ route }: ScreenProps<'DeletedExpenses'>)
   const people = usePeople(groupId);
   const entries = useLive(({ view }) => entriesOf(view, groupId, ({ isDeleted }) => isDeleted), [groupId]);
   return (
-    <ExpensesPage groupId={groupId} title="Deleted expenses">
+    <ToolPage tool="expenses" groupId={groupId} title="Deleted expenses">
       {entries.length === 0 ? (
         <EmptyState
           emblems={[TOOLS.expenses]}
@@ -32,6 +32,6 @@ export function DeletedExpensesScreen({ route }: ScreenProps<'DeletedExpenses'>)
           />
         </>
       )}
-    </ExpensesPage>
+    </ToolPage>
   );
 }

@@ -4,10 +4,8 @@ import { entriesOf } from '@friends/core/expenses/ledger';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
-import { Card } from '../../ui/Card';
+import { ListSection } from '../../ui/ListSection';
 import { Chevron, Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
-import { ShowMore } from '../../ui/ShowMore';
 import { Tile } from '../../ui/Tile';
 import { type OfPlan, refOf, useRsvp } from '../events/usePlans';
 import { TOOLS } from '../groups/emblems';
@@ -40,18 +38,9 @@ export function EventExpenses({ groupId, eventId, occurrence }: PlanRef): ReactN
       ),
     [eventId, groupId, occurrence],
   );
-  if (bills.length === 0) return null;
   return (
-    <Section title="Expenses">
-      <ShowMore items={bills}>
-        {(shown) => (
-          <Card>
-            {shown.map((entry) => (
-              <EntryRow key={entry.id} groupId={groupId} entry={entry} people={people} />
-            ))}
-          </Card>
-        )}
-      </ShowMore>
-    </Section>
+    <ListSection title="Expenses" items={bills}>
+      {(entry) => <EntryRow key={entry.id} groupId={groupId} entry={entry} people={people} />}
+    </ListSection>
   );
 }

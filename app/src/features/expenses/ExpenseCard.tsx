@@ -26,15 +26,11 @@ export function ExpenseCard({ group, card, onLongPress }: CardProps): ReactNode 
     <CardFrame label={`Expense: ${bill.description}`}>
       <CardHead
         tile={<Tile emblem={emblemOf(bill)} />}
+        title={bill.description}
+        detail={asSentence(wordPaid(bill, nameOf))}
         onPress={() => go.to('Expense', { groupId: group.id, expenseId: card.id })}
         onLongPress={onLongPress}
       >
-        <Text variant="row" numberOfLines={2}>
-          {bill.description}
-        </Text>
-        <Text variant="detail" color="muted">
-          {asSentence(wordPaid(bill, nameOf))}
-        </Text>
         <Text variant="detail" weight="semibold" color={color}>
           {amount ? `${asSentence(caption)} ${amount}` : 'Nothing for you to settle'}
         </Text>

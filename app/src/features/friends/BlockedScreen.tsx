@@ -2,12 +2,11 @@ import { blockedBy } from '@friends/core/friends/views';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
-import { Card } from '../../ui/Card';
+import { CardList } from '../../ui/CardList';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { ShowMore } from '../../ui/ShowMore';
 import { Text } from '../../ui/Text';
 import { BLOCKED } from './emblems';
 import { type OfPerson, PersonLink } from './PersonLink';
@@ -23,15 +22,7 @@ export function BlockedScreen(): ReactNode {
           <Text color="muted">
             They can’t message you, find you, see your profile or ask to be friends. They aren’t told.
           </Text>
-          <ShowMore items={people}>
-            {(shown) => (
-              <Card>
-                {shown.map((person) => (
-                  <BlockedRow key={person.id} person={person} />
-                ))}
-              </Card>
-            )}
-          </ShowMore>
+          <CardList items={people}>{(person) => <BlockedRow key={person.id} person={person} />}</CardList>
         </>
       ) : (
         <EmptyState

@@ -1,10 +1,10 @@
 import type { Tool } from '@friends/core/groups/tools';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSession } from '../../session/contexts';
 import { useRemembered } from '../../session/useRemembered';
 import type { Option } from '../../ui/Choice';
-import { FilterChip } from '../../ui/FilterChip';
+import { ChoiceChips } from '../../ui/ChoiceChips';
 import { PERSONAL } from '../../wording/people';
 import { TOOLS } from './emblems';
 import { useGroupsWith } from './useGroups';
@@ -29,19 +29,13 @@ export function ScopeChips({ tool }: { tool: Tool }): ReactNode {
   const { scopes, chosen, choose } = useScopes(tool);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-      <View role="radiogroup" aria-label={`${TOOLS[tool].label} of`} style={styles.chips}>
-        {scopes.map(({ value, label }) => (
-          <FilterChip
-            key={value}
-            type="radio"
-            label={label}
-            isOn={value === chosen}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        isInStrip
+        label={`${TOOLS[tool].label} of`}
+        options={scopes}
+        value={chosen}
+        onChange={choose}
+      />
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', gap: 6 } });

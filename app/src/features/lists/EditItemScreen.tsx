@@ -2,7 +2,7 @@ import { itemMeant } from '@friends/core/lists/access';
 import { editItem } from '@friends/core/lists/editItem';
 import { deleteItems, restoreItems } from '@friends/core/lists/removing';
 import { countsThings, type ListItemRow } from '@friends/core/lists/rows';
-import { STORE_LABELS, StoreType } from '@friends/core/lists/storeTypes';
+import { StoreType } from '@friends/core/lists/storeTypes';
 import { stillWanted } from '@friends/core/lists/views';
 import { personIn } from '@friends/core/groups/views';
 import { Item } from '@friends/core/quantities/item';
@@ -29,9 +29,7 @@ import { showToast } from '../../ui/toast';
 import { changedFields, useForm } from '../../ui/useForm';
 import { RepeatField } from '../repeats/RepeatField';
 import { itemRefOf, type OpenList, refOf, useList } from './useList';
-import { itemTitle } from './wording';
-
-const STORES = StoreType.options.map((value) => ({ value, label: STORE_LABELS[value] }));
+import { itemTitle, STORES } from './wording';
 
 const Draft = Item.omit({ quantities: true }).extend({
   quantity: z

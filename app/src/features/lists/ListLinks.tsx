@@ -4,26 +4,15 @@ import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
-import { Card } from '../../ui/Card';
+import { CardList } from '../../ui/CardList';
 import { Chevron, Row } from '../../ui/Row';
-import { ShowMore } from '../../ui/ShowMore';
 import { Tile } from '../../ui/Tile';
 import { emblemOf } from './emblems';
 import { refOf } from './useList';
 import { wordProgress } from './wording';
 
 export function ListLinks({ lists }: { lists: readonly ListRow[] }): ReactNode {
-  return (
-    <ShowMore items={lists}>
-      {(shown) => (
-        <Card>
-          {shown.map((list) => (
-            <ListLink key={list.id} list={list} />
-          ))}
-        </Card>
-      )}
-    </ShowMore>
-  );
+  return <CardList items={lists}>{(list) => <ListLink key={list.id} list={list} />}</CardList>;
 }
 
 function ListLink({ list }: { list: ListRow }): ReactNode {

@@ -1,15 +1,12 @@
 import { currentLists } from '@friends/core/lists/views';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
-import { useGroupsWith } from '../groups/useGroups';
+import { ToolPage } from '../groups/ToolPage';
 import { DeletedLists } from './DeletedLists';
 import { ListLinks } from './ListLinks';
 import { NoLists } from './NoLists';
@@ -19,12 +16,12 @@ export function ListsScreen({ route }: ScreenProps<'Lists'>): ReactNode {
   const { groupId } = route.params;
   const go = useGo();
   const { now } = useDates();
-  const [group] = useGroupsWith('lists', groupId);
   const lists = useLive(({ view }) => currentLists(view, groupId, now), [groupId, now]);
-  if (!group) return <Missing what="page" groupId={groupId} tool="lists" />;
   return (
-    <Screen
-      header={<Header title="Lists" subtitle={group.data.name} onBack={go.back} />}
+    <ToolPage
+      tool="lists"
+      groupId={groupId}
+      title="Lists"
       footer={
         lists.length > 0 && (
           <Button label="New list" icon={Plus} onPress={() => go.to('NewList', { groupId })} />
@@ -33,6 +30,6 @@ export function ListsScreen({ route }: ScreenProps<'Lists'>): ReactNode {
     >
       {lists.length > 0 ? <ListLinks lists={lists} /> : <NoLists groupId={groupId} />}
       <DeletedLists groupId={groupId} />
-    </Screen>
+    </ToolPage>
   );
 }

@@ -12,7 +12,6 @@ import {
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { Reader } from '@friends/core/sync/source';
 import type { ReactNode } from 'react';
-import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
@@ -23,12 +22,11 @@ import { Button } from '../../ui/Button';
 import { ChoiceList, type Option } from '../../ui/Choice';
 import { Loading } from '../../ui/EmptyState';
 import { ErrorText, Field } from '../../ui/Field';
-import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 import { useCardOrigin } from '../cards/useCardOrigin';
-import { useGroupsWith } from '../groups/useGroups';
+import { ToolPage } from '../groups/ToolPage';
 
 /** The likeliest first: the list of the chat's event, then the first shopping list. Either may have yet to be started. */
 function listsFor(reader: Reader, { groupId, chatId }: ChatRef, now: number): Option<string>[] {
@@ -47,11 +45,9 @@ function listsFor(reader: Reader, { groupId, chatId }: ChatRef, now: number): Op
 
 export function MessageToListScreen({ route: { params } }: ScreenProps<'MessageToList'>): ReactNode {
   const go = useGo();
-  const [group] = useGroupsWith('lists', params.groupId);
   const { words, finish } = useCardOrigin(params);
-  if (!group) return <Missing what="page" groupId={params.groupId} tool="lists" />;
   return (
-    <Screen holdsList header={<Header title="Add to a list" subtitle={group.data.name} onBack={go.back} />}>
+    <ToolPage tool="lists" groupId={params.groupId} title="Add to a list" holdsList>
       {words === undefined ? (
         <Loading />
       ) : (
@@ -59,11 +55,13 @@ export function MessageToListScreen({ route: { params } }: ScreenProps<'MessageT
           {...params}
           words={words}
           onAdded={(listId) =>
-            finish ? finish({ kind: List.name, id: listId }) : go.onTo('List', { groupId: group.id, listId })
+            finish
+              ? finish({ kind: List.name, id: listId })
+              : go.onTo('List', { groupId: params.groupId, listId })
           }
         />
       )}
-    </Screen>
+    </ToolPage>
   );
 }
 

@@ -1,21 +1,21 @@
-import { STORE_LABELS, StoreType } from '@friends/core/lists/storeTypes';
+import { StoreType } from '@friends/core/lists/storeTypes';
 import { isOpen } from '@friends/core/lists/rows';
 import { myShopping } from '@friends/core/lists/views';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
+import { ChoiceChips } from '../../ui/ChoiceChips';
 import { EmptyState } from '../../ui/EmptyState';
-import { FilterChip } from '../../ui/FilterChip';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { column, space } from '../../ui/theme';
 import { ALL_SHOPPING } from './emblems';
 import { Shelves } from './Shelves';
 import { useStayAwake } from './useStayAwake';
-import { wordToBuy } from './wording';
+import { STORES, wordToBuy } from './wording';
 
 /** What is on all my shopping lists, as one. */
 export function ShoppingScreen({ route, navigation }: ScreenProps<'Shopping'>): ReactNode {
@@ -32,18 +32,19 @@ export function ShoppingScreen({ route, navigation }: ScreenProps<'Shopping'>): 
 
   return (
     <Screen holdsList header={<Header title="Everything to buy" subtitle={subtitle} onBack={go.back} />}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-        <View role="radiogroup" aria-label="Type of store" style={styles.chips}>
-          {[undefined, ...StoreType.options].map((storeType) => (
-            <FilterChip
-              key={storeType ?? 'all'}
-              type="radio"
-              label={storeType ? STORE_LABELS[storeType] : 'All'}
-              isOn={storeType === only}
-              onPress={() => navigation.setParams({ storeType })}
-            />
-          ))}
-        </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
+        <ChoiceChips<StoreType | ''>
+          isInStrip
+          label="Type of store"
+          options={[{ value: '', label: 'All' }, ...STORES]}
+          value={only ?? ''}
+          onChange={(picked) => navigation.setParams({ storeType: picked || undefined })}
+        />
       </ScrollView>
       {items.length > 0 ? (
         <Shelves key={only} items={items} byStore namesList />
@@ -60,5 +61,5 @@ export function ShoppingScreen({ route, navigation }: ScreenProps<'Shopping'>): 
 
 const styles = StyleSheet.create({
   strip: { ...column, flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: space.gutter, paddingTop: space.xs },
+  chips: { paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

@@ -1,8 +1,11 @@
 import { bringerOf } from '@friends/core/lists/claims';
 import { isEventList, isOpen, itemsOn, type ListItemRow, type ListRow } from '@friends/core/lists/rows';
+import { STORE_LABELS, StoreType } from '@friends/core/lists/storeTypes';
 import { stillWanted } from '@friends/core/lists/views';
 import { wordItem } from '@friends/core/quantities/words';
 import type { Reader } from '@friends/core/sync/source';
+
+export const STORES = StoreType.options.map((value) => ({ value, label: STORE_LABELS[value] }));
 
 /** With a capital, unless its first word has one of its own, as "iPhone" has. */
 export const itemTitle = ({ data }: ListItemRow): string =>

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
+import { ToolPage } from '../groups/ToolPage';
 import { DishFinder } from './dishes/DishFinder';
 import { MealtimeSwitch } from './MealtimeSwitch';
-import { MenuPage } from './MenuPage';
 import { useDay } from './useDay';
 import { usePlanMeal } from './usePlanMeal';
 
@@ -16,13 +16,13 @@ export function PlanMealScreen({ route: { params } }: ScreenProps<'PlanMeal'>): 
   const date = useDay(params.date);
   const [mealtime, setMealtime] = useState<Mealtime>('dinner');
   return (
-    <MenuPage groupId={params.groupId} title="Plan a meal" subtitle={dates.date(date)}>
+    <ToolPage tool="menu" groupId={params.groupId} title="Plan a meal" subtitle={dates.date(date)}>
       <MealtimeSwitch value={mealtime} onChange={setMealtime} />
       <DishFinder
         groupId={params.groupId}
         verb="Plan"
         onPick={(dish) => plan(dish, { date, mealtime }) && go.back()}
       />
-    </MenuPage>
+    </ToolPage>
   );
 }

@@ -6,9 +6,9 @@ import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useRun } from '../../session/useRun';
 import { PeoplePicker } from '../../ui/PeoplePicker';
+import { ToolPage } from '../groups/ToolPage';
 import { usePeople } from '../groups/useGroups';
 import { DishFinder } from './dishes/DishFinder';
-import { MenuPage } from './MenuPage';
 
 export function RequestDishScreen({ route }: ScreenProps<'RequestDish'>): ReactNode {
   const { groupId } = route.params;
@@ -18,7 +18,7 @@ export function RequestDishScreen({ route }: ScreenProps<'RequestDish'>): ReactN
   const askers = usePeople(groupId).filter(({ id }) => mayActFor(view, groupId, me, id));
   const [picked, setPicked] = useState([me]);
   return (
-    <MenuPage groupId={groupId} title="Request a dish">
+    <ToolPage tool="menu" groupId={groupId} title="Request a dish">
       {askers.length > 1 && (
         <PeoplePicker
           isSingle
@@ -33,6 +33,6 @@ export function RequestDishScreen({ route }: ScreenProps<'RequestDish'>): ReactN
         verb="Request"
         onPick={(dish) => run(requestDish, { ...dish, personId: picked[0] }) && go.back()}
       />
-    </MenuPage>
+    </ToolPage>
   );
 }

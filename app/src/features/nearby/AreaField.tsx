@@ -3,12 +3,13 @@ import { METRES_PER_DEGREE, type Point } from '@friends/core/places/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../session/contexts';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { ChoicePills } from '../../ui/Choice';
 import { Field } from '../../ui/Field';
-import { radius as corners, space } from '../../ui/theme';
+import { radius as corners } from '../../ui/theme';
 import { wordDistance } from '../../wording/distances';
 import { MapView } from '../map/MapView';
 import { IconPin } from '../map/pins';
@@ -52,7 +53,7 @@ export function AreaField({ zone, value, onChange }: AreaFieldProps): ReactNode 
           onPress={moveTo}
           style={styles.map}
         />
-        <View style={styles.ways}>
+        <ChipRow>
           {devicePoint && (
             <Chip label="Where I am now" icon={LocateFixed} onPress={() => jumpTo(devicePoint)} />
           )}
@@ -68,7 +69,7 @@ export function AreaField({ zone, value, onChange }: AreaFieldProps): ReactNode 
               })
             }
           />
-        </View>
+        </ChipRow>
       </Field>
       {value && (
         <Field label="Reach">
@@ -86,5 +87,4 @@ export function AreaField({ zone, value, onChange }: AreaFieldProps): ReactNode 
 
 const styles = StyleSheet.create({
   map: { height: 260, borderRadius: corners.card },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

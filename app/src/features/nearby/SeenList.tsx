@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { useLive } from '../../session/useLive';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardList } from '../../ui/CardList';
 import { Chip } from '../../ui/Chip';
 import { EmptyState, Loading } from '../../ui/EmptyState';
-import { ShowMore } from '../../ui/ShowMore';
 import { space } from '../../ui/theme';
 import { useMessageFriend } from '../friends/useFriends';
 import { useOpenPerson } from '../friends/useOpenPerson';
@@ -46,15 +46,11 @@ export function SeenList({ friends, chosen, onChoose }: FriendChoice): ReactNode
   if (connection === 'connecting') return <Loading />;
   if (friends.length === 0) return <EmptyState emblems={[]} {...NOBODY[connection]} />;
   return (
-    <ShowMore items={friends}>
-      {(shown) => (
-        <Card>
-          {shown.map((friend) => (
-            <SeenRow key={friend.person.id} friend={friend} onPress={() => onChoose(friend.person.id)} />
-          ))}
-        </Card>
+    <CardList items={friends}>
+      {(friend) => (
+        <SeenRow key={friend.person.id} friend={friend} onPress={() => onChoose(friend.person.id)} />
       )}
-    </ShowMore>
+    </CardList>
   );
 }
 

@@ -5,9 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { Avatar } from '../../ui/Avatar';
-import { Card } from '../../ui/Card';
+import { CardList } from '../../ui/CardList';
 import { Section } from '../../ui/Section';
-import { ShowMore } from '../../ui/ShowMore';
 import { Text } from '../../ui/Text';
 import { DateTile, Tile } from '../../ui/Tile';
 import { GroupTile } from '../groups/GroupTile';
@@ -25,15 +24,9 @@ export function ItemResults({ heading, items, query }: ItemList & { query: Query
   };
   return (
     <Section title={heading} action={items.length > AT_FIRST ? toggle : undefined}>
-      <ShowMore items={isOpen ? items : items.slice(0, AT_FIRST)}>
-        {(shown) => (
-          <Card>
-            {shown.map((item) => (
-              <ItemRow key={item.key} item={item} query={query} />
-            ))}
-          </Card>
-        )}
-      </ShowMore>
+      <CardList items={isOpen ? items : items.slice(0, AT_FIRST)}>
+        {(item) => <ItemRow key={item.key} item={item} query={query} />}
+      </CardList>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorText } from '../../ui/Field';
-import { ExpensesPage } from '../expenses/ExpensesPage';
+import { ToolPage } from '../groups/ToolPage';
 import { useGroupsWith } from '../groups/useGroups';
 import { EarlierImports } from './EarlierImports';
 import { IMPORT } from './emblem';
@@ -18,7 +18,7 @@ export function ImportScreen({ route }: ScreenProps<'ImportExpenses'>): ReactNod
   if (!group) return <Missing what="page" groupId={groupId} tool="expenses" />;
   if (file && 'lines' in file) return <Preview groupId={groupId} file={file} onBack={forget} />;
   return (
-    <ExpensesPage groupId={groupId} title="Import from Splitwise">
+    <ToolPage tool="expenses" groupId={groupId} title="Import from Splitwise">
       <EmptyState
         emblems={[IMPORT]}
         title="Bring your history along"
@@ -28,6 +28,6 @@ export function ImportScreen({ route }: ScreenProps<'ImportExpenses'>): ReactNod
         <Button label={file ? 'Choose another file' : 'Choose a file'} isBusy={isReading} onPress={choose} />
       </EmptyState>
       <EarlierImports groupId={groupId} />
-    </ExpensesPage>
+    </ToolPage>
   );
 }

@@ -2,11 +2,10 @@ import type { Attachment, FileId } from '@friends/core/sync/files';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { Field } from '../../ui/Field';
-import { space } from '../../ui/theme';
 import { AttachmentTray } from '../media/AttachmentTray';
 import type { PickedAttachments } from '../media/useAttachments';
 
@@ -40,14 +39,10 @@ export function PhotosField({ kept, added, onRemove }: PhotosFieldProps): ReactN
           />
         </Card>
       )}
-      <View style={styles.sources}>
+      <ChipRow>
         <Chip label="Add photos" icon={ImagePlus} onPress={() => added.pick('library')} />
         <Chip label="Take a photo" icon={Camera} onPress={() => added.pick('camera')} />
-      </View>
+      </ChipRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

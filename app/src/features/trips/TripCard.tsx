@@ -3,7 +3,6 @@ import { Trip } from '@friends/core/trips/rows';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
-import { Text } from '../../ui/Text';
 import { counted } from '../../wording/counts';
 import { CardFrame, CardHead, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
@@ -24,14 +23,13 @@ export function TripCard({ group, card, onLongPress }: CardProps): ReactNode {
   if (!trip) return <CardNote icon={TOOLS.trip.icon} text={TRIP_GONE} />;
   return (
     <CardFrame label={`Trip: ${trip.data.title}`}>
-      <CardHead tile={<TripCover trip={trip} />} onPress={() => go.to('Trip', ref)} onLongPress={onLongPress}>
-        <Text variant="row" numberOfLines={2}>
-          {trip.data.title}
-        </Text>
-        <Text variant="detail" color="muted">
-          {`${wordProgress(trip.data.dates, dates)} · ${counted(trip.data.stopCount, 'stop')}`}
-        </Text>
-      </CardHead>
+      <CardHead
+        tile={<TripCover trip={trip} />}
+        title={trip.data.title}
+        detail={`${wordProgress(trip.data.dates, dates)} · ${counted(trip.data.stopCount, 'stop')}`}
+        onPress={() => go.to('Trip', ref)}
+        onLongPress={onLongPress}
+      />
     </CardFrame>
   );
 }

@@ -4,11 +4,11 @@ import { readAmount } from '@friends/core/money/readAmount';
 import { plainAmount } from '@friends/core/money/words';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
 import { Chip } from '../../../ui/Chip';
+import { ChipRow } from '../../../ui/ChipRow';
 import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
@@ -87,13 +87,11 @@ export function DrawForm({ group, initial, save, onSaved, children, ...words }: 
       {hasDescription ? (
         <TextField label="Theme or rules" placeholder="Optional" multiline {...form.field('description')} />
       ) : (
-        <View style={styles.more}>
+        <ChipRow>
           <Chip label="Add a theme or rules" icon={Plus} onPress={() => setHasDescription(true)} />
-        </View>
+        </ChipRow>
       )}
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ more: { flexDirection: 'row' } });

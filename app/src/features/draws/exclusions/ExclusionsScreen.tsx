@@ -13,7 +13,7 @@ import { useClient } from '../../../session/contexts';
 import { useLive } from '../../../session/useLive';
 import { useRun } from '../../../session/useRun';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
+import { CardList } from '../../../ui/CardList';
 import { Chip } from '../../../ui/Chip';
 import { useDialog } from '../../../ui/dialogs';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -22,7 +22,6 @@ import { IconButton } from '../../../ui/IconButton';
 import { ListSection } from '../../../ui/ListSection';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Text } from '../../../ui/Text';
 import { type Emblem, Tile } from '../../../ui/Tile';
 import { showToast } from '../../../ui/toast';
@@ -98,7 +97,7 @@ function Exclusions({ shown }: OfShown): ReactNode {
   return (
     <>
       {obstacle !== undefined && <Notice title="Not everyone can get a name" body={obstacle} />}
-      <ShowMore items={exclusions}>{(some) => <Card>{some.map(drawRow)}</Card>}</ShowMore>
+      <CardList items={exclusions}>{drawRow}</CardList>
     </>
   );
 }

@@ -9,13 +9,12 @@ import { useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { Avatar } from '../../../ui/Avatar';
-import { Card } from '../../../ui/Card';
+import { CardList } from '../../../ui/CardList';
 import { Chip } from '../../../ui/Chip';
 import { useDialog } from '../../../ui/dialogs';
 import { IconButton } from '../../../ui/IconButton';
 import { Chevron, Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Text } from '../../../ui/Text';
 import { counted } from '../../../wording/counts';
 import type { OfShown, ShownDraw } from '../useDraws';
@@ -34,22 +33,18 @@ export function Participants({ shown }: OfShown): ReactNode {
       action={stage === 'open' ? { label: 'Add people', onPress: addPeople } : undefined}
     >
       {participants.length > 0 ? (
-        <ShowMore items={participants}>
-          {(people) => (
-            <Card>
-              {people.map((person) => (
-                <ParticipantRow
-                  key={person.id}
-                  {...person}
-                  draw={draw}
-                  stage={stage}
-                  isMine={stage !== 'over' && mayDecideFor(session.view, draw, session.personId, person.id)}
-                  wishes={wishes.get(person.id)?.length}
-                />
-              ))}
-            </Card>
+        <CardList items={participants}>
+          {(person) => (
+            <ParticipantRow
+              key={person.id}
+              {...person}
+              draw={draw}
+              stage={stage}
+              isMine={stage !== 'over' && mayDecideFor(session.view, draw, session.personId, person.id)}
+              wishes={wishes.get(person.id)?.length}
+            />
           )}
-        </ShowMore>
+        </CardList>
       ) : (
         <Text color="muted">Those who join show here, with their wishes.</Text>
       )}

@@ -3,12 +3,11 @@ import { type EventTime, isAllDay } from '@friends/core/events/time';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../../session/useDates';
 import { Chip } from '../../../ui/Chip';
+import { ChipRow } from '../../../ui/ChipRow';
 import { useDialog } from '../../../ui/dialogs';
 import { Field } from '../../../ui/Field';
-import { space } from '../../../ui/theme';
 import { wordReminder } from '../wording';
 
 const WITHIN_A_DAY = [10, 30, 60, 120];
@@ -31,7 +30,7 @@ export function RemindersField({ time, value, onChange }: RemindersFieldProps): 
     }));
   return (
     <Field label="Reminders">
-      <View style={styles.chips}>
+      <ChipRow>
         {[...new Set(value)].map((minutes) => (
           <Chip
             key={minutes}
@@ -48,9 +47,7 @@ export function RemindersField({ time, value, onChange }: RemindersFieldProps): 
             onPress={() => show({ type: 'menu', title: 'Add reminder', actions })}
           />
         )}
-      </View>
+      </ChipRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

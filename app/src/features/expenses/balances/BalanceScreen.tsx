@@ -8,9 +8,9 @@ import { useSession } from '../../../session/contexts';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
+import { ToolPage } from '../../groups/ToolPage';
 import { PAYMENT } from '../categories';
 import { EntryList } from '../EntryList';
-import { ExpensesPage } from '../ExpensesPage';
 import type { FigureProps } from '../Figure';
 import { useLedger, useNameOf } from '../useLedger';
 import { DebtRow } from './DebtRow';
@@ -40,7 +40,8 @@ export function BalanceScreen({ route: { params } }: ScreenProps<'Balance'>): Re
   });
 
   return (
-    <ExpensesPage
+    <ToolPage
+      tool="expenses"
       groupId={groupId}
       title={asSentence((to === personId ? [to, from] : [from, to]).map(nameOf).join(' and '))}
     >
@@ -52,6 +53,6 @@ export function BalanceScreen({ route: { params } }: ScreenProps<'Balance'>): Re
         )}
       </Card>
       <EntryList groupId={groupId} entries={entries} people={people} figureOf={figureOf} />
-    </ExpensesPage>
+    </ToolPage>
   );
 }

@@ -16,9 +16,9 @@ import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { counted } from '../../../wording/counts';
+import { ToolPage } from '../../groups/ToolPage';
 import { useShowCode } from '../../payTo/useShowCode';
 import { PAYMENT } from '../categories';
-import { ExpensesPage } from '../ExpensesPage';
 import { useLedger } from '../useLedger';
 import { ConvertDebts } from './ConvertDebts';
 import { DebtRow, keyOf } from './DebtRow';
@@ -56,7 +56,7 @@ export function FewestPaymentsScreen({ route }: ScreenProps<'FewestPayments'>): 
   );
 
   return (
-    <ExpensesPage groupId={groupId} title="Fewest payments">
+    <ToolPage tool="expenses" groupId={groupId} title="Fewest payments">
       {debts.length === 0 && (
         <EmptyState emblems={[PAYMENT]} title="Everyone is settled up" body="Nobody owes anything." />
       )}
@@ -84,6 +84,6 @@ export function FewestPaymentsScreen({ route }: ScreenProps<'FewestPayments'>): 
           />
         )}
       </ListSection>
-    </ExpensesPage>
+    </ToolPage>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../ui/Avatar';
-import { Card } from '../../../ui/Card';
+import { CardList } from '../../../ui/CardList';
 import { Row, type RowProps } from '../../../ui/Row';
-import { ShowMore } from '../../../ui/ShowMore';
 import type { Candidate } from './useCandidates';
 
 interface CandidateListProps {
@@ -13,20 +12,16 @@ interface CandidateListProps {
 
 export function CandidateList({ people, children: restOf }: CandidateListProps): ReactNode {
   return (
-    <ShowMore items={people}>
-      {(shown) => (
-        <Card>
-          {shown.map((person) => (
-            <Row
-              key={person.id}
-              title={person.label}
-              maxLines={2}
-              leading={<Avatar person={person} />}
-              {...restOf(person)}
-            />
-          ))}
-        </Card>
+    <CardList items={people}>
+      {(person) => (
+        <Row
+          key={person.id}
+          title={person.label}
+          maxLines={2}
+          leading={<Avatar person={person} />}
+          {...restOf(person)}
+        />
       )}
-    </ShowMore>
+    </CardList>
   );
 }

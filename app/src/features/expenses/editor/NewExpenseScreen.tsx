@@ -14,8 +14,8 @@ import { useDates } from '../../../session/useDates';
 import { useSave } from '../../../session/useRun';
 import { Loading } from '../../../ui/EmptyState';
 import { useCardOrigin } from '../../cards/useCardOrigin';
+import { ToolPage } from '../../groups/ToolPage';
 import { type OfGroup, useGroupsWith } from '../../groups/useGroups';
-import { ExpensesPage } from '../ExpensesPage';
 import { useGroupCurrency } from '../useLedger';
 import { type Draft, newDraft } from './draft';
 import { ExpenseForm } from './ExpenseForm';
@@ -34,9 +34,9 @@ export function NewExpenseScreen({ route: { params } }: ScreenProps<'NewExpense'
       />
     );
   return (
-    <ExpensesPage groupId={params.groupId} title="New expense">
+    <ToolPage tool="expenses" groupId={params.groupId} title="New expense">
       <Loading />
-    </ExpensesPage>
+    </ToolPage>
   );
 }
 

@@ -8,7 +8,7 @@ import { ChoiceChips } from '../../../ui/ChoiceChips';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Segments } from '../../../ui/Segments';
 import { TOOLS } from '../../groups/emblems';
-import { ExpensesPage } from '../ExpensesPage';
+import { ToolPage } from '../../groups/ToolPage';
 import { useLedger } from '../useLedger';
 import { Breakdown } from './Breakdown';
 
@@ -33,7 +33,7 @@ export function SpendingScreen({ route }: ScreenProps<'Spending'>): ReactNode {
   const [currency, outlays] = spending.find(([each]) => each === picked) ?? spending[0] ?? [];
 
   return (
-    <ExpensesPage groupId={groupId} title="Spending">
+    <ToolPage tool="expenses" groupId={groupId} title="Spending">
       <View style={styles.line}>
         <Segments label="Whose spending" options={WHOSE} value={whose} onChange={setWhose} />
       </View>
@@ -61,7 +61,7 @@ export function SpendingScreen({ route }: ScreenProps<'Spending'>): ReactNode {
           body="Expenses are added up here, by month and by category."
         />
       )}
-    </ExpensesPage>
+    </ToolPage>
   );
 }
 

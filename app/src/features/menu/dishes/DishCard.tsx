@@ -2,7 +2,6 @@ import { dishOf } from '@friends/core/menu/access';
 import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
 import { useLive } from '../../../session/useLive';
-import { Text } from '../../../ui/Text';
 import { CardFrame, CardHead, CardNote } from '../../cards/CardFrame';
 import type { CardProps } from '../../cards/CardType';
 import { TOOLS } from '../../groups/emblems';
@@ -25,16 +24,11 @@ export function DishCard({
     <CardFrame label={`Dish: ${dish.data.name}`}>
       <CardHead
         tile={<DishTile dish={dish} />}
+        title={dish.data.name}
+        detail={standingOf(dishId) ?? wordIngredients(dish.data.ingredients)}
         onPress={() => go.to('Dish', { groupId, dishId })}
         onLongPress={onLongPress}
-      >
-        <Text variant="row" numberOfLines={2}>
-          {dish.data.name}
-        </Text>
-        <Text variant="detail" color="muted">
-          {standingOf(dishId) ?? wordIngredients(dish.data.ingredients)}
-        </Text>
-      </CardHead>
+      />
     </CardFrame>
   );
 }

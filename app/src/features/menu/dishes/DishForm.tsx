@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/Field';
 import { TextField } from '../../../ui/TextField';
 import { changedFields, useForm } from '../../../ui/useForm';
-import { MenuPage } from '../MenuPage';
+import { ToolPage } from '../../groups/ToolPage';
 import { ServingsRow } from './ServingsRow';
 
 interface DishFormProps {
@@ -35,7 +35,8 @@ export function DishForm({ groupId, title, save, onSaved, ...given }: DishFormPr
   }
 
   return (
-    <MenuPage
+    <ToolPage
+      tool="menu"
       groupId={groupId}
       title={title}
       footer={
@@ -88,7 +89,7 @@ export function DishForm({ groupId, title, save, onSaved, ...given }: DishFormPr
       ) : (
         <Button variant="plain" label="Add a link or method" onPress={() => setWantsMore(true)} />
       )}
-    </MenuPage>
+    </ToolPage>
   );
 }
 

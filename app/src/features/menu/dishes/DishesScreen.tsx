@@ -13,7 +13,7 @@ import { Button } from '../../../ui/Button';
 import { DeletedSection } from '../../../ui/DeletedSection';
 import { EmptyState } from '../../../ui/EmptyState';
 import { TOOLS } from '../../groups/emblems';
-import { MenuPage } from '../MenuPage';
+import { ToolPage } from '../../groups/ToolPage';
 import { DishFinder } from './DishFinder';
 
 export function DishesScreen({ route }: ScreenProps<'Dishes'>): ReactNode {
@@ -25,7 +25,7 @@ export function DishesScreen({ route }: ScreenProps<'Dishes'>): ReactNode {
   const deleted = useLive(({ view }) => deletedDishes(view, groupId, since), [groupId, since]);
   const add = <Button label="New dish" icon={Plus} onPress={() => go.to('NewDish', { groupId })} />;
   return (
-    <MenuPage groupId={groupId} title="Dishes" footer={hasAny && add}>
+    <ToolPage tool="menu" groupId={groupId} title="Dishes" footer={hasAny && add}>
       {hasAny ? (
         <DishFinder groupId={groupId} onPick={({ dishId }) => go.to('Dish', { groupId, dishId })} />
       ) : (
@@ -45,6 +45,6 @@ export function DishesScreen({ route }: ScreenProps<'Dishes'>): ReactNode {
           onRestore: () => run(restoreDish, { groupId, dishId: id }),
         }))}
       />
-    </MenuPage>
+    </ToolPage>
   );
 }

@@ -18,8 +18,8 @@ import { Section } from '../../../ui/Section';
 import { ToggleChip } from '../../../ui/ToggleChip';
 import { counted } from '../../../wording/counts';
 import { TOOLS } from '../../groups/emblems';
+import { ToolPage } from '../../groups/ToolPage';
 import { useGroupsWith } from '../../groups/useGroups';
-import { MenuPage } from '../MenuPage';
 import { useDay } from '../useDay';
 import { NeedRow } from './NeedRow';
 import { Provided } from './Provided';
@@ -63,7 +63,8 @@ export function AddIngredientsScreen({ route: { params } }: ScreenProps<'AddIngr
   }
 
   return (
-    <MenuPage
+    <ToolPage
+      tool="menu"
       groupId={groupId}
       title="Add ingredients"
       subtitle={`To ${list?.data.name ?? `a new list, ${FIRST_LIST_NAME}`}`}
@@ -113,7 +114,7 @@ export function AddIngredientsScreen({ route: { params } }: ScreenProps<'AddIngr
         needs={needs.filter(({ missing, provided }) => !missing || provided.length > 0)}
         onForget={() => run(forgetIngredients, { groupId, mealIds })}
       />
-    </MenuPage>
+    </ToolPage>
   );
 }
 

@@ -16,8 +16,8 @@ import { useDialog } from '../../../ui/dialogs';
 import { space } from '../../../ui/theme';
 import { PeriodBar } from '../../agenda/PeriodBar';
 import { TOOLS } from '../../groups/emblems';
+import { ToolPage } from '../../groups/ToolPage';
 import { useGroupsWith } from '../../groups/useGroups';
-import { MenuPage } from '../MenuPage';
 import { useDay } from '../useDay';
 import { DaysOut } from './DaysOut';
 import { MenuDay } from './MenuDay';
@@ -41,7 +41,8 @@ export function MenuScreen({ route: { params }, navigation }: ScreenProps<'Menu'
     });
 
   return (
-    <MenuPage
+    <ToolPage
+      tool="menu"
       groupId={groupId}
       title="Week menu"
       footer={
@@ -77,7 +78,7 @@ export function MenuScreen({ route: { params }, navigation }: ScreenProps<'Menu'
           />
         ))}
       </Card>
-    </MenuPage>
+    </ToolPage>
   );
 }
 

@@ -1,11 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useDates } from '../../../session/useDates';
-import { Card } from '../../../ui/Card';
+import { CardList } from '../../../ui/CardList';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Tile } from '../../../ui/Tile';
 import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
@@ -40,7 +39,7 @@ export function Proposals(choices: Choices): ReactNode {
       title="Sort into"
       action={whole.length > 1 ? { label: 'Change all', onPress: changeAll } : undefined}
     >
-      <ShowMore items={parts}>{(shown) => <Card>{shown.map(rowOf)}</Card>}</ShowMore>
+      <CardList items={parts}>{rowOf}</CardList>
     </Section>
   );
 }

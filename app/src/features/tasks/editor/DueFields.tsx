@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../../session/useDates';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
+import { ChipRow } from '../../../ui/ChipRow';
 import { DateTimeField } from '../../../ui/DateTimeField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { space } from '../../../ui/theme';
@@ -25,13 +26,13 @@ export function DueFields({ form, mayRepeat }: { form: Form<Draft>; mayRepeat: b
   const { due, countsFromDone, isOptional, reminders } = form.values;
   if (!due)
     return (
-      <View style={styles.chips}>
+      <ChipRow>
         <Chip
           label={mayRepeat ? 'Add a date or repeat' : 'Add a date'}
           icon={Plus}
           onPress={() => form.set('due', { start: today, end: null, zone })}
         />
-      </View>
+      </ChipRow>
     );
 
   const change = (changes: Partial<EventTime>): void => form.set('due', { ...due, ...changes });
@@ -45,14 +46,14 @@ export function DueFields({ form, mayRepeat }: { form: Form<Draft>; mayRepeat: b
           error={form.errorAt('due.start')}
           onChange={(start) => change({ start })}
         />
-        <View style={styles.chips}>
+        <ChipRow>
           <ToggleChip
             label="At a time"
             isOn={!isAllDay(due)}
             onChange={(isOn) => change({ start: isOn ? `${date}T${USUAL_TIME}` : date, zone })}
           />
           <Chip label="Remove date" icon={X} onPress={() => form.set('due', null)} />
-        </View>
+        </ChipRow>
       </View>
       {mayRepeat && (
         <RepeatField
@@ -85,5 +86,4 @@ export function DueFields({ form, mayRepeat }: { form: Form<Draft>; mayRepeat: b
 
 const styles = StyleSheet.create({
   when: { gap: space.xs, marginBottom: -space.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });
