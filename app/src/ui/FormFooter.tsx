@@ -7,10 +7,11 @@ import type { Form } from './useForm';
 interface FormFooterProps {
   form: Pick<Form<unknown>, 'failure' | 'submit'>;
   label: string;
-  hasErrors: boolean;
+  /** For a form so long that a field's error may be out of sight. */
+  hasErrors?: boolean;
 }
 
-/** The button of a form so long that a field's error may be out of sight. */
+/** A form's button, under what went wrong. */
 export function FormFooter({ form, label, hasErrors }: FormFooterProps): ReactNode {
   return (
     <>

@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { z } from 'zod';
 import { type Action, Button } from './Button';
 import { Card } from './Card';
-import { ErrorText } from './Field';
+import { FormFooter } from './FormFooter';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
@@ -140,8 +140,7 @@ function PromptBody({
         {...input}
         {...form.field('text')}
       />
-      <ErrorText error={form.failure} />
-      <Button label={submitLabel} onPress={form.submit} />
+      <FormFooter form={form} label={submitLabel} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { type FormikErrors, getIn, setIn, useFormik } from 'formik';
 import type { z } from 'zod';
 import type { ValueFieldProps } from './Field';
 
-interface FormOptions<Values, Parsed> {
+export interface FormOptions<Values, Parsed> {
   /** From core, so that the form and the server agree. */
   schema: z.ZodType<Parsed>;
   initial: Values;

@@ -7,8 +7,7 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
 import { useClient } from '../../session/contexts';
 import { useRun, useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -87,12 +86,7 @@ function ChildForm({ title, submitLabel, initial, save, onSaved }: ChildFormProp
   return (
     <Screen
       header={<Header title={title} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label={submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={submitLabel} />}
     >
       <TextField
         label="Child’s name"

@@ -2,8 +2,7 @@ import { setDiscovery } from '@friends/core/people/commands';
 import type { Discovery } from '@friends/core/people/rows';
 import type { ReactNode } from 'react';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { useForm } from '../../ui/useForm';
 import { StepTitle } from '../signIn/WelcomeFrame';
 import { DiscoveryChoice } from './DiscoveryChoice';
@@ -27,8 +26,7 @@ export function DiscoveryStep(): ReactNode {
         value={form.values.discoverableBy}
         onChange={(choice) => form.set('discoverableBy', choice)}
       />
-      <ErrorText error={form.failure} />
-      <Button label="Continue" onPress={form.submit} />
+      <FormFooter form={form} label="Continue" />
     </>
   );
 }

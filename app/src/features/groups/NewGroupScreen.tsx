@@ -6,9 +6,9 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useDevice } from '../../session/contexts';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
 import { ChoiceList } from '../../ui/Choice';
-import { ErrorText, Field } from '../../ui/Field';
+import { Field } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -45,12 +45,7 @@ export function NewGroupScreen(): ReactNode {
   return (
     <Screen
       header={<Header title="New group" onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label="Create group" onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label="Create group" />}
     >
       <TextField
         label="Group name"

@@ -19,9 +19,9 @@ import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useRun, useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
 import { ChoicePills } from '../../ui/Choice';
-import { ErrorText, Field } from '../../ui/Field';
+import { Field } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -104,12 +104,7 @@ function ItemForm({ list, title, item }: OpenList & { item: ListItemRow }): Reac
           actions={[{ label: 'Delete item', icon: Trash, onPress: deleteWithUndo }]}
         />
       }
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label="Save" onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label="Save" />}
     >
       <TextField label="Name" onSubmitEditing={form.submit} {...form.field('name')} />
       {(countsThings(list) || initial.quantity !== '') && (

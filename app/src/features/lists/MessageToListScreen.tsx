@@ -13,18 +13,17 @@ import type { ChatRef } from '@friends/core/chat/readMarkers';
 import type { Reader } from '@friends/core/sync/source';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
 import { ChoiceList, type Option } from '../../ui/Choice';
 import { Loading } from '../../ui/EmptyState';
-import { ErrorText, Field } from '../../ui/Field';
+import { Field } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
-import { useForm } from '../../ui/useForm';
 import { useCardOrigin } from '../cards/useCardOrigin';
 import { ToolPage } from '../groups/ToolPage';
 
@@ -74,27 +73,14 @@ function ItemsForm({
   const { now } = useDates();
   const save = useSave();
   const lists = useLive(({ view }) => listsFor(view, { groupId, chatId }, now), [chatId, groupId, now]);
-  const form = useForm({
+  const form = useScreenForm({
     schema: addItems.input,
     initial: { groupId, listId: lists[0]?.value ?? '', text: thingsAskedFor(words).join('\n') },
-    onSubmit(input): string | void {
-      const failure = save(addItems, input);
-      if (failure) return failure;
-      allowLeaving();
-      onAdded(input.listId);
-    },
+    save: (input) => save(addItems, input),
+    onSaved: ({ listId }) => onAdded(listId),
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
   return (
-    <Screen
-      isUnderHeader
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label="Add and show in chat" onPress={form.submit} />
-        </>
-      }
-    >
+    <Screen isUnderHeader footer={<FormFooter form={form} label="Add and show in chat" />}>
       <TextField label="Items, one on each line" multiline {...form.field('text')} />
       <Field label="List">
         <ChoiceList

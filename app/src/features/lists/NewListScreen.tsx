@@ -10,8 +10,7 @@ import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
 import { useClient, useSession } from '../../session/contexts';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -52,12 +51,7 @@ export function NewListScreen({ route }: ScreenProps<'NewList'>): ReactNode {
   return (
     <Screen
       header={<Header title="New list" subtitle={finish && home.name} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label={finish ? 'Create and send' : 'Create list'} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={finish ? 'Create and send' : 'Create list'} />}
     >
       <TextField
         label="Name"

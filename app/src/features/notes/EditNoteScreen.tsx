@@ -3,15 +3,14 @@ import { refOf } from '@friends/core/notes/views';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { useSave } from '../../session/useRun';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextBox } from '../../ui/TextField';
-import { useForm } from '../../ui/useForm';
 import { type OpenNote, useNote } from './useNote';
 
 const WHOLE_PAGE = { flexGrow: 1 };
@@ -28,17 +27,12 @@ export function EditNoteScreen({ route: { params } }: ScreenProps<'EditNote'>): 
 function NoteForm({ note, home }: OpenNote): ReactNode {
   const go = useGo();
   const save = useSave();
-  const form = useForm({
+  const form = useScreenForm({
     schema: editNote.input,
     initial: { ...refOf(note), base: note.data.text, text: note.data.text },
-    onSubmit(input): string | void {
-      const failure = input.text !== input.base && save(editNote, input);
-      if (failure) return failure;
-      allowLeaving();
-      go.backTo('Note', refOf(note));
-    },
+    save: (input) => (input.text === input.base ? undefined : save(editNote, input)),
+    onSaved: () => go.backTo('Note', refOf(note)),
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
   return (
     <Screen
       header={<Header title="Edit note" subtitle={home.name} onBack={go.back} />}

@@ -1,8 +1,7 @@
 import { setAvatar, setName } from '@friends/core/people/commands';
 import { type ReactNode, useState } from 'react';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { TextField } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 import { useMedia } from '../media/MediaProvider';
@@ -40,8 +39,7 @@ export function NameStep({ onNaming }: { onNaming: () => void }): ReactNode {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <ErrorText error={form.failure} />
-      <Button label="Continue" onPress={form.submit} />
+      <FormFooter form={form} label="Continue" />
     </>
   );
 }

@@ -2,15 +2,14 @@ import { addDays, daysBetween } from '@friends/core/time/days';
 import { PlainDate } from '@friends/core/time/localTime';
 import { TripDetails } from '@friends/core/trips/rows';
 import { type ReactNode, useState } from 'react';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
-import { Button } from '../../ui/Button';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { DateTimeField } from '../../ui/DateTimeField';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
-import { changedFields, useForm } from '../../ui/useForm';
+import { changedFields } from '../../ui/useForm';
 
 interface TripFormProps {
   title: string;
@@ -34,16 +33,13 @@ export function TripForm({
 }: TripFormProps): ReactNode {
   const go = useGo();
   const [initial] = useState(given.initial);
-  const form = useForm({ schema: TripDetails, initial, onSubmit: saveAndLeave });
-  const allowLeaving = useDiscardGuard(form.isDirty);
+  const form = useScreenForm({
+    schema: TripDetails,
+    initial,
+    save: (details) => save(details, changedFields(initial, details)),
+    onSaved,
+  });
   const { dates } = form.values;
-
-  function saveAndLeave(details: TripDetails): string | void {
-    const failure = save(details, changedFields(initial, details));
-    if (failure) return failure;
-    allowLeaving();
-    onSaved();
-  }
 
   /** A start beyond the end takes the end along. */
   function setStart(from: string): void {
@@ -55,12 +51,7 @@ export function TripForm({
   return (
     <Screen
       header={<Header title={title} subtitle={subtitle} onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label={submitLabel} onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label={submitLabel} />}
     >
       <TextField label="Name" placeholder="Where to?" autoFocus={!initial.title} {...form.field('title')} />
       <DateTimeField

@@ -9,8 +9,7 @@ import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useSave } from '../../session/useRun';
-import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -55,12 +54,7 @@ export function EditProfileScreen(): ReactNode {
   return (
     <Screen
       header={<Header title="Edit profile" onBack={go.back} />}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label="Save" onPress={form.submit} />
-        </>
-      }
+      footer={<FormFooter form={form} label="Save" />}
     >
       <Section title="Seen by your groups and whoever adds you">
         <TextField label="Your name" autoCapitalize="words" autoComplete="name" {...form.field('name')} />

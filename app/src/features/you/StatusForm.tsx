@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useSession } from '../../session/contexts';
 import { useRun, useSave } from '../../session/useRun';
 import { Button } from '../../ui/Button';
-import { ErrorText } from '../../ui/Field';
+import { FormFooter } from '../../ui/FormFooter';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 import { useForm } from '../../ui/useForm';
@@ -43,8 +43,7 @@ export function StatusForm({ close }: { close: () => void }): ReactNode {
         value={form.values.audience}
         onChange={(audience) => form.set('audience', audience)}
       />
-      <ErrorText error={form.failure} />
-      <Button label="Save" onPress={form.submit} />
+      <FormFooter form={form} label="Save" />
       {initial.text !== '' && <Button variant="plain" label="Clear status" onPress={clear} />}
     </>
   );

@@ -5,15 +5,14 @@ import { plainAmount } from '@friends/core/money/words';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
+import { useScreenForm } from '../../../navigation/useScreenForm';
 import { Chip } from '../../../ui/Chip';
 import { ChipRow } from '../../../ui/ChipRow';
 import { FormFooter } from '../../../ui/FormFooter';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
-import { useForm } from '../../../ui/useForm';
 import { useGroupCurrency } from '../../expenses/useLedger';
 import type { OfGroup } from '../../groups/useGroups';
 import { AmountField } from '../../money/AmountField';
@@ -43,21 +42,16 @@ export function DrawForm({ group, initial, save, onSaved, children, ...words }: 
   const usualCurrency = useGroupCurrency(group);
   const go = useGo();
   const [hasDescription, setHasDescription] = useState(initial.description !== '');
-  const form = useForm({
+  const form = useScreenForm({
     schema: Typed,
     initial: {
       ...initial,
       budget: budget ? plainAmount(budget.amount, budget.currency) : '',
       currency: budget?.currency ?? usualCurrency,
     },
-    onSubmit: (details) => save(details) ?? leave(),
+    save,
+    onSaved,
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    onSaved();
-  }
 
   const hasErrors = ['title', 'budget', 'occasion.date', 'description'].some(form.errorAt);
   return (

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useClient } from '../../../session/contexts';
 import { useSave } from '../../../session/useRun';
-import { Button } from '../../../ui/Button';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { PeoplePicker } from '../../../ui/PeoplePicker';
 import { useForm } from '../../../ui/useForm';
 import type { OfShown } from '../useDraws';
@@ -58,8 +57,7 @@ export function ExclusionForm({
         error={form.errorAt('people')}
         onChange={(picked) => form.set('people', picked)}
       />
-      <ErrorText error={form.failure} />
-      <Button label="Add exclusion" onPress={form.submit} />
+      <FormFooter form={form} label="Add exclusion" />
     </>
   );
 }

@@ -10,8 +10,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useDates } from '../../../session/useDates';
 import { useRun, useSave } from '../../../session/useRun';
-import { Button } from '../../../ui/Button';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { useForm } from '../../../ui/useForm';
@@ -75,8 +74,7 @@ export function ConvertForm({ groupId, entries, currency, to, close }: ConvertFo
         onChange={(conversion) => form.set('conversion', conversion)}
       />
       <Total caption={`${spent()} counts as`} value={rate ? spent(rate) : '…'} />
-      <ErrorText error={form.failure} />
-      <Button label="Convert" onPress={form.submit} />
+      <FormFooter form={form} label="Convert" />
     </>
   );
 }

@@ -6,7 +6,8 @@ import { useClient } from '../../../session/contexts';
 import { useSave } from '../../../session/useRun';
 import { Button } from '../../../ui/Button';
 import { useDialog } from '../../../ui/dialogs';
-import { ErrorText, Field } from '../../../ui/Field';
+import { Field } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { TextField } from '../../../ui/TextField';
 import { changedFields, useForm } from '../../../ui/useForm';
 import { EmojiPicker } from '../../chat/emoji/EmojiPicker';
@@ -87,8 +88,7 @@ function RewardForm({ groupId, before, close }: RewardFormProps): ReactNode {
           onMore={() => setIsBrowsing(true)}
         />
       </Field>
-      <ErrorText error={form.failure} />
-      <Button label={before ? 'Save' : 'Add reward'} onPress={form.submit} />
+      <FormFooter form={form} label={before ? 'Save' : 'Add reward'} />
     </>
   );
 }

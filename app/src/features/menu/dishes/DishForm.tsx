@@ -2,11 +2,11 @@ import { DishDraft, withIngredients } from '@friends/core/menu/draft';
 import type { DishDetails } from '@friends/core/menu/rows';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { useScreenForm } from '../../../navigation/useScreenForm';
 import { Button } from '../../../ui/Button';
-import { ErrorText } from '../../../ui/Field';
+import { FormFooter } from '../../../ui/FormFooter';
 import { TextField } from '../../../ui/TextField';
-import { changedFields, useForm } from '../../../ui/useForm';
+import { changedFields } from '../../../ui/useForm';
 import { ToolPage } from '../../groups/ToolPage';
 import { ServingsRow } from './ServingsRow';
 
@@ -22,30 +22,15 @@ interface DishFormProps {
 export function DishForm({ groupId, title, save, onSaved, ...given }: DishFormProps): ReactNode {
   const [initial] = useState(given.initial);
   const [wantsMore, setWantsMore] = useState(Boolean(initial.url || initial.method));
-  const form = useForm({
+  const form = useScreenForm({
     schema: DishDraft,
     initial,
-    onSubmit: (details) => save(details, changedFields(initial, details)) ?? leave(),
+    save: (details) => save(details, changedFields(initial, details)),
+    onSaved,
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
-
-  function leave(): void {
-    allowLeaving();
-    onSaved();
-  }
 
   return (
-    <ToolPage
-      tool="menu"
-      groupId={groupId}
-      title={title}
-      footer={
-        <>
-          <ErrorText error={form.failure} />
-          <Button label="Save" onPress={form.submit} />
-        </>
-      }
-    >
+    <ToolPage tool="menu" groupId={groupId} title={title} footer={<FormFooter form={form} label="Save" />}>
       <TextField
         label="Name"
         placeholder="Mushroom risotto"
