@@ -3,8 +3,8 @@ import { ChildDetails } from '@friends/core/children/rows';
 import { PersonId } from '@friends/core/ids';
 import { type ReactNode, useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { useClient } from '../../session/contexts';
 import { useRun, useSave } from '../../session/useRun';
 import { FormFooter } from '../../ui/FormFooter';
@@ -12,7 +12,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { changedFields, useForm } from '../../ui/useForm';
+import { changedFields } from '../../ui/useForm';
 import { BirthdayField, birthdayField } from '../friends/BirthdayField';
 import { MissingChild } from './MissingChild';
 import { useChild } from './useChildren';
@@ -73,15 +73,12 @@ function ChildForm({ title, submitLabel, initial, save, onSaved }: ChildFormProp
   const go = useGo();
   // As the form opened, so that it doesn't undo what another guardian changes meanwhile.
   const [before] = useState(initial);
-  const form = useForm({ schema: ChildDetails, initial: before, onSubmit });
-  const allowLeaving = useDiscardGuard(form.isDirty);
-
-  function onSubmit(details: ChildDetails): string | void {
-    const failure = save(details, before);
-    if (failure) return failure;
-    allowLeaving();
-    onSaved();
-  }
+  const form = useScreenForm({
+    schema: ChildDetails,
+    initial: before,
+    save: (details) => save(details, before),
+    onSaved,
+  });
 
   return (
     <Screen

@@ -4,8 +4,8 @@ import type { EventTime } from '@friends/core/events/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
@@ -13,7 +13,6 @@ import { ErrorText } from '../../ui/Field';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
-import { useForm } from '../../ui/useForm';
 import { PlaceField } from '../places/PlaceField';
 import { TimesField } from './TimesField';
 
@@ -46,19 +45,12 @@ export function PollForm({
   type Values = PollWords & { times: EventTime[] };
   const go = useGo();
   const [hasMore, setHasMore] = useState(only === 'words' || initial.description !== '');
-  const form = useForm<Values, Values>({
+  const form = useScreenForm<Values, Values>({
     schema: only === 'words' ? WithoutTimes : WithTimes,
     initial: { ...initial, times: [] },
-    onSubmit: saveAndLeave,
+    save: ({ times, ...words }) => save(words, times),
+    onSaved,
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
-
-  function saveAndLeave({ times, ...words }: Values): string | void {
-    const failure = save(words, times);
-    if (failure) return failure;
-    allowLeaving();
-    onSaved();
-  }
 
   // The form is long, so its first fields may be out of sight.
   const problem = form.failure ?? (form.errorAt('title') && 'Check the title.') ?? form.errorAt('times');

@@ -28,14 +28,14 @@ function RuleForm({ situation }: { situation: Situation }): ReactNode {
   const saved = useLive(({ view, personId }) => ruleOf(view, personId, situation), [situation]);
   const [changes, setChanges] = useState<Partial<Rule>>({});
   const [hasTried, setHasTried] = useState(false);
-  const markSaved = useDiscardGuard(Object.keys(changes).length > 0);
+  const allowLeaving = useDiscardGuard(Object.keys(changes).length > 0);
   const { label, where } = SITUATIONS[situation];
   const isZone = situation !== 'elsewhere';
   const { area, viewers } = { ...(saved ?? firstRuleFor(situation)), ...changes };
   const lacksArea = isZone && !area;
 
   function leave(): void {
-    markSaved();
+    allowLeaving();
     go.back();
   }
 

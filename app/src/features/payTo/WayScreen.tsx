@@ -54,10 +54,10 @@ function WayForm({ type, groupId }: { type: WayType; groupId?: string }): ReactN
       leave();
     },
   });
-  const markSaved = useDiscardGuard(form.isDirty);
+  const allowLeaving = useDiscardGuard(form.isDirty);
 
   function leave(): void {
-    markSaved();
+    allowLeaving();
     go.back();
   }
 

@@ -4,8 +4,8 @@ import { AboutDetails, aboutOf, PersonName } from '@friends/core/people/rows';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { useGo } from '../../navigation/useGo';
+import { useScreenForm } from '../../navigation/useScreenForm';
 import { useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useSave } from '../../session/useRun';
@@ -16,7 +16,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { hueOf, space } from '../../ui/theme';
-import { changedFields, useForm } from '../../ui/useForm';
+import { changedFields } from '../../ui/useForm';
 import { BirthdayField, birthdayField } from '../friends/BirthdayField';
 import { Interests } from '../friends/Interests';
 import { useMe } from './useMe';
@@ -34,21 +34,19 @@ export function EditProfileScreen(): ReactNode {
     // Parsed, so that its keys are in the form's order and it counts as unchanged.
     return { name: me.name, bio, interests, birthday: AboutDetails.shape.birthday.parse(birthday) };
   });
-  const form = useForm({
+  const form = useScreenForm({
     schema: Entered,
     initial: { ...before, interests: before.interests.join(', ') },
-    onSubmit: saveChanges,
+    save: saveChanges,
+    onSaved: () => go.back(),
   });
-  const allowLeaving = useDiscardGuard(form.isDirty);
 
-  function saveChanges(entered: z.output<typeof Entered>): string | void {
+  function saveChanges(entered: z.output<typeof Entered>): string | undefined {
     const { name, ...changes } = changedFields(before, entered);
-    const failure =
+    return (
       (Object.keys(changes).length > 0 ? save(editAbout, { changes, zone }) : undefined) ??
-      (name ? save(setName, { name }) : undefined);
-    if (failure) return failure;
-    allowLeaving();
-    go.back();
+      (name ? save(setName, { name }) : undefined)
+    );
   }
 
   return (

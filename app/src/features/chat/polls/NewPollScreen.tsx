@@ -61,11 +61,11 @@ function PollForm({
       return failure;
     },
   });
-  const markSaved = useDiscardGuard(form.isDirty);
+  const allowLeaving = useDiscardGuard(form.isDirty);
 
   function finish(): void {
     if (notSentId) session.discard(notSentId);
-    markSaved();
+    allowLeaving();
     go.backTo('Chat', chat);
   }
 

@@ -6,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
+import { CardList } from '../../../ui/CardList';
 import { Row } from '../../../ui/Row';
-import { ShowMore } from '../../../ui/ShowMore';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Tile } from '../../../ui/Tile';
@@ -59,22 +59,18 @@ export function DishFinder({ groupId, verb, onPick }: DishFinderProps): ReactNod
         </Card>
       )}
       {found.length > 0 && (
-        <ShowMore items={found}>
-          {(shown) => (
-            <Card>
-              {shown.map((dish) => (
-                <Row
-                  key={dish.id}
-                  title={dish.data.name}
-                  detail={joined([wordIngredients(dish.data.ingredients), standingOf(dish.id)])}
-                  maxLines={2}
-                  leading={<DishTile dish={dish} />}
-                  onPress={() => onPick(namedDish(dish))}
-                />
-              ))}
-            </Card>
+        <CardList items={found}>
+          {(dish) => (
+            <Row
+              key={dish.id}
+              title={dish.data.name}
+              detail={joined([wordIngredients(dish.data.ingredients), standingOf(dish.id)])}
+              maxLines={2}
+              leading={<DishTile dish={dish} />}
+              onPress={() => onPick(namedDish(dish))}
+            />
           )}
-        </ShowMore>
+        </CardList>
       )}
       {found.length === 0 && !verb && (
         <Text role="status" color="muted">
