@@ -18,6 +18,10 @@ export function optionalText(max: number): z.ZodString {
     .refine(isStorable, 'This holds a character that can’t be saved.');
 }
 
+/** Words for what is wrong with a value, if anything is. */
+export const firstProblem = (schema: z.ZodType, value: unknown): string | undefined =>
+  schema.safeParse(value).error?.issues[0]?.message;
+
 /** One emoji, with its skin tone, joiners or flag letters. */
 export const Emoji = z
   .string()

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { fold } from '../src/fold';
 import { markMatches } from '../src/search/mark';
-import { fold, matches, parseQuery } from '../src/search/match';
+import { matches, parseQuery } from '../src/search/match';
 import { fromTheNewest, scanMessages } from '../src/search/scan';
 
 const finds = (typed, text) => matches(parseQuery(typed), fold(text));

@@ -1,5 +1,6 @@
 import { albumTellers } from '../albums/activity';
 import { chatTellers } from '../chat/activity';
+import { sumOf } from '../collections';
 import { datePollTellers } from '../datePolls/activity';
 import { drawTellers } from '../draws/activity';
 import { eventTellers } from '../events/activity';
@@ -75,7 +76,7 @@ export function storyOf(
     actor: actorId === me ? 'You' : nameOf(actorId),
     subjectId: subjectId ?? groupId,
     part: row.data.part,
-    count: run.reduce((sum, { count = 1 }) => sum + count, 0),
+    count: sumOf(run, ({ count = 1 }) => count),
     nameOf: (id) => (id === subjectId ? listed(subjects.map(nameOf)) : nameOf(id)),
   });
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, sumOf } from '../collections';
 import { currentId, isPresent, Member, type MemberRow, speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { PersonId } from '../ids';
@@ -41,7 +41,7 @@ export const isGoing = ({ answer, isWaiting }: Guest): boolean => answer === 'go
 
 /** Those who are going, with their plus-ones. */
 export const headCount = (guests: readonly Guest[]): number =>
-  guests.filter(isGoing).reduce((sum, { plusOnes }) => sum + 1 + plusOnes, 0);
+  sumOf(guests.filter(isGoing), ({ plusOnes }) => 1 + plusOnes);
 
 /** None while anyone waits, since nobody passes them. Infinity without a limit. */
 export const seatsLeft = ({ seats }: Occurrence, guests: readonly Guest[]): number =>

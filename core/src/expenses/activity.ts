@@ -1,10 +1,11 @@
 import type { Teller, Telling } from '../activity/story';
+import { wordMoney } from '../money/words';
 import { expensePath } from '../paths';
 import { bookedAs } from './cost';
 import { peopleOf, stakeOf } from './ledger';
 import { type Expense, expenseOf } from './rows';
 import { payersOf } from './shares';
-import { asSentence, wordMoney, wordPayment } from './words';
+import { asSentence, wordPayment } from './words';
 
 const about =
   (word: (expense: Expense, telling: Telling) => string): Teller =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fold } from '../search/match';
+import { fold } from '../fold';
 
 export const Category = z.enum([
   'groceries',

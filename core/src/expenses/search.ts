@@ -1,8 +1,8 @@
+import { wordMoney } from '../money/words';
 import { expensePath } from '../paths';
 import type { Findable } from '../search/findable';
 import { wordDate } from '../time/words';
 import { entriesOf } from './ledger';
-import { wordMoney } from './words';
 
 export const findableExpenses: Findable = {
   heading: 'Expenses',

@@ -1,13 +1,10 @@
 import type { PersonId } from '../ids';
-import type { Money } from '../money/currency';
-import { wordAmount } from '../money/words';
+import { wordMoney } from '../money/words';
 import type { Expense } from './rows';
 import { transferOf } from './shares';
 
 /** "you" or a name. */
 export type NameOf = (personId: PersonId) => string;
-
-export const wordMoney = ({ amount, currency }: Money): string => wordAmount(amount, currency);
 
 /** For words that may start with "you". A name keeps its own spelling. */
 export const asSentence = (words: string): string => words.replace(/^you\b/, 'You');

@@ -1,4 +1,5 @@
 import { NOBODY, recordActivity } from '../activity/rows';
+import { derivedId } from '../derivedId';
 import { type Item, itemKey, mergeItems } from '../quantities/item';
 import { ItemsText, linesOf, readItems } from '../quantities/lines';
 import { wholeLine } from '../quantities/readItem';
@@ -13,7 +14,6 @@ import { startList } from './listCommands';
 import { storeFor } from './memory';
 import {
   countsThings,
-  derivedId,
   isOpen,
   itemsOn,
   ListItem,

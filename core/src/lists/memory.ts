@@ -1,12 +1,13 @@
+import { derivedId } from '../derivedId';
+import { fold } from '../fold';
 import { itemKey, MAX_ITEM_LENGTH } from '../quantities/item';
 import { readItem } from '../quantities/readItem';
 import { wordItem } from '../quantities/words';
-import { fold } from '../search/match';
 import type { Reader } from '../sync/source';
 import type { SpaceId } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
 import { guessStore } from './guessStore';
-import { derivedId, isOpen, itemsOn, KnownItem, type ListItemRow, type ListRow, wasJustTicked } from './rows';
+import { isOpen, itemsOn, KnownItem, type ListItemRow, type ListRow, wasJustTicked } from './rows';
 import type { StoreType } from './storeTypes';
 
 const MAX_KNOWN = 500;

@@ -1,4 +1,3 @@
-import { v5 } from 'uuid';
 import { z } from 'zod';
 import { PersonId, Uuid } from '../ids';
 import { Item } from '../quantities/item';
@@ -11,12 +10,6 @@ import { requiredText } from '../text';
 import { HOUR } from '../time/durations';
 import { PlainDate, Zone } from '../time/localTime';
 import { StoreType } from './storeTypes';
-
-// Stored ids depend on it.
-const LISTS = '5d0c7b1e-3f4a-4e8b-a6c2-91b7d3e05f48';
-
-/** Every device works out the same id, so that what two people make offline is one row. */
-export const derivedId = (...parts: string[]): string => v5(parts.join('/'), LISTS);
 
 export const ItemRepeat = z.object({ repeat: Repeat, from: PlainDate, zone: Zone });
 

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import { derivedId } from '../derivedId';
 import { eventOf } from '../events/rows';
 import { nextPlan } from '../events/views';
 import { myGroupsWith } from '../groups/views';
@@ -8,7 +9,6 @@ import { subtractQuantities } from '../quantities/quantity';
 import type { Reader, View } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import {
-  derivedId,
   isEventList,
   isOpen,
   itemsOn,

@@ -1,7 +1,7 @@
 import { NOBODY, recordActivity } from '../activity/rows';
-import { derivedId } from '../lists/rows';
+import { derivedId } from '../derivedId';
+import { fold } from '../fold';
 import type { Refusal } from '../refusal';
-import { fold } from '../search/match';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';

@@ -1,7 +1,7 @@
 import { NOBODY, recordActivity } from '../activity/rows';
+import { derivedId } from '../derivedId';
 import { memberOf, speakersFor } from '../groups/rows';
 import { PersonId } from '../ids';
-import { derivedId } from '../lists/rows';
 import type { Refusal } from '../refusal';
 import { setAlarm } from '../reminders/alarms';
 import { defineCommand } from '../sync/command';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { recordActivity } from '../activity/rows';
+import { derivedId } from '../derivedId';
 import { InGroup, mayActFor } from '../groups/access';
 import { speakersFor } from '../groups/rows';
 import { PersonId, Uuid } from '../ids';
-import { derivedId } from '../lists/rows';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';

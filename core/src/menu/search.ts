@@ -1,6 +1,7 @@
+import { fold } from '../fold';
 import { dishPath } from '../paths';
 import type { Findable } from '../search/findable';
-import { fold, matches, parseQuery } from '../search/match';
+import { matches, parseQuery } from '../search/match';
 import type { Reader } from '../sync/source';
 import type { DishRow } from './rows';
 import { dishesOf, openAskings } from './views';

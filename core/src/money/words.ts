@@ -1,5 +1,5 @@
 import { getOrCreate } from '../collections';
-import { type Currency, digitsOf, type MinorUnits, scaleOf } from './currency';
+import { type Currency, digitsOf, type MinorUnits, type Money, scaleOf } from './currency';
 
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.NumberFormat>();
@@ -27,6 +27,8 @@ export function wordAmount(amount: MinorUnits, currency: Currency): string {
   // With a space that doesn't break, a narrow screen would break the number instead.
   return formatter.format(amount / 10 ** digitsOf(currency)).replace('\u00a0', ' ');
 }
+
+export const wordMoney = ({ amount, currency }: Money): string => wordAmount(amount, currency);
 
 /** "1234.50", to fill a field with. */
 export const plainAmount = (amount: MinorUnits, currency: Currency): string =>

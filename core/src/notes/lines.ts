@@ -1,3 +1,4 @@
+import { counter } from '../collections';
 import { linesOf } from '../quantities/lines';
 import type { Reader } from '../sync/source';
 import { type LineRef, type NoteRow, SortedLine, type SortedLineData } from './rows';
@@ -15,12 +16,8 @@ export interface NoteLine extends LineRef {
 export const keyOf = ({ nth, text }: LineRef): string => `${nth}/${text}`;
 
 export function numbered(texts: readonly string[]): LineRef[] {
-  const counts = new Map<string, number>();
-  return texts.map((text) => {
-    const nth = counts.get(text) ?? 0;
-    counts.set(text, nth + 1);
-    return { text, nth };
-  });
+  const count = counter();
+  return texts.map((text) => ({ text, nth: count(text) }));
 }
 
 export const withoutHeadingSigns = (text: string): string => text.replaceAll(/^#+ | ?:$/g, '');

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { derivedId } from '../derivedId';
 import { createEvent } from '../events/commands';
 import { EventDetails } from '../events/rows';
 import { Uuid } from '../ids';
 import { addItems, itemIdOn, itemsIn } from '../lists/adding';
 import { startList } from '../lists/listCommands';
-import { derivedId, ListItem, listOf } from '../lists/rows';
+import { ListItem, listOf } from '../lists/rows';
 import { ItemsText } from '../quantities/lines';
 import type { Refusal } from '../refusal';
 import { defineCommand } from '../sync/command';

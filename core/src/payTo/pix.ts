@@ -1,4 +1,4 @@
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import type { Way } from './rows';
 
 const field = (id: string, value: string | undefined): string =>

@@ -1,4 +1,4 @@
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import type { Line } from './Line';
 
 export interface Named<Id> {

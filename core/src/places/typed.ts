@@ -1,8 +1,8 @@
 import { v5 } from 'uuid';
 import { z } from 'zod';
+import { fold } from '../fold';
 import type { PersonId } from '../ids';
 import { atHome } from '../people/commands';
-import { fold } from '../search/match';
 import { defineCommand } from '../sync/command';
 import type { Reader } from '../sync/source';
 import { mainSpace } from '../sync/space';

@@ -1,4 +1,4 @@
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import { CATEGORY_WORDS } from './categories';
 import type { Place } from './place';
 

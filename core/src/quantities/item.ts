@@ -1,6 +1,6 @@
 import pluralize from 'pluralize';
 import { z } from 'zod';
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import { optionalText, requiredText } from '../text';
 import { addQuantities, mostOf, Quantities, type Quantity, scaleQuantities } from './quantity';
 

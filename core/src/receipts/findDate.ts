@@ -1,4 +1,4 @@
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import { PlainDate } from '../time/localTime';
 import type { Line } from './layout';
 

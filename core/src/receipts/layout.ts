@@ -1,5 +1,5 @@
 import { sumOf } from '../collections';
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import type { Phrase } from './Phrase';
 
 export interface Line extends Pick<Phrase, 'text' | 'confidence' | 'height'> {

@@ -3,6 +3,7 @@ import { findableDatePolls } from '../datePolls/search';
 import { findableDraws } from '../draws/search';
 import { findableEvents } from '../events/search';
 import { findableExpenses } from '../expenses/search';
+import { fold } from '../fold';
 import { findableGroups } from '../groups/search';
 import { shownTools } from '../groups/views';
 import { findableRewards } from '../kids/search';
@@ -14,7 +15,7 @@ import { findableTips } from '../places/search';
 import { findableTasks } from '../tasks/search';
 import { findableTrips } from '../trips/search';
 import type { Findable, Item, Looking } from './findable';
-import { fold, matches, type Query } from './match';
+import { matches, type Query } from './match';
 
 const FINDABLES: readonly Findable[] = [
   findableGroups,

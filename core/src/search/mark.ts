@@ -1,4 +1,5 @@
-import { fold, type Query } from './match';
+import { fold } from '../fold';
+import type { Query } from './match';
 
 export interface Stretch {
   /** Its place among the others. */

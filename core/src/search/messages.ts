@@ -4,10 +4,11 @@ import { InChat } from '../chat/access';
 import type { ChatRef } from '../chat/readMarkers';
 import type { MessageRow } from '../chat/rows';
 import { chatRefOf } from '../chat/views';
+import { fold } from '../fold';
 import type { PersonId } from '../ids';
 import type { Attachment } from '../sync/files';
 import type { Position } from '../sync/row';
-import { fold, matches, matchingParts, type Query } from './match';
+import { matches, matchingParts, type Query } from './match';
 import { MAX_QUERY_LENGTH, SearchScope } from './scope';
 
 export const HITS_AT_ONCE = 20;

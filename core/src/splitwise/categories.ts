@@ -1,5 +1,5 @@
 import { guessCategory } from '../expenses/categories';
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import { Line } from './rows';
 
 // The name in our own export, and then those in Splitwise's.

@@ -1,4 +1,4 @@
-import { fold } from '../search/match';
+import { fold } from '../fold';
 import { addDays } from '../time/days';
 import { PlainDate } from '../time/localTime';
 import { MONTHS } from '../time/words';

@@ -1,12 +1,13 @@
+import { counter } from '../collections';
 import { MAX_DESCRIPTION, MAX_NOTE } from '../expenses/rows';
+import { fold } from '../fold';
 import { Currency } from '../money/currency';
-import { fold } from '../search/match';
 import { hasSomethingVisible, oneLine } from '../text';
 import { checkTotals, readCell, readSums, rounder, type Sums } from './amounts';
 import { readCategory } from './categories';
 import { unguarded } from './cells';
 import { isDate, readDates } from './dates';
-import { counter, distinct, idFrom, plainName } from './keys';
+import { distinct, idFrom, plainName } from './keys';
 import type { Line } from './rows';
 import { readTable, type Table, type TableRow } from './table';
 import { quoted, Unreadable } from './Unreadable';

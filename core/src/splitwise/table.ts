@@ -1,6 +1,6 @@
 import { dsvFormat } from 'd3-dsv';
+import { fold } from '../fold';
 import { MAX_MEMBERS } from '../limits';
-import { fold } from '../search/match';
 import { Unreadable } from './Unreadable';
 
 export const HEADINGS = ['Date', 'Description', 'Category', 'Cost', 'Currency'];

@@ -35,8 +35,7 @@ export function pay(tx: Transaction, space: SpaceId, awards: readonly Award[], s
 /** All that a person has ever earned in a group, also as the child or placeholder that they were. */
 export function lifetimePoints(reader: Reader, groupId: string, personId: PersonId): number {
   const person = currentId(reader, groupId, personId);
-  return reader
-    .list(PointsTotal, mainSpace(groupId))
-    .filter(({ data }) => currentId(reader, groupId, data.personId) === person)
-    .reduce((sum, { data }) => sum + data.earned, 0);
+  return sumOf(reader.list(PointsTotal, mainSpace(groupId)), ({ data }) =>
+    currentId(reader, groupId, data.personId) === person ? data.earned : 0,
+  );
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { ZONE_MARGIN_DAYS } from '../events/Series';
 import { type EventTime, isAllDay, whenIn } from '../events/time';
 import { mayActFor } from '../groups/access';
@@ -33,7 +34,7 @@ export function todosIn(
 ): Todo[] {
   const byRow = known.get(moment) ?? new WeakMap();
   known.set(moment, byRow);
-  const membersVersion = reader.list(Member, mainSpace(home)).reduce((sum, { seq }) => sum + seq, 0);
+  const membersVersion = sumOf(reader.list(Member, mainSpace(home)), ({ seq }) => seq);
 
   function todoFor(task: TaskRow): Todo {
     const before = byRow.get(task);

@@ -1,5 +1,5 @@
 import { DINNER } from '@friends/dev/harness/circle';
-import { derivedId } from '../../src/lists/rows';
+import { derivedId } from '../../src/derivedId';
 import { ana, newIds, step } from './cast';
 
 const [listId, eventId] = newIds();

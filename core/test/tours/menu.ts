@@ -1,4 +1,4 @@
-import { derivedId } from '../../src/lists/rows';
+import { derivedId } from '../../src/derivedId';
 import { BLANK_DISH } from '../../src/menu/rows';
 import { ana, bo, newIds, step } from './cast';
 

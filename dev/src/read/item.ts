@@ -1,5 +1,6 @@
 import { ItemsText, linesOf } from '@friends/core/quantities/lines';
 import { readItem } from '@friends/core/quantities/readItem';
+import { firstProblem } from '@friends/core/text';
 import { createInterface } from 'node:readline';
 import type { Reader } from './Reader';
 
@@ -15,7 +16,7 @@ export const readItemLines: Reader = {
   parameters: [],
   async *read() {
     for await (const text of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-      const error = ItemsText.safeParse(text).error?.issues[0]?.message;
+      const error = firstProblem(ItemsText, text);
       yield error ? { error } : describe(linesOf(text).join(' '));
     }
   },

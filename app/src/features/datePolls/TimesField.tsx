@@ -1,6 +1,7 @@
 import { timeKey } from '@friends/core/datePolls/rows';
 import { type EventTime, whenIn } from '@friends/core/events/time';
 import { isOver } from '@friends/core/events/views';
+import { firstProblem } from '@friends/core/text';
 import { dateOf, PlainDate } from '@friends/core/time/localTime';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
@@ -40,7 +41,7 @@ export function TimesField({ times, onChange }: TimesFieldProps): ReactNode {
   }
 
   function toggle(day: string): void {
-    const problem = day < today ? 'That day has passed.' : PlainDate.safeParse(day).error?.issues[0]?.message;
+    const problem = day < today ? 'That day has passed.' : firstProblem(PlainDate, day);
     if (days.includes(day)) set(times.filter(({ start }) => dateOf(start) !== day));
     else if (problem) showToast(problem);
     else set([...times, timeOn(day, usual, zone)]);

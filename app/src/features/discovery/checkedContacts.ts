@@ -1,8 +1,8 @@
 import { dialledPart } from '@friends/core/discovery/dialledPart';
 import type { Finding, Unchecked } from '@friends/core/discovery/numbers';
 import type { Found } from '@friends/core/discovery/personalLinks';
+import { fold } from '@friends/core/fold';
 import type { PersonId } from '@friends/core/ids';
-import { fold } from '@friends/core/search/match';
 import type { Contact } from '../../device/contacts/services';
 
 export interface CheckedContact {

@@ -8,10 +8,10 @@ import {
 import { profileOf } from '@friends/core/people/rows';
 import { useEffect, useEffectEvent } from 'react';
 import { useClient, useDevice } from '../../session/contexts';
+import { useKeptAnswer } from '../../session/useKeptAnswer';
 import { useLive } from '../../session/useLive';
 import { showToast } from '../../ui/toast';
 import { wordError } from '../../wording/errors';
-import { useKeptAnswer } from './useKeptAnswer';
 
 interface MyLink {
   link: string | undefined;

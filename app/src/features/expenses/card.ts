@@ -1,6 +1,6 @@
 import { entriesOf } from '@friends/core/expenses/ledger';
 import { Expense } from '@friends/core/expenses/rows';
-import { wordMoney } from '@friends/core/expenses/words';
+import { wordMoney } from '@friends/core/money/words';
 import type { CardType } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
 import { ExpenseCard, GONE } from './ExpenseCard';

@@ -1,5 +1,6 @@
+import { fold } from '@friends/core/fold';
 import type { Person } from '@friends/core/people/person';
-import { fold, matches, parseQuery } from '@friends/core/search/match';
+import { matches, parseQuery } from '@friends/core/search/match';
 import { MAX_QUERY_LENGTH } from '@friends/core/search/scope';
 import { type ReactNode, useState } from 'react';
 import { Text } from '../../ui/Text';

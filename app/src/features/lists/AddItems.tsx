@@ -1,6 +1,7 @@
 import { addItems, itemIdOn, itemsIn } from '@friends/core/lists/adding';
 import { countsThings, type ListRow } from '@friends/core/lists/rows';
 import { ItemsText } from '@friends/core/quantities/lines';
+import { firstProblem } from '@friends/core/text';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,8 +25,7 @@ export function AddItems({ list, onAdded }: { list: ListRow; onAdded: (itemId: s
   const typed = line.value;
 
   function add(text: string): void {
-    const failure =
-      ItemsText.safeParse(text).error?.issues[0]?.message ?? save(addItems, { ...refOf(list), text });
+    const failure = firstProblem(ItemsText, text) ?? save(addItems, { ...refOf(list), text });
     if (failure) return setError(failure);
     if (typed) input.current?.focus();
     line.onChange('');

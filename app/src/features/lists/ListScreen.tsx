@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
+import { useStayAwake } from '../../navigation/useStayAwake';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { EmptyState } from '../../ui/EmptyState';
@@ -14,7 +15,6 @@ import { emblemOf } from './emblems';
 import { Shelves } from './Shelves';
 import { type OpenList, useList } from './useList';
 import { useListMenu } from './useListMenu';
-import { useStayAwake } from './useStayAwake';
 import { wordProgress } from './wording';
 
 export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactNode {

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
+import { useStayAwake } from '../../navigation/useStayAwake';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { ChoiceChips } from '../../ui/ChoiceChips';
@@ -14,7 +15,6 @@ import { Screen } from '../../ui/Screen';
 import { column, space } from '../../ui/theme';
 import { ALL_SHOPPING } from './emblems';
 import { Shelves } from './Shelves';
-import { useStayAwake } from './useStayAwake';
 import { STORES, wordToBuy } from './wording';
 
 /** What is on all my shopping lists, as one. */

@@ -1,3 +1,4 @@
+import { sumOf } from '@friends/core/collections';
 import type { NewAttachment } from '@friends/core/sync/files';
 import FileIcon from 'lucide-react-native/icons/file';
 import Film from 'lucide-react-native/icons/film';
@@ -33,7 +34,7 @@ export function AttachmentTray({
 }: PickedAttachments): ReactNode {
   const styles = useStyles();
   if (picked.length === 0) return null;
-  const bytes = picked.reduce((sum, { attachment }) => sum + (attachment?.bytes ?? 0), 0);
+  const bytes = sumOf(picked, ({ attachment }) => attachment?.bytes ?? 0);
   return (
     <View role="group" aria-label="Attachments">
       <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.strip}>

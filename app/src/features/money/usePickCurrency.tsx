@@ -1,3 +1,4 @@
+import { fold } from '@friends/core/fold';
 import {
   countriesOf,
   CURRENCIES,
@@ -5,7 +6,7 @@ import {
   currencyOfRegion,
   nameOfCurrency,
 } from '@friends/core/money/currency';
-import { fold, matches, parseQuery } from '@friends/core/search/match';
+import { matches, parseQuery } from '@friends/core/search/match';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../session/contexts';

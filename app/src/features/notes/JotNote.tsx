@@ -1,5 +1,6 @@
 import { addNote } from '@friends/core/notes/commands';
 import { NoteText } from '@friends/core/notes/rows';
+import { firstProblem } from '@friends/core/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useClient } from '../../session/contexts';
@@ -29,9 +30,7 @@ export function JotNote({ groupId, place, below }: JotNoteProps): ReactNode {
 
   function add(): void {
     const text = line.value;
-    const failure =
-      NoteText.safeParse(text).error?.issues[0]?.message ??
-      save(addNote, { groupId, noteId: client.newId(), text });
+    const failure = firstProblem(NoteText, text) ?? save(addNote, { groupId, noteId: client.newId(), text });
     if (failure) setError(failure);
     else line.onChange('');
   }

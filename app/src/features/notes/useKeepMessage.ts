@@ -2,6 +2,7 @@ import type { MessageRow } from '@friends/core/chat/rows';
 import { addNote, deleteNote } from '@friends/core/notes/commands';
 import { NoteText } from '@friends/core/notes/rows';
 import { homeOf } from '@friends/core/sync/space';
+import { firstProblem } from '@friends/core/text';
 import { useClient } from '../../session/contexts';
 import { useRun } from '../../session/useRun';
 import type { Action } from '../../ui/Button';
@@ -19,7 +20,7 @@ export function useKeepMessage({ space, data: { text, at, burst } }: MessageRow)
 
   function keepIn({ id: groupId, name, isPersonal }: Home): void {
     const ref = { groupId, noteId: client.newId() };
-    const failure = NoteText.safeParse(text).error?.issues[0]?.message;
+    const failure = firstProblem(NoteText, text);
     if (failure) showToast(failure);
     else if (run(addNote, { ...ref, text, at }))
       showToast(`Saved to ${isPersonal ? 'your notes' : `the notes of ${name}`}`, () => run(deleteNote, ref));

@@ -1,6 +1,5 @@
-import { wordMoney } from '@friends/core/expenses/words';
 import type { Currency, MinorUnits, Money } from '@friends/core/money/currency';
-import { plainAmount } from '@friends/core/money/words';
+import { plainAmount, wordMoney } from '@friends/core/money/words';
 import { requestFor, takes, wordAccount } from '@friends/core/payTo/request';
 import type { Way } from '@friends/core/payTo/rows';
 import { sharedWays } from '@friends/core/payTo/views';

@@ -1,5 +1,5 @@
-import { wordMoney } from '@friends/core/expenses/words';
 import type { Money } from '@friends/core/money/currency';
+import { wordMoney } from '@friends/core/money/words';
 import { type PayRequest, requestFor, wordAccount } from '@friends/core/payTo/request';
 import type { Way } from '@friends/core/payTo/rows';
 import Share2 from 'lucide-react-native/icons/share-2';

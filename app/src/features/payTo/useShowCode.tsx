@@ -1,7 +1,7 @@
 import { type People, personAmong } from '@friends/core/expenses/ledger';
 import type { Debt } from '@friends/core/expenses/rows';
-import { wordMoney } from '@friends/core/expenses/words';
 import { groupOf } from '@friends/core/groups/rows';
+import { wordMoney } from '@friends/core/money/words';
 import { takes } from '@friends/core/payTo/request';
 import { myWays } from '@friends/core/payTo/views';
 import { useGo } from '../../navigation/useGo';

@@ -1,5 +1,5 @@
 import { listed } from '@friends/core/activity/views';
-import { wordMoney } from '@friends/core/expenses/words';
+import { wordMoney } from '@friends/core/money/words';
 import { wordEntries } from '@friends/core/splitwise/activity';
 import type { NamedColumn } from '@friends/core/splitwise/commands';
 import type { Line } from '@friends/core/splitwise/rows';

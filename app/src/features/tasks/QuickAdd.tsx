@@ -3,6 +3,7 @@ import { groupOf } from '@friends/core/groups/rows';
 import { addTask } from '@friends/core/tasks/commands';
 import type { TaskReading } from '@friends/core/tasks/quickAdd';
 import { TaskTitle } from '@friends/core/tasks/rows';
+import { firstProblem } from '@friends/core/text';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -46,8 +47,7 @@ export const QuickAdd = memo(function QuickAdd({ home }: { home: string }): Reac
 
   function add({ groupId, details }: TaskReading): void {
     const failure =
-      TaskTitle.safeParse(details.title).error?.issues[0]?.message ??
-      save(addTask, { groupId, taskId: client.newId(), details });
+      firstProblem(TaskTitle, details.title) ?? save(addTask, { groupId, taskId: client.newId(), details });
     if (failure) return setError(failure);
     type('');
     // It may have gone out of sight, further down or into another group.

@@ -1,3 +1,4 @@
+import { sumOf } from '@friends/core/collections';
 import { myGroupsWith } from '@friends/core/groups/views';
 import type { OfRound } from '@friends/core/tasks/access';
 import { type TaskData, taskOf } from '@friends/core/tasks/rows';
@@ -67,7 +68,7 @@ export function useTodayCount(groupId?: string): number {
     ({ view, personId }) => {
       const countIn = (home: string): number =>
         counts(dates, home, () => todayFor(view, home, personId, dates).length);
-      return homes.reduce((sum, home) => sum + countIn(home), 0);
+      return sumOf(homes, countIn);
     },
     [dates, homes],
   );

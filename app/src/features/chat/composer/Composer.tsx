@@ -1,6 +1,6 @@
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { MAX_MESSAGE_LENGTH, MessageText } from '@friends/core/chat/rows';
-import { hasSomethingVisible } from '@friends/core/text';
+import { firstProblem, hasSomethingVisible } from '@friends/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
@@ -29,7 +29,7 @@ function problemWith(text: string): string | undefined {
   const excess = text.length - MAX_MESSAGE_LENGTH;
   if (excess > 0)
     return `A message holds ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters. Remove ${excess.toLocaleString('en')}, or send it in parts.`;
-  return text ? MessageText.safeParse(text).error?.issues[0]?.message : undefined;
+  return text ? firstProblem(MessageText, text) : undefined;
 }
 
 export function Composer({ chat }: { chat: ChatRef }): ReactNode {

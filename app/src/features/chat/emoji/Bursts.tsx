@@ -1,14 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSignal } from '../../../session/useLive';
+import { scatter } from '../../../ui/scatter';
 import { useReducedMotion } from '../../../ui/useReducedMotion';
 import { useReading } from '../reading/Reading';
 
 const DURATION_MS = 2600;
 const LARGEST = 64;
-
-/** From 0 to 1. Multiples of an irrational number look random, and leave no clumps. */
-export const scatter = (index: number, prime: number): number => ((index + 1) * Math.sqrt(prime)) % 1;
 
 /** Over the messages, without taking their taps. */
 export function Bursts(): ReactNode {

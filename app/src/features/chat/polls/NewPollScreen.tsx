@@ -1,7 +1,7 @@
 import { sendMessage } from '@friends/core/chat/commands';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { MAX_MESSAGE_LENGTH, MAX_POLL_OPTIONS, NewPoll, PollOption } from '@friends/core/chat/rows';
-import { hasSomethingVisible, requiredText } from '@friends/core/text';
+import { firstProblem, hasSomethingVisible, requiredText } from '@friends/core/text';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Missing } from '../../../navigation/Missing';
@@ -88,9 +88,7 @@ function PollForm({
           label={`Option ${place + 1}`}
           placeholder={place > 1 ? 'Optional' : undefined}
           value={option}
-          error={
-            hasSomethingVisible(option) ? PollOption.safeParse(option).error?.issues[0]?.message : undefined
-          }
+          error={hasSomethingVisible(option) ? firstProblem(PollOption, option) : undefined}
           onChange={(text) =>
             form.set(
               'options',

@@ -3,7 +3,7 @@ import { Animated, StyleSheet } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 import { overPicture } from '../../../ui/overPicture';
 import { themes, useTheme } from '../../../ui/theme';
-import type { Timeline } from './useTimeline';
+import type { Timeline } from '../../../ui/useTimeline';
 
 const WIDTH = 144;
 const BOW = 'M72 40C60 8 30 4 32 24s24 16 40 16c16 0 38 4 40-16S84 8 72 40z';

@@ -2,13 +2,13 @@ import type { Person } from '@friends/core/people/person';
 import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
+import { Confetti } from '../../../ui/Confetti';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useTimeline } from '../../../ui/useTimeline';
 import { TOOLS } from '../../groups/emblems';
-import { Confetti } from './Confetti';
 import { GiftBox } from './GiftBox';
-import { useTimeline } from './useTimeline';
 
 interface PresentProps {
   /** On the wrapping. */

@@ -1,4 +1,5 @@
-import { fold, matches, parseQuery } from '@friends/core/search/match';
+import { fold } from '@friends/core/fold';
+import { matches, parseQuery } from '@friends/core/search/match';
 import { Zone } from '@friends/core/time/localTime';
 import { cityOf } from '@friends/core/time/words';
 import { rawTimeZones } from '@vvo/tzdb';

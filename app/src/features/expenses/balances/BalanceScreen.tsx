@@ -1,7 +1,8 @@
 import { isBetween } from '@friends/core/expenses/debts';
 import { entriesBetween, type Entry } from '@friends/core/expenses/ledger';
 import type { Debt } from '@friends/core/expenses/rows';
-import { asSentence, wordMoney } from '@friends/core/expenses/words';
+import { asSentence } from '@friends/core/expenses/words';
+import { wordMoney } from '@friends/core/money/words';
 import { type ReactNode, useMemo } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../session/contexts';

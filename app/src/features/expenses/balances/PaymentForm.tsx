@@ -1,10 +1,10 @@
 import { type People, personAmong } from '@friends/core/expenses/ledger';
 import { paymentCapOf, type PaymentDetails } from '@friends/core/expenses/payments';
 import type { Debt } from '@friends/core/expenses/rows';
-import { asSentence, wordMoney } from '@friends/core/expenses/words';
+import { asSentence } from '@friends/core/expenses/words';
 import { minor } from '@friends/core/money/currency';
 import { readAmount, typedAmount } from '@friends/core/money/readAmount';
-import { plainAmount } from '@friends/core/money/words';
+import { plainAmount, wordMoney } from '@friends/core/money/words';
 import { PlainDate } from '@friends/core/time/localTime';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';

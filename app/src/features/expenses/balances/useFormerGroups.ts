@@ -1,5 +1,5 @@
 import { FormerGroup, formerGroupsEndpoint } from '@friends/core/expenses/formerGroups';
-import { type KeptAnswer, useKeptAnswer } from '../../discovery/useKeptAnswer';
+import { type KeptAnswer, useKeptAnswer } from '../../../session/useKeptAnswer';
 
 const FormerGroups = FormerGroup.array();
 

@@ -1,6 +1,6 @@
 import { bookedAs } from '@friends/core/expenses/cost';
-import { wordMoney } from '@friends/core/expenses/words';
 import type { Currency } from '@friends/core/money/currency';
+import { wordMoney } from '@friends/core/money/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/Card';

@@ -3,9 +3,9 @@ import { bookedAs, type Conversion, type Cost, pairOf } from '@friends/core/expe
 import { readRate } from '@friends/core/expenses/rates';
 import { BillDetails, type Parts } from '@friends/core/expenses/rows';
 import type { Division } from '@friends/core/expenses/shares';
-import { wordMoney } from '@friends/core/expenses/words';
 import type { Currency } from '@friends/core/money/currency';
 import { amountProblem, readAmount } from '@friends/core/money/readAmount';
+import { wordMoney } from '@friends/core/money/words';
 import { z } from 'zod';
 import type { Draft, DraftConversion } from './draft';
 import { IN_PERCENT, inMoney, readParts } from './typedParts';

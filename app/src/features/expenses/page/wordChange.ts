@@ -5,8 +5,9 @@ import {
   peopleIn,
   type Version,
 } from '@friends/core/expenses/rows';
-import { type NameOf, wordMoney } from '@friends/core/expenses/words';
+import type { NameOf } from '@friends/core/expenses/words';
 import { minor } from '@friends/core/money/currency';
+import { wordMoney } from '@friends/core/money/words';
 import type { Dates } from '../../../wording/dates';
 import { wordRepeat } from '../../repeats/wording';
 import { CATEGORIES } from '../categories';

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGo } from '../../../navigation/useGo';
+import { useStayAwake } from '../../../navigation/useStayAwake';
 import { Card } from '../../../ui/Card';
 import { Link } from '../../../ui/Link';
 import { Chevron, Row } from '../../../ui/Row';
@@ -16,7 +17,6 @@ import { space } from '../../../ui/theme';
 import { Tile } from '../../../ui/Tile';
 import { countedPeople } from '../../../wording/counts';
 import { capitalised } from '../../../wording/text';
-import { useStayAwake } from '../../lists/useStayAwake';
 
 interface RecipeProps {
   dish: DishRow;

@@ -3,6 +3,7 @@ import { takePeople } from '@friends/core/phrases/names';
 import { addChecklistItem, checklistOf, subtasksOf } from '@friends/core/tasks/checklist';
 import { TaskTitle } from '@friends/core/tasks/rows';
 import { type Todo, todoOf } from '@friends/core/tasks/todo';
+import { firstProblem } from '@friends/core/text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
@@ -72,7 +73,7 @@ function AddItem({ todo }: { todo: Todo }): ReactNode {
         ? { text: line.rest(), personId: named[0] ?? null }
         : { text: typed, personId: null };
     const failure =
-      TaskTitle.safeParse(item.text).error?.issues[0]?.message ??
+      firstProblem(TaskTitle, item.text) ??
       save(addChecklistItem, { ...ref, ...item, itemId: client.newId() });
     setDraft({ typed: failure ? typed : '', error: failure });
   }

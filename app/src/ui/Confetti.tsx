@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../ui/theme';
-import { scatter } from '../../chat/emoji/Bursts';
+import { scatter } from './scatter';
+import { useTheme } from './theme';
 import type { Timeline } from './useTimeline';
 
 const PIECES = 28;

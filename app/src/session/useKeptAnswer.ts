@@ -2,9 +2,9 @@ import type { ApiError, Endpoint } from '@friends/core/api/endpoint';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
-import { useClient, useSession } from '../../session/contexts';
-import { useAnswer } from '../../session/useAnswer';
-import { useLive } from '../../session/useLive';
+import { useClient, useSession } from './contexts';
+import { useAnswer } from './useAnswer';
+import { useLive } from './useLive';
 
 export interface KeptAnswer<Value> {
   /** The last answer that this device got. */

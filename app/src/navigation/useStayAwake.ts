@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useId } from 'react';
-import { useDevice } from '../../session/contexts';
+import { useDevice } from '../session/contexts';
 
 /** Keeps the display on while this screen is on top, if the device allows it. */
 export function useStayAwake(isWanted = true): void {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
-import { useReducedMotion } from '../../../ui/useReducedMotion';
+import { useReducedMotion } from './useReducedMotion';
 
 const DURATION_MS = 1400;
 
