@@ -1,3 +1,4 @@
+import { joined } from '@friends/core/words';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentProps, type ComponentType, type ReactElement, type ReactNode, useMemo } from 'react';
@@ -24,8 +25,7 @@ const shell = ({ state, children }: ComponentProps<typeof Shell>): ReactElement 
 );
 
 const documentTitle = {
-  formatter: (options?: { title?: string }) =>
-    [options?.title, 'Friend Group Social'].filter(Boolean).join(' · '),
+  formatter: (options?: { title?: string }) => joined([options?.title, 'Friend Group Social']),
 };
 
 /** Everything behind sign-in. */

@@ -18,6 +18,7 @@ import type { Reader } from '../sync/source';
 import { homeOf, mainSpace } from '../sync/space';
 import { taskTellers } from '../tasks/activity';
 import { tripTellers } from '../trips/activity';
+import { listed } from '../words';
 import { Activity, type ActivityRow, type ActivityType } from './rows';
 import type { Story, Teller } from './story';
 
@@ -43,15 +44,6 @@ export const activityThread = (groupId: string): Thread => ({
   kind: Activity.name,
   parent: '',
 });
-
-const NAMES_LISTED = 3;
-
-/** "Bo", "Bo, Cleo and you" or "Bo, Cleo and 4 others". */
-export function listed(names: readonly string[], most = NAMES_LISTED): string {
-  const first = names.slice(0, Math.min(names.length, most) - 1);
-  const last = names.length > most ? `${names.length - first.length} others` : names.at(-1);
-  return [first.join(', '), last].filter(Boolean).join(' and ');
-}
 
 /**
  * Undefined if its subject is gone, or if it is of a type that only a newer app knows. `earlier` are rows

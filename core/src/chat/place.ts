@@ -9,6 +9,7 @@ import type { Person } from '../people/person';
 import { aboutOf } from '../people/rows';
 import type { Reader, View } from '../sync/source';
 import { mainSpace } from '../sync/space';
+import { joined } from '../words';
 import { chatOf } from './access';
 import type { ChatRef } from './readMarkers';
 import { Chat, type ChatRow } from './rows';
@@ -93,5 +94,4 @@ export const contextOf = ({ topic, group }: Place): string | undefined =>
   topic ? group?.data.name : undefined;
 
 /** For a list across groups. */
-export const fullTitleOf = (place: Place): string =>
-  [place.title, contextOf(place)].filter(Boolean).join(' · ');
+export const fullTitleOf = (place: Place): string => joined([place.title, contextOf(place)]);

@@ -1,9 +1,9 @@
-import { listed } from '../activity/views';
 import { everyoneIn } from '../groups/rows';
 import { personIn } from '../groups/views';
 import type { NewsType } from '../notifications/wording';
 import { datePollPath } from '../paths';
 import { homeOf } from '../sync/space';
+import { listed } from '../words';
 import { DateMark, DateOffer, DatePoll, markId, timeKey } from './rows';
 
 /** For those who have still marked nothing, or their guardians, while no time is chosen. */

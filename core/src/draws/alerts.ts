@@ -1,9 +1,9 @@
-import { listed } from '../activity/views';
-import { personIn } from '../groups/views';
+import { personIn, wordPerson } from '../groups/views';
 import { PersonId } from '../ids';
 import type { NewsType, Wording } from '../notifications/wording';
 import { drawPath } from '../paths';
 import { homeOf } from '../sync/space';
+import { listed } from '../words';
 import { mayOrganise } from './access';
 import { hatOf, obstacleIn } from './hat';
 import { mustLookAgain, participantsOf } from './participants';
@@ -25,7 +25,7 @@ const addedToDraw: NewsType = {
     const [draw, entry] = [drawOf(reader, groupId, parent), reader.get(DrawEntry, space, id)];
     if (!draw || !entry) return undefined;
     const { personId } = entry.data;
-    const whom = personId === me ? 'you' : personIn(reader, groupId, personId).name;
+    const whom = wordPerson(reader, groupId, personId, me);
     return about(draw, `${personIn(reader, groupId, actor).name} added ${whom} to the gift draw`);
   },
 };

@@ -1,4 +1,3 @@
-import { listed } from '../activity/views';
 import { datePollNudge } from '../datePolls/alerts';
 import { speakersFor } from '../groups/rows';
 import { personIn } from '../groups/views';
@@ -7,6 +6,7 @@ import { eventPath } from '../paths';
 import { homeOf } from '../sync/space';
 import { MINUTE } from '../time/durations';
 import { wordMinutes } from '../time/words';
+import { listed } from '../words';
 import { answerEvent, gatheringOf } from './answers';
 import { type Guest, guestsOf, isGoing } from './guests';
 import { isReminded, isTimeToRemind } from './reminder';

@@ -1,6 +1,7 @@
 import { eventPath } from '../paths';
 import type { Findable } from '../search/findable';
 import { wordDate } from '../time/words';
+import { joined } from '../words';
 import { isOver, nearestPlans } from './views';
 
 /** What lies ahead, soonest first, and then the past, latest first. */
@@ -17,13 +18,11 @@ export const findableEvents: Findable = {
       key: `${groupId}/${event.id}/${occurrence.key}`,
       title: occurrence.title,
       otherTexts: [occurrence.placeName, occurrence.description],
-      note: [
+      note: joined([
         when.isAllDay && wordDate(when.firstDay),
         occurrence.cancelled && 'Cancelled',
         group?.data.name ?? 'Just me',
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
       path: eventPath(groupId, event.id, occurrence.key),
       group,
       // Whole days have no instant: any would be another date somewhere.

@@ -3,6 +3,7 @@ import { alertSettingsOf } from '../notifications/rows';
 import type { Reader } from '../sync/source';
 import { toInstant, toLocalTime } from '../time/localTime';
 import { cityOf, wordDate } from '../time/words';
+import { joined } from '../words';
 import type { Occurrence } from './Series';
 import { type EventTime, isAllDay } from './time';
 
@@ -14,7 +15,7 @@ export function wordTimeAndPlace(
 ): string {
   const { zone } = alertSettingsOf(reader, me);
   // UTC is what stands there until a device has told its zone.
-  return [wordTime(time, zone === 'UTC' ? undefined : zone), placeName].filter(Boolean).join(' · ');
+  return joined([wordTime(time, zone === 'UTC' ? undefined : zone), placeName]);
 }
 
 /** The reader may have travelled since they last opened the app, so a zone that is in doubt is named. */

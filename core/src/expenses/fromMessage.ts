@@ -1,6 +1,7 @@
 import type { Currency, Money } from '../money/currency';
 import { currencyOfMark } from '../money/marks';
 import { readAmount } from '../money/readAmount';
+import { capitalised } from '../words';
 import { MAX_DESCRIPTION } from './rows';
 
 // A number that is no part of a time, a date or a percentage, with the word or sign on either side of it.
@@ -54,7 +55,7 @@ export function billFromMessage(message: string, usual: Currency): { description
   if (best.likelihood === 0 && after && !WORDS_AFTER.test(after)) return { description: shortened(text) };
   const subject = before.replace(WORDS_BEFORE, '');
   const words = subject ? `${subject} ${after}` : after.replace(WORDS_AFTER, '');
-  return { description: shortened(words.charAt(0).toUpperCase() + words.slice(1)), cost: best.cost };
+  return { description: shortened(capitalised(words)), cost: best.cost };
 }
 
 const shortened = (text: string): string =>

@@ -36,6 +36,12 @@ export function personIn(reader: Reader, groupId: string, personId: PersonId): P
   return sameAs ? personIn(reader, groupId, sameAs) : { id: personId, name, avatar, type };
 }
 
+/** "you", or their name. */
+export function wordPerson(reader: Reader, groupId: string, personId: PersonId, me: PersonId): string {
+  const { id, name } = personIn(reader, groupId, personId);
+  return id === me ? 'you' : name;
+}
+
 export function joinRequests(reader: Reader, groupId: string): MemberRow[] {
   return reader.list(Member, mainSpace(groupId)).filter((member) => member.data.status === 'requested');
 }

@@ -17,6 +17,7 @@ import { homeOf } from '../sync/space';
 import { taskNews } from '../tasks/alerts';
 import { toLocalTime } from '../time/localTime';
 import { tripNews } from '../trips/alerts';
+import { joined } from '../words';
 import type { Alert, AlertKind } from './alert';
 import { type AlertLevel, alertLevelOf, type AlertSettings, alertSettingsOf } from './rows';
 import type { NewsType, Wording } from './wording';
@@ -67,7 +68,7 @@ export function alertFor(
     const hint = wording.kind === 'messages' ? 'New message' : 'Something new';
     return { personId, kind, path, tag, title: 'Friend Group Social', body: hint };
   }
-  const title = [topic, group?.data.name].filter(Boolean).join(' · ');
+  const title = joined([topic, group?.data.name]);
   return {
     personId,
     kind,

@@ -8,6 +8,7 @@ import { fold } from '../fold';
 import type { PersonId } from '../ids';
 import type { Attachment } from '../sync/files';
 import type { Position } from '../sync/row';
+import { joined } from '../words';
 import { matches, matchingParts, type Query } from './match';
 import { MAX_QUERY_LENGTH, SearchScope } from './scope';
 
@@ -81,5 +82,5 @@ function saidIn({ text, poll, attachments = [] }: MessageRow['data'], query: Que
   const fileNames = attachments.filter(({ type }) => type !== 'voice').map(({ name }) => name);
   const others = [...(poll?.options ?? []), ...fileNames];
   if (!matches(query, fold([text, ...others].join('\n')))) return undefined;
-  return { text: [text, ...matchingParts(query, others)].filter(Boolean).join(' · ') };
+  return { text: joined([text, ...matchingParts(query, others)]) };
 }

@@ -1,13 +1,13 @@
-import { listed } from '../activity/views';
 import { wordTimeAndPlace } from '../events/words';
 import { speakersFor } from '../groups/rows';
-import { personIn } from '../groups/views';
+import { personIn, wordPerson } from '../groups/views';
 import type { PersonId } from '../ids';
 import type { NewsType, Wording } from '../notifications/wording';
 import { taskPath } from '../paths';
 import type { News } from '../sync/news';
 import type { Reader } from '../sync/source';
 import { homeOf } from '../sync/space';
+import { listed } from '../words';
 import { completeTask } from './completing';
 import { HandIn, Task } from './rows';
 import { isSnoozed, type Todo, todoOf } from './todo';
@@ -36,7 +36,7 @@ function aboutOpenTask(
       const todo = task && todoOf(reader, task, { now });
       if (todo?.state !== 'open') return undefined;
       const { groupId, doerIds, title, due: time } = todo;
-      const nameOf = (id: PersonId): string => (id === me ? 'you' : personIn(reader, groupId, id).name);
+      const nameOf = (id: PersonId): string => wordPerson(reader, groupId, id, me);
       const mine = doerIds.filter((id) => speakersFor(reader, groupId, [id]).includes(me));
       const when = time && wordTimeAndPlace(reader, { time, placeName: '' }, me).replace(', all day', '');
       const words = {

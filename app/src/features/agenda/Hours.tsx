@@ -1,6 +1,7 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import { blocksOn, type Cluster, hoursFor, isAboveHours, minuteOn } from '@friends/core/agenda/layout';
 import { eachDay } from '@friends/core/agenda/periods';
+import { joined } from '@friends/core/words';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
@@ -126,7 +127,7 @@ function Blocks({ cluster, day, width, showsGroup }: BlocksProps): ReactNode {
         </View>
       );
     const details = [wordHours(entry.when, dates, day), showsGroup && entry.group?.data.name];
-    const detail = width / lanes >= WIDTH_WITH_DETAIL ? details.filter(Boolean).join(' · ') : undefined;
+    const detail = width / lanes >= WIDTH_WITH_DETAIL ? joined(details) : undefined;
     return (
       <Touchable
         key={entry.key}

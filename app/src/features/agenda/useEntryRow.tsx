@@ -1,6 +1,7 @@
 import type { AgendaEntry } from '@friends/core/agenda/entries';
 import { type Entry, isOff } from '@friends/core/agenda/entry';
 import { fillsDays } from '@friends/core/agenda/layout';
+import { joined } from '@friends/core/words';
 import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -51,7 +52,7 @@ export function useEntryRow(
     title,
     detail: (
       <>
-        {details.filter(Boolean).join(' · ')}
+        {joined(details)}
         {clash && (
           <Text variant="detail" weight="semibold" color="bad">{`\nClashes with ${clash.title}`}</Text>
         )}

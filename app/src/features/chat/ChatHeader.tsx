@@ -4,6 +4,7 @@ import { contextOf, type Place } from '@friends/core/chat/place';
 import type { ChatRef } from '@friends/core/chat/readMarkers';
 import { activeMembers } from '@friends/core/groups/rows';
 import { statusOf } from '@friends/core/people/rows';
+import { joined } from '@friends/core/words';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -38,7 +39,7 @@ function wordCompany({ view }: Session, { groupId, other, isOpen }: Place): stri
 function describe(session: Session, place: Place, dates: Dates, ofEvent?: string): string {
   const mute = wordMute(session, place, dates);
   const parts = ofEvent ? [ofEvent, mute] : [contextOf(place), mute ?? wordCompany(session, place)];
-  return parts.filter(Boolean).join(' · ');
+  return joined(parts);
 }
 
 export function ChatHeader({ chat, title }: { chat: ChatRef; title: string }): ReactNode {

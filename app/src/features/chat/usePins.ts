@@ -1,6 +1,6 @@
 import { pinsIn } from '@friends/core/chat/pins';
 import { Message } from '@friends/core/chat/rows';
-import { personIn } from '@friends/core/groups/views';
+import { wordPerson } from '@friends/core/groups/views';
 import Pin from 'lucide-react-native/icons/pin';
 import { useLive } from '../../session/useLive';
 import type { Emblem } from '../../ui/Tile';
@@ -27,7 +27,7 @@ export function usePins(groupId: string, chatId?: string): ShownPin[] {
           chatId: pin.parent,
           sort,
           gist: wordFound(find(Message, pin, { id: pin.id, sort })),
-          byline: `Pinned by ${by === personId ? 'you' : personIn(view, groupId, by).name}`,
+          byline: `Pinned by ${wordPerson(view, groupId, by, personId)}`,
         };
       }),
     [chatId, groupId],

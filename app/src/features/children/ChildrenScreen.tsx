@@ -1,6 +1,6 @@
-import { listed } from '@friends/core/activity/views';
 import { childAsPerson } from '@friends/core/children/views';
 import { sharedGroups } from '@friends/core/friends/views';
+import { listed } from '@friends/core/words';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';

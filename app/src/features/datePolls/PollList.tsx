@@ -1,3 +1,4 @@
+import { joined } from '@friends/core/words';
 import { ListSection } from '../../ui/ListSection';
 import { type PollSummary, summaryOf, undecidedPolls } from '@friends/core/datePolls/views';
 import type { ReactNode } from 'react';
@@ -68,7 +69,7 @@ export function PollRow({ summary, showsGroup }: { summary: ListedPoll; showsGro
   return (
     <Row
       title={title}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joined(details)}
       maxLines={2}
       leading={<Tile emblem={DATE_POLL} />}
       trailing={!needsAnswer && <Chevron />}

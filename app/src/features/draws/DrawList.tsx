@@ -2,6 +2,7 @@ import { refOf } from '@friends/core/draws/access';
 import { linkedPlan } from '@friends/core/draws/occasion';
 import { drawsIn, type DrawSummary, summaryOf } from '@friends/core/draws/views';
 import type { Plan } from '@friends/core/events/views';
+import { joined } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -30,7 +31,7 @@ export function DrawList({ draws }: { draws: readonly DrawSummary[] }): ReactNod
           <Row
             key={draw.id}
             title={draw.data.title}
-            detail={details.filter(Boolean).join(' · ')}
+            detail={joined(details)}
             maxLines={2}
             leading={<Tile emblem={TOOLS.draws} />}
             trailing={<Chevron />}

@@ -1,4 +1,3 @@
-import { listed } from '@friends/core/activity/views';
 import type { Obstacle } from '@friends/core/draws/hat';
 import type { Participant } from '@friends/core/draws/participants';
 import type { DrawDetails } from '@friends/core/draws/rows';
@@ -6,6 +5,7 @@ import { type DrawSummary, hasNameToUnwrap } from '@friends/core/draws/views';
 import type { PersonId } from '@friends/core/ids';
 import { wordAmount } from '@friends/core/money/words';
 import type { Person } from '@friends/core/people/person';
+import { joined, listed } from '@friends/core/words';
 import { counted, countedPeople } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
 
@@ -36,20 +36,16 @@ export function wordStage(summary: DrawSummary): string {
 
 /** "Fri 29 Jan · €25.00", or empty. */
 export function wordTerms(day: string | undefined, budget: DrawDetails['budget'], dates: Dates): string {
-  return [day && dates.date(day), budget && wordAmount(budget.amount, budget.currency)]
-    .filter(Boolean)
-    .join(' · ');
+  return joined([day && dates.date(day), budget && wordAmount(budget.amount, budget.currency)]);
 }
 
 /** What everyone may know of a held seat's link. Empty for anyone who never had one. */
 export function wordLink({ type, entry }: Participant, dates: Dates): string {
   const { link, openedBefore } = entry.data;
-  return [
+  return joined([
     link?.opened
       ? `Link opened: ${dates.span(link.opened.at)}`
       : type === 'placeholder' && (link ? 'Link not opened yet' : 'No link made yet'),
     openedBefore && `${counted(openedBefore, 'earlier link')} opened`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

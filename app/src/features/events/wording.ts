@@ -4,6 +4,7 @@ import { type EventTime, isAllDay, type When } from '@friends/core/events/time';
 import { DAY, MINUTE } from '@friends/core/time/durations';
 import { dateOf, MORNING, toInstant } from '@friends/core/time/localTime';
 import { cityOf, ordinal, wordMinutes } from '@friends/core/time/words';
+import { joined } from '@friends/core/words';
 import type { Dates } from '../../wording/dates';
 
 export const ANSWER_WORDS: Record<Answer, string> = { going: 'Going', maybe: 'Maybe', no: 'No' };
@@ -22,9 +23,7 @@ export function wordGoing(guests: readonly Guest[]): string {
 export function wordTurnout(guests: readonly Guest[]): string {
   const waiting = guests.filter(({ isWaiting }) => isWaiting).length;
   const maybe = guests.filter(({ answer }) => answer === 'maybe').length;
-  return [wordGoing(guests), waiting && `${waiting} waiting`, maybe && `${maybe} maybe`]
-    .filter(Boolean)
-    .join(' · ');
+  return joined([wordGoing(guests), waiting && `${waiting} waiting`, maybe && `${maybe} maybe`]);
 }
 
 export const wordWaiting = (guest: Guest, guests: readonly Guest[]): string =>

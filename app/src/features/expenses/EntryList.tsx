@@ -2,6 +2,7 @@ import { groupBy } from '@friends/core/collections';
 import type { Entry, People } from '@friends/core/expenses/ledger';
 import { monthOf } from '@friends/core/expenses/spending';
 import { asSentence, wordPayment } from '@friends/core/expenses/words';
+import { joined } from '@friends/core/words';
 import { memo, type ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useSession } from '../../session/contexts';
@@ -71,7 +72,7 @@ export const EntryRow = memo(function EntryRow({
   return (
     <Row
       title={data.isPayment ? asSentence(wordPayment(data, nameOf)) : data.description}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joined(details)}
       maxLines={3}
       leading={<Tile emblem={emblemOf(data)} />}
       trailing={shown && <Figure {...shown} />}

@@ -1,4 +1,3 @@
-import { listed } from '@friends/core/activity/views';
 import { type Conversion, pairOf } from '@friends/core/expenses/cost';
 import { balancesOf } from '@friends/core/expenses/debts';
 import { ledgerOf } from '@friends/core/expenses/ledger';
@@ -11,6 +10,7 @@ import { type Currency, minor, type Money } from '@friends/core/money/currency';
 import { wordMoney } from '@friends/core/money/words';
 import type { Reader } from '@friends/core/sync/source';
 import { MONTHS } from '@friends/core/time/words';
+import { listed } from '@friends/core/words';
 import type { Dates } from '../../wording/dates';
 
 /** A balance without its sign. */

@@ -1,4 +1,4 @@
-import { personIn } from '@friends/core/groups/views';
+import { wordPerson } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import type { Row } from '@friends/core/sync/row';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -20,7 +20,7 @@ export function OrganisedHeader({ group, row, menuLabel, showMenu }: OrganisedHe
   const { title, organiserId } = row.data;
   const go = useGo();
   const organiser = useLive(
-    ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, group.id, organiserId).name),
+    ({ view, personId }) => wordPerson(view, group.id, organiserId, personId),
     [group.id, organiserId],
   );
   return (

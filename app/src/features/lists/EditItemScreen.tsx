@@ -4,7 +4,7 @@ import { deleteItems, restoreItems } from '@friends/core/lists/removing';
 import { countsThings, type ListItemRow } from '@friends/core/lists/rows';
 import { StoreType } from '@friends/core/lists/storeTypes';
 import { stillWanted } from '@friends/core/lists/views';
-import { personIn } from '@friends/core/groups/views';
+import { wordPerson } from '@friends/core/groups/views';
 import { Item } from '@friends/core/quantities/item';
 import { readQuantities } from '@friends/core/quantities/readQuantity';
 import { wordQuantities } from '@friends/core/quantities/words';
@@ -67,7 +67,7 @@ function ItemForm({ list, title, item }: OpenList & { item: ListItemRow }): Reac
   const ref = itemRefOf(item);
   const { addedBy, repeats } = item.data;
   const adder = useLive(
-    ({ view, personId }) => (addedBy === personId ? 'you' : personIn(view, ref.groupId, addedBy).name),
+    ({ view, personId }) => wordPerson(view, ref.groupId, addedBy, personId),
     [addedBy, ref.groupId],
   );
   const [initial] = useState(() => draftOf(item));

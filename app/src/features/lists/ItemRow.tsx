@@ -6,6 +6,7 @@ import { isOpen, type ListItemRow, listOf } from '@friends/core/lists/rows';
 import { listTitle } from '@friends/core/lists/views';
 import { wordQuantities } from '@friends/core/quantities/words';
 import type { Reader } from '@friends/core/sync/source';
+import { joined } from '@friends/core/words';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,7 +58,7 @@ export const ItemRow = memo(function ItemRow({
         item.pending && connection.value === 'offline' && 'Pending',
       ];
       return {
-        detail: details.filter(Boolean).join(' · '),
+        detail: joined(details),
         bringer: bringerId && personIn(view, ref.groupId, bringerId),
       };
     },

@@ -1,3 +1,4 @@
+import { joined } from '@friends/core/words';
 import { useIsOffline } from '../../session/useIsOffline';
 import type { Attachment } from '@friends/core/sync/files';
 import { useNavigation } from '@react-navigation/native';
@@ -111,7 +112,7 @@ export function AudioPlayer({ attachment, ink, onLongPress }: AttachmentRowProps
         )}
       </View>
       <Text variant="detail" color={ink} numberOfLines={1} style={styles.status}>
-        {[status(), transit?.words, type === 'audio' && name].filter(Boolean).join(' · ')}
+        {joined([status(), transit?.words, type === 'audio' && name])}
       </Text>
     </View>
   );

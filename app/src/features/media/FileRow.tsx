@@ -1,3 +1,4 @@
+import { joined } from '@friends/core/words';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -30,9 +31,7 @@ export function FileRow({ attachment, ink, onLongPress }: AttachmentRowProps): R
           {attachment.name || 'File'}
         </Text>
         <Text variant="detail" color={ink} numberOfLines={1}>
-          {[wordFormat(attachment.name), wordBytes(attachment.bytes), transit?.words]
-            .filter(Boolean)
-            .join(' · ')}
+          {joined([wordFormat(attachment.name), wordBytes(attachment.bytes), transit?.words])}
         </Text>
       </View>
       {(!transit || transit.failure) && <Icon glyph={transit ? RotateCw : Download} size={18} color={ink} />}

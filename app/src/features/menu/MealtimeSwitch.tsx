@@ -1,9 +1,9 @@
 import { Mealtime } from '@friends/core/menu/rows';
+import { capitalised } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from '../../ui/Choice';
 import { Segments } from '../../ui/Segments';
-import { capitalised } from '../../wording/text';
 
 const MEALTIMES = Mealtime.options.map((value) => ({ value, label: capitalised(value) }));
 

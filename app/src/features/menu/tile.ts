@@ -1,11 +1,10 @@
-import { listed } from '@friends/core/activity/views';
 import type { GroupRow } from '@friends/core/groups/rows';
 import { sittingKey } from '@friends/core/menu/rows';
 import { menuOn, openAskings, weekFrom } from '@friends/core/menu/views';
+import { joined, listed } from '@friends/core/words';
 import { useDates } from '../../session/useDates';
 import { useLive } from '../../session/useLive';
 import { counted } from '../../wording/counts';
-import { joined } from '../../wording/text';
 import type { ToolTile } from '../groups/ToolTile';
 import { wordWhen } from './wording';
 

@@ -2,6 +2,7 @@ import { FOREVER, type Situation } from '@friends/core/nearby/rows';
 import type { Sighting } from '@friends/core/nearby/sightings';
 import { isLastSeen, type SeenFriend } from '@friends/core/nearby/views';
 import { HOUR, MINUTE } from '@friends/core/time/durations';
+import { joined } from '@friends/core/words';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Earth from 'lucide-react-native/icons/earth';
 import House from 'lucide-react-native/icons/house';
@@ -44,7 +45,7 @@ function wordAge(at: number, now: number): string {
 /** "At Corner Café · 5 min ago" */
 export function wordWhereabouts({ place, headingTo, at }: SeenFriend, now: number): string {
   const where = headingTo ? `On the way to ${headingTo}` : place && `At ${place.name}`;
-  return [where, wordAge(at, now)].filter(Boolean).join(' · ');
+  return joined([where, wordAge(at, now)]);
 }
 
 export function wordSighting({ fix, headingTo, checkIn }: Sighting): string {

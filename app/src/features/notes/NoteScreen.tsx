@@ -1,6 +1,7 @@
 import { linesIn } from '@friends/core/notes/lines';
 import { pileOf } from '@friends/core/notes/rows';
 import { refOf } from '@friends/core/notes/views';
+import { joined } from '@friends/core/words';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -14,7 +15,6 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { space } from '../../ui/theme';
 import { useToastsAbove } from '../../ui/toastOffset';
-import { joined } from '../../wording/text';
 import { NextStep } from './NextStep';
 import { Paper } from './Paper';
 import { Proposals } from './sorting/Proposals';

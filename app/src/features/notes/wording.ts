@@ -1,5 +1,6 @@
 import { whenIn } from '@friends/core/events/time';
 import { groupOf } from '@friends/core/groups/rows';
+import { wordPerson } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import type { Desk, EventPlan, Plan, TargetList, TaskPlan } from '@friends/core/notes/plans';
 import type { NoteRow } from '@friends/core/notes/rows';
@@ -7,10 +8,10 @@ import { readItems } from '@friends/core/quantities/lines';
 import { wordItem } from '@friends/core/quantities/words';
 import type { Reader } from '@friends/core/sync/source';
 import { homeOf } from '@friends/core/sync/space';
+import { capitalised, joined } from '@friends/core/words';
 import { counted } from '../../wording/counts';
 import type { Dates } from '../../wording/dates';
 import { wordPeople } from '../../wording/people';
-import { capitalised, joined } from '../../wording/text';
 import { wordWhen } from '../events/wording';
 import { wordRepeat } from '../repeats/wording';
 import { wordDue, wordSeries } from '../tasks/wording';
@@ -24,7 +25,7 @@ export function wordOrigin(
 ): string {
   const home = homeOf(space);
   return joined([
-    home !== me && capitalised(wordPeople(reader, home, [data.createdBy], me)),
+    home !== me && capitalised(wordPerson(reader, home, data.createdBy, me)),
     pending ? 'Pending' : dates.stamp(data.createdAt),
   ]);
 }

@@ -1,6 +1,6 @@
-import { listed } from '@friends/core/activity/views';
 import { sharePayTo } from '@friends/core/payTo/commands';
 import type { Audience } from '@friends/core/payTo/views';
+import { listed } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useSession } from '../../session/contexts';
 import { useIsOffline } from '../../session/useIsOffline';

@@ -1,5 +1,6 @@
 import type { Place } from '@friends/core/places/place';
 import { WebAddress } from '@friends/core/text';
+import { joined } from '@friends/core/words';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/IconButton';
@@ -35,5 +36,5 @@ export function VenueRow({ venue: { placeName: name, place } }: { venue: Venue }
 /** Apart, so that the device looks for itself only when there is a distance to give. */
 function Whereabouts({ place }: { place: Place }): ReactNode {
   const distance = useDistance(useMyPosition().point, place.point);
-  return [distance && `${distance} away`, place.address ?? place.city].filter(Boolean).join(' · ');
+  return joined([distance && `${distance} away`, place.address ?? place.city]);
 }

@@ -1,6 +1,7 @@
 import type { ApiError } from '@friends/core/api/endpoint';
 import { CATEGORY_LABELS } from '@friends/core/places/categories';
 import type { Place } from '@friends/core/places/place';
+import { joined } from '@friends/core/words';
 import type { LocationPermission } from '../../device/location/services';
 import { wordError } from '../../wording/errors';
 
@@ -8,7 +9,7 @@ import { wordError } from '../../wording/errors';
 export function describePlace({ category, address, city }: Place): string {
   if (category === 'city') return address ?? CATEGORY_LABELS.city;
   const where = [address, city].filter(Boolean).join(', ');
-  return [category !== 'other' && CATEGORY_LABELS[category], where].filter(Boolean).join(' · ');
+  return joined([category !== 'other' && CATEGORY_LABELS[category], where]);
 }
 
 export const wordFailure = (error: ApiError, needsPoint: boolean): string =>

@@ -1,6 +1,7 @@
 import type { Item } from '@friends/core/search/findable';
 import type { ItemList } from '@friends/core/search/items';
 import { matchingParts, type Query } from '@friends/core/search/match';
+import { joined } from '@friends/core/words';
 import { type ReactNode, useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -35,7 +36,7 @@ function ItemRow({ item, query }: { item: Item; query: Query }): ReactNode {
   const { title, otherTexts = [], note, path, at } = item;
   const go = useGo();
   const dates = useDates();
-  const detail = [at && dates.span(at), note].filter(Boolean).join(' · ');
+  const detail = joined([at && dates.span(at), note]);
   const reason = matchingParts(query, otherTexts).join(' · ');
   return (
     <ResultRow leading={<ItemPicture item={item} />} onPress={() => go.toPath(path)}>

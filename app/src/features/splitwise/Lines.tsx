@@ -1,8 +1,8 @@
-import { listed } from '@friends/core/activity/views';
 import { wordMoney } from '@friends/core/money/words';
 import { wordEntries } from '@friends/core/splitwise/activity';
 import type { NamedColumn } from '@friends/core/splitwise/commands';
 import type { Line } from '@friends/core/splitwise/rows';
+import { joined, listed } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useDates } from '../../session/useDates';
 import { ListSection } from '../../ui/ListSection';
@@ -34,7 +34,7 @@ export function Lines({ title, lines, columns }: LinesProps): ReactNode {
       <Row
         key={line.id}
         title={isPayment ? `${side(1)} paid ${side(-1)}` : line.what}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={joined(details)}
         maxLines={3}
         leading={<Tile emblem={line.category === 'payment' ? PAYMENT : CATEGORIES[line.category]} />}
       />

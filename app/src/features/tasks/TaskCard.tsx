@@ -1,9 +1,9 @@
 import type { CardRef } from '@friends/core/chat/rows';
+import { wordPerson } from '@friends/core/groups/views';
 import { HandIn, Task } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
 import type { ReactNode } from 'react';
 import { useLive } from '../../session/useLive';
-import { wordPeople } from '../../wording/people';
 import { CardFrame, CardNote } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
@@ -31,7 +31,7 @@ function LiveTask({ current, onLongPress }: Pick<CardProps, 'onLongPress'> & { c
       const { latest } = series;
       if (state !== 'done' || !latest) return undefined;
       const deed = view.get(HandIn, task.space, latest.completionId) ? 'Handed in' : 'Done';
-      return `${deed} by ${wordPeople(view, groupId, [latest.doerId], personId)}`;
+      return `${deed} by ${wordPerson(view, groupId, latest.doerId, personId)}`;
     },
     [todo],
   );

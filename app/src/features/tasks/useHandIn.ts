@@ -1,13 +1,13 @@
+import { wordPerson } from '@friends/core/groups/views';
 import { homeOf } from '@friends/core/sync/space';
 import { mayApprove } from '@friends/core/tasks/access';
 import { approveTask, sendTaskBack } from '@friends/core/tasks/approval';
 import { type HandInRow, ReturnNote } from '@friends/core/tasks/rows';
+import { capitalised, joined } from '@friends/core/words';
 import { useLive } from '../../session/useLive';
 import { useRun, useSave } from '../../session/useRun';
 import { useDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { wordPeople } from '../../wording/people';
-import { capitalised, joined } from '../../wording/text';
 
 interface ShownHandIn {
   /** Such as "Mila sent a photo". */
@@ -25,7 +25,7 @@ export function useHandIn(handIn: HandInRow): ShownHandIn {
   const save = useSave();
   const show = useDialog();
   const doer = useLive(
-    ({ view, personId }) => wordPeople(view, groupId, [doerId], personId),
+    ({ view, personId }) => wordPerson(view, groupId, doerId, personId),
     [doerId, groupId],
   );
   const isJudge = useLive(({ view, personId }) => mayApprove(view, handIn, personId), [handIn]);

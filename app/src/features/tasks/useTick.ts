@@ -1,14 +1,14 @@
+import { wordPerson } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import { completeTask, undoCompletion } from '@friends/core/tasks/completing';
 import { HandIn, taskOf } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
 import { likelyDoer } from '@friends/core/tasks/views';
+import { joined } from '@friends/core/words';
 import { useClient, useSession } from '../../session/contexts';
 import { useDates } from '../../session/useDates';
 import { useRun } from '../../session/useRun';
 import { showToast } from '../../ui/toast';
-import { wordPeople } from '../../wording/people';
-import { joined } from '../../wording/text';
 import type { NewPicture } from '../media/preparePicture';
 import { useChangePicture } from '../media/useChangePicture';
 import { useRoundRef } from './useTodos';
@@ -49,7 +49,7 @@ export function useTick(
     const [completionId, doerId] = [client.newId(), personId ?? likelyDoer(view, todo, me)];
     if (!run(completeTask, { ...ref, completionId, personId: doerId, helperIds, proof })) return false;
     const { latest, due, isDone } = taskOf(view, groupId, task.id)?.data ?? series;
-    const done = doerId === me ? 'Done' : `Done by ${wordPeople(view, groupId, [doerId], me)}`;
+    const done = doerId === me ? 'Done' : `Done by ${wordPerson(view, groupId, doerId, me)}`;
     const handIn = view.get(HandIn, task.space, completionId)?.data;
     const wait = handIn?.needsApproval ? 'Sent for approval' : 'It counts once the photo has arrived';
     const words = handIn

@@ -2,6 +2,7 @@ import { personIn } from '@friends/core/groups/views';
 import { homeOf } from '@friends/core/sync/space';
 import type { Days } from '@friends/core/time/days';
 import type { StopRow } from '@friends/core/trips/rows';
+import { joined } from '@friends/core/words';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -53,7 +54,7 @@ export const StopCard = memo(function StopCard({
     >
       <Row
         title={place.name}
-        detail={details.filter(Boolean).join(' · ')}
+        detail={joined(details)}
         leading={<StopBadge stop={stop} number={number} />}
         controls={
           openMenu && (

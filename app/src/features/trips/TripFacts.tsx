@@ -1,8 +1,8 @@
-import { listed } from '@friends/core/activity/views';
 import { comeOnTrip } from '@friends/core/trips/commands';
 import { followTrip, isFollowing } from '@friends/core/trips/following';
 import { isGroupTrip, refOf } from '@friends/core/trips/rows';
 import { travellersOn } from '@friends/core/trips/views';
+import { listed } from '@friends/core/words';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
 import { audienceOf, refOf } from '@friends/core/trips/rows';
+import { joined } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -32,7 +33,7 @@ export function TripLine({ trip, within }: OfTrip & { within?: string }): ReactN
   return (
     <Row
       title={trip.data.title}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joined(details)}
       maxLines={2}
       leading={<TripCover trip={trip} />}
       trailing={<Chevron />}

@@ -1,5 +1,6 @@
 import { isGroupTrip, refOf, stopRowId, type StopRow } from '@friends/core/trips/rows';
 import { lengthOf, routeOf } from '@friends/core/trips/views';
+import { joined } from '@friends/core/words';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
@@ -43,7 +44,7 @@ function TripPage({ trip, stopId }: OfTrip & { stopId?: string }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const ref = refOf(trip);
   const isFriends = ref.groupId !== me && !isGroupTrip(trip);
-  const subtitle = [wordDays(trip.data.dates, dates), useHomeName(ref.groupId)].filter(Boolean).join(' · ');
+  const subtitle = joined([wordDays(trip.data.dates, dates), useHomeName(ref.groupId)]);
   const options = { label: 'Trip options', icon: Ellipsis, onPress: useTripMenu(trip) };
   const { stops, isLoading, hasFailed, loadRest } = useStops(trip);
   const route = useMemo(() => routeOf(stops), [stops]);

@@ -1,6 +1,7 @@
 import { mayDecideFor, refOf } from '@friends/core/draws/access';
 import type { Participant } from '@friends/core/draws/participants';
 import { wishesIn } from '@friends/core/draws/wishes';
+import { joined } from '@friends/core/words';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
 import { memo, type ReactNode } from 'react';
@@ -80,7 +81,7 @@ const ParticipantRow = memo(function ParticipantRow(props: ParticipantRowProps):
   return (
     <Row
       title={personId === me ? 'You' : name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joined(details)}
       leading={<Avatar person={person} />}
       trailing={!isMine && <Chevron />}
       onPress={() => go.to('Wishes', { ...refOf(draw), personId })}

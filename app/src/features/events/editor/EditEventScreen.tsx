@@ -1,9 +1,9 @@
-import { listed } from '@friends/core/activity/views';
 import { editEvent } from '@friends/core/events/commands';
 import type { EventDetails, Scope } from '@friends/core/events/rows';
 import { seatingsIn, stillOn, unseatedBy } from '@friends/core/events/seating';
 import { Series } from '@friends/core/events/Series';
 import type { Plan } from '@friends/core/events/views';
+import { listed } from '@friends/core/words';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';

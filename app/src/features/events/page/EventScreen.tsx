@@ -1,5 +1,5 @@
 import type { Plan } from '@friends/core/events/views';
-import { personIn } from '@friends/core/groups/views';
+import { wordPerson } from '@friends/core/groups/views';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -43,7 +43,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
   const showMenu = useEventMenu(plan);
   const mayInvite = useMayInvite(groupId);
   const organiser = useLive(
-    ({ view, personId }) => (organiserId === personId ? 'you' : personIn(view, groupId, organiserId).name),
+    ({ view, personId }) => wordPerson(view, groupId, organiserId, personId),
     [groupId, organiserId],
   );
   const takesAnswers = group && !occurrence.cancelled;

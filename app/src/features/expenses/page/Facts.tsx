@@ -1,10 +1,10 @@
-import { listed } from '@friends/core/activity/views';
 import { eventOf } from '@friends/core/events/rows';
 import { bookedAs } from '@friends/core/expenses/cost';
 import { latestOfSeries, leaversOn } from '@friends/core/expenses/repeats';
 import { asSentence, wordPayment } from '@friends/core/expenses/words';
 import { wordMoney } from '@friends/core/money/words';
 import { homeOf } from '@friends/core/sync/space';
+import { listed } from '@friends/core/words';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,6 +3,7 @@ import type { People } from '@friends/core/expenses/ledger';
 import { monthOf, type Outlay, totalSpent } from '@friends/core/expenses/spending';
 import type { Currency } from '@friends/core/money/currency';
 import { wordAmount } from '@friends/core/money/words';
+import { joined } from '@friends/core/words';
 import { type ReactNode, useState } from 'react';
 import { useDates } from '../../../session/useDates';
 import { Section } from '../../../ui/Section';
@@ -44,7 +45,7 @@ export function Breakdown({ currency, outlays, caption, ...setting }: BreakdownP
   return (
     <>
       <MonthChart outlays={ofCategory} currency={currency} value={month} onChange={setMonth}>
-        <Total caption={scope.filter(Boolean).join(' · ')} value={wordAmount(totalSpent(shown), currency)} />
+        <Total caption={joined(scope)} value={wordAmount(totalSpent(shown), currency)} />
       </MonthChart>
       <Section
         title="By category"

@@ -1,9 +1,9 @@
-import { listed } from '@friends/core/activity/views';
 import { mayGiveAway, mayManage } from '@friends/core/groups/access';
 import { everyoneIn } from '@friends/core/groups/rows';
 import { personIn } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import type { Person } from '@friends/core/people/person';
+import { listed } from '@friends/core/words';
 import { useLive } from '../../../session/useLive';
 
 export interface Managed extends Person {

@@ -1,8 +1,10 @@
+import { wordPerson } from '@friends/core/groups/views';
 import { giversOf } from '@friends/core/kids/access';
 import { type PurchaseRow, PurchaseState } from '@friends/core/kids/rows';
 import { settlePurchase } from '@friends/core/kids/spending';
 import { wordPoints } from '@friends/core/kids/words';
 import { homeOf } from '@friends/core/sync/space';
+import { capitalised, joined } from '@friends/core/words';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -16,8 +18,6 @@ import { useDialog } from '../../../ui/dialogs';
 import type { Glyph } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { showToast } from '../../../ui/toast';
-import { wordPeople } from '../../../wording/people';
-import { capitalised, joined } from '../../../wording/text';
 import { RewardPicture } from './RewardPicture';
 
 const STATES: Record<PurchaseState, { words: string; label: string; icon: Glyph }> = {
@@ -39,7 +39,7 @@ export function PurchaseLine({
   const show = useDialog();
   const dates = useDates();
   const isPending = useIsOffline() && purchase.pending !== undefined;
-  const buyer = useLive(({ view, personId: me }) => wordPeople(view, groupId, [personId], me), [purchase]);
+  const buyer = useLive(({ view, personId: me }) => wordPerson(view, groupId, personId, me), [purchase]);
   const isGiver = useLive(({ view, personId: me }) => giversOf(view, purchase).includes(me), [purchase]);
 
   function settle(to: PurchaseState): void {

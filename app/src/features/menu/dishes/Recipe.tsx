@@ -3,6 +3,7 @@ import type { DishRow } from '@friends/core/menu/rows';
 import type { Item } from '@friends/core/quantities/item';
 import { wordItem } from '@friends/core/quantities/words';
 import { homeOf } from '@friends/core/sync/space';
+import { capitalised } from '@friends/core/words';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,6 @@ import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
 import { Tile } from '../../../ui/Tile';
 import { countedPeople } from '../../../wording/counts';
-import { capitalised } from '../../../wording/text';
 
 interface RecipeProps {
   dish: DishRow;

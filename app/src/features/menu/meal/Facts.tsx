@@ -1,6 +1,7 @@
 import type { PersonId } from '@friends/core/ids';
 import { editMeal } from '@friends/core/menu/meals';
 import type { PlannedMeal } from '@friends/core/menu/views';
+import { capitalised } from '@friends/core/words';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 import { useSession } from '../../../session/contexts';
@@ -12,7 +13,6 @@ import { Chip } from '../../../ui/Chip';
 import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
 import { usePersonSheet } from '../../../ui/usePersonSheet';
-import { capitalised } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { usePeople } from '../../groups/useGroups';
 import { usePickSitting } from '../usePickSitting';

@@ -1,5 +1,6 @@
 import { removeMeal, restoreMeal } from '@friends/core/menu/meals';
 import { plannedMeal } from '@friends/core/menu/views';
+import { joined } from '@friends/core/words';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { useLive } from '../../../session/useLive';
 import { Button } from '../../../ui/Button';
 import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
-import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { useGroupsWith } from '../../groups/useGroups';
 import { Recipe } from '../dishes/Recipe';

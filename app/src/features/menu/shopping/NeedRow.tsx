@@ -1,9 +1,9 @@
 import type { Need } from '@friends/core/menu/needs';
 import { wordItem, wordQuantities } from '@friends/core/quantities/words';
+import { capitalised, joined } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { Row } from '../../../ui/Row';
 import { TickMark } from '../../../ui/Tick';
-import { capitalised, joined } from '../../../wording/text';
 
 interface NeedRowProps {
   need: Need;

@@ -1,12 +1,12 @@
 import type { Need } from '@friends/core/menu/needs';
 import { withQuantities } from '@friends/core/quantities/item';
 import { wordItem } from '@friends/core/quantities/words';
+import { capitalised } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
 import { useDialog } from '../../../ui/dialogs';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { capitalised } from '../../../wording/text';
 
 /** What went on the list earlier or was at home, with a way to start afresh. */
 export function Provided({ needs, onForget }: { needs: readonly Need[]; onForget: () => void }): ReactNode {

@@ -1,5 +1,6 @@
 import { eatersAt, type PlannedMeal } from '@friends/core/menu/views';
 import { homeOf } from '@friends/core/sync/space';
+import { capitalised, joined } from '@friends/core/words';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +17,6 @@ import { radius, size, space } from '../../../ui/theme';
 import { DateTile } from '../../../ui/Tile';
 import { Touchable } from '../../../ui/Touchable';
 import { wordPeople } from '../../../wording/people';
-import { capitalised, joined } from '../../../wording/text';
 import { wordCook, wordDay, wordEating } from '../wording';
 
 interface MenuDayProps {

@@ -1,4 +1,5 @@
 import { mayActFor } from '@friends/core/groups/access';
+import { wordPerson } from '@friends/core/groups/views';
 import {
   askingsFor,
   declineDishRequest,
@@ -6,6 +7,7 @@ import {
   withdrawDishRequest,
 } from '@friends/core/menu/requests';
 import type { Asking } from '@friends/core/menu/views';
+import { capitalised } from '@friends/core/words';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useGo } from '../../../navigation/useGo';
@@ -20,8 +22,6 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { showToast } from '../../../ui/toast';
-import { wordPeople } from '../../../wording/people';
-import { capitalised } from '../../../wording/text';
 import { namedDish, usePlanDish } from '../usePlanMeal';
 import { wordPlanned } from '../wording';
 
@@ -68,7 +68,7 @@ function RequestRow({
   const { name } = dish.data;
   const { askedBy, declined } = request.data;
   const isMine = mayActFor(view, groupId, me, person.id) && (askedBy === me || !isOpen);
-  const who = capitalised(wordPeople(view, groupId, [declined?.by ?? person.id], me));
+  const who = capitalised(wordPerson(view, groupId, declined?.by ?? person.id, me));
 
   function decline(): void {
     if (run(declineDishRequest, { ...ref, isDeclined: true }))

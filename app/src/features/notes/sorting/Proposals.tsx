@@ -1,3 +1,4 @@
+import { joined } from '@friends/core/words';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useDates } from '../../../session/useDates';
@@ -6,7 +7,6 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Tile } from '../../../ui/Tile';
-import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { wordPlan } from '../wording';
 import { type Choices, type Part, partKey } from './useChoices';

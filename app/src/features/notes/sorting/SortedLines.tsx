@@ -3,6 +3,7 @@ import { type NoteLine, withoutHeadingSigns } from '@friends/core/notes/lines';
 import type { NoteRow, OfNote, SortedLineData } from '@friends/core/notes/rows';
 import { undoSorting } from '@friends/core/notes/unsorting';
 import { mayTakeBack, pathTo, refOf, sortingsOf } from '@friends/core/notes/views';
+import { joined } from '@friends/core/words';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
@@ -13,7 +14,6 @@ import { ListSection } from '../../../ui/ListSection';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { Tile } from '../../../ui/Tile';
-import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { wordOtherHome } from '../wording';
 

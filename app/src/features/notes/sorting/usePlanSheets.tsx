@@ -9,13 +9,13 @@ import {
   type UndatedEvent,
   withTime,
 } from '@friends/core/notes/plans';
+import { joined } from '@friends/core/words';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useDates } from '../../../session/useDates';
 import type { Option } from '../../../ui/Choice';
 import { useDialog } from '../../../ui/dialogs';
 import { Tile } from '../../../ui/Tile';
 import { useChoiceSheet, usePickerSheet } from '../../../ui/usePickerSheet';
-import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { wordList, wordPlan } from '../wording';
 import type { Choices, Part } from './useChoices';

@@ -1,10 +1,10 @@
-import { listed } from '@friends/core/activity/views';
 import { groupBy } from '@friends/core/collections';
 import { linesIn } from '@friends/core/notes/lines';
 import type { NoteRow, SortedLineData } from '@friends/core/notes/rows';
 import { sortIntoEvent, sortIntoList, sortIntoTask } from '@friends/core/notes/sorting';
 import { undoSorting } from '@friends/core/notes/unsorting';
 import { refOf, sortingsOf } from '@friends/core/notes/views';
+import { listed } from '@friends/core/words';
 import { batch } from '@preact/signals-core';
 import { useSession } from '../../../session/contexts';
 import { useSave } from '../../../session/useRun';

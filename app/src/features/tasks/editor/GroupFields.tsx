@@ -1,4 +1,4 @@
-import { listed } from '@friends/core/activity/views';
+import { listed } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
 import { PeoplePicker } from '../../../ui/PeoplePicker';

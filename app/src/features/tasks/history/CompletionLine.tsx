@@ -1,10 +1,12 @@
 import { groupOf } from '@friends/core/groups/rows';
+import { wordPerson } from '@friends/core/groups/views';
 import type { PersonId } from '@friends/core/ids';
 import { homeOf } from '@friends/core/sync/space';
 import { mayUndo } from '@friends/core/tasks/access';
 import { undoCompletion } from '@friends/core/tasks/completing';
 import { awardTo } from '@friends/core/tasks/points';
 import { type CompletionRow, HandIn, taskOf } from '@friends/core/tasks/rows';
+import { joined } from '@friends/core/words';
 import SmilePlus from 'lucide-react-native/icons/face-slightly-smiling-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
@@ -19,7 +21,6 @@ import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { counted } from '../../../wording/counts';
 import { PERSONAL, wordPeople } from '../../../wording/people';
-import { joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { TaskReactions } from '../../kids/TaskReactions';
 import { wordReactions } from '../../kids/wording';
@@ -65,8 +66,7 @@ export const CompletionLine = memo(function CompletionLine({
 
   function drawSheet(close: () => void): ReactNode {
     const earned = awards.map(
-      ({ personId, points }) =>
-        `${counted(points, 'point')} for ${wordPeople(view, groupId, [personId], me)}`,
+      ({ personId, points }) => `${counted(points, 'point')} for ${wordPerson(view, groupId, personId, me)}`,
     );
     const opensTask = !isOnItsTask && taskOf(view, groupId, taskId) !== undefined;
     const actions = [

@@ -1,6 +1,7 @@
 import { personIn } from '@friends/core/groups/views';
 import { taskOf } from '@friends/core/tasks/rows';
 import { goesInTurns, type Todo, turnOrder } from '@friends/core/tasks/todo';
+import { capitalised, joined } from '@friends/core/words';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useGo } from '../../../navigation/useGo';
@@ -13,7 +14,6 @@ import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
 import { counted } from '../../../wording/counts';
 import { wordPeople } from '../../../wording/people';
-import { capitalised, joined } from '../../../wording/text';
 import { TOOLS } from '../../groups/emblems';
 import { wordDoers, wordDue, wordOverdue, wordSeries } from '../wording';
 import { WhoDoesIt } from './PeopleSheets';

@@ -1,15 +1,15 @@
+import { wordPerson } from '@friends/core/groups/views';
 import { KEPT_DAYS } from '@friends/core/reminders/sweep';
 import { Completion, HandIn } from '@friends/core/tasks/rows';
 import { isSnoozed, type Todo } from '@friends/core/tasks/todo';
 import { historyThread } from '@friends/core/tasks/views';
+import { capitalised } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
-import { wordPeople } from '../../../wording/people';
-import { capitalised } from '../../../wording/text';
 import { CompletionLine } from '../history/CompletionLine';
 import { wordSnooze } from '../wording';
 import { HandInCard } from './HandInCard';
@@ -35,7 +35,7 @@ export function Standing({ todo }: { todo: Todo }): ReactNode {
       if (state !== 'open') return state === 'lapsed' && 'Its last date has passed.';
       if (isSnoozed(todo, dates.now)) return wordSnooze(todo, dates);
       if (!returned?.by) return returned && 'The photo didn’t arrive, so this doesn’t count yet.';
-      const sender = capitalised(wordPeople(view, groupId, [returned.by], personId));
+      const sender = capitalised(wordPerson(view, groupId, returned.by, personId));
       return `${sender} sent this back${returned.note ? `: “${returned.note}”` : '.'}`;
     },
     [dates, todo],

@@ -1,7 +1,9 @@
 import { groupOf } from '@friends/core/groups/rows';
+import { wordPerson } from '@friends/core/groups/views';
 import { restoreTask } from '@friends/core/tasks/commands';
 import { HandIn } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
+import { joined } from '@friends/core/words';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -17,8 +19,7 @@ import { Card } from '../../../ui/Card';
 import { HeroHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { typography } from '../../../ui/theme';
-import { PERSONAL, wordPeople } from '../../../wording/people';
-import { joined } from '../../../wording/text';
+import { PERSONAL } from '../../../wording/people';
 import { MessageText } from '../../chat/messages/MessageText';
 import { PURPOSES, TOOLS } from '../../groups/emblems';
 import { useLingering } from '../useLingering';
@@ -52,7 +53,7 @@ function TaskPage({ current }: { current: Todo }): ReactNode {
   const showMenu = useTaskMenu(todo);
   const group = useLive(({ view }) => groupOf(view, groupId)?.data, [groupId]);
   const maker = useLive(
-    ({ view, personId }) => wordPeople(view, groupId, [series.createdBy], personId),
+    ({ view, personId }) => wordPerson(view, groupId, series.createdBy, personId),
     [todo],
   );
 

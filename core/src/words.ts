@@ -1,0 +1,14 @@
+const NAMES_LISTED = 3;
+
+/** A line of facts, without those that are empty. */
+export const joined = (parts: readonly (string | 0 | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** "Bo", "Bo, Cleo and you" or "Bo, Cleo and 4 others". */
+export function listed(names: readonly string[], most = NAMES_LISTED): string {
+  const first = names.slice(0, Math.min(names.length, most) - 1);
+  const last = names.length > most ? `${names.length - first.length} others` : names.at(-1);
+  return [first.join(', '), last].filter(Boolean).join(' and ');
+}
