@@ -2,11 +2,11 @@ import type { AgendaEntry } from '@friends/core/agenda/entries';
 import Cake from 'lucide-react-native/icons/cake';
 import type { Emblem } from '../../ui/Tile';
 import { PURPOSES, TOOLS } from '../groups/emblems';
-import { PERSONAL } from '../groups/useHomes';
+import { OWN_HOME } from '../groups/useHomes';
 
 /** A feature with a source of entries adds a line here, and its row to `EntryRow`. A group's emblem goes over these. */
 export const ENTRY_KINDS: { [Kind in AgendaEntry['kind']]: Emblem & { kind: Kind; label: string } } = {
-  event: { ...PERSONAL, kind: 'event', label: 'Events' },
+  event: { ...OWN_HOME, kind: 'event', label: 'Events' },
   task: { ...TOOLS.tasks, kind: 'task' },
   trip: { ...TOOLS.trip, kind: 'trip' },
   birthday: { icon: Cake, hue: 'pink', kind: 'birthday', label: 'Birthdays' },

@@ -15,7 +15,7 @@ import { CardFrame, CardHead } from '../cards/CardFrame';
 import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
 import { useDraw } from './useDraws';
-import { wordPeople, wordStage, wordTerms } from './wording';
+import { wordNames, wordStage, wordTerms } from './wording';
 
 /** It never shows a name that was drawn, since a chat is read over shoulders. */
 export function DrawCard({ group, card, onLongPress }: CardProps): ReactNode {
@@ -39,7 +39,7 @@ export function DrawCard({ group, card, onLongPress }: CardProps): ReactNode {
       />
       <View style={styles.body}>
         <View style={styles.people}>
-          {participants.length > 0 && <AvatarStack people={participants} label={wordPeople(participants)} />}
+          {participants.length > 0 && <AvatarStack people={participants} label={wordNames(participants)} />}
           <Text variant="detail" color="muted" style={styles.stage}>
             {stage === 'open' && me ? 'You’re in · Not drawn yet' : wordStage(shown)}
           </Text>

@@ -13,14 +13,14 @@ const NAMES_SHOWN = 12;
 
 export const WITHOUT_A_NAME = 'Someone dropped out. A new name comes as soon as everyone can have one again.';
 
-export const wordPeople = (people: readonly Person[]): string =>
+export const wordNames = (people: readonly Person[]): string =>
   listed(
     people.map(({ name }) => name),
     NAMES_SHOWN,
   );
 
 export function wordObstacle({ lacking, people, options }: Obstacle, everyone: readonly Person[]): string {
-  const named = (ids: PersonId[]): string => wordPeople(everyone.filter(({ id }) => ids.includes(id)));
+  const named = (ids: PersonId[]): string => wordNames(everyone.filter(({ id }) => ids.includes(id)));
   const [who, whom] = [named(people), named(options)];
   if (!whom) return lacking === 'names' ? `There is nobody whom ${who} may draw.` : `Nobody may draw ${who}.`;
   return lacking === 'names'

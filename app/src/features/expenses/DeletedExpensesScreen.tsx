@@ -7,11 +7,11 @@ import { Text } from '../../ui/Text';
 import { TOOLS } from '../groups/emblems';
 import { ToolPage } from '../groups/ToolPage';
 import { EntryList } from './EntryList';
-import { usePeople } from './useLedger';
+import { useLedgerPeople } from './useLedger';
 
 export function DeletedExpensesScreen({ route }: ScreenProps<'DeletedExpenses'>): ReactNode {
   const { groupId } = route.params;
-  const people = usePeople(groupId);
+  const people = useLedgerPeople(groupId);
   const entries = useLive(({ view }) => entriesOf(view, groupId, ({ isDeleted }) => isDeleted), [groupId]);
   return (
     <ToolPage tool="expenses" groupId={groupId} title="Deleted expenses">

@@ -10,7 +10,7 @@ import { Tile } from '../../ui/Tile';
 import { type OfPlan, refOf, useRsvp } from '../events/usePlans';
 import { TOOLS } from '../groups/emblems';
 import { EntryRow } from './EntryList';
-import { usePeople } from './useLedger';
+import { useLedgerPeople } from './useLedger';
 
 export function AddExpenseLink({ plan }: OfPlan): ReactNode {
   const go = useGo();
@@ -27,7 +27,7 @@ export function AddExpenseLink({ plan }: OfPlan): ReactNode {
 }
 
 export function EventExpenses({ groupId, eventId, occurrence }: PlanRef): ReactNode {
-  const people = usePeople(groupId);
+  const people = useLedgerPeople(groupId);
   const bills = useLive(
     ({ view }) =>
       entriesOf(

@@ -9,18 +9,18 @@ import type { CardProps } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
 import { emblemOf } from './categories';
 import { effectOn } from './Figure';
-import { useExpense, useNameOf, usePeople } from './useLedger';
+import { useExpense, useLedgerPeople, useNameOf } from './useLedger';
 import { wordPaid } from './wording';
 
-export const GONE = 'This expense was deleted';
+export const EXPENSE_GONE = 'This expense was deleted';
 
 export function ExpenseCard({ group, card, onLongPress }: CardProps): ReactNode {
   const go = useGo();
   const { personId } = useSession();
-  const people = usePeople(group.id);
+  const people = useLedgerPeople(group.id);
   const nameOf = useNameOf(people);
   const bill = useExpense(group.id, card.id)?.data;
-  if (!bill || bill.isDeleted) return <CardNote icon={TOOLS.expenses.icon} text={GONE} />;
+  if (!bill || bill.isDeleted) return <CardNote icon={TOOLS.expenses.icon} text={EXPENSE_GONE} />;
   const { caption, amount, color = 'muted' } = effectOn(personId, bill, people);
   return (
     <CardFrame label={`Expense: ${bill.description}`}>

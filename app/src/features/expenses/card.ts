@@ -3,7 +3,7 @@ import { Expense } from '@friends/core/expenses/rows';
 import { wordMoney } from '@friends/core/money/words';
 import type { CardType } from '../cards/CardType';
 import { TOOLS } from '../groups/emblems';
-import { ExpenseCard, GONE } from './ExpenseCard';
+import { EXPENSE_GONE, ExpenseCard } from './ExpenseCard';
 
 const RECENT = 20;
 
@@ -11,7 +11,7 @@ export const expenseCard: CardType = {
   kind: Expense,
   tool: 'expenses',
   icon: TOOLS.expenses.icon,
-  words: { name: 'Expense', create: 'New expense', fromMessage: 'Make an expense', gone: GONE },
+  words: { name: 'Expense', create: 'New expense', fromMessage: 'Make an expense', gone: EXPENSE_GONE },
   Card: ExpenseCard,
   choices: (reader, group) =>
     entriesOf(reader, group.id)

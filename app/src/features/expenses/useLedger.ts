@@ -17,15 +17,15 @@ import { useLive } from '../../session/useLive';
 
 const [peoples, ledgers] = [shared<People>(), shared<Ledger>()];
 
-const peopleIn = (view: View, groupId: string): People =>
+const ledgerPeopleIn = (view: View, groupId: string): People =>
   peoples(view, groupId, () => peopleOf(view, groupId));
 
-export const usePeople = (groupId: string): People =>
-  useLive(({ view }) => peopleIn(view, groupId), [groupId]);
+export const useLedgerPeople = (groupId: string): People =>
+  useLive(({ view }) => ledgerPeopleIn(view, groupId), [groupId]);
 
 /** Its `people` stay the same object when a bill changes, so that other bills' rows are not drawn again. */
 export const ledgerIn = (view: View, groupId: string): Ledger =>
-  ledgers(view, groupId, () => ledgerFrom(entriesOf(view, groupId), peopleIn(view, groupId)));
+  ledgers(view, groupId, () => ledgerFrom(entriesOf(view, groupId), ledgerPeopleIn(view, groupId)));
 
 export const useLedger = (groupId: string): Ledger =>
   useLive(({ view }) => ledgerIn(view, groupId), [groupId]);

@@ -16,7 +16,7 @@ export const AUDIENCES: Record<Audience, { label: string; icon: Glyph }> = {
 
 const NAMED = 4;
 
-export function wordPeople(people: readonly { name: string }[]): string {
+export function wordViewers(people: readonly { name: string }[]): string {
   if (people.length === 0) return 'Nobody yet';
   return people.length > NAMED ? countedPeople(people.length) : people.map(({ name }) => name).join(', ');
 }
@@ -30,8 +30,8 @@ interface AudiencePickerProps extends Omit<ChoiceProps<Audience>, 'options'> {
 export function AudiencePicker({ among = Audience.options, ...choice }: AudiencePickerProps): ReactNode {
   const friends = useFriends();
   const details: Partial<Record<Audience, string>> = {
-    friends: wordPeople(friends),
-    closeFriends: wordPeople(friends.filter(({ isClose }) => isClose)),
+    friends: wordViewers(friends),
+    closeFriends: wordViewers(friends.filter(({ isClose }) => isClose)),
   };
   const options = among.map((value) => ({
     value,

@@ -5,7 +5,7 @@ import type { Emblem } from '../../ui/Tile';
 import { PURPOSES } from './emblems';
 import { useGroupsWith } from './useGroups';
 
-export const PERSONAL: Emblem = { icon: Lock, hue: 'blue' };
+export const OWN_HOME: Emblem = { icon: Lock, hue: 'blue' };
 
 /** Where an event or a list can be: in a group, or in my own home. */
 export interface Home {
@@ -26,6 +26,6 @@ export function useHomes(tool: Tool, groupId?: string): Home[] {
       emblem: PURPOSES[data.purpose],
       isPersonal: false,
     })),
-    ...(own ? [{ id: own, name: 'Just me', emblem: PERSONAL, isPersonal: true }] : []),
+    ...(own ? [{ id: own, name: 'Just me', emblem: OWN_HOME, isPersonal: true }] : []),
   ].filter(({ id }) => !groupId || id === groupId);
 }

@@ -14,7 +14,7 @@ import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { wordPeople } from '../friends/AudiencePicker';
+import { wordViewers } from '../friends/AudiencePicker';
 import { PeopleGrid } from '../groups/PeopleGrid';
 import { useMe } from '../you/useMe';
 import { ToBuyHere } from './ToBuyHere';
@@ -69,7 +69,7 @@ function MyCheckIn({ checkIn, onLeave }: { checkIn: CheckIn; onLeave: () => void
       />
       <SwitchRow
         title="Show to all my friends"
-        detail={people ? `Who sees it: ${wordPeople(people)}` : headline}
+        detail={people ? `Who sees it: ${wordViewers(people)}` : headline}
         isOn={checkIn.audience === 'friends'}
         onChange={(isWide) =>
           run(setCheckInAudience, {

@@ -22,7 +22,7 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
-import { AUDIENCES, wordPeople } from '../friends/AudiencePicker';
+import { AUDIENCES, wordViewers } from '../friends/AudiencePicker';
 import { useCloseFriendsSheet } from './CloseFriendsSheet';
 import { LocationNotice } from './LocationNotice';
 import { useHasNearby, useSharing, useSharingDevice } from './useSharing';
@@ -130,7 +130,7 @@ function SituationRow({ situation }: { situation: Situation }): ReactNode {
       if (!rule && situation !== 'elsewhere') return 'No zone set';
       if (!rule?.viewers) return 'All close friends';
       const chosen = closeFriendsOf(view, personId).filter(({ id }) => rule.viewers?.includes(id));
-      return chosen.length > 0 ? wordPeople(chosen) : AUDIENCES.nobody.label;
+      return chosen.length > 0 ? wordViewers(chosen) : AUDIENCES.nobody.label;
     },
     [situation],
   );

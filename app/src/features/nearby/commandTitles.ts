@@ -1,4 +1,4 @@
-export const NEARBY_TITLES: Record<string, string> = {
+export const NEARBY_TITLES = {
   startSharing: 'Sharing your location',
   stopSharing: 'Stopping location sharing',
   shareFromDevice: 'Sharing from this device',

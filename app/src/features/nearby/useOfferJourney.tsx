@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { useDialog } from '../../ui/dialogs';
 import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
-import { wordPeople } from '../friends/AudiencePicker';
+import { wordViewers } from '../friends/AudiencePicker';
 import { useSharingDevice } from './useSharing';
 import { wordReach } from './wording';
 
@@ -32,7 +32,7 @@ export function useOfferJourney(plan: Plan): () => void {
           showToast('Sharing your way. You can stop it on Nearby.'),
       );
     const words = [
-      `Only your close friends among the guests see it: ${wordPeople(guests)}.`,
+      `Only your close friends among the guests see it: ${wordViewers(guests)}.`,
       destination ? 'It stops when you arrive, or after two hours.' : 'It stops after two hours.',
       wordReach(location),
     ];

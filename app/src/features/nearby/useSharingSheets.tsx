@@ -6,7 +6,7 @@ import { useDevice, useSession } from '../../session/contexts';
 import { useRun } from '../../session/useRun';
 import { MenuBody, useDialog } from '../../ui/dialogs';
 import { Text } from '../../ui/Text';
-import { wordPeople } from '../friends/AudiencePicker';
+import { wordViewers } from '../friends/AudiencePicker';
 import { useCloseFriendsSheet } from './CloseFriendsSheet';
 import { useSharingDevice } from './useSharing';
 import { DURATIONS, wordReach } from './wording';
@@ -43,7 +43,7 @@ export function useSharingSheets(): { share: () => void; hide: () => void } {
     if (closeFriends.length === 0) return chooseCloseFriends(share);
     askHowLong(
       'Share my location',
-      `Only close friends can see it: ${wordPeople(closeFriends)}. ${wordReach(location)} The server keeps just your latest point, for a day at most.`,
+      `Only close friends can see it: ${wordViewers(closeFriends)}. ${wordReach(location)} The server keeps just your latest point, for a day at most.`,
       (hours) =>
         withAnyDevice(
           (device) => run(startSharing, { device, hours }) && !hours && location.background?.askForAlways(),

@@ -11,7 +11,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { DateTile, Tile } from '../../ui/Tile';
 import { GroupTile } from '../groups/GroupTile';
-import { PERSONAL } from '../groups/useHomes';
+import { OWN_HOME } from '../groups/useHomes';
 import { Marked, ResultRow } from './ResultRow';
 
 /** Few, so that the messages under them stay in sight. */
@@ -55,5 +55,5 @@ function ItemPicture({ item: { person, at, group } }: { item: Item }): ReactNode
   const dates = useDates();
   if (person) return <Avatar person={person} />;
   if (at) return <DateTile {...dates.tile(at)} />;
-  return group ? <GroupTile group={group} /> : <Tile emblem={PERSONAL} />;
+  return group ? <GroupTile group={group} /> : <Tile emblem={OWN_HOME} />;
 }

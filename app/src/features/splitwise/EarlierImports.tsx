@@ -13,7 +13,7 @@ import { useDialog } from '../../ui/dialogs';
 import { ListSection } from '../../ui/ListSection';
 import { Row } from '../../ui/Row';
 import { Tile } from '../../ui/Tile';
-import { useNameOf, usePeople } from '../expenses/useLedger';
+import { useLedgerPeople, useNameOf } from '../expenses/useLedger';
 import { IMPORT } from './emblem';
 import { useUndoImport } from './useUndoImport';
 
@@ -21,7 +21,7 @@ export function EarlierImports({ groupId }: InGroup): ReactNode {
   const dates = useDates();
   const show = useDialog();
   const undo = useUndoImport();
-  const nameOf = useNameOf(usePeople(groupId));
+  const nameOf = useNameOf(useLedgerPeople(groupId));
   const imports = useLive(
     ({ view, personId }) => {
       const entries = groupBy(view.list(Expense, mainSpace(groupId)), ({ data }) => data.importId);

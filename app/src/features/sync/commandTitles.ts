@@ -9,7 +9,7 @@ import { PLACE_TITLES } from '../places/commandTitles';
 import { IMPORT_TITLES } from '../splitwise/commandTitles';
 import { TASK_TITLES } from '../tasks/commandTitles';
 import { NEARBY_TITLES } from '../nearby/commandTitles';
-import { tripCommandTitles } from '../trips/commandTitles';
+import { TRIP_TITLES } from '../trips/commandTitles';
 
 /** What each command is called under Not sent. A command's name never changes, since outboxes hold it. */
 export const COMMAND_TITLES: Record<string, string> = {
@@ -28,7 +28,7 @@ export const COMMAND_TITLES: Record<string, string> = {
   addToAlbum: 'Photos for an album',
   deleteFromAlbum: 'Deleting photos',
   linkAlbum: 'Link to an album',
-  ...tripCommandTitles,
+  ...TRIP_TITLES,
   setCover: 'Group cover',
   setAvatar: 'Your picture',
   createEvent: 'New event',

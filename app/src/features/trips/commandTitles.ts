@@ -1,4 +1,4 @@
-export const tripCommandTitles = {
+export const TRIP_TITLES = {
   createTrip: 'New trip',
   editTrip: 'Edit to a trip',
   shareTrip: 'Who sees a trip',

@@ -28,7 +28,7 @@ import { showToast } from '../../../ui/toast';
 import { PURPOSES } from '../../groups/emblems';
 import { Notice } from '../Notice';
 import { type OfShown, useDraw, useObstacle } from '../useDraws';
-import { wordPeople } from '../wording';
+import { wordNames } from '../wording';
 import { ExclusionForm } from './ExclusionForm';
 
 export const EXCLUDING: Emblem = { icon: Ban, hue: 'amber' };
@@ -54,7 +54,7 @@ function Exclusions({ shown }: OfShown): ReactNode {
   const exclusions = useLive(
     ({ view }) =>
       view.list(Exclusion, draw.space, draw.id).map(({ data: rule }) => {
-        const people = wordPeople(rule.people.map((id) => personIn(view, group.id, id)));
+        const people = wordNames(rule.people.map((id) => personIn(view, group.id, id)));
         return rule.giverId
           ? { rule, title: personIn(view, group.id, rule.giverId).name, detail: `Doesn’t draw ${people}` }
           : { rule, title: people, detail: 'Don’t draw each other' };
@@ -111,7 +111,7 @@ function MoreExclusions({ shown }: OfShown): ReactNode {
     ({ view, personId }) =>
       likelyHouseholds(view, draw, personId).map((people) => ({
         people,
-        names: wordPeople(people.map((id) => personIn(view, group.id, id))),
+        names: wordNames(people.map((id) => personIn(view, group.id, id))),
       })),
     [draw, group.id],
   );

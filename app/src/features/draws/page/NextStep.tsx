@@ -15,7 +15,7 @@ import { Text } from '../../../ui/Text';
 import { useForm } from '../../../ui/useForm';
 import { wordError } from '../../../wording/errors';
 import { type OfShown, useDraw } from '../useDraws';
-import { wordPeople } from '../wording';
+import { wordNames } from '../wording';
 import { useAddParticipants } from './useAddParticipants';
 
 /** What an organiser has to do next for everyone to have a name. */
@@ -63,7 +63,7 @@ function DrawNames({ of, close }: { of: OfDraw; close: () => void }): ReactNode 
   });
   return (
     <>
-      <Text>{`${wordPeople(participants)} each get a name.`}</Text>
+      <Text>{`${wordNames(participants)} each get a name.`}</Text>
       <Text color="muted">
         After this nobody can join, and there is no second go.
         {participants.length === MIN_PARTICIPANTS && ' With so few, each can work out who drew them.'}

@@ -18,7 +18,7 @@ import { LinkedDraws } from '../../draws/DrawList';
 import { PURPOSES } from '../../groups/emblems';
 import { useMayInvite } from '../../groups/useGroups';
 import { ANSWERS, type OfPlan, usePlan, useRsvp } from '../usePlans';
-import { PERSONAL } from '../../groups/useHomes';
+import { OWN_HOME } from '../../groups/useHomes';
 import { AnswersForOthers } from './AnswersForOthers';
 import { EventTools } from './EventTools';
 import { Facts } from './Facts';
@@ -53,7 +53,7 @@ function EventPage({ plan, onStep }: { plan: Plan; onStep: (occurrence: string) 
     <Screen
       header={
         <HeroHeader
-          hue={(group ? PURPOSES[group.data.purpose] : PERSONAL).hue}
+          hue={(group ? PURPOSES[group.data.purpose] : OWN_HOME).hue}
           title={occurrence.title}
           subtitle={whose + (event.pending ? ' · Pending' : '')}
           onBack={go.back}

@@ -18,7 +18,7 @@ import { counted } from '../../../wording/counts';
 import { MessageText } from '../../chat/messages/MessageText';
 import { type OfGroup, useGroupsWith } from '../../groups/useGroups';
 import { MediaTile } from '../../media/MediaTile';
-import { useExpense, usePeople } from '../useLedger';
+import { useExpense, useLedgerPeople } from '../useLedger';
 import { Facts } from './Facts';
 import { History } from './History';
 import { Shares } from './Shares';
@@ -37,7 +37,7 @@ function ExpensePage({ group, expense }: OfGroup & { expense: ExpenseRow }): Rea
   const ref = { groupId: group.id, expenseId: expense.id };
   const go = useGo();
   const run = useRun();
-  const people = usePeople(group.id);
+  const people = useLedgerPeople(group.id);
   const actions = useExpenseActions(expense, people);
   return (
     <Screen
