@@ -4,6 +4,7 @@ import { createDatePoll } from '@friends/core/datePolls/commands';
 import { markTime } from '@friends/core/datePolls/deciding';
 import { DatePoll, type Mark, timeKey } from '@friends/core/datePolls/rows';
 import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from '../harness/dayFromNow';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
 import { SAMPLE_PLACES, venue } from './places';
@@ -12,7 +13,7 @@ import { SAMPLE_PLACES, venue } from './places';
 export async function seedDatePolls({ bo, cleo, dev, eli, oldFriends: groupId }: Circle): Promise<void> {
   const pollId = randomUUID();
   const times = [3, 8, 9, 16].map((days) => {
-    const date = Temporal.Now.plainDateISO().add({ days }).toString();
+    const date = dayFromNow(days);
     return { start: `${date}T11:30`, end: `${date}T14:00`, zone: Temporal.Now.timeZoneId() };
   });
   const details = { title: 'Long brunch', ...venue(SAMPLE_PLACES.boathouse), description: '' };

@@ -5,6 +5,7 @@ import type { Answer, EventDetails } from '@friends/core/events/rows';
 import { defaultReminders, type EventTime } from '@friends/core/events/time';
 import { addDays, weekdayOf } from '@friends/core/time/days';
 import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from '../harness/dayFromNow';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
 import { SAMPLE_PLACES, venue } from './places';
@@ -97,7 +98,7 @@ export async function seedEvents({
 async function plan(organiser: Device, groupId: string, event: DemoEvent): Promise<void> {
   const { inDays, hours, nights = 0, everyWeeks, answers = [], ...given } = event;
   const eventId = randomUUID();
-  const date = addDays(Temporal.Now.plainDateISO().toString(), inDays);
+  const date = dayFromNow(inDays);
   const [from = '', to = ''] = hours?.map((hour) => `T${hour}`) ?? [];
   const time: EventTime = {
     start: date + from,

@@ -5,13 +5,13 @@ import { ledgerOf } from '@friends/core/expenses/ledger';
 import { recordPayment } from '@friends/core/expenses/payments';
 import type { BillDetails } from '@friends/core/expenses/rows';
 import { minor } from '@friends/core/money/currency';
-import { addDays } from '@friends/core/time/days';
 import { Temporal } from 'temporal-polyfill';
 import { billOf } from '../harness/bills';
+import { dayFromNow } from '../harness/dayFromNow';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
 
-const daysAgo = (days: number): string => addDays(Temporal.Now.plainDateISO().toString(), -days);
+const daysAgo = (days: number): string => dayFromNow(-days);
 
 type Pay = (
   payer: Device,

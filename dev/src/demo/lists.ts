@@ -7,6 +7,7 @@ import { clearTicked } from '@friends/core/lists/removing';
 import { List } from '@friends/core/lists/rows';
 import { tickItem } from '@friends/core/lists/ticking';
 import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from '../harness/dayFromNow';
 import { itemNamed, makeList } from '../harness/lists';
 import { sayIn } from './chat';
 import type { Circle } from './groups';
@@ -24,7 +25,7 @@ export async function seedLists(circle: Circle): Promise<void> {
     text: '2 l oat milk\n1.5 kg potatoes\n12 eggs, free-range\n2 x 400g tins chickpeas\nbread\nplasters\n4 AA batteries',
   });
   await dev.session.refresh();
-  const [from, zone] = [Temporal.Now.plainDateISO().toString(), Temporal.Now.timeZoneId()];
+  const [from, zone] = [dayFromNow(0), Temporal.Now.timeZoneId()];
   await dev.act(editItem, {
     ...itemNamed(dev, groceries, 'oat milk'),
     changes: { repeats: { repeat: { unit: 'week', every: 1, weekdays: [6] }, from, zone } },

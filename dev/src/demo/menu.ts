@@ -3,7 +3,8 @@ import { dishNamed } from '@friends/core/menu/dishes';
 import { setEating, setMealGuests } from '@friends/core/menu/eating';
 import { editMeal } from '@friends/core/menu/meals';
 import { requestDish } from '@friends/core/menu/requests';
-import { dayFromNow, makeDish, plan } from '../harness/menu';
+import { dayFromNow } from '../harness/dayFromNow';
+import { makeDish, plan } from '../harness/menu';
 import type { Circle } from './groups';
 
 const DISHES = [

@@ -8,11 +8,10 @@ import { completeTask } from '@friends/core/tasks/completing';
 import { readTask } from '@friends/core/tasks/quickAdd';
 import type { TaskDetails } from '@friends/core/tasks/rows';
 import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from '../harness/dayFromNow';
 import type { Device } from '../harness/Device';
 import type { Circle } from './groups';
 import { photo } from './photos';
-
-const inDays = (days: number): string => Temporal.Now.plainDateISO().add({ days }).toString();
 
 function add(device: Device, groupId: string, line: string, more: Partial<TaskDetails> = {}): OfRound {
   const setting = { me: device.personId, home: groupId, now: Date.now(), zone: Temporal.Now.timeZoneId() };
@@ -28,13 +27,13 @@ export async function seedTasks({ ana, bo, cleo, flat, lisbon }: Circle): Promis
   await Promise.all([ana, bo, cleo].map(({ session }) => session.refresh()));
   const mila = everyoneIn(ana.view, flat).find(({ data }) => data.type === 'child')?.data.personId;
 
-  add(ana, ana.personId, `Return library books ${inDays(-2)}`);
+  add(ana, ana.personId, `Return library books ${dayFromNow(-2)}`);
   add(ana, ana.personId, 'Present for Cleo in 2 days', { notes: 'A chalk bag, with Bo' });
   add(ana, ana.personId, 'Renew passport');
   add(ana, flat, 'Take the bins out every week @me @Bo @Cleo in turns +5');
   add(ana, flat, 'Water the plants every 3 days after it’s done +2');
   add(ana, flat, 'Feed the goldfish every day @Mila +1', { isOptional: true });
-  add(ana, flat, `Descale the kettle every 2 months from ${inDays(12)} +3`);
+  add(ana, flat, `Descale the kettle every 2 months from ${dayFromNow(12)} +3`);
   ana.run(addColumn, { groupId: flat, columnId: randomUUID(), name: 'Waiting' });
   ana.run(moveToColumn, { ...add(ana, flat, 'Fix the dripping tap @Dev +8'), columnId: 'doing' });
   for (const line of ['Lay the table @Mila +4', 'Sort the socks @Mila +8'])

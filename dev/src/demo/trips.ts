@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Audience } from '@friends/core/people/rows';
-import { addDays } from '@friends/core/time/days';
 import { createTrip } from '@friends/core/trips/commands';
 import { followTrip } from '@friends/core/trips/following';
 import type { TripRef } from '@friends/core/trips/rows';
 import { addStop } from '@friends/core/trips/stopCommands';
-import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from '../harness/dayFromNow';
 import type { Device } from '../harness/Device';
 import { city, type CityName } from '../harness/trips';
 import { until } from '../harness/until';
@@ -26,7 +25,7 @@ async function travel(
   { title, groupId = owner.personId, audience, inDays, days, stops }: Journey,
 ): Promise<TripRef> {
   const ref = { groupId, tripId: randomUUID() };
-  const dateOf = (day: number): string => addDays(Temporal.Now.plainDateISO().toString(), inDays + day - 1);
+  const dateOf = (day: number): string => dayFromNow(inDays + day - 1);
   await owner.act(createTrip, {
     ...ref,
     audience,

@@ -4,9 +4,8 @@ import { addDish, dishNamed } from '@friends/core/menu/dishes';
 import { mealIdFor, planMeal } from '@friends/core/menu/meals';
 import { BLANK_DISH, type DishDetails, type Mealtime } from '@friends/core/menu/rows';
 import { Temporal } from 'temporal-polyfill';
+import { dayFromNow } from './dayFromNow';
 import type { Device } from './Device';
-
-export const dayFromNow = (days: number): string => Temporal.Now.plainDateISO().add({ days }).toString();
 
 /** Queues it. */
 export function makeDish(device: Device, groupId: string, details: Partial<DishDetails>): void {

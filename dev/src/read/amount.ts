@@ -1,6 +1,6 @@
 import { Currency } from '@friends/core/money/currency';
 import { readAmount } from '@friends/core/money/readAmount';
-import { createInterface } from 'node:readline';
+import { inputLines } from './input';
 import type { Reader } from './Reader';
 
 export const readAmounts: Reader = {
@@ -8,7 +8,7 @@ export const readAmounts: Reader = {
   parameters: ['CURRENCY'],
   async *read([code = '']) {
     const currency = Currency.safeParse(code.toUpperCase()).data;
-    for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity }))
+    for await (const line of inputLines())
       yield currency ? readAmount(line, currency) : { error: `${code} is not an ISO 4217 currency.` };
   },
 };

@@ -1,7 +1,7 @@
 import { ItemsText, linesOf } from '@friends/core/quantities/lines';
 import { readItem } from '@friends/core/quantities/readItem';
 import { firstProblem } from '@friends/core/text';
-import { createInterface } from 'node:readline';
+import { inputLines } from './input';
 import type { Reader } from './Reader';
 
 function describe(line: string): object {
@@ -15,7 +15,7 @@ export const readItemLines: Reader = {
   kind: 'item',
   parameters: [],
   async *read() {
-    for await (const text of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    for await (const text of inputLines()) {
       const error = firstProblem(ItemsText, text);
       yield error ? { error } : describe(linesOf(text).join(' '));
     }

@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { extname, join, parse } from 'node:path';
-import { asRefusal, asTyped } from './paths';
+import { asRefusal, asTyped } from './input';
 import type { Reader } from './Reader';
 
 async function read(source: string, directory: string): Promise<object> {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { systemClock } from '@friends/core/time/clock';
-import { asRefusal, asTyped } from './paths';
+import { asRefusal, asTyped } from './input';
 import type { Reader } from './Reader';
 
 export const readReceipts: Reader = {

@@ -3,7 +3,7 @@ import { DishDraft, withIngredients } from '@friends/core/menu/draft';
 import { ingredientsIn } from '@friends/core/menu/recipe';
 import { BLANK_DISH } from '@friends/core/menu/rows';
 import { wordItem } from '@friends/core/quantities/words';
-import { asRefusal, asTyped } from './paths';
+import { asRefusal, asTyped } from './input';
 import type { Reader } from './Reader';
 
 function describe(text: string): object {

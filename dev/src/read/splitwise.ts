@@ -13,7 +13,7 @@ import { Layer } from '@friends/core/sync/layer';
 import { Reader as RowReader } from '@friends/core/sync/source';
 import { NO_ROWS } from '../harness/invariants';
 import { importAsOffered } from '../harness/splitwise';
-import { asRefusal, asTyped } from './paths';
+import { asRefusal, asTyped } from './input';
 import type { Reader } from './Reader';
 
 /** Has the file's first person import it into a new group in memory, and reads that group's ledger. */

@@ -1,5 +1,9 @@
 import { resolve } from 'node:path';
 import { errorCode } from '@friends/server/errorCode';
+import { createInterface } from 'node:readline';
+
+export const inputLines = (): AsyncIterable<string> =>
+  createInterface({ input: process.stdin, crlfDelay: Infinity });
 
 /** npm runs scripts from the project's root, wherever it was called. */
 export const asTyped = (path = ''): string => resolve(process.env.INIT_CWD ?? '', path);
