@@ -5,7 +5,7 @@ import { expect, test as base } from './fixtures';
 /** For a page that starts offline or shows notifications. */
 export const INSTALLED = { serviceWorkers: 'allow' } as const;
 
-export const emailOf = (name) => `${name.toLowerCase()}@example.com`;
+const emailOf = (name) => `${name.toLowerCase()}@example.com`;
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });

@@ -9,7 +9,7 @@ const FIRST_RETRY_MS = 500;
 /** With the wait for an answer, a device without a socket tries, and so polls, at least every 30 s. */
 const LAST_RETRY_MS = 20 * SECOND;
 
-export interface LinkListener {
+interface LinkListener {
   onOpen(): void;
   onMessage(message: ServerMessage): void;
   /** After a lost socket, and after each failed try. */

@@ -8,7 +8,7 @@ import { type Bundle, bundleOf, type BundleRef, readBundle, writeBundle } from '
 import type { StoreTransaction } from './ports';
 import { type StoreKeys, under } from './storeKeys';
 
-export interface SpaceUpdate extends PulledSpace {
+interface SpaceUpdate extends PulledSpace {
   /** Where this tab stood before it. */
   previous: Cursor | undefined;
 }

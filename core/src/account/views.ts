@@ -4,7 +4,7 @@ import type { PersonId } from '../ids';
 import type { View } from '../sync/source';
 
 /** What deleting an account does to others, by name. */
-export interface LeftBehind {
+interface LeftBehind {
   erasedGroups: string[];
   deletedChildren: string[];
   newAdmins: { group: string; admin: string }[];

@@ -11,7 +11,7 @@ const FEWEST_HOURS = 8;
 const USUAL_FIRST_HOUR = 12;
 
 /** From `from` up to `to`, in days or in minutes. Those that overlap are in different lanes. */
-export interface Placed<Shown extends Entry = Entry> {
+interface Placed<Shown extends Entry = Entry> {
   entry: Shown;
   from: number;
   to: number;

@@ -14,7 +14,7 @@ import { raiseMarker } from './readMarkers';
 import { CardRef, Mention, Message, type MessageRow, MessageText, NewPoll, Pin } from './rows';
 
 export const MAX_ATTACHMENTS = 30;
-export const MAX_BURST = 40;
+const MAX_BURST = 40;
 
 const Mentions = z.array(Mention).max(MAX_MEMBERS).optional();
 

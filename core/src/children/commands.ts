@@ -28,7 +28,7 @@ export const forgetChildJob = defineJob({
   payload: OfChild.extend({ actor: PersonId }),
 });
 
-export function guardians({ childId }: OfChild, tx: Transaction): Refusal | undefined {
+function guardians({ childId }: OfChild, tx: Transaction): Refusal | undefined {
   return childOf(tx, childId)?.data.guardians.includes(tx.actor) ? undefined : 'not_found';
 }
 

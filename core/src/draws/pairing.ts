@@ -11,7 +11,7 @@ export interface Hat {
 export type Pairs = Map<PersonId, PersonId>;
 
 /** Proof that no draw exists: between them, these givers may draw only these names, which are fewer. */
-export interface Shortage {
+interface Shortage {
   givers: PersonId[];
   names: PersonId[];
 }

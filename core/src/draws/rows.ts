@@ -92,7 +92,7 @@ export const Slip = defineKind({
   }),
   sealed: true,
 });
-export type SlipRow = RowOf<typeof Slip>;
+type SlipRow = RowOf<typeof Slip>;
 
 export function slipOf(reader: Reader, draw: DrawRow, personId: PersonId): SlipRow | undefined {
   return reader.get(Slip, secretSpace(homeOf(draw.space), personId), draw.id);

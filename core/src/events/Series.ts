@@ -23,7 +23,7 @@ export interface Occurrence extends EventDetails {
 export const isListed = ({ key, cancelled }: Occurrence): boolean => (cancelled?.occurrence ?? key) === key;
 
 /** The occurrences that share one time and repeat. Each one's key is its date less `shift` days. */
-export interface Stretch {
+interface Stretch {
   time: EventTime;
   firstKey: string;
   /** The next stretch's first. */

@@ -7,7 +7,7 @@ import { type Debt, type Expense, HUNDRED_PERCENT, type Parts, peopleIn } from '
 export type Division = Pick<Expense, 'cost' | 'paidBy' | 'split'>;
 
 /** In the currency that the bill is booked in. */
-export interface Stake {
+interface Stake {
   personId: PersonId;
   paid: MinorUnits;
   share: MinorUnits;

@@ -1,5 +1,5 @@
 export const MEGABYTE = 1_000_000;
-export const GIGABYTE = 1000 * MEGABYTE;
+const GIGABYTE = 1000 * MEGABYTE;
 
 /** Any one file, video or recording. */
 export const MAX_FILE_BYTES = 2 * GIGABYTE;

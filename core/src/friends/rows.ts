@@ -23,7 +23,7 @@ export const Friend = defineKind({
   }),
   grantsAccess: true,
 });
-export type FriendRow = RowOf<typeof Friend>;
+type FriendRow = RowOf<typeof Friend>;
 export type FriendStatus = FriendRow['data']['status'];
 
 /** When a request was last allowed an alert. In the asker's server space, under the other's id. */
@@ -34,7 +34,7 @@ export const Block = defineKind({
   name: 'block',
   schema: z.object({ personId: PersonId, name: PersonName }),
 });
-export type BlockRow = RowOf<typeof Block>;
+type BlockRow = RowOf<typeof Block>;
 
 /**
  * Stands where a `Group` would in the home of two people's own chat, which has members and a chat as a

@@ -30,7 +30,7 @@ export interface AlertButton {
   placeholder?: string;
 }
 
-export type ButtonSet = 'reply' | 'answer' | 'done';
+type ButtonSet = 'reply' | 'answer' | 'done';
 
 /** A phone must know each set of buttons before an alert names it. */
 export const BUTTON_SETS: Record<ButtonSet, AlertButton[]> = {
@@ -44,7 +44,7 @@ export const BUTTON_SETS: Record<ButtonSet, AlertButton[]> = {
 };
 
 /** The command that a button runs. */
-export interface AlertAction {
+interface AlertAction {
   command: string;
   input: Record<string, unknown>;
   /** The field of the input that takes what was typed. */

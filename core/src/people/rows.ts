@@ -40,8 +40,8 @@ export function profileOf(reader: Reader, personId: string): RowOf<typeof Profil
   return reader.get(Profile, mainSpace(personId), personId);
 }
 
-export const MAX_INTERESTS = 20;
-export const Interest = requiredText(40, 'Name an interest.');
+const MAX_INTERESTS = 20;
+const Interest = requiredText(40, 'Name an interest.');
 
 export const AboutDetails = z.object({
   bio: optionalText(500),

@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import type { Line } from './Line';
 
-export interface Named<Id> {
+interface Named<Id> {
   id: Id;
   name: string;
 }

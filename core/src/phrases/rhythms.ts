@@ -42,7 +42,7 @@ const FORMS = (
   pattern: new RegExp(String.raw`(?<![\w-]|twice |times )(?:${form})${AFTER_DONE}(?![\w'’-])`, 'i'),
 }));
 
-export interface Rhythm {
+interface Rhythm {
   /** What the words leave open, such as the day of "monthly", is taken from this date. */
   from(date: string): Repeat | undefined;
   countsFromDone: boolean;

@@ -17,7 +17,7 @@ export interface Setting {
   isMonthFirst?: boolean;
 }
 
-export interface Timing {
+interface Timing {
   /** A plain date, or a local time in the setting's zone. With a repeat, its first. */
   start: string;
   repeat?: Repeat;

@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import type { Query } from './match';
 
-export interface Stretch {
+interface Stretch {
   /** Its place among the others. */
   index: number;
   text: string;

@@ -6,7 +6,7 @@ import { type Bookmark, type Hit, hitOf, type Hits, type Sought } from './messag
 const FIRST_READ = 16;
 const LARGEST_READ = 512;
 
-export interface Scan {
+interface Scan {
   query: Sought;
   cursor: readonly Bookmark[];
   /** The most hits to return. */

@@ -18,7 +18,7 @@ export const DONE_COLUMN = 'Done';
 
 export const ColumnName = requiredText(30, 'Give the column a name.');
 const Column = z.object({ id: Name.min(1), name: ColumnName });
-export type Column = z.infer<typeof Column>;
+type Column = z.infer<typeof Column>;
 
 /** A group's or a person's columns. Its id is its home's. */
 export const Board = defineKind({ name: 'board', schema: z.object({ columns: z.array(Column).min(1) }) });

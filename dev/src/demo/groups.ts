@@ -4,7 +4,7 @@ import type { Device } from '../harness/Device';
 import { makeChild, makePlaceholder } from '../harness/family';
 import { befriend } from '../harness/friends';
 
-export type Cast = Record<'ana' | 'bo' | 'cleo' | 'dev' | 'eli', Device>;
+type Cast = Record<'ana' | 'bo' | 'cleo' | 'dev' | 'eli', Device>;
 
 /** What each feature's part of the demo builds on. */
 export type Circle = Cast & Record<'flat' | 'oldFriends' | 'lisbon', string>;

@@ -6,7 +6,7 @@ import type { Pool } from 'pg';
 import type { Device } from './Device';
 import { until } from './until';
 
-export function loadWhole({ session }: Device, thread: Thread): Promise<void> {
+function loadWhole({ session }: Device, thread: Thread): Promise<void> {
   return until(async () => {
     await session.loadOlder(thread);
     return session.history(thread) === 'complete';

@@ -6,7 +6,7 @@ import type { Point } from '@friends/core/places/geo';
 import { type Device, valueOf } from './Device';
 
 /** Reports a point that is `age` milliseconds old. Resolves with whether the server wants more. */
-export type Report = (point: Point, age?: number) => Promise<boolean>;
+type Report = (point: Point, age?: number) => Promise<boolean>;
 
 export const reportAs =
   (device: Device, deviceKey: string): Report =>

@@ -22,7 +22,7 @@ import { serveStandInMap, standInMapSettings } from '../standInMap';
 import { createScratchDatabase, databaseName, dropDatabase } from './databases';
 import { Device, type DeviceOptions } from './Device';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** Settings. With `DATABASE_URL`, it is a second process on that database. */
   env?: Record<string, string | undefined>;
   clock?: Clock;

@@ -2,7 +2,7 @@ import type { Clock } from '@friends/core/time/clock';
 import { jwtVerify, SignJWT } from 'jose';
 import { deriveKey, keyedHash } from '../keys';
 
-export interface Permits {
+interface Permits {
   issue(terms: readonly unknown[], lifetime: number): Promise<string>;
   /** False once it has expired, or if any of the terms differs. */
   holds(permit: string, terms: readonly unknown[]): Promise<boolean>;

@@ -7,7 +7,7 @@ export const MONTH = 30 * DAY;
 type Allowance = Record<'person' | 'network', Pick<Limit, 'max' | 'period'>>;
 
 /** A network has limits of its own, because new accounts are free to make. */
-export const ALLOWANCES = {
+const ALLOWANCES = {
   newNumbers: { person: { max: 6000, period: MONTH }, network: { max: 15_000, period: 7 * DAY } },
   newInRange: { person: { max: 25, period: MONTH }, network: { max: 75, period: MONTH } },
   lookUps: { person: { max: 30, period: HOUR }, network: { max: 300, period: HOUR } },

@@ -13,7 +13,7 @@ export const INERT = {
 const MAX_STEM_CHARACTERS = 55;
 
 /** A name that every system can save, and that leads to no other folder. */
-export function safeName(name: string): { stem: string; extension: string } {
+function safeName(name: string): { stem: string; extension: string } {
   // Direction marks can make "gpj.exe" read as "exe.jpg".
   const plain = name.replace(/[\p{Bidi_Control}\p{Surrogate}]/gu, '');
   const extension = /^\.\w{1,16}$/.exec(extname(plain))?.[0] ?? '';

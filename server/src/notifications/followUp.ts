@@ -7,7 +7,7 @@ import type { Ticket } from './Notifier';
 import { addressOf, dropTargets, type GoneTarget } from './targets';
 
 /** The waits between tries. After the last, an alert is given up. */
-export const RETRY_AFTER_MS = [10 * SECOND, MINUTE, 5 * MINUTE, 30 * MINUTE];
+const RETRY_AFTER_MS = [10 * SECOND, MINUTE, 5 * MINUTE, 30 * MINUTE];
 const RECEIPTS_AFTER_MS = 15 * MINUTE;
 
 /** Has what failed tried again, forgets dead targets, and plans to ask for receipts. */

@@ -9,7 +9,7 @@ import { readableSpaces } from '../sync/readers';
 import type { Sealer } from '../sync/Sealer';
 import { type Connection, prepared, TOOLS_OFF } from '../sync/sql';
 
-export interface ReadableChat extends ChatRef {
+interface ReadableChat extends ChatRef {
   floor: number;
 }
 

@@ -27,7 +27,7 @@ export const jobsDone = ({ pool }) =>
     async () => (await pool.query('select from graphile_worker.jobs where run_at <= now()')).rowCount === 0,
   );
 
-export async function pictureBy(device, name) {
+async function pictureBy(device, name) {
   return { type: 'photo', name, ...(await keepBytes(device, await photo('jpeg'))) };
 }
 

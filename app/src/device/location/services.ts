@@ -12,7 +12,7 @@ export interface Duty extends Period {
   deviceKey: string;
 }
 
-export interface BackgroundLocation {
+interface BackgroundLocation {
   /** Starts passing on the system's points for as long as the stored `Duty` says. */
   receive(ports: ClientPorts): void;
   /** Switch it on only with the app in front. Never rejects. */

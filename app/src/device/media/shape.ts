@@ -5,7 +5,7 @@ export const JPEG_QUALITY = 0.82;
 /** ThumbHash takes no larger picture. */
 export const THUMBHASH_SHAPE: Shape = { maxSide: 100 };
 
-export interface Cut {
+interface Cut {
   /** The part of the picture to keep. */
   crop: Size & { originX: number; originY: number };
   /** What that part is scaled to. Never larger than it was. */

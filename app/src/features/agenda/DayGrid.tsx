@@ -10,7 +10,7 @@ import { useFirstWeekday } from './useAgenda';
 
 /** Seven columns leave no room for larger text. The lists beside a grid grow without limit. */
 export const GRID_TEXT_SCALE = 1.4;
-export const DAY_NUMBER_SIZE = 28;
+const DAY_NUMBER_SIZE = 28;
 
 export const useGridScale = (): number => Math.min(useWindowDimensions().fontScale, GRID_TEXT_SCALE);
 

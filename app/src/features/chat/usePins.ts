@@ -8,7 +8,7 @@ import { wordFound } from './wording';
 
 export const PIN_EMBLEM: Emblem = { icon: Pin, hue: 'amber' };
 
-export interface ShownPin {
+interface ShownPin {
   messageId: string;
   chatId: string;
   sort: number;

@@ -6,7 +6,7 @@ import { type LngLat, pixelOf, pointAt, type Size } from './camera';
 
 type City = [name: string, lng: number, lat: number];
 
-export interface Atlas {
+interface Atlas {
   /** Each island apart, so that the Netherlands doesn't reach to the Caribbean. */
   lands: { shape: Polygon; bounds: [LngLat, LngLat] }[];
   /** Largest first. */

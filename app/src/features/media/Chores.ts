@@ -1,6 +1,6 @@
 import { signal } from '@preact/signals-core';
 
-export interface Chore {
+interface Chore {
   verb: 'Preparing' | 'Saving';
   done: number;
   total: number;

@@ -4,7 +4,7 @@ import type { MediaServices, Sound, Source } from '../../device/media/services';
 
 const SPEEDS = [1, 1.5, 2];
 
-export interface Track {
+interface Track {
   id: FileId;
   isPlaying: boolean;
   positionMs: number;

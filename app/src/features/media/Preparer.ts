@@ -25,7 +25,7 @@ const MAX_NAME_CHARACTERS = 120;
 const UNSUPPORTED =
   'This format can’t be sent, since its location can’t be removed. Save it as JPEG, MP4 or MP3, or zip it.';
 
-export type Prepared = { ok: true; value: NewAttachment } | { ok: false; reason: string };
+type Prepared = { ok: true; value: NewAttachment } | { ok: false; reason: string };
 
 const refusalFor = (error: ApiError): Prepared => ({ ok: false, reason: wordError(error) });
 

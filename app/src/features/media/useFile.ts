@@ -35,7 +35,7 @@ export function useOriginal({ id, state }: Attachment): Source | undefined {
 }
 
 /** Why a file is not there for everyone yet. */
-export interface Transit {
+interface Transit {
   words: string;
   /** From 0 to 1, while this device sends it. */
   progress?: number;

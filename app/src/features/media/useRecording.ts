@@ -10,7 +10,7 @@ import { useMedia } from './MediaProvider';
 const SAMPLE_MS = 100;
 const MAX_MS = 30 * MINUTE;
 
-export interface Take {
+interface Take {
   file: LocalFile;
   durationMs: number;
   waveform: number[];

@@ -12,7 +12,7 @@ const CameraTime = z.object({
     .optional()
     .catch(undefined),
 });
-export type CameraTime = z.infer<typeof CameraTime>;
+type CameraTime = z.infer<typeof CameraTime>;
 
 const withoutHeader = (exif: Buffer): Buffer =>
   exif.subarray(0, EXIF_HEADER.length).equals(EXIF_HEADER) ? exif.subarray(EXIF_HEADER.length) : exif;

@@ -1,6 +1,6 @@
 import type { Phrase } from '@friends/core/receipts/Phrase';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

@@ -4,7 +4,7 @@ import { find } from 'linkifyjs';
 
 const SAFE_SCHEME = /^(https?:\/\/|mailto:)/i;
 
-export interface TextPart {
+interface TextPart {
   text: string;
   href?: string;
   isMention?: boolean;

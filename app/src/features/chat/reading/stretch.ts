@@ -21,7 +21,7 @@ export interface Far {
 }
 
 /** The unbroken run of messages that the list holds. */
-export interface Stretch {
+interface Stretch {
   /** Changes when it is another run altogether. */
   key: number;
   messages: MessageRow[];

@@ -6,7 +6,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 
 const MAX_FOUND = 30;
 
-export interface City {
+interface City {
   zone: string;
   name: string;
   region: string;

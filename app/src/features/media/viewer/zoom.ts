@@ -1,6 +1,6 @@
 import type { Size } from '../../../device/media/services';
 
-export const MAX_SCALE = 6;
+const MAX_SCALE = 6;
 
 /** From the middle of the stage. */
 export interface Point {

@@ -14,7 +14,7 @@ export interface Box extends Span {
   body: number;
 }
 
-export interface Item {
+interface Item {
   type: string;
   spans: Span[];
 }
