@@ -10,7 +10,7 @@ import { WAITING_TAG } from './shownAlert';
 
 export type ButtonPorts = Pick<ClientPorts, 'store' | 'network' | 'vault' | 'clock'>;
 
-interface Press {
+export interface Press {
   alert: Alert;
   button: string;
   text?: string;
