@@ -186,6 +186,10 @@ test('a checklist starts afresh each time, and an item becomes a subtask one lev
     'deleted',
     'open',
   ]);
+  complete(bo, { taskId: otherId });
+  expect(stepsOf(reader, todo())).toEqual([true, true]);
+  complete(ana);
+  expect(stepsOf(reader, todo())).toEqual([false]);
 });
 
 test('a task whose column is removed shows in the first, and returns with the column', () => {

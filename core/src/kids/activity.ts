@@ -1,7 +1,7 @@
 import type { Teller } from '../activity/story';
 import { pointsPath } from '../paths';
+import { wordPoints } from '../tasks/words';
 import { rewardOf } from './rows';
-import { wordPoints } from './words';
 
 const aboutReward =
   (deed: string): Teller =>

@@ -4,8 +4,8 @@ import type { NewsType } from '../notifications/wording';
 import { pointsPath, scorePath } from '../paths';
 import { homeOf } from '../sync/space';
 import { Completion } from '../tasks/rows';
+import { wordPoints } from '../tasks/words';
 import { Purchase, Voucher } from './rows';
-import { wordPoints } from './words';
 
 const rewardBought: NewsType = {
   // A child spends in the name of the guardian whose phone it holds.

@@ -1,7 +1,7 @@
 import { pointsPath } from '../paths';
 import type { Findable } from '../search/findable';
+import { wordPoints } from '../tasks/words';
 import { rewardsIn } from './rows';
-import { wordPoints } from './words';
 
 export const findableRewards: Findable = {
   heading: 'Rewards',

@@ -20,10 +20,16 @@ export const checklistOf = (reader: Reader, { space, id }: TaskRow): ChecklistIt
 export const subtasksOf = (reader: Reader, { space, id }: TaskRow): TaskRow[] =>
   reader.list(Task, space, id).filter(({ data }) => !data.isDeleted);
 
+/** A subtask is done once, so it stays behind when a repeating task moves on. */
+export function currentSubtasks(reader: Reader, { task, series }: Todo): TaskRow[] {
+  const movedOnAt = (!series.isDone && series.latest?.at) || 0;
+  return subtasksOf(reader, task).filter(({ data }) => !data.latest || data.latest.at > movedOnAt);
+}
+
 /** Whether each checklist item and subtask is done. */
-export const stepsOf = (reader: Reader, { task, round }: Todo): boolean[] => [
-  ...checklistOf(reader, task).map(({ data }) => data.tickedIn === round),
-  ...subtasksOf(reader, task).map(({ data }) => data.isDone),
+export const stepsOf = (reader: Reader, todo: Todo): boolean[] => [
+  ...checklistOf(reader, todo.task).map(({ data }) => data.tickedIn === todo.round),
+  ...currentSubtasks(reader, todo).map(({ data }) => data.isDone),
 ];
 
 /** An item that someone has removed meanwhile is passed over. */

@@ -1,5 +1,5 @@
 import { BADGES, nextBadge } from '@friends/core/kids/badges';
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';

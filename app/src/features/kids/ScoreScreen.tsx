@@ -1,6 +1,6 @@
 import { currentId } from '@friends/core/groups/rows';
 import { Purchase, purchasesThread } from '@friends/core/kids/rows';
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../navigation/Missing';
 import type { ScreenProps } from '../../navigation/routes';

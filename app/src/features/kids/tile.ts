@@ -1,4 +1,4 @@
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import { useSession } from '../../session/contexts';
 import { counted } from '../../wording/counts';
 import type { ToolTile } from '../groups/ToolTile';

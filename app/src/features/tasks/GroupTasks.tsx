@@ -1,11 +1,11 @@
 import { usesPoints } from '@friends/core/kids/scores';
 import { lifetimePoints } from '@friends/core/tasks/points';
+import { wordPoints } from '@friends/core/tasks/words';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useLive } from '../../session/useLive';
 import { Chip } from '../../ui/Chip';
-import { counted } from '../../wording/counts';
 import type { OfGroup } from '../groups/useGroups';
 import { useLayout } from './LayoutSwitch';
 import { TaskViews } from './TaskViews';
@@ -25,7 +25,7 @@ function MyPoints({ groupId }: { groupId: string }): ReactNode {
   if (!useLive(({ view }) => usesPoints(view, groupId), [groupId])) return null;
   return (
     <Chip
-      label={counted(points, 'point')}
+      label={wordPoints(points)}
       about="earned by you"
       icon={Star}
       onPress={() => go.to('Points', { groupId })}

@@ -3,6 +3,7 @@ import { groupOf } from '@friends/core/groups/rows';
 import { addTask } from '@friends/core/tasks/commands';
 import type { TaskReading } from '@friends/core/tasks/quickAdd';
 import { TaskTitle } from '@friends/core/tasks/rows';
+import { wordPoints } from '@friends/core/tasks/words';
 import { firstProblem } from '@friends/core/text';
 import { joined } from '@friends/core/words';
 import X from 'lucide-react-native/icons/x';
@@ -19,7 +20,6 @@ import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { ABOVE_TAB_BAR, useToastsAbove } from '../../ui/toastOffset';
-import { counted } from '../../wording/counts';
 import { wordPeople } from '../../wording/people';
 import { useGroupsWith } from '../groups/useGroups';
 import { useReadTask } from './useReadTask';
@@ -96,11 +96,12 @@ function Understood({ reading: { groupId, details, phrases }, onReject }: Unders
   const dates = useDates();
   const byType = groupBy(phrases, ({ type }) => type);
   const due = details.due ? wordDue(details.due, dates) : undefined;
+  const names = wordPeople(view, groupId, details.assigneeIds, personId);
   const labels: Record<string, string | undefined> = {
     group: groupOf(view, groupId)?.data.name,
-    people: `For ${wordPeople(view, groupId, details.assigneeIds, personId)}`,
-    turns: 'In turns',
-    points: counted(details.points, 'point'),
+    people: `For ${names || 'anyone'}`,
+    turns: byType.has('people') ? 'In turns' : `In turns: ${names}`,
+    points: wordPoints(details.points),
     repeat: joined([wordSeries(details, dates), !byType.has('when') && `First: ${due}`]),
     when: due,
   };

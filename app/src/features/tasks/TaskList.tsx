@@ -19,6 +19,7 @@ import { keyOf, type TaskScope, useTaskHomes, useTodos } from './useTodos';
 export function TaskList({ groupId }: TaskScope): ReactNode {
   const go = useGo();
   const dates = useDates();
+  const showsGroup = useTaskHomes(groupId).length > 1;
   const [todos, onTicked] = useLingering(useTodos(groupId));
   const stretches = useMemo(() => byStretch(todos, dates), [dates, todos]);
   // Today is painted first, so that a long list opens at once.
@@ -29,7 +30,7 @@ export function TaskList({ groupId }: TaskScope): ReactNode {
       <TaskSection
         title={title}
         todos={stretches.get(stretch) ?? []}
-        showsGroup={!groupId}
+        showsGroup={showsGroup}
         omits={stretch === 'today' ? 'day' : undefined}
         onTicked={onTicked}
       />
@@ -56,7 +57,6 @@ export function TaskList({ groupId }: TaskScope): ReactNode {
 
 type TaskSectionProps = Omit<TaskRowProps, 'todo'> & { title: string; todos: readonly Todo[] };
 
-/** Within one list, only its todos ever change. */
 const TaskSection = memo(
   function TaskSection({ title, todos, ...row }: TaskSectionProps): ReactNode {
     return (
@@ -65,8 +65,9 @@ const TaskSection = memo(
       </ListSection>
     );
   },
-  ({ todos: before }, { todos }) =>
-    before.length === todos.length && todos.every((todo, index) => todo === before[index]),
+  (before, { todos, showsGroup }) =>
+    before.showsGroup === showsGroup &&
+    before.todos.length === todos.length && todos.every((todo, index) => todo === before.todos[index]),
 );
 
 function NoTasks({ groupId }: TaskScope): ReactNode {

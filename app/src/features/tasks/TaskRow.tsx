@@ -13,6 +13,7 @@ import { AvatarStack } from '../../ui/Avatar';
 import type { RowProps } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { PERSONAL } from '../../wording/people';
+import { useReschedule } from './page/useDayMenus';
 import { Points } from './Points';
 import { TickRow } from './TickRow';
 import { type OnTicked, useTick } from './useTick';
@@ -86,7 +87,8 @@ export function useTaskRow({ todo, showsGroup, omits }: TaskRowProps): RowProps 
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const { todo, onTicked } = props;
+  const reschedule = useReschedule(todo);
   return (
-    <TickRow {...useTaskRow(props)} isTicked={todo.state === 'done'} onTick={useTick(todo, { onTicked })} />
+    <TickRow {...useTaskRow(props)} isTicked={todo.state === 'done'} onTick={useTick(todo, { onTicked })} onLongPress={todo.state === 'open' ? reschedule : undefined} />
   );
 });

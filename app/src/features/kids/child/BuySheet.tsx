@@ -1,6 +1,6 @@
 import type { RewardRow } from '@friends/core/kids/rows';
 import type { Score } from '@friends/core/kids/scores';
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { type Badge, bestBadge } from '@friends/core/kids/badges';
-import { wordPoints } from '@friends/core/kids/words';
 import type { Person } from '@friends/core/people/person';
+import { wordPoints } from '@friends/core/tasks/words';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { personIn } from '@friends/core/groups/views';
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';

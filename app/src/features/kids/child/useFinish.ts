@@ -1,7 +1,7 @@
 import type { PersonId } from '@friends/core/ids';
-import { wordPoints } from '@friends/core/kids/words';
 import { completeTask, undoCompletion } from '@friends/core/tasks/completing';
 import type { Todo } from '@friends/core/tasks/todo';
+import { wordPoints } from '@friends/core/tasks/words';
 import { useClient, useDevice } from '../../../session/contexts';
 import { useRun } from '../../../session/useRun';
 import { showToast } from '../../../ui/toast';

@@ -1,5 +1,5 @@
 import { maySetRewards } from '@friends/core/kids/access';
-import { wordPoints } from '@friends/core/kids/words';
+import { wordPoints } from '@friends/core/tasks/words';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useLive } from '../../../session/useLive';

@@ -6,6 +6,7 @@ import { mayUndo } from '@friends/core/tasks/access';
 import { undoCompletion } from '@friends/core/tasks/completing';
 import { awardTo } from '@friends/core/tasks/points';
 import { type CompletionRow, HandIn, taskOf } from '@friends/core/tasks/rows';
+import { wordPoints } from '@friends/core/tasks/words';
 import { joined } from '@friends/core/words';
 import SmilePlus from 'lucide-react-native/icons/face-slightly-smiling-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -19,7 +20,6 @@ import { MenuBody, useDialog } from '../../../ui/dialogs';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { counted } from '../../../wording/counts';
 import { PERSONAL, wordPeople } from '../../../wording/people';
 import { TOOLS } from '../../groups/emblems';
 import { TaskReactions } from '../../kids/TaskReactions';
@@ -34,7 +34,7 @@ interface CompletionLineProps {
   showsGroup?: boolean;
   showsDay?: boolean;
   /** It stands on its task's page, and not under its day in the history. */
-  isOnItsTask?: boolean;
+  onItsTask?: 'finished' | 'movedOn';
 }
 
 export const CompletionLine = memo(function CompletionLine({
@@ -43,7 +43,7 @@ export const CompletionLine = memo(function CompletionLine({
   earnerId,
   showsGroup,
   showsDay,
-  isOnItsTask,
+  onItsTask,
 }: CompletionLineProps): ReactNode {
   const { taskId, title, doerId, helperIds, at, isSkipped, awards, proof, notes } = data;
   const groupId = homeOf(space);
@@ -66,9 +66,9 @@ export const CompletionLine = memo(function CompletionLine({
 
   function drawSheet(close: () => void): ReactNode {
     const earned = awards.map(
-      ({ personId, points }) => `${counted(points, 'point')} for ${wordPerson(view, groupId, personId, me)}`,
+      ({ personId, points }) => `${wordPoints(points)} for ${wordPerson(view, groupId, personId, me)}`,
     );
-    const opensTask = !isOnItsTask && taskOf(view, groupId, taskId) !== undefined;
+    const opensTask = !onItsTask && taskOf(view, groupId, taskId) !== undefined;
     const actions = [
       opensTask && {
         label: 'Open the task',
@@ -97,13 +97,14 @@ export const CompletionLine = memo(function CompletionLine({
   }
 
   const group = showsGroup && (groupOf(view, groupId)?.data.name ?? PERSONAL);
-  const facts = isOnItsTask
+  const headline = onItsTask === 'movedOn' ? `Last ${deed.charAt(0).toLowerCase()}${deed.slice(1)}` : deed;
+  const facts = onItsTask
     ? dates.span(at)
     : joined([showsDay ? dates.stamp(at) : dates.time(at), group, deed]);
   const points = earnerId ? awardTo(view, completion, earnerId) : (awards[0]?.points ?? 0);
   return (
     <Row
-      title={isOnItsTask ? deed : title}
+      title={onItsTask ? headline : title}
       detail={reactions ? `${facts}\n${reactions}` : facts}
       maxLines={4}
       color={isSkipped ? 'muted' : 'text'}

@@ -1,13 +1,13 @@
 import { Line } from '@friends/core/phrases/Line';
 import { takePeople } from '@friends/core/phrases/names';
-import { addChecklistItem, checklistOf, subtasksOf } from '@friends/core/tasks/checklist';
+import { addChecklistItem, checklistOf, currentSubtasks } from '@friends/core/tasks/checklist';
 import { TaskTitle } from '@friends/core/tasks/rows';
 import { type Todo, todoOf } from '@friends/core/tasks/todo';
 import { firstProblem } from '@friends/core/text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
-import { useClient } from '../../../session/contexts';
+import { useClient, useSession } from '../../../session/contexts';
 import { useDates } from '../../../session/useDates';
 import { useLive } from '../../../session/useLive';
 import { useSave } from '../../../session/useRun';
@@ -27,8 +27,8 @@ export function Checklist({ todo }: { todo: Todo }): ReactNode {
   const dates = useDates();
   const items = useLive(({ view }) => checklistOf(view, task), [task]);
   const subtasks = useLive(
-    ({ view }) => subtasksOf(view, task).map((each) => todoOf(view, each, dates)),
-    [dates, task],
+    ({ view }) => currentSubtasks(view, todo).map((each) => todoOf(view, each, dates)),
+    [dates, todo],
   );
   const ticked = items.filter(({ data }) => data.tickedIn === round);
   return (
@@ -61,7 +61,7 @@ function AddItem({ todo }: { todo: Todo }): ReactNode {
   const client = useClient();
   const save = useSave();
   const ref = useRoundRef(todo);
-  const people = usePeople(todo.groupId);
+  const people = [...usePeople(todo.groupId), { id: useSession().personId, name: 'me' }];
   const [{ typed, error }, setDraft] = useState<{ typed: string; error?: string }>({ typed: '' });
   useDiscardGuard(typed.trim() !== '');
 
@@ -69,7 +69,7 @@ function AddItem({ todo }: { todo: Todo }): ReactNode {
     const line = new Line(typed);
     const named = takePeople(line, people);
     const item =
-      named.length === 1
+      named.length === 1 && !todo.isPersonal
         ? { text: line.rest(), personId: named[0] ?? null }
         : { text: typed, personId: null };
     const failure =

@@ -27,7 +27,7 @@ import { useRoundRef } from '../useTodos';
 
 /** A tap on its words opens its menu. */
 export function ChecklistLine({ todo, item }: { todo: Todo; item: ChecklistItemRow }): ReactNode {
-  const { groupId, task, round, isPersonal } = todo;
+  const { groupId, task, series, round, isPersonal } = todo;
   const { text, personId, tickedIn } = item.data;
   const run = useRun();
   const save = useSave();
@@ -69,7 +69,7 @@ export function ChecklistLine({ todo, item }: { todo: Todo; item: ChecklistItemR
   const actions = [
     !isPersonal && { label: 'Give to someone', icon: User, onPress: askWho },
     !task.parent &&
-      !isTicked && { label: 'Make it a subtask', icon: ListTree, onPress: () => run(makeSubtask, ref) },
+      !isTicked && { label: series.due?.repeat ? 'Make it a one-off subtask' : 'Make it a subtask', icon: ListTree, onPress: () => run(makeSubtask, ref) },
     { label: 'Edit', icon: Pencil, onPress: reword },
     { label: 'Remove', icon: Trash, isDestructive: true, onPress: remove },
   ];

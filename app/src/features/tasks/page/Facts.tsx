@@ -1,6 +1,7 @@
 import { personIn } from '@friends/core/groups/views';
 import { taskOf } from '@friends/core/tasks/rows';
 import { goesInTurns, type Todo, turnOrder } from '@friends/core/tasks/todo';
+import { wordPoints } from '@friends/core/tasks/words';
 import { capitalised, joined } from '@friends/core/words';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -12,7 +13,6 @@ import { Card } from '../../../ui/Card';
 import { useDialog } from '../../../ui/dialogs';
 import { Chevron, Row } from '../../../ui/Row';
 import { Tile } from '../../../ui/Tile';
-import { counted } from '../../../wording/counts';
 import { wordPeople } from '../../../wording/people';
 import { TOOLS } from '../../groups/emblems';
 import { wordDoers, wordDue, wordOverdue, wordSeries } from '../wording';
@@ -50,7 +50,7 @@ export function Facts({ todo }: { todo: Todo }): ReactNode {
       {!isPersonal && <Doers todo={todo} />}
       {(points > 0 || checks !== '') && (
         <Row
-          title={points > 0 ? counted(points, 'point') : 'No points'}
+          title={points > 0 ? wordPoints(points) : 'No points'}
           detail={capitalised(checks)}
           leading={<Tile emblem={TOOLS.kids} />}
         />

@@ -3,12 +3,12 @@ import type { PersonId } from '@friends/core/ids';
 import { helperPoints } from '@friends/core/tasks/points';
 import type { Todo } from '@friends/core/tasks/todo';
 import { likelyDoer } from '@friends/core/tasks/views';
+import { wordPoints } from '@friends/core/tasks/words';
 import { type ReactNode, useState } from 'react';
 import { useSession } from '../../../session/contexts';
 import { Button } from '../../../ui/Button';
 import { PeoplePicker } from '../../../ui/PeoplePicker';
 import { Text } from '../../../ui/Text';
-import { counted } from '../../../wording/counts';
 import { usePeople } from '../../groups/useGroups';
 import { useTick } from '../useTick';
 import { useChangeThisOne } from './useChangeThisOne';
@@ -65,7 +65,7 @@ export function WhoDidIt({ todo, close }: SheetProps): ReactNode {
         <Text
           variant="detail"
           color="muted"
-        >{`Each helper earns ${counted(helperPoints(points), 'point')}.`}</Text>
+        >{`Each helper earns ${wordPoints(helperPoints(points))}.`}</Text>
       )}
       <Button
         label="Mark as done"

@@ -52,7 +52,7 @@ export function Standing({ todo }: { todo: Todo }): ReactNode {
       ))}
       {latest && typeof latest !== 'string' && !handIns.some(({ id }) => id === latest.id) && (
         <Card>
-          <CompletionLine completion={latest} isOnItsTask />
+          <CompletionLine completion={latest} onItsTask={state === 'done' ? 'finished' : 'movedOn'} />
         </Card>
       )}
     </>

@@ -11,15 +11,17 @@ import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
 import { useDialog } from '../../../ui/dialogs';
+import { showToast } from '../../../ui/toast';
 import { usePickerSheet } from '../../../ui/usePickerSheet';
 import { DayPicker } from '../../agenda/DayPicker';
 import { useRoundRef } from '../useTodos';
+import { wordDue } from '../wording';
 import { useChangeThisOne } from './useChangeThisOne';
 
 const EVENING = '18:00';
 
 /** The usual days to put something off to, and any other. */
-function useLaterDays(onPick: (day: string) => void): Action[] {
+function useLaterDays(onPick: (day: string) => void): (besides?: string) => Action[] {
   const showPicker = usePickerSheet();
   const { today } = useDates();
 
@@ -31,11 +33,13 @@ function useLaterDays(onPick: (day: string) => void): Action[] {
     });
   }
 
-  return [
-    { label: 'Tomorrow', onPress: () => onPick(addDays(today, 1)) },
-    { label: 'Next Monday', onPress: () => onPick(addDays(weekOf(today, 1).to, 1)) },
-    { label: 'Pick a day…', onPress: askForDay },
-  ];
+  return (besides) => {
+    const [tomorrow, monday] = [addDays(today, 1), addDays(weekOf(today, 1).to, 1)];
+    const usual = [...new Set([tomorrow, monday])]
+      .filter((day) => day !== besides)
+      .map((day) => ({ label: day === tomorrow ? 'Tomorrow' : 'Next Monday', onPress: () => onPick(day) }));
+    return [...usual, { label: 'Pick a day…', onPress: askForDay }];
+  };
 }
 
 export function useSnooze(todo: Todo): () => void {
@@ -53,7 +57,7 @@ export function useSnooze(todo: Todo): () => void {
       actions: [
         { label: 'An hour from now', onPress: () => snooze(inAnHour) },
         evening > inAnHour && { label: 'This evening', onPress: () => snooze(evening) },
-        ...laterDays,
+        ...laterDays(),
       ],
     });
   };
@@ -61,26 +65,38 @@ export function useSnooze(todo: Todo): () => void {
 
 /** Moves the open occurrence to another day, at the same time. */
 export function useReschedule(todo: Todo): () => void {
-  const { groupId, task, due, series } = todo;
+  const { groupId, task, title, due, series } = todo;
   const go = useGo();
   const run = useRun();
   const show = useDialog();
-  const { today, zone } = useDates();
+  const dates = useDates();
+  const { today, zone } = dates;
   const ref = useRoundRef(todo);
   const change = useChangeThisOne(todo);
+  const laterDays = useLaterDays(moveTo);
   const repeats = Boolean(series.due?.repeat);
+
+  const removeDate = (): boolean => run(editTask, { ...ref, changes: { due: null } });
+  const undo = (): boolean => (due ? change({ due: { ...due, repeat: undefined } }) : removeDate());
 
   function moveTo(day: string): void {
     const start = due ? addDays(due.start, daysBetween(dueDayOf(due, zone), day)) : day;
-    change({ due: { start, end: null, zone: due?.zone ?? zone } });
+    const moved = { start, end: null, zone: due?.zone ?? zone };
+    if (change({ due: moved })) showToast(`Moved · ${wordDue(moved, dates)}`, undo);
   }
 
-  const actions = [
-    { label: 'Today', onPress: () => moveTo(today) },
-    ...useLaterDays(moveTo),
-    due !== null &&
-      !repeats && { label: 'No date', onPress: () => run(editTask, { ...ref, changes: { due: null } }) },
-    { label: 'Time and more…', onPress: () => go.to('EditTask', { groupId, taskId: task.id }) },
-  ];
-  return () => show({ type: 'menu', title: repeats ? 'Move this one to' : 'When is it due?', actions });
+  return () => {
+    const dueDay = due ? dueDayOf(due, zone) : undefined;
+    show({
+      type: 'menu',
+      title: `When is “${title}” due${repeats ? ' this time' : ''}?`,
+      actions: [
+        dueDay !== today && { label: 'Today', onPress: () => moveTo(today) },
+        ...laterDays(dueDay),
+        due !== null &&
+          !repeats && { label: 'No date', onPress: () => removeDate() && showToast('Date removed', undo) },
+        { label: 'Time and more…', onPress: () => go.to('EditTask', { groupId, taskId: task.id }) },
+      ],
+    });
+  };
 }
