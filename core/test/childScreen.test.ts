@@ -27,7 +27,7 @@ test.each([
 test.each([false, true])(
   'a daily chore is offered once a day, if counted from when it’s done: %s',
   (countsFromDone) => {
-    const chore = setChore({ due: dueOn('2027-01-05', DAILY), countsFromDone });
+    const chore = setChore({ due: dueOn('2027-01-05T20:00', DAILY), points: 1, countsFromDone });
     expect(isOffered(chore)).toBe(true);
     chore.complete(chore.bo, { personId: chore.mila });
     expect(isOffered(chore)).toBe(false);

@@ -66,10 +66,11 @@ export function nextOccurrence(
   const { due, occurrence } = task;
   if (!due?.repeat) return undefined;
   const today = dayAt(moment, due);
-  // Ticking last night's pills in the morning must not take tonight's away.
+  const isEarly = (): boolean =>
+    !isAllDay(due) && toLocalTime(moment.now, due.zone) < today + due.start.slice(10);
+  // Ticking last night's pills in the morning must not take tonight's away, but a chore pays once a day.
   const leavesToday =
-    dateOf((occurrence.changes?.due ?? due).start) < today &&
-    (isSkipped || (!isAllDay(due) && toLocalTime(moment.now, due.zone) < today + due.start.slice(10)));
+    dateOf((occurrence.changes?.due ?? due).start) < today && (isSkipped || (task.points === 0 && isEarly()));
   // Counted from today, a skip ahead of time could land on the very date that it skips.
   const next =
     task.countsFromDone && !isSkipped

@@ -1,4 +1,4 @@
-import { BADGES, nextBadge } from '@friends/core/kids/badges';
+import { BADGES } from '@friends/core/kids/badges';
 import { wordPoints } from '@friends/core/tasks/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +23,12 @@ export function BadgeShelf({ earned }: { earned: number }): ReactNode {
               <Text variant="detail" color="muted" centered>
                 {wordPoints(badge.points)}
               </Text>
+              <View style={styles.progress}>
+                <ProgressBar value={earned} of={badge.points} height={8} />
+              </View>
             </View>
           ))}
         </View>
-        <ProgressBar value={earned} of={nextBadge(earned)?.points ?? earned} height={10} />
         <Text color="muted" centered>{`${earned} earned in all · ${wordNextBadge(earned)}`}</Text>
       </View>
     </Card>
@@ -35,7 +37,8 @@ export function BadgeShelf({ earned }: { earned: number }): ReactNode {
 
 const styles = StyleSheet.create({
   shelf: { gap: space.md },
-  badges: { flexDirection: 'row' },
+  badges: { flexDirection: 'row', gap: space.md },
   badge: { flex: 1, alignItems: 'center' },
   name: { marginTop: space.sm },
+  progress: { alignSelf: 'stretch', marginTop: 'auto', paddingTop: space.sm },
 });

@@ -99,7 +99,7 @@ function Understood({ reading: { groupId, details, phrases }, onReject }: Unders
   const names = wordPeople(view, groupId, details.assigneeIds, personId);
   const labels: Record<string, string | undefined> = {
     group: groupOf(view, groupId)?.data.name,
-    people: `For ${names || 'anyone'}`,
+    people: `For ${names || 'anyone'}${details.assigneeIds.length > 1 && !details.takesTurns ? ' together' : ''}`,
     turns: byType.has('people') ? 'In turns' : `In turns: ${names}`,
     points: wordPoints(details.points),
     repeat: joined([wordSeries(details, dates), !byType.has('when') && `First: ${due}`]),

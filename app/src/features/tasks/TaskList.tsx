@@ -67,7 +67,8 @@ const TaskSection = memo(
   },
   (before, { todos, showsGroup }) =>
     before.showsGroup === showsGroup &&
-    before.todos.length === todos.length && todos.every((todo, index) => todo === before.todos[index]),
+    before.todos.length === todos.length &&
+    todos.every((todo, index) => todo === before.todos[index]),
 );
 
 function NoTasks({ groupId }: TaskScope): ReactNode {

@@ -89,6 +89,11 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const { todo, onTicked } = props;
   const reschedule = useReschedule(todo);
   return (
-    <TickRow {...useTaskRow(props)} isTicked={todo.state === 'done'} onTick={useTick(todo, { onTicked })} onLongPress={todo.state === 'open' ? reschedule : undefined} />
+    <TickRow
+      {...useTaskRow(props)}
+      isTicked={todo.state === 'done'}
+      onTick={useTick(todo, { onTicked })}
+      onLongPress={todo.state === 'open' ? reschedule : undefined}
+    />
   );
 });

@@ -51,7 +51,7 @@ export function Celebration({ child, badge, onDone }: CelebrationProps): ReactNo
           {news}
         </Heading>
         <Text variant="section" centered style={{ color: ink }}>
-          {`Well done, ${child.name}!\nYou have earned ${wordPoints(badge.points)}.`}
+          {`Well done, ${child.name}!\nYou reached ${wordPoints(badge.points)}.`}
         </Text>
         <BigButton label="Hooray!" icon={PartyPopper} onPress={onDone} />
       </View>

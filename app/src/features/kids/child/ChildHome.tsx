@@ -23,8 +23,11 @@ export function ChildHome({ groupId, childId }: ChildInGroup): ReactNode {
   const { hasRewards } = usePointsGroup(groupId);
   const scores = useChildScores(groupId);
   const score = scores.find(({ person }) => person.id === childId);
-  // An Undo that was meant for a guardian or a sibling is not this child's to press.
-  useLayoutEffect(() => dismissToasts(), [childId]);
+  // An Undo is not for whoever holds the phone next.
+  useLayoutEffect(() => {
+    dismissToasts();
+    return dismissToasts;
+  }, [childId]);
   return (
     <View role="main" style={styles.main}>
       {hasRewards && score ? (

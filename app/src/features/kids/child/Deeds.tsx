@@ -52,10 +52,12 @@ export function Deeds({ groupId, score, showsAll }: OfScore & { showsAll: boolea
 }
 
 function Deed({ deed, childId }: { deed: CompletionRow; childId: PersonId }): ReactNode {
-  const { title, at, doerId, reactions = [] } = deed.data;
+  const { title, at, doerId, helperIds, reactions = [] } = deed.data;
   const styles = useStyles();
   const dates = useDates();
   const points = useLive(({ view }) => awardTo(view, deed, childId), [childId, deed]);
+  const doer = useLive(({ view }) => personIn(view, homeOf(deed.space), doerId), [deed]);
+  const part = helperIds.includes(childId) ? `You helped ${doer.name}` : `${doer.name} ticked it off`;
   const praise = useLive(
     ({ view }) =>
       reactions.map(({ personId, emoji }) => ({ ...personIn(view, homeOf(deed.space), personId), emoji })),
@@ -65,7 +67,7 @@ function Deed({ deed, childId }: { deed: CompletionRow; childId: PersonId }): Re
     <>
       <Row
         title={title}
-        detail={joined([dates.day(at), doerId !== childId && 'You helped'])}
+        detail={joined([dates.day(at), doerId !== childId && part])}
         leading={<Tile emblem={{ icon: Check, hue: 'green' }} />}
         trailing={<Points points={points} />}
       />

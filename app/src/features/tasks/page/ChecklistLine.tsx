@@ -69,7 +69,11 @@ export function ChecklistLine({ todo, item }: { todo: Todo; item: ChecklistItemR
   const actions = [
     !isPersonal && { label: 'Give to someone', icon: User, onPress: askWho },
     !task.parent &&
-      !isTicked && { label: series.due?.repeat ? 'Make it a one-off subtask' : 'Make it a subtask', icon: ListTree, onPress: () => run(makeSubtask, ref) },
+      !isTicked && {
+        label: series.due?.repeat ? 'Make it a one-off subtask' : 'Make it a subtask',
+        icon: ListTree,
+        onPress: () => run(makeSubtask, ref),
+      },
     { label: 'Edit', icon: Pencil, onPress: reword },
     { label: 'Remove', icon: Trash, isDestructive: true, onPress: remove },
   ];

@@ -62,10 +62,7 @@ export function WhoDidIt({ todo, close }: SheetProps): ReactNode {
         onChange={setHelperIds}
       />
       {points > 0 && (
-        <Text
-          variant="detail"
-          color="muted"
-        >{`Each helper earns ${wordPoints(helperPoints(points))}.`}</Text>
+        <Text variant="detail" color="muted">{`Each helper earns ${wordPoints(helperPoints(points))}.`}</Text>
       )}
       <Button
         label="Mark as done"
