@@ -140,6 +140,15 @@ test('a change to this one goes with it, and a change to the rest stays', () => 
   expect(todo()).toMatchObject({ title: 'All the bins', due: { start: '2027-01-19' }, doerIds: [bo] });
 });
 
+test('a new time for the series keeps the one that was put off', () => {
+  const { ana, run, complete, todo } = setRota();
+  run(ana, editTaskOnce, { round: 0, changes: { due: dueOn('2027-01-14') } });
+  run(ana, editTask, { round: 0, changes: { due: dueOn('2027-01-14T19:00', TUESDAYS) } });
+  expect(todo().due.start).toBe('2027-01-14T19:00');
+  complete(ana);
+  expect(todo().due.start).toBe('2027-01-19T19:00');
+});
+
 test('an edit made offline does not bring back a date that was done meanwhile', () => {
   const { ana, bo, run, complete, todo } = setRota();
   complete(ana);

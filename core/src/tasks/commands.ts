@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { NOBODY, recordActivity } from '../activity/rows';
 import type { EventTime } from '../events/time';
 import type { Refusal } from '../refusal';
+import { isSameRepeat } from '../repeats/choices';
 import { defineCommand } from '../sync/command';
 import { mainSpace } from '../sync/space';
 import type { Transaction } from '../sync/transaction';
@@ -10,7 +11,7 @@ import { inAnyTasks, maySetTerms, OfTask } from './access';
 import { saveTask, setAlarms, tellNewDoers, todoFor, withTask } from './changeTask';
 import { Task, TaskDetails } from './rows';
 import { dueFrom } from './schedule';
-import { todoOf } from './todo';
+import { type Todo, todoOf } from './todo';
 
 /** A repeat starts on one of its own dates. Undefined if it has none left. */
 const firstDue = (due: EventTime | null, from = ''): EventTime | null | undefined =>
@@ -45,6 +46,19 @@ export const addTask = defineCommand({
   },
 });
 
+/** An editor shows the day that the open occurrence was put off to. A new time leaves all days as they are. */
+function retimed(
+  { series, changes }: Todo,
+  due: EventTime,
+): Record<'series' | 'open', EventTime> | undefined {
+  if (!series.due?.repeat || !changes?.due || !isSameRepeat(series.due.repeat, due.repeat)) return undefined;
+  if (dateOf(changes.due.start) !== dateOf(due.start)) return undefined;
+  return {
+    series: { ...due, start: dateOf(series.due.start) + due.start.slice(10) },
+    open: { ...due, repeat: undefined },
+  };
+}
+
 /** The open occurrence and all that follow. `round` is the one that the person saw. */
 export const editTask = defineCommand({
   name: 'editTask',
@@ -59,8 +73,9 @@ export const editTask = defineCommand({
 
       // An edit that arrives after its occurrence was done must bring back neither that date nor that turn.
       const hasMovedOn = todo.round > (round ?? Infinity);
-      const due =
-        changes.due && firstDue(changes.due, hasMovedOn && series.due ? dateOf(series.due.start) : '');
+      const earliest = hasMovedOn && series.due ? dateOf(series.due.start) : '';
+      const times = changes.due && retimed(todo, changes.due);
+      const due = changes.due && firstDue(times?.series ?? changes.due, earliest);
       if (changes.due && !due) return 'invalid';
       const kept = Object.entries(todo.changes ?? {}).filter(([field]) => !(field in changes));
       saveTask(tx, todo, {
@@ -68,7 +83,7 @@ export const editTask = defineCommand({
         due,
         occurrence: {
           ...series.occurrence,
-          changes: Object.fromEntries(kept),
+          changes: { ...Object.fromEntries(kept), ...(times && { due: times.open }) },
           ...(changes.assigneeIds && { takenBy: null }),
           ...(due && { snoozedUntil: null }),
         },
