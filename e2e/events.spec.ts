@@ -133,7 +133,7 @@ test('a duplicate becomes a personal event of several days, without the group’
   await page.getByRole('checkbox', { name: 'All day' }).click();
   await button(page, 'Add last day').click();
   await button(page, 'For: Flat').click();
-  await radio(page, /^Just me/).click();
+  await radio(page, /^Personal/).click();
   await button(page, 'Create event').click();
   await expect(shown(page, 'Only you see this')).toBeVisible();
   await page.reload();

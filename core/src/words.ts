@@ -12,3 +12,6 @@ export function listed(names: readonly string[], most = NAMES_LISTED): string {
   const last = names.length > most ? `${names.length - first.length} others` : names.at(-1);
   return [first.join(', '), last].filter(Boolean).join(' and ');
 }
+
+/** Stands where a group's name would, for what is mine alone. */
+export const PERSONAL = 'Personal';

@@ -3,9 +3,6 @@ import type { PersonId } from '@friends/core/ids';
 import type { Reader } from '@friends/core/sync/source';
 import { listed } from '@friends/core/words';
 
-/** Stands where a group's name would, for what is mine alone. */
-export const PERSONAL = 'Personal';
-
 /** "you", or "Bo and you". */
 export function wordPeople(reader: Reader, groupId: string, ids: readonly PersonId[], me: PersonId): string {
   return listed(ids.map((id) => wordPerson(reader, groupId, id, me)));

@@ -1,7 +1,7 @@
 import { eventPath } from '../paths';
 import type { Findable } from '../search/findable';
 import { wordDate } from '../time/words';
-import { joined } from '../words';
+import { joined, PERSONAL } from '../words';
 import { isOver, nearestPlans } from './views';
 
 /** What lies ahead, soonest first, and then the past, latest first. */
@@ -21,7 +21,7 @@ export const findableEvents: Findable = {
       note: joined([
         when.isAllDay && wordDate(when.firstDay),
         occurrence.cancelled && 'Cancelled',
-        group?.data.name ?? 'Just me',
+        group?.data.name ?? PERSONAL,
       ]),
       path: eventPath(groupId, event.id, occurrence.key),
       group,

@@ -2,6 +2,7 @@ import type { GroupRow } from '../groups/rows';
 import { listPath } from '../paths';
 import { wordItem } from '../quantities/words';
 import type { Findable, Looking } from '../search/findable';
+import { PERSONAL } from '../words';
 import { isOpen, itemsOn, type ListRow } from './rows';
 import { currentLists, listTitle, stillWanted } from './views';
 
@@ -19,7 +20,7 @@ function listsFor({ reader, groups, friends, me, now }: Looking): Found[] {
     currentLists(reader, group?.id ?? me, now).map((list) => ({
       list,
       title: listTitle(reader, list),
-      whose: group?.data.name ?? 'Just me',
+      whose: group?.data.name ?? PERSONAL,
       path: listPath(group?.id ?? me, list.id),
       group,
     })),

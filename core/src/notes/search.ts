@@ -1,6 +1,7 @@
 import { notePath } from '../paths';
 import type { Findable } from '../search/findable';
 import { homeOf } from '../sync/space';
+import { PERSONAL } from '../words';
 import { notesIn } from './views';
 
 export const findableNotes: Findable = {
@@ -13,6 +14,6 @@ export const findableNotes: Findable = {
         const [title = '', ...otherTexts] = data.text.split('\n');
         const group = groups.find((each) => each.id === homeOf(space));
         const path = notePath(homeOf(space), id);
-        return { key: path, title, otherTexts, note: group?.data.name ?? 'Personal', path, group };
+        return { key: path, title, otherTexts, note: group?.data.name ?? PERSONAL, path, group };
       }),
 };

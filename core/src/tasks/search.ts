@@ -2,6 +2,7 @@ import { groupBy } from '../collections';
 import { taskPath } from '../paths';
 import type { Findable } from '../search/findable';
 import { mainSpace } from '../sync/space';
+import { PERSONAL } from '../words';
 import { ChecklistItem, Task } from './rows';
 
 /** The open ones, and then those finished lately. */
@@ -22,7 +23,7 @@ export const findableTasks: Findable = {
             key: `${home}/${id}`,
             title,
             otherTexts: [notes, ...(checklists.get(id) ?? []).map(({ data }) => data.text)],
-            note: `${isDone ? 'Done · ' : ''}${group?.data.name ?? 'Personal'}`,
+            note: `${isDone ? 'Done · ' : ''}${group?.data.name ?? PERSONAL}`,
             path: taskPath(home, id),
             group,
             isDone,

@@ -1,5 +1,6 @@
 import type { EventEntry } from '@friends/core/agenda/eventSource';
 import { isOver } from '@friends/core/events/views';
+import { PERSONAL } from '@friends/core/words';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useDates } from '../../session/useDates';
@@ -16,7 +17,7 @@ export function EventRow(props: EntryRowProps<EventEntry>): ReactNode {
   const { now } = useDates();
   const { going, me, myAnswer, answer } = useRsvp(plan);
   const row = useEntryRow(props, [
-    group ? !props.showsGroup && plan.occurrence.placeName : 'Just me',
+    group ? !props.showsGroup && plan.occurrence.placeName : PERSONAL,
     me?.isWaiting && 'On the waiting list',
     plan.event.pending && 'Pending',
   ]);

@@ -1,3 +1,4 @@
+import { PERSONAL } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSession } from '../../session/contexts';
@@ -46,7 +47,7 @@ export function PlanningFilters({ filter, onChange }: PlanningFiltersProps): Rea
       <PickOne
         name="Group"
         all="All groups"
-        options={[{ value: personId, label: 'Just me' }, ...homes]}
+        options={[{ value: personId, label: PERSONAL }, ...homes]}
         value={home}
         onChange={(picked) => change({ home: picked })}
       />

@@ -18,7 +18,7 @@ export function useNewEvent(groupId?: string): ((start?: string) => void) | unde
       icon: emblem.icon,
       onPress: () => go.to('NewEvent', { groupId: id, ...(start && { start }) }),
     }));
-    // With one group there is no need to ask: the editor shows it, and "Just me" is one tap from there.
+    // With one group there is no need to ask: the editor shows it, and "Personal" is one tap from there.
     if (actions.length > 2) show({ type: 'menu', title: 'Who is it for?', actions });
     else actions[0]?.onPress();
   };

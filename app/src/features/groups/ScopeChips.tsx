@@ -1,11 +1,11 @@
 import type { Tool } from '@friends/core/groups/tools';
+import { PERSONAL } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSession } from '../../session/contexts';
 import { useRemembered } from '../../session/useRemembered';
 import type { Option } from '../../ui/Choice';
 import { ChoiceChips } from '../../ui/ChoiceChips';
-import { PERSONAL } from '../../wording/people';
 import { TOOLS } from './emblems';
 import { useGroupsWith } from './useGroups';
 

@@ -1,4 +1,5 @@
 import type { Tool } from '@friends/core/groups/tools';
+import { PERSONAL } from '@friends/core/words';
 import Lock from 'lucide-react-native/icons/lock';
 import { useLive } from '../../session/useLive';
 import type { Emblem } from '../../ui/Tile';
@@ -26,6 +27,6 @@ export function useHomes(tool: Tool, groupId?: string): Home[] {
       emblem: PURPOSES[data.purpose],
       isPersonal: false,
     })),
-    ...(own ? [{ id: own, name: 'Just me', emblem: OWN_HOME, isPersonal: true }] : []),
+    ...(own ? [{ id: own, name: PERSONAL, emblem: OWN_HOME, isPersonal: true }] : []),
   ].filter(({ id }) => !groupId || id === groupId);
 }

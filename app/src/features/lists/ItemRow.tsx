@@ -6,7 +6,7 @@ import { isOpen, type ListItemRow, listOf } from '@friends/core/lists/rows';
 import { listTitle } from '@friends/core/lists/views';
 import { wordQuantities } from '@friends/core/quantities/words';
 import type { Reader } from '@friends/core/sync/source';
-import { joined } from '@friends/core/words';
+import { joined, PERSONAL } from '@friends/core/words';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +30,7 @@ export interface ItemRowOptions {
 function sourceOf(reader: Reader, item: ListItemRow): string {
   const ref = itemRefOf(item);
   const list = listOf(reader, ref);
-  return [groupOf(reader, ref.groupId)?.data.name ?? 'Just me', list && listTitle(reader, list)].join(' · ');
+  return [groupOf(reader, ref.groupId)?.data.name ?? PERSONAL, list && listTitle(reader, list)].join(' · ');
 }
 
 export const ItemRow = memo(function ItemRow({

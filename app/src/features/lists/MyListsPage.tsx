@@ -1,5 +1,6 @@
 import { myGroupsWith } from '@friends/core/groups/views';
 import { currentLists, toBuyByStore } from '@friends/core/lists/views';
+import { PERSONAL } from '@friends/core/words';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
@@ -26,7 +27,7 @@ export function MyListsPage(): ReactNode {
   const homes = useLive(
     ({ view, personId, toolsOff }) =>
       [
-        { id: personId, name: 'Just me' },
+        { id: personId, name: PERSONAL },
         ...myGroupsWith('lists', view, personId, toolsOff.value).map(({ id, data }) => ({
           id,
           name: data.name,

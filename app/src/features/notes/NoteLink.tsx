@@ -1,7 +1,7 @@
 import { groupOf } from '@friends/core/groups/rows';
 import { type NoteRow, pileOf } from '@friends/core/notes/rows';
 import { refOf } from '@friends/core/notes/views';
-import { joined } from '@friends/core/words';
+import { joined, PERSONAL } from '@friends/core/words';
 import { memo, type ReactNode } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { useDates } from '../../session/useDates';
@@ -9,7 +9,6 @@ import { useLive } from '../../session/useLive';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { counted } from '../../wording/counts';
-import { PERSONAL } from '../../wording/people';
 import { TOOLS } from '../groups/emblems';
 import { ResultRow } from '../search/ResultRow';
 import { wordOrigin } from './wording';

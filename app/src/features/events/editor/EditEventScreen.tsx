@@ -3,7 +3,7 @@ import type { EventDetails, Scope } from '@friends/core/events/rows';
 import { seatingsIn, stillOn, unseatedBy } from '@friends/core/events/seating';
 import { Series } from '@friends/core/events/Series';
 import type { Plan } from '@friends/core/events/views';
-import { listed } from '@friends/core/words';
+import { listed, PERSONAL } from '@friends/core/words';
 import { type ReactNode, useState } from 'react';
 import { Missing } from '../../../navigation/Missing';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -71,7 +71,7 @@ function Editor({ plan }: { plan: Plan }): ReactNode {
   return (
     <EventForm
       title="Edit event"
-      subtitle={plan.group?.data.name ?? 'Just me'}
+      subtitle={plan.group?.data.name ?? PERSONAL}
       submitLabel="Save"
       hasGuests={plan.group !== undefined}
       initial={initial}

@@ -1,6 +1,7 @@
 import { maySetTerms } from '@friends/core/tasks/access';
 import type { TaskDetails } from '@friends/core/tasks/rows';
 import type { Todo } from '@friends/core/tasks/todo';
+import { PERSONAL } from '@friends/core/words';
 import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { useGo } from '../../../navigation/useGo';
@@ -10,7 +11,6 @@ import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
 import { useForm } from '../../../ui/useForm';
-import { PERSONAL } from '../../../wording/people';
 import { useGroup } from '../../groups/useGroups';
 import { Draft, draftOf } from './draft';
 import { DueFields } from './DueFields';
