@@ -39,7 +39,7 @@ export function Celebration({ child, badge, onDone }: CelebrationProps): ReactNo
     { rotate: at([0, 0.32, 0.45], ['-40deg', '10deg', '0deg']) },
   ];
   return (
-    <Screen>
+    <Screen footer={<BigButton label="Hooray!" icon={PartyPopper} onPress={onDone} />}>
       <View role="alert" style={[styles.stage, { backgroundColor: fill }]}>
         <View style={styles.podium}>
           <Confetti at={at} />
@@ -53,7 +53,6 @@ export function Celebration({ child, badge, onDone }: CelebrationProps): ReactNo
         <Text variant="section" centered style={{ color: ink }}>
           {`Well done, ${child.name}!\nYou reached ${wordPoints(badge.points)}.`}
         </Text>
-        <BigButton label="Hooray!" icon={PartyPopper} onPress={onDone} />
       </View>
     </Screen>
   );
