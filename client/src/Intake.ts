@@ -52,12 +52,17 @@ export class Intake {
         spaces.push({ cursor: { ...held, ...to }, reset: false, rows, edges: [] });
       else return false;
     }
-    batch(() => this.take(spaces, outcomes));
+    const { outbox, optimistic } = this.parts;
+    const arrived = spaces.flatMap(({ rows }) => rows);
+    batch(() => {
+      this.take(spaces, outcomes);
+      optimistic.advance(outbox.waiting.peek(), arrived);
+    });
     return true;
   }
 
   takePull({ spaces, outcomes, toolsOff }: Pulled, fromOtherTabs: readonly Entry[]): void {
-    const { replica, stored, outbox } = this.parts;
+    const { replica, stored, outbox, optimistic } = this.parts;
     const readable = new Set(spaces.map(({ cursor }) => cursor.space));
     const continued = new Set(spaces.filter(({ reset }) => !reset).map(({ cursor }) => cursor.space));
     for (const space of this.behindOnDisk) if (!continued.has(space)) this.behindOnDisk.delete(space);
@@ -74,6 +79,7 @@ export class Intake {
       for (const { space } of replica.cursors()) if (!readable.has(space)) replica.drop(space);
       outbox.adopt(fromOtherTabs);
       this.take(changed, outcomes, (tx) => stored.writeStanding(tx, readable, toolsOff));
+      optimistic.replay(outbox.waiting.peek());
     });
   }
 
@@ -82,11 +88,10 @@ export class Intake {
     outcomes: readonly Outcome[],
     alsoWrite?: (tx: StoreTransaction) => Promise<void>,
   ): void {
-    const { replica, stored, store, outbox, optimistic } = this.parts;
+    const { replica, stored, store, outbox } = this.parts;
     const updates = spaces.map((space) => ({ ...space, previous: replica.cursor(space.cursor.space) }));
     for (const space of spaces) replica.apply(space);
     const writeOutcomes = outbox.settle(outcomes);
-    optimistic.replay(outbox.waiting.peek());
 
     void store
       .transact(async (tx) => {

@@ -5,8 +5,8 @@ import { Platform, View } from 'react-native';
 import { InFrontContext } from '../session/useLive';
 
 const FILL = { flex: 1 };
-// Out of sight and out of the Tab key's way, but it keeps its layout, so that going back to it is quick.
-const COVERED = Platform.select<object>({ web: { contentVisibility: 'hidden' } });
+// Out of sight and out of the Tab key's way. Its layout rests as it is, so that going back to it is quick.
+const COVERED = Platform.select<object>({ web: { visibility: 'hidden', contentVisibility: 'hidden' } });
 
 function RestWhileCovered({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
