@@ -12,11 +12,15 @@ test('waiting commands run again when someone else’s change comes between, and
   const run = vi.fn((input, tx) => count.run(input, tx));
   const commands = new Map(probedModel.commands).set(count.name, { ...count, run });
   const bo = await signIn('Bo', { model: { ...probedModel, commands } });
-  await until(async () => (await say(bo, groupId, 'until the socket is in use')) && bo.network.sent.length > 0);
+  await until(
+    async () => (await say(bo, groupId, 'until the socket is in use')) && bo.network.sent.length > 0,
+  );
   const shownWhileWaiting = new Set();
   async function countMany() {
     for (let index = 0; index < COMMANDS; index++) bo.run(count, { homes: [groupId] });
-    const stop = bo.session.pendingCount.subscribe((left) => left && shownWhileWaiting.add(tallyOf(bo.view, groupId)));
+    const stop = bo.session.pendingCount.subscribe(
+      (left) => left && shownWhileWaiting.add(tallyOf(bo.view, groupId)),
+    );
     await bo.sent().finally(stop);
   }
 
