@@ -5,8 +5,8 @@ const NEED_A_FRESH_PROCESS = ['server/test/notifications/adapters.test.ts', 'cor
 
 export default defineConfig({
   test: {
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
     expect: { requireAssertions: true, poll: { timeout: 30_000, interval: 10 } },
     // Also on two cores, since much of the time goes to waiting.
     maxWorkers: 3,

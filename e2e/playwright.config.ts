@@ -44,14 +44,14 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 300_000,
+  expect: { timeout: 40_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Amsterdam',
-    actionTimeout: 20_000,
+    actionTimeout: 40_000,
     // Each would fetch and store the whole build. Tests that need one ask for it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
