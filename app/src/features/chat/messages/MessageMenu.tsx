@@ -19,6 +19,8 @@ import { useCopy } from '../../../session/useCopy';
 import { useDates } from '../../../session/useDates';
 import { useRun } from '../../../session/useRun';
 import type { Action } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
+import { ChipRow } from '../../../ui/ChipRow';
 import { MenuBody, useDialog } from '../../../ui/dialogs';
 import { Text } from '../../../ui/Text';
 import { useCopyToAlbum } from '../../albums/useCopyToAlbum';
@@ -64,6 +66,7 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
   const documents = files.length > 1 ? files.filter((file) => !isVisual(file)) : [];
   const forward = useForward(message);
   const keepAsNote = useKeepMessage(message);
+  const makers = [...cardMakers(message), keepAsNote].filter((action) => action !== false);
   const copyToAlbum = useCopyToAlbum(chat.groupId, message, files);
   const deleteFile = useDeleteFile();
   const mayDelete = mayWrite && mayModerate(view, message, me);
@@ -134,8 +137,6 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
             onPress: () => run(pinMessage, { ...ids, isPinned: !isPinned }),
           },
           copyToAlbum !== undefined && { label: 'Add to album', icon: ImagePlus, onPress: copyToAlbum },
-          ...cardMakers(message),
-          keepAsNote,
           mayWrite && { label: 'Seen by', icon: CheckCheck, onPress: showReaders },
           data.authorId !== me && { label: 'Report', icon: Flag, onPress: () => report({ message }) },
           mayDelete &&
@@ -153,6 +154,21 @@ export function MessageMenu({ of, reply, edit, cardMakers, openPerson, close }: 
           },
         ]}
       />
+      {makers.length > 0 && (
+        <ChipRow>
+          {makers.map(({ label, icon, onPress }) => (
+            <Chip
+              key={label}
+              label={label}
+              icon={icon}
+              onPress={() => {
+                close();
+                onPress();
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
     </>
   );
 }
