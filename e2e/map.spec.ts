@@ -3,7 +3,7 @@ import { tripPath } from '@friends/core/paths';
 import { createTrip } from '@friends/core/trips/commands';
 import { addStop } from '@friends/core/trips/stopCommands';
 import { HOLIDAY } from '@friends/dev/harness/trips';
-import { button, expect, shown, test } from './steps';
+import { button, expect, INSTALLED, shown, test } from './steps';
 
 const TILED_STYLE = {
   version: 8,
@@ -62,7 +62,7 @@ test('outlines and city names place a marker when tiles hang or fail, or there i
 
 test('a map opens offline on outlines, and gets its streets once back online', async ({ server, openAs }) => {
   const path = await mapOfCafe(server);
-  const page = await openAs('Ana', '/', { reducedMotion: 'reduce' });
+  const page = await openAs('Ana', '/', { ...INSTALLED, reducedMotion: 'reduce' });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
   await page.goto(path);
