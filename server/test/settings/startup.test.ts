@@ -2,7 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { userInfo } from 'node:os';
 import { startTestServer } from '@friends/dev/harness/testServer';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { connectDatabase } from '../../src/database/connect';
+import { startupAdvice } from '../../src/startupAdvice';
 import { listen } from '../http/listen';
 import { writeFiles } from '../http/writeFiles';
 import { ASK_FOR_PASSWORD, ASK_FOR_SCRAM, fatal, startRefusingPostgres } from './refusingPostgres';
@@ -19,6 +21,9 @@ async function adviceFor(env) {
   expect(errors).not.toMatch(/never.print/);
   return errors;
 }
+
+/** Without a process of its own, which takes seconds to start. */
+const adviceOnConnecting = (url) => connectDatabase(url, { warn() {} }).catch(startupAdvice);
 
 test.each(['SIGINT', 'SIGTERM'])(
   'it prints its address, serves the app, and closes on %s',
@@ -80,20 +85,26 @@ test('PostgreSQL not running', async () => {
     `postgres://ana:never-print@localhost:${port}/friends`,
     `postgres:///friends?host=${writeFiles({})}`,
   ]) {
-    expect(await adviceFor({ DATABASE_URL: url })).toContain('PostgreSQL does not answer: start it');
+    expect(await adviceOnConnecting(url)).toContain('PostgreSQL does not answer: start it');
   }
 });
 
+test('a refused password', async () => {
+  const port = await startRefusingPostgres([ASK_FOR_PASSWORD, fatal('28P01')]);
+  const url = `postgres://ana:never-print@127.0.0.1:${port}/friends`;
+
+  expect(await adviceFor({ DATABASE_URL: url, PGSSLMODE: 'disable' })).toContain('refused the password');
+});
+
 test.each([
-  ['a refused password', 'ana:never-print', [ASK_FOR_PASSWORD, fatal('28P01')], 'refused the password'],
   ['a missing password', 'ana', ASK_FOR_SCRAM, 'asks for a password'],
   ['an unknown role', 'ana:never-print', [fatal('28000')], 'create it with `createuser'],
   ['no right to create a database', 'ana', [fatal('42501', 'createdb')], 'may not create a database'],
   ['no right to the database', 'ana', [fatal('42501')], 'may not use the database'],
 ])('%s', async (_, login, replies, advice) => {
   const url = `postgres://${login}@127.0.0.1:${await startRefusingPostgres(replies)}/friends`;
+  vi.stubEnv('PGPASSWORD', '').stubEnv('PGSSLMODE', 'disable').stubEnv('HOME', writeFiles({}));
+  onTestFinished(() => void vi.unstubAllEnvs());
 
-  expect(
-    await adviceFor({ DATABASE_URL: url, PGPASSWORD: '', PGSSLMODE: 'disable', HOME: writeFiles({}) }),
-  ).toContain(advice);
+  expect(await adviceOnConnecting(url)).toContain(advice);
 });
