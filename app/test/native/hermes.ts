@@ -1,5 +1,6 @@
 /** Takes away what Node has and Hermes lacks, so that using it without a polyfill fails here too. */
 export function imitateHermes() {
+  delete globalThis.Buffer;
   delete globalThis.crypto;
   delete Array.prototype.toSorted;
   delete String.prototype.isWellFormed;
