@@ -1,5 +1,4 @@
 import { expect, test } from '@jest/globals';
-import { Buffer } from 'node:buffer';
 import fc from 'fast-check';
 import { cutFor } from '../src/device/media/shape';
 import { gridRows } from '../src/features/albums/gridRows';

@@ -1,3 +1,4 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { toInstant, toLocalTime } from '@friends/core/time/localTime';
 import { expect, jest, test } from '@jest/globals';
 import { requireNativeModule } from 'expo';
@@ -42,4 +43,8 @@ test('the app wakes when it comes to the front or the network comes or goes, and
   changeNetwork(false);
   changeNetwork(true);
   expect(wake).toHaveBeenCalledTimes(3);
+});
+
+test('a spreadsheet’s UTF-16 is read, though Expo’s TextDecoder knows only UTF-8', () => {
+  expect(legacyHookDecode(Uint8Array.of(0xff, 0xfe, 0xac, 0x20, 0x35, 0))).toBe('€5');
 });
