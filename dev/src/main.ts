@@ -25,7 +25,7 @@ const origin = reachableOrigin(host, port);
 const devApp = join(import.meta.dirname, '../app');
 await cp(join(APP_DIRECTORY, 'public'), join(devApp, 'public'), { recursive: true });
 
-console.log('Building the app. The first time takes a minute.');
+console.log('Building the app. The first time takes a few minutes.');
 const phoneLink = await startMetro({
   project: phone ? APP_DIRECTORY : devApp,
   port: metroPort,

@@ -31,10 +31,14 @@ export async function startMetro({ project, port, phoneServer }: MetroOptions): 
 /** Metro builds a script when it is first asked for. */
 async function buildWebApp(metroOrigin: string): Promise<void> {
   const page = await ky(metroOrigin, { timeout: false, retry: { limit: 600, delay: () => 200 } }).text();
-  const script = /<script src="([^"]+)"/.exec(page)?.[1];
-  if (!script) throw new Error('Metro served a page without a script.');
-  const response = await ky(metroOrigin + script, { timeout: false, retry: 0, throwHttpErrors: false });
-  if (response.ok) return response.body?.cancel();
+  const first = await buildScript(metroOrigin, /<script src="([^"]+)"/.exec(page)?.[1]);
+  await buildScript(metroOrigin, /"(\/[^"\n]*signedIn\.bundle\?[^"]*)"/.exec(first)?.[1]);
+}
+
+async function buildScript(metroOrigin: string, path: string | undefined): Promise<string> {
+  if (!path) throw new Error('Metro did not name a script that the app needs.');
+  const response = await ky(metroOrigin + path, { timeout: false, retry: 0, throwHttpErrors: false });
+  if (response.ok) return response.text();
   const { message } = await response.json<{ message: string }>();
   console.error(`The app does not build: ${message}`);
   process.exit(1);
