@@ -10,11 +10,11 @@ import type { CardType } from './CardType';
 
 export const CARD_TYPES: readonly CardType[] = [
   eventCard,
-  datePollCard,
+  taskCard,
   listCard,
   expenseCard,
+  datePollCard,
   tripCard,
-  taskCard,
   drawCard,
   dishCard,
 ];
