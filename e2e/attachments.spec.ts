@@ -7,7 +7,20 @@ import { isMentioned, messagesOf } from '@friends/core/chat/views';
 import { makeGroup, write } from '@friends/dev/harness/circle';
 import { HEIC } from '../server/test/files/samples';
 import { expectPicture, pick, portrait } from './mediaSteps';
-import { act, button, chatPath, choose, expect, field, messages, send, shown, test, title } from './steps';
+import {
+  act,
+  asksBeforeClosing,
+  button,
+  chatPath,
+  choose,
+  expect,
+  field,
+  messages,
+  send,
+  shown,
+  test,
+  title,
+} from './steps';
 
 /** Half a second from Chromium's own test camera. */
 async function film(page) {
@@ -133,12 +146,10 @@ test('picked photos wait in their chat, and once sent are collected, kept in an 
       expect(y + height).toBeLessThan((await tray.boundingBox()).y);
     }).toPass({ timeout: 3000 });
     await button(page, 'Back').click();
-    const wouldAsk = () =>
-      page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
-    expect(await wouldAsk()).toBe(true);
+    expect(await asksBeforeClosing(page)).toBe(true);
     await button(page, /Draft: 2 files/).click();
     await send(page, 'Day one');
-    expect(await wouldAsk()).toBe(false);
+    await expect.poll(() => asksBeforeClosing(page)).toBe(false);
   });
 
   for (let count = 0; count < 60; count++) write(bo, groupId, `Chatter ${count}`);

@@ -5,6 +5,7 @@ import { makeGroup, say } from '@friends/dev/harness/circle';
 import { textsIn } from '@friends/dev/harness/contents';
 import {
   act,
+  asksBeforeClosing,
   button,
   chatPath,
   choose,
@@ -138,4 +139,21 @@ test('refused messages stay whole in their chat, to retry or edit', async ({ ser
       { data: { replyTo: { sort: 2 }, attachments: [{ name: 'keys.txt', state: 'ready' }] } },
       { data: { poll: { options: ['Yes', 'No'] } } },
     ]);
+});
+
+test('a tab asks before closing while a message waits for a busy disk', async ({ server, openAs }) => {
+  const { page } = await openChat(server, openAs, { serviceWorkers: 'block' });
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('friends');
+    await new Promise((opened) => opening.addEventListener('success', opened));
+    const entries = opening.result.transaction('entries', 'readwrite').objectStore('entries');
+    const keepBusy = () => window.isFreed || entries.get('').addEventListener('success', keepBusy);
+    keepBusy();
+  });
+  await page.context().setOffline(true);
+  await send(page, 'Thanks');
+  expect(await asksBeforeClosing(page)).toBe(true);
+
+  await page.evaluate(() => (window.isFreed = true));
+  await expect.poll(() => asksBeforeClosing(page)).toBe(false);
 });

@@ -52,6 +52,9 @@ export async function finishSignUp(page) {
   await button(page, 'Continue').click();
 }
 
+export const asksBeforeClosing = (page) =>
+  page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
 export const chatPath = (groupId) => `/groups/${groupId}/chats/${groupId}`;
 
 export const test = base.extend({

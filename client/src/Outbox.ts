@@ -50,6 +50,11 @@ export class Outbox {
     this.save();
   }
 
+  /** Bookkeeping, such as a read marker, does not count. */
+  isSaving(): boolean {
+    return this.waiting.peek().some(({ id, mergeKey }) => !mergeKey && this.unsaved.has(id));
+  }
+
   discard(id: string): void {
     this.forget(id);
     this.save();

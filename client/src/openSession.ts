@@ -113,6 +113,7 @@ export async function openSession(
     pendingCount: computed(() => outbox.waiting.value.filter((entry) => !entry.mergeKey).length),
     notSent: outbox.refused,
     hasUnsaved: outbox.hasUnsaved,
+    isSaving: () => outbox.isSaving(),
     run: (command, input) => queue(command.name, input),
     retry(id) {
       const entry = outbox.refused.peek().find((each) => each.id === id);

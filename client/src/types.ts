@@ -86,6 +86,8 @@ export interface Session {
   readonly notSent: ReadonlySignal<readonly NotSent[]>;
   /** True while a pending command could not be written to the device, and would be lost on closing. */
   readonly hasUnsaved: ReadonlySignal<boolean>;
+  /** Whether a command has yet to reach the disk, as it can for seconds behind a large first pull. */
+  readonly isSaving: () => boolean;
   /** Shows the result at once and queues the command. If it returns a refusal, nothing was queued. */
   run<Input, Given>(command: Command<Input, Given>, input: NoInfer<Given>): Refusal | undefined;
   /** Queues a refused command again. If it returns a refusal, the entry stays. */

@@ -1,2 +1,2 @@
 /** A phone closes an app without asking it. */
-export function useCloseGuard(_wouldLoseText: boolean): void {}
+export function useCloseGuard(_wouldLoseText: boolean | (() => boolean)): void {}

@@ -12,6 +12,7 @@ import { type Glyph, Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { type Color, size, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useCloseGuard } from '../../ui/useCloseGuard';
 import { counted } from '../../wording/counts';
 import { useHasTransfers, useTransfers } from '../media/useTransfers';
 
@@ -22,6 +23,7 @@ export function SyncBanners({ children }: { children: ReactNode }): ReactNode {
   const isOffline = useIsOffline();
   const notSentCount = useLive(({ notSent }) => notSent.value.length, []);
   const hasUnsaved = useSignal(useSession().hasUnsaved);
+  useCloseGuard(useSession().isSaving);
   const hasTransfers = useHasTransfers();
   const isShown = isOffline || hasTransfers || hasUnsaved || notSentCount > 0;
 
