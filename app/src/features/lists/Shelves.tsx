@@ -3,7 +3,7 @@ import { STORE_LABELS } from '@friends/core/lists/storeTypes';
 import { type Shelf, shelve } from '@friends/core/lists/views';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDates } from '../../session/useDates';
 import { CardSlice } from '../../ui/CardSlice';
@@ -34,6 +34,9 @@ function linesOf(shelves: ReturnType<typeof shelve>): Line[] {
     })),
   ]);
 }
+
+// In a browser the list would pass it on to a DOM element.
+const ON_PHONES = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' } as const });
 
 const keyOf = ({ key }: Line): string => key;
 
@@ -94,7 +97,7 @@ export function Shelves({ items, byStore, added, ...options }: ShelvesProps): Re
       recycleItems={false}
       estimatedItemSize={size.row + 1}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
+      {...ON_PHONES}
       contentContainerStyle={{
         paddingTop: byStore ? 0 : space.gutter,
         paddingBottom: bottom + size.row + space.gutter,
