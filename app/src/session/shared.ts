@@ -5,8 +5,7 @@ import { computed, type ReadonlySignal } from '@preact/signals-core';
 export function shared<Value>(): (owner: object, key: string, read: () => Value) => Value {
   const byOwner = new WeakMap<object, Map<string, ReadonlySignal<Value>>>();
   return (owner, key, read) => {
-    const byKey = byOwner.get(owner) ?? new Map<string, ReadonlySignal<Value>>();
-    byOwner.set(owner, byKey);
+    const byKey = getOrCreate(byOwner, owner, () => new Map());
     return getOrCreate(byKey, key, () => computed(read)).value;
   };
 }

@@ -158,8 +158,7 @@ export class Series {
   private occurrence({ time, firstKey }: Stretch, key: string): Occurrence {
     const { title, placeName, place, description, seats, allowsPlusOnes, reminders, ...series } =
       this.event.data;
-    const times = timesByDate.get(time) ?? new Map<string, EventTime>();
-    timesByDate.set(time, times);
+    const times = getOrCreate(timesByDate, time, () => new Map());
     const days = daysBetween(firstKey, key);
     const planned = getOrCreate(times, String(days), () => movedBy(time, days));
     const occurrence: Occurrence = {

@@ -61,8 +61,7 @@ export interface When {
 const known = new WeakMap<EventTime, Map<string, When>>();
 
 export function whenIn(zone: string, time: EventTime): When {
-  const byZone = known.get(time) ?? new Map<string, When>();
-  known.set(time, byZone);
+  const byZone = getOrCreate(known, time, () => new Map());
   return getOrCreate(byZone, zone, () => (isAllDay(time) ? wholeDays(zone, time) : timed(zone, time)));
 }
 

@@ -24,8 +24,7 @@ export function recurrence(rule: string, start: string, zone: string): RRuleTemp
 const rules = new WeakMap<Repeat, Map<string, RRuleTemporal>>();
 
 function onPlainDates(repeat: Repeat, first: string): RRuleTemporal {
-  const byFirst = rules.get(repeat) ?? new Map<string, RRuleTemporal>();
-  rules.set(repeat, byFirst);
+  const byFirst = getOrCreate(rules, repeat, () => new Map());
   // In UTC, where every day exists: by the RFC, a time that the clocks skip would lose its date too.
   return getOrCreate(byFirst, first, () => recurrence(ruleOf(repeat), first, 'UTC'));
 }

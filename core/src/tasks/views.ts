@@ -1,4 +1,4 @@
-import { sumOf } from '../collections';
+import { getOrCreate, sumOf } from '../collections';
 import { ZONE_MARGIN_DAYS } from '../events/Series';
 import { type EventTime, isAllDay, whenIn } from '../events/time';
 import { mayActFor } from '../groups/access';
@@ -32,8 +32,7 @@ export function todosIn(
   moment: Moment,
   keeps: (task: TaskData) => boolean,
 ): Todo[] {
-  const byRow = known.get(moment) ?? new WeakMap();
-  known.set(moment, byRow);
+  const byRow = getOrCreate(known, moment, () => new WeakMap());
   const membersVersion = sumOf(reader.list(Member, mainSpace(home)), ({ seq }) => seq);
 
   function todoFor(task: TaskRow): Todo {
